@@ -1,0 +1,4 @@
+export interface FeatureHit {
+  layerId: string
+  featureId: number
+}

@@ -1,0 +1,79 @@
+import {
+  type CollectingPanels,
+  collectingRoutes,
+  type CollectingScreens
+} from './collecting'
+import {
+  type EditingPanels,
+  editingRoutes,
+  type EditingScreens
+} from './editing'
+import {
+  type ExchangePanels,
+  exchangeRoutes,
+  type ExchangeScreens
+} from './exchange'
+import { type FilesPanels, filesRoutes, type FilesScreens } from './files'
+import { type FindPanels, findRoutes, type FindScreens } from './find'
+import {
+  type OfflinePanels,
+  offlineRoutes,
+  type OfflineScreens
+} from './offline'
+import { type TablePanels, tableRoutes, type TableScreens } from './table'
+import type { Routes } from './types'
+import {
+  type ViewingPanels,
+  viewingRoutes,
+  type ViewingScreens
+} from './viewing'
+
+export type PanelProps = ViewingPanels &
+  FilesPanels &
+  FindPanels &
+  CollectingPanels &
+  EditingPanels &
+  TablePanels &
+  OfflinePanels &
+  ExchangePanels
+export type ScreenProps = ViewingScreens &
+  FilesScreens &
+  FindScreens &
+  CollectingScreens &
+  EditingScreens &
+  TableScreens &
+  OfflineScreens &
+  ExchangeScreens
+
+export type PanelName = keyof PanelProps
+export type ScreenName = keyof ScreenProps
+export type PanelRequest = {
+  [Name in PanelName]: { name: Name; props: PanelProps[Name] }
+}[PanelName]
+
+type AppRoutes = Required<Routes<PanelProps, ScreenProps>>
+
+const areas: Routes<PanelProps, ScreenProps>[] = [
+  viewingRoutes,
+  filesRoutes,
+  findRoutes,
+  collectingRoutes,
+  editingRoutes,
+  tableRoutes,
+  offlineRoutes,
+  exchangeRoutes
+]
+
+export const routes: AppRoutes = {
+  panels: areas.reduce<AppRoutes['panels']>(
+    (all, area) => ({ ...all, ...area.panels }),
+    {}
+  ),
+  screens: areas.reduce<AppRoutes['screens']>(
+    (all, area) => ({ ...all, ...area.screens }),
+    {}
+  ),
+  mapCompanions: areas.flatMap(area => area.mapCompanions ?? []),
+  appCompanions: areas.flatMap(area => area.appCompanions ?? []),
+  settingsSections: areas.flatMap(area => area.settingsSections ?? [])
+}

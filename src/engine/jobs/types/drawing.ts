@@ -1,0 +1,1 @@
+export type DrawingJobs = Record<never, never>

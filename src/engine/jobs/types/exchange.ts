@@ -1,0 +1,1 @@
+export type ExchangeJobs = Record<never, never>

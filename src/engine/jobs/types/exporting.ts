@@ -1,0 +1,1 @@
+export type ExportJobs = Record<never, never>

@@ -1,0 +1,26 @@
+import type { DrawingJobs } from './drawing'
+import type { ExchangeJobs } from './exchange'
+import type { ExportJobs } from './exporting'
+import type { ImportJobs } from './importing'
+import type { OfflineJobs } from './offline'
+
+/** A finished output in staging. The app moves or adopts it, or it is swept at the next start. */
+export interface StagedFile {
+  path: string
+  size: number
+}
+
+export interface JobFile {
+  name: string
+  path: string
+  /** Set for one of the app's databases. The engine reuses its copy while the stamp is the same. */
+  databaseStamp?: string
+}
+
+/** Each job declares `params`, `result` and `event`, all of them plain JSON. */
+export type Jobs = ImportJobs &
+  ExportJobs &
+  DrawingJobs &
+  ExchangeJobs &
+  OfflineJobs
+export type JobName = keyof Jobs

@@ -1,0 +1,1 @@
+export type OfflineJobs = Record<never, never>

@@ -1,0 +1,18 @@
+import type { JobFile, JobName, Jobs } from '/engine/jobs/types'
+
+export interface JobOptions<Name extends JobName> {
+  /** Ends the job's worker; the job rejects with `Cancelled`. */
+  signal?: AbortSignal
+  onProgress?: (fraction: number) => void
+  onEvent?: (event: Jobs[Name]['event']) => void
+}
+
+export interface Engine {
+  /** Jobs that overlap run in separate workers, so ending one spares the others. */
+  run: <Name extends JobName>(
+    name: Name,
+    files: JobFile[],
+    params: Jobs[Name]['params'],
+    options?: JobOptions<Name>
+  ) => Promise<Jobs[Name]['result']>
+}

@@ -1,0 +1,97 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec'
+import type { FeatureCollection } from 'geojson'
+import type { Ref } from 'react'
+
+import type { Camera } from '/geo/camera'
+import type { Box, LonLat } from '/geo/types'
+
+type WithoutSource<Layer> = Layer extends { source: string }
+  ? Omit<Layer, 'source'>
+  : never
+
+/** A style-spec layer. Its id is unique on the map; the adapter adds its source. */
+export type MapLayer = WithoutSource<LayerSpecification>
+
+export type MapData =
+  | { type: 'geojson'; features: FeatureCollection }
+  /** A PMTiles archive of the file store. It never changes while it is mounted. */
+  | {
+      type: 'archive'
+      path: string
+      content: 'vector' | 'raster'
+      tileSize?: number
+    }
+  | {
+      type: 'tiles'
+      template: string
+      content: 'vector' | 'raster'
+      tileSize?: number
+      minZoom?: number
+      maxZoom?: number
+      bounds?: Box
+    }
+
+/** Compared by identity, so keep `data` and `layers` the same objects until they change. */
+export interface MapSource {
+  id: string
+  data: MapData
+  layers: MapLayer[]
+}
+
+/** Points from the map's top left corner. */
+export type ScreenPoint = [x: number, y: number]
+
+export interface MapPress {
+  lonLat: LonLat
+  point: ScreenPoint
+}
+
+export interface Viewport {
+  camera: Camera
+  /** WGS 84, around the whole visible map. */
+  bounds: Box
+}
+
+/** The part of each edge that sheets and bars cover, in points. */
+export interface MapInsets {
+  top: number
+  right: number
+  bottom: number
+  left: number
+}
+
+export interface MapController {
+  moveTo: (
+    camera: Partial<Camera>,
+    options?: { durationMs?: number; insets?: MapInsets }
+  ) => void
+  fitBounds: (
+    bounds: Box,
+    options?: { durationMs?: number; insets?: MapInsets; maxZoom?: number }
+  ) => void
+  project: (lonLat: LonLat) => Promise<ScreenPoint>
+  unproject: (point: ScreenPoint) => Promise<LonLat>
+  /** The drawn features near a point, topmost first. */
+  featuresAt: (
+    point: ScreenPoint,
+    radius: number,
+    layerIds: string[]
+  ) => Promise<GeoJSON.Feature[]>
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapController>
+  initialCamera: Camera
+  basemap: 'world' | 'none'
+  scheme: 'light' | 'dark'
+  /** In draw order, bottom first. */
+  sources: MapSource[]
+  onPress?: (press: MapPress) => void
+  onLongPress?: (press: MapPress) => void
+  /** On every frame of a move. */
+  onMove?: (viewport: Viewport, byUser: boolean) => void
+  /** After a move, and once when the map is first ready. */
+  onSettle?: (viewport: Viewport) => void
+  /** Everything asked for has been drawn. */
+  onIdle?: () => void
+}
