@@ -1,3 +1,5 @@
+import type { LineString, Point, Polygon } from 'geojson'
+
 import { UserError } from '/errors/UserError'
 import { type Dimensions, WKB_CODES } from '/geo/gpkg/wkbTypes'
 import type { Geometry, Position } from '/geo/types'
@@ -61,15 +63,15 @@ const readTypeCode = (cursor: Cursor): number => {
   return code % 1000
 }
 
-const readParts = <Type extends 'Point' | 'LineString' | 'Polygon'>(
+const readParts = <Part extends Point | LineString | Polygon>(
   cursor: Cursor,
-  type: Type,
+  type: Part['type'],
   depth: number
-): Extract<Geometry, { type: Type }>['coordinates'][] =>
+): Part['coordinates'][] =>
   readList(cursor, () => {
     const part = readGeometry(cursor, depth + 1)
     if (part.type !== type) throw damaged()
-    return (part as Extract<Geometry, { type: Type }>).coordinates
+    return (part as Part).coordinates
   })
 
 const readGeometry = (cursor: Cursor, depth: number): Geometry => {
@@ -90,19 +92,19 @@ const readGeometry = (cursor: Cursor, depth: number): Geometry => {
     case WKB_CODES.MultiPoint:
       return {
         type: 'MultiPoint',
-        coordinates: readParts(cursor, 'Point', depth)
+        coordinates: readParts<Point>(cursor, 'Point', depth)
       }
     case WKB_CODES.MultiLineString:
       return {
         type: 'MultiLineString',
-        coordinates: readParts(cursor, 'LineString', depth)
+        coordinates: readParts<LineString>(cursor, 'LineString', depth)
       }
     case WKB_CODES.MultiPolygon:
     case POLYHEDRAL_SURFACE:
     case TIN:
       return {
         type: 'MultiPolygon',
-        coordinates: readParts(cursor, 'Polygon', depth)
+        coordinates: readParts<Polygon>(cursor, 'Polygon', depth)
       }
     case WKB_CODES.GeometryCollection:
       return {
