@@ -1,1 +1,4 @@
-export const importJobs = {}
+import { importLayers } from '/engine/importing/importLayers'
+import { inspectFiles } from '/engine/importing/inspectFiles'
+
+export const importJobs = { inspectFiles, importLayers }
