@@ -1,0 +1,22 @@
+import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js'
+import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js'
+
+import type { Geometry } from '/geo/types'
+
+import { mapPositions } from './positions'
+
+/** The members of a JSTS geometry that we use; the library's own types are all `any`. */
+export interface JstsGeometry {
+  getArea: () => number
+  isEmpty: () => boolean
+}
+
+const reader = new GeoJSONReader(new GeometryFactory())
+
+/** Only x and y go in: JSTS cannot read a position with M, and drops a Z of 0. */
+export const toJsts = (geometry: Geometry): JstsGeometry =>
+  reader.read(
+    mapPositions(geometry, position =>
+      position.length > 2 ? position.slice(0, 2) : position
+    )
+  ) as JstsGeometry

@@ -1,0 +1,2 @@
+export { formatArea, formatLength, type UnitSystem } from './format'
+export { areaOf, destination, distanceAndBearing, lengthOf } from './geodesic'
