@@ -83,6 +83,11 @@ export default defineConfig(
     }
   },
   {
+    // A style sheet's type is its content.
+    files: ['src/**/styles.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' }
+  },
+  {
     // Hot loops index typed arrays inside bounds that they have just checked.
     files: ['src/{engine,geo}/**', 'bench/**'],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' }

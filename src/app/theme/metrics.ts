@@ -1,0 +1,10 @@
+export const space = { xs: 4, s: 8, m: 16, l: 24 }
+export const radius = { field: 6, list: 8, sheet: 16, pill: 100 }
+export const fonts = { regular: 'Inter-Regular', bold: 'Inter-Bold' }
+
+export const TOUCH_TARGET = 44
+/** From this window width on, sheets are side panels. */
+export const WIDE_WINDOW = 840
+export const READING_WIDTH = 680
+/** For whatever floats over the map. */
+export const FLOATING_SHADOW = '0px 1px 6px rgba(13, 16, 22, 0.3)'

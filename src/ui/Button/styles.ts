@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native'
+
+import { type Colors, radius, space } from '/app/theme'
+
+export const makeStyles = (colors: Colors) =>
+  StyleSheet.create({
+    button: {
+      minHeight: 48,
+      paddingHorizontal: 20,
+      paddingVertical: space.s,
+      borderRadius: radius.pill,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: space.s
+    },
+    grow: { flexGrow: 1, flexShrink: 1 },
+    label: { flexShrink: 1 },
+    primary: { backgroundColor: colors.primary },
+    danger: { backgroundColor: colors.error },
+    secondary: {
+      backgroundColor: colors.paper,
+      borderColor: colors.fieldBorder,
+      borderWidth: 1
+    },
+    text: { paddingHorizontal: 12 },
+    disabled: { backgroundColor: colors.muted, borderColor: colors.muted }
+  })

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native'
+
+import { type Colors, FLOATING_SHADOW, radius, TOUCH_TARGET } from '/app/theme'
+
+export const makeStyles = (colors: Colors) =>
+  StyleSheet.create({
+    button: {
+      minWidth: TOUCH_TARGET,
+      minHeight: TOUCH_TARGET,
+      borderRadius: radius.pill,
+      alignItems: 'center',
+      justifyContent: 'center'
+    },
+    captioned: {
+      minWidth: 56,
+      minHeight: 52,
+      paddingHorizontal: 4,
+      borderRadius: radius.list,
+      gap: 2
+    },
+    floating: {
+      minWidth: 48,
+      minHeight: 48,
+      backgroundColor: colors.paper,
+      boxShadow: FLOATING_SHADOW
+    },
+    active: { backgroundColor: colors.primarySoft }
+  })

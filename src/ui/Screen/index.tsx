@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useStyles } from '/app/theme'
+import { Header, type HeaderProps } from '/ui/Header'
+
+import { makeStyles } from './styles'
+
+interface ScreenProps extends HeaderProps {
+  /** Buttons with `grow`, which stay above the keyboard. */
+  footer?: ReactNode
+  /** The content takes the whole window and scrolls by itself, as a table does. */
+  fill?: boolean
+  /** A grey ground, for a screen of lists. Fields belong on paper. */
+  ground?: boolean
+  children: ReactNode
+}
+
+export const Screen = ({
+  footer,
+  fill,
+  ground,
+  children,
+  ...header
+}: ScreenProps): ReactElement => {
+  const styles = useStyles(makeStyles)
+  const { top, right, bottom, left } = useSafeAreaInsets()
+  const column = !fill && styles.column
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.screen,
+        ground && styles.ground,
+        { paddingLeft: left, paddingRight: right }
+      ]}
+    >
+      <View style={[styles.head, { paddingTop: top }]}>
+        <View style={column}>
+          <Header {...header} />
+        </View>
+      </View>
+      {fill ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={[styles.body, column]}
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </ScrollView>
+      )}
+      <View style={[!!footer && styles.foot, { paddingBottom: bottom }]}>
+        {footer && <View style={[styles.buttons, column]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,115 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useState
+} from 'react'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useIsWide, useStyles } from '/app/theme'
+import { t } from '/locales/translate'
+import { Header, type HeaderProps } from '/ui/Header'
+import { IconButton } from '/ui/IconButton'
+
+import { DockContext } from './dock'
+import { makeStyles } from './styles'
+import { type SheetSize, useSheetHeight } from './useSheetHeight'
+
+interface SheetProps extends HeaderProps {
+  /** How far it opens at first. */
+  size?: SheetSize
+  /** Buttons with `grow`, which stay in view and above the keyboard. */
+  footer?: ReactNode
+  /** The content scrolls by itself, as a virtual list does. */
+  fill?: boolean
+  scrollRef?: Ref<ScrollView>
+  children: ReactNode
+}
+
+/** A bottom sheet over the map, or a side panel on a wide window. It closes and goes back by itself. */
+export const Sheet = ({
+  size: initialSize = 'half',
+  footer,
+  fill,
+  scrollRef,
+  actions,
+  children,
+  ...header
+}: SheetProps): ReactElement => {
+  const styles = useStyles(makeStyles)
+  const wide = useIsWide()
+  const insets = useSafeAreaInsets()
+  const dock = use(DockContext)
+  const { size, maxHeight, dragHandlers, toggle } = useSheetHeight(
+    initialSize,
+    dock.height
+  )
+  const [height, setHeight] = useState(0)
+  const folded = !wide && size === 'peek'
+  const canResize =
+    !wide && (folded || height >= maxHeight - 1 || size === 'full')
+
+  return (
+    <View
+      role="region"
+      aria-label={header.title}
+      style={[
+        wide
+          ? [styles.side, { marginTop: insets.top, paddingLeft: insets.left }]
+          : [styles.sheet, !folded && { maxHeight }],
+        { paddingBottom: insets.bottom }
+      ]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setHeight(layout.height)
+        dock.onCover(
+          wide
+            ? { left: layout.width, bottom: 0 }
+            : { left: 0, bottom: layout.height }
+        )
+      }}
+    >
+      <View style={styles.head} {...(!wide && dragHandlers)}>
+        {!wide && <View style={styles.grip} />}
+        <Header
+          onClose={dock.onClose}
+          onBack={dock.onBack}
+          {...header}
+          actions={
+            <>
+              {actions}
+              {canResize && (
+                <IconButton
+                  icon={size === 'full' ? ChevronDown : ChevronUp}
+                  label={t(
+                    size === 'full'
+                      ? 'common.shrinkSheet'
+                      : 'common.expandSheet'
+                  )}
+                  onPress={toggle}
+                />
+              )}
+            </>
+          }
+        />
+      </View>
+      <View style={[styles.content, folded && styles.hidden]}>
+        {fill ? (
+          children
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
+      {footer && <View style={styles.foot}>{footer}</View>}
+    </View>
+  )
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { View, type ViewProps } from 'react-native'
+
+import { space } from '/app/theme'
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space | 'none'
+  /** Takes the free room of its parent. */
+  grow?: boolean
+}
+
+/** Children one under another. */
+export const Stack = ({
+  gap = 'm',
+  grow,
+  style,
+  ...props
+}: StackProps): ReactElement => (
+  <View
+    style={[
+      { gap: gap === 'none' ? 0 : space[gap] },
+      grow && { flex: 1 },
+      style
+    ]}
+    {...props}
+  />
+)
+
+/** Children side by side. */
+export const Row = ({
+  gap = 's',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }): ReactElement => (
+  <Stack
+    gap={gap}
+    style={[
+      {
+        flexDirection: 'row',
+        alignItems: 'center',
+        flexWrap: wrap ? 'wrap' : 'nowrap'
+      },
+      style
+    ]}
+    {...props}
+  />
+)

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps
+} from 'react-native'
+
+import { type Colors, useTheme } from '/app/theme'
+
+import { variants } from './styles'
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants
+  color?: keyof Colors
+  align?: 'center' | 'right'
+}
+
+export const Text = ({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement => {
+  const { colors } = useTheme()
+  return (
+    <NativeText
+      style={[
+        variants[variant],
+        { color: colors[color], textAlign: align },
+        style
+      ]}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native'
+
+import { type Colors, fonts, space } from '/app/theme'
+
+export const makeStyles = (colors: Colors) =>
+  StyleSheet.create({
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 50,
+      paddingHorizontal: 15,
+      paddingVertical: 12,
+      fontFamily: fonts.regular,
+      fontSize: 16,
+      color: colors.text,
+      outlineWidth: 0,
+      outlineStyle: 'solid'
+    },
+    multiline: { minHeight: 96, textAlignVertical: 'top' },
+    trailing: { paddingRight: space.xs }
+  })

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig } from 'react-native-toast-message'
+
+import { useStyles } from '/app/theme'
+import { errorText } from '/locales/translate'
+import { Button } from '/ui/Button'
+import { Icon } from '/ui/Icon'
+import { Text } from '/ui/Text'
+import { type Tone, TONES } from '/ui/tones'
+
+import { makeStyles } from './styles'
+
+interface ToastContent {
+  message: string
+  tone?: Tone
+  action?: { label: string; onPress: () => void }
+}
+
+const ToastCard = ({
+  message,
+  tone = 'success',
+  action
+}: ToastContent): ReactElement => {
+  const styles = useStyles(makeStyles)
+  return (
+    <View role="status" style={[styles.toast, !action && styles.passive]}>
+      <Icon glyph={TONES[tone].glyph} color={TONES[tone].ink} size={20} />
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          onPress={() => {
+            Toast.hide()
+            action.onPress()
+          }}
+        />
+      )}
+    </View>
+  )
+}
+
+const config: ToastConfig = {
+  card: ({ props, isVisible }) =>
+    isVisible && <ToastCard {...(props as ToastContent)} />
+}
+
+/** A brief notice. An error that the user must act on belongs in a `Notice`. */
+export const toast = (
+  message: string,
+  options: Omit<ToastContent, 'message'> = {}
+): void =>
+  Toast.show({
+    type: 'card',
+    visibilityTime: options.action || options.tone === 'error' ? 6000 : 2500,
+    props: { message, ...options }
+  })
+
+export const toastError = (error: unknown): void =>
+  toast(errorText(error), { tone: 'error' })
+
+export const ToastOutlet = (): ReactElement => (
+  <Toast
+    config={config}
+    topOffset={useSafeAreaInsets().top + 64}
+    swipeable={false}
+  />
+)
