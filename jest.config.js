@@ -1,29 +1,27 @@
+const preset = require('@react-native/jest-preset')
+
 const { rootedImport } = require('./scripts/sourceRoots.cjs')
 
-const shared = {
-  roots: ['<rootDir>/src'],
-  moduleNameMapper: { [rootedImport.source]: '<rootDir>/src/$1' }
-}
-
 module.exports = {
-  projects: [
-    {
-      ...shared,
-      displayName: 'logic',
-      testMatch: ['**/*.spec.ts'],
-      moduleFileExtensions: [
-        'native.ts',
-        'ts',
-        'tsx',
-        'js',
-        'mjs',
-        'json',
-        'node'
-      ],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
-      transformIgnorePatterns: [
-        'node_modules/(?!(jsts|uuid|pbf|flatbush|flatqueue|mime|d3-.*|@noble|hyparquet.*|flatgeobuf)/)'
-      ]
-    }
-  ]
+  ...preset,
+  roots: ['<rootDir>/src', '<rootDir>/__mocks__'],
+  testMatch: ['**/*.spec.ts?(x)'],
+  moduleFileExtensions: ['ts', 'tsx', 'js', 'mjs', 'cjs', 'json', 'node'],
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    [rootedImport.source]: '<rootDir>/src/$1'
+  },
+  resolver: '<rootDir>/scripts/jest/resolver.cjs',
+  transform: {
+    '/node_modules/(?!.*react-n(ative|avigation)).*\\.m?js$':
+      '<rootDir>/scripts/jest/libraryTransformer.cjs',
+    '/node_modules/lucide-react-native/.*\\.m?js$':
+      '<rootDir>/scripts/jest/libraryTransformer.cjs',
+    '\\.(m?js|tsx?)$': '<rootDir>/scripts/jest/babelTransformer.cjs',
+    '\\.(png|jpg|ttf)$':
+      require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
+  },
+  transformIgnorePatterns: [],
+  setupFilesAfterEnv: ['<rootDir>/src/tests/setup.ts'],
+  testTimeout: 60_000
 }

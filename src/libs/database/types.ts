@@ -33,7 +33,10 @@ export interface Database extends Queryable {
   close: () => Promise<void>
 }
 
-/** Paths are relative to the app's data folder. A database is reached only through this store. */
+/**
+ * Paths are relative to the app's data folder. A database is reached only through this store,
+ * is named `*.sqlite` or `*.gpkg`, and is never put in the place of another.
+ */
 export interface DatabaseStore {
   /** Gives the same connection to every caller. Fails on a missing file unless `create` is set. */
   open: (path: string, options?: { create?: boolean }) => Promise<Database>
@@ -46,6 +49,11 @@ export interface DatabaseStore {
   exportFile: (path: string, filePath: string) => Promise<void>
   /** Makes a database from a plain file of the file store. */
   importFile: (filePath: string, path: string) => Promise<void>
+  /** While `use` runs, the main file holds every earlier commit and does not change. Saves go on. */
+  whileFrozen: <Result>(
+    path: string,
+    use: () => Promise<Result>
+  ) => Promise<Result>
   /** Closes and deletes the database at `path`, or every one under that folder. */
   remove: (path: string) => Promise<void>
 }
