@@ -1,0 +1,7 @@
+import { device } from '/tests/device'
+
+export default {
+  setString: (text: string) => {
+    device.clipboard = text
+  }
+}

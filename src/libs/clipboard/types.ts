@@ -1,0 +1,3 @@
+export interface TextClipboard {
+  copy: (text: string) => Promise<void>
+}

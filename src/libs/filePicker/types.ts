@@ -1,0 +1,14 @@
+import type { NamedFile } from '/libs/files/types'
+
+export interface FilePicker {
+  /**
+   * Copies the chosen files into staging, and is empty if the user backs out. Any kind of file can
+   * be chosen, since systems know few GIS types. In the browser, call it straight from a press.
+   */
+  pick: (options?: {
+    /** True unless set. */
+    multiple?: boolean
+    /** The choice is made and the copy begins, which takes a while for a large file. */
+    onChosen?: () => void
+  }) => Promise<NamedFile[]>
+}

@@ -1,0 +1,20 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake
+} from '@sayem314/react-native-keep-awake'
+
+import type { KeepAwake } from './types'
+
+const holds = new Set<symbol>()
+
+export const keepAwake: KeepAwake = {
+  hold: () => {
+    const hold = Symbol()
+    holds.add(hold)
+    activateKeepAwake()
+    return () => {
+      holds.delete(hold)
+      if (holds.size === 0) deactivateKeepAwake()
+    }
+  }
+}
