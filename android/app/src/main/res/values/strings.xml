@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GisMap</string>
+    <string name="app_name">GIS Map</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0061c8</color>
+</resources>

@@ -1,0 +1,13 @@
+// Fills build/phone-assets with what both phone apps carry. Gradle and Xcode run this on every build.
+import { execFileSync } from 'node:child_process'
+import { cpSync, rmSync } from 'node:fs'
+
+const STAGE = 'build/phone-assets'
+
+rmSync(STAGE, { recursive: true, force: true })
+execFileSync(process.execPath, ['scripts/buildEnginePage.mjs'], {
+  stdio: 'inherit'
+})
+for (const folder of ['map', 'fonts']) {
+  cpSync(`src/assets/${folder}`, `${STAGE}/${folder}`, { recursive: true })
+}
