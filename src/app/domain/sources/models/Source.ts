@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { tileSetSchema } from '/geo/tiles/TileSet'
+
 export const sourceSchema = z.object({
   id: z.uuid(),
   type: z.enum([
@@ -23,6 +25,9 @@ export const sourceSchema = z.object({
   format: z.string(),
   /** Names alone: the values live in the secure store. */
   headers: z.array(z.string()),
+  /** Set on a source of map tiles. */
+  tiles: tileSetSchema.optional(),
+  /** A file of the project's own, relative to its folder. */
   cachedPath: z.string().nullable(),
   status: z.enum(['loading', 'ready', 'error']),
   error: z.string().nullable()
