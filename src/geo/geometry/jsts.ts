@@ -1,5 +1,6 @@
 import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js'
 import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js'
+import GeoJSONWriter from 'jsts/org/locationtech/jts/io/GeoJSONWriter.js'
 
 import type { Geometry } from '/geo/types'
 
@@ -12,6 +13,7 @@ export interface JstsGeometry {
 }
 
 const reader = new GeoJSONReader(new GeometryFactory())
+const writer = new GeoJSONWriter()
 
 /** Only x and y go in: JSTS cannot read a position with M, and drops a Z of 0. */
 export const toJsts = (geometry: Geometry): JstsGeometry =>
@@ -20,3 +22,9 @@ export const toJsts = (geometry: Geometry): JstsGeometry =>
       position.length > 2 ? position.slice(0, 2) : position
     )
   ) as JstsGeometry
+
+export const fromJsts = (geometry: JstsGeometry): Geometry =>
+  writer.write(geometry) as Geometry
+
+/** In the square of the geometry's own unit. */
+export const planarArea = (geometry: Geometry): number => toJsts(geometry).getArea()

@@ -1,18 +1,7 @@
 import type { Geometry, Position } from '/geo/types'
+import { polygon, square } from '/tests/shapes'
 
 import { validateGeometry } from './validateGeometry'
-
-const square = (x: number, y: number, side: number): Position[] => [
-  [x, y],
-  [x + side, y],
-  [x + side, y + side],
-  [x, y + side],
-  [x, y]
-]
-const polygon = (...coordinates: Position[][]): Geometry => ({
-  type: 'Polygon',
-  coordinates
-})
 
 it.each<[string, Geometry]>([
   ['a point', { type: 'Point', coordinates: [1, 2] }],
