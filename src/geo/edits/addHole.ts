@@ -1,12 +1,25 @@
 import { partsOf } from '/geo/geometry/paths'
-import { assertValid, GeometryProblem, validateGeometry } from '/geo/geometry/validateGeometry'
+import {
+  assertValid,
+  GeometryProblem,
+  validateGeometry
+} from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
 
 import { restoreOrdinates } from './ordinates'
-import { closeRing, type Refusal, refuseIf, replaceAt, singleShape, withParts } from './parts'
+import {
+  closeRing,
+  type Refusal,
+  refuseIf,
+  replaceAt,
+  singleShape,
+  withParts
+} from './parts'
 
 export const whyNotAddHole = (geometry: Geometry): Refusal =>
-  partsOf(geometry).some(part => part.kind === 'polygon') ? null : 'editing.refused.onlyPolygons'
+  partsOf(geometry).some(part => part.kind === 'polygon')
+    ? null
+    : 'editing.refused.onlyPolygons'
 
 /** Cuts the hole in whichever part holds all of it. */
 export const addHole = (geometry: Geometry, vertices: Position[]): Geometry => {

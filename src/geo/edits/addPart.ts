@@ -1,5 +1,9 @@
 import { partsOf } from '/geo/geometry/paths'
-import { assertValid, GeometryProblem, validateGeometry } from '/geo/geometry/validateGeometry'
+import {
+  assertValid,
+  GeometryProblem,
+  validateGeometry
+} from '/geo/geometry/validateGeometry'
 import type { Geometry } from '/geo/types'
 
 import { restoreOrdinates } from './ordinates'

@@ -7,6 +7,10 @@ import { changeVertices, type VertexRef } from './parts'
 export const insertVertex = (geometry: Geometry, ref: VertexRef): Geometry =>
   changeVertices(geometry, ref, vertices => {
     const next = ref.index + 1
-    const midpoint = interpolate(vertices[ref.index]!, vertices[next % vertices.length]!, 0.5)
+    const midpoint = interpolate(
+      vertices[ref.index]!,
+      vertices[next % vertices.length]!,
+      0.5
+    )
     return vertices.slice(0, next).concat([midpoint], vertices.slice(next))
   })

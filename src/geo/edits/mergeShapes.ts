@@ -16,7 +16,8 @@ export const whyNotMerge = (geometries: Geometry[]): Refusal => {
 const attach = (line: Position[], other: Position[]): Position[] | null => {
   for (const next of [other, [...other].reverse()]) {
     if (isSamePlace(line.at(-1)!, next[0]!)) return line.concat(next.slice(1))
-    if (isSamePlace(line[0]!, next.at(-1)!)) return next.slice(0, -1).concat(line)
+    if (isSamePlace(line[0]!, next.at(-1)!))
+      return next.slice(0, -1).concat(line)
   }
   return null
 }
@@ -46,6 +47,9 @@ export const mergeShapes = (geometries: Geometry[]): Geometry => {
 
   if (parts[0]!.kind === 'point') return withParts(first, parts)
   if (parts[0]!.kind === 'line') return withParts(first, joinLines(parts))
-  const polygons = parts.map((part): Geometry => ({ type: 'Polygon', coordinates: part.paths }))
+  const polygons = parts.map((part): Geometry => ({
+    type: 'Polygon',
+    coordinates: part.paths
+  }))
   return restoreOrdinates(withParts(first, unionOf(polygons)), geometries)
 }

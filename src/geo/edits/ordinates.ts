@@ -5,7 +5,9 @@ import type { Geometry, Position } from '/geo/types'
 
 /** `position`, with the Z and M that it lacks taken from `donor`. */
 export const fillOrdinates = (position: Position, donor: Position): Position =>
-  position.length >= donor.length ? position : [...position, ...donor.slice(position.length)]
+  position.length >= donor.length
+    ? position
+    : [...position, ...donor.slice(position.length)]
 
 const nearestOnPaths = (paths: Position[][], position: Position): Position => {
   let best = { distance: Infinity, position }
@@ -13,7 +15,8 @@ const nearestOnPaths = (paths: Position[][], position: Position): Position => {
     path.forEach((start, index) => {
       const end = path[index + 1] ?? start
       const { distance, share } = nearestOnSegment(position, start, end)
-      if (distance < best.distance) best = { distance, position: interpolate(start, end, share) }
+      if (distance < best.distance)
+        best = { distance, position: interpolate(start, end, share) }
     })
   }
   return best.position
@@ -23,17 +26,28 @@ const nearestOnPaths = (paths: Position[][], position: Position): Position => {
  * Gives Z and M to the positions of `shape` that lack them: exactly those of a source's vertex
  * in the same place, and otherwise those of the nearest place on the sources' edges.
  */
-export const restoreOrdinates = (shape: Geometry, sources: Geometry[]): Geometry => {
+export const restoreOrdinates = (
+  shape: Geometry,
+  sources: Geometry[]
+): Geometry => {
   const paths = sources.flatMap(pathsOf)
   const dimensions = paths[0]?.[0]?.length ?? 2
   if (dimensions === 2) return shape
 
   const keyOf = (position: Position): string => `${position[0]} ${position[1]}`
   // Reversed, so that the first source wins where several share a vertex.
-  const known = new Map(paths.flat().reverse().map(position => [keyOf(position), position]))
+  const known = new Map(
+    paths
+      .flat()
+      .reverse()
+      .map(position => [keyOf(position), position])
+  )
   return mapPositions(shape, position =>
     position.length >= dimensions
       ? position
-      : fillOrdinates(position, known.get(keyOf(position)) ?? nearestOnPaths(paths, position))
+      : fillOrdinates(
+          position,
+          known.get(keyOf(position)) ?? nearestOnPaths(paths, position)
+        )
   )
 }

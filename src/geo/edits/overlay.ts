@@ -10,10 +10,16 @@ import type { Geometry, Position } from '/geo/types'
 // Polygon overlays in the plane. Results have x and y alone; `restoreOrdinates` gives back the rest.
 
 const polygonsOf = (result: JstsGeometry): Part[] =>
-  result.isEmpty() ? [] : partsOf(fromJsts(result)).filter(part => part.kind === 'polygon')
+  result.isEmpty()
+    ? []
+    : partsOf(fromJsts(result)).filter(part => part.kind === 'polygon')
 
 export const unionOf = (polygons: Geometry[]): Part[] =>
-  polygonsOf(polygons.map(toJsts).reduce((sum, next) => Overlay.union(sum, next) as JstsGeometry))
+  polygonsOf(
+    polygons
+      .map(toJsts)
+      .reduce((sum, next) => Overlay.union(sum, next) as JstsGeometry)
+  )
 
 export const differenceOf = (polygon: Geometry, others: Geometry[]): Part[] =>
   polygonsOf(
@@ -36,6 +42,8 @@ export const facesOf = (polygon: Geometry, line: Position[]): Part[] => {
   const faces = polygonizer.getPolygons() as { toArray: () => JstsGeometry[] }
   return faces
     .toArray()
-    .filter(face => PointInArea.isContained(InteriorPointArea.getInteriorPoint(face), whole))
+    .filter(face =>
+      PointInArea.isContained(InteriorPointArea.getInteriorPoint(face), whole)
+    )
     .flatMap(polygonsOf)
 }

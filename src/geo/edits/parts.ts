@@ -26,9 +26,13 @@ export const singleShape = ({ kind, paths }: Part): Geometry => {
 /** A geometry of these parts. It stays multi-part if `like` was, and becomes so if it must. */
 export const withParts = (like: Geometry, parts: Part[]): Geometry => {
   const { kind } = parts[0]!
-  if (like.type === 'GeometryCollection' || parts.some(part => part.kind !== kind))
+  if (
+    like.type === 'GeometryCollection' ||
+    parts.some(part => part.kind !== kind)
+  )
     return { type: 'GeometryCollection', geometries: parts.map(singleShape) }
-  if (parts.length === 1 && !like.type.startsWith('Multi')) return singleShape(parts[0]!)
+  if (parts.length === 1 && !like.type.startsWith('Multi'))
+    return singleShape(parts[0]!)
 
   const paths = parts.map(part => part.paths)
   if (kind === 'polygon') return { type: 'MultiPolygon', coordinates: paths }
@@ -37,7 +41,11 @@ export const withParts = (like: Geometry, parts: Part[]): Geometry => {
     : { type: 'MultiPoint', coordinates: paths.flat(2) }
 }
 
-export const replaceAt = <Item>(items: Item[], index: number, item: Item): Item[] => {
+export const replaceAt = <Item>(
+  items: Item[],
+  index: number,
+  item: Item
+): Item[] => {
   const copy = items.slice()
   copy[index] = item
   return copy
@@ -51,7 +59,8 @@ export const verticesOf = ({ kind, paths }: Part, path: number): Position[] => {
   const positions = paths[path]!
   const [first, last] = [positions[0], positions.at(-1)]
   // An imported ring can be open, and then its last position is a vertex.
-  const isClosed = kind === 'polygon' && first?.[0] === last?.[0] && first?.[1] === last?.[1]
+  const isClosed =
+    kind === 'polygon' && first?.[0] === last?.[0] && first?.[1] === last?.[1]
   return isClosed ? positions.slice(0, -1) : positions
 }
 
@@ -59,11 +68,16 @@ export const vertexAt = (geometry: Geometry, ref: VertexRef): Position =>
   partsOf(geometry)[ref.part]!.paths[ref.path]![ref.index]!
 
 /** The vertices before and after one, which the end of a line lacks. */
-export const adjacentVertices = (geometry: Geometry, ref: VertexRef): Position[] => {
+export const adjacentVertices = (
+  geometry: Geometry,
+  ref: VertexRef
+): Position[] => {
   const part = partsOf(geometry)[ref.part]!
   const vertices = verticesOf(part, ref.path)
   const wrap = (index: number): number =>
-    part.kind === 'polygon' ? (index + vertices.length) % vertices.length : index
+    part.kind === 'polygon'
+      ? (index + vertices.length) % vertices.length
+      : index
   return [ref.index - 1, ref.index + 1]
     .map(index => vertices[wrap(index)])
     .filter(vertex => vertex !== undefined)

@@ -4,18 +4,37 @@ import { partsOf, pathsOf } from '/geo/geometry/paths'
 import { assertValid } from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
 
-import { type Crossing, crossingsOf, overshoot, verticesBetween, withoutRepeats } from './crossings'
+import {
+  type Crossing,
+  crossingsOf,
+  overshoot,
+  verticesBetween,
+  withoutRepeats
+} from './crossings'
 import { restoreOrdinates } from './ordinates'
-import { changeVertices, closeRing, isAllOfKind, type Refusal, refuseIf } from './parts'
+import {
+  changeVertices,
+  closeRing,
+  isAllOfKind,
+  type Refusal,
+  refuseIf
+} from './parts'
 
 export const whyNotReshape = (geometry: Geometry): Refusal =>
   isAllOfKind(geometry, 'point') ? 'editing.refused.notPoints' : null
 
 const ringArea = (vertices: Position[]): number =>
-  vertices.length < 3 ? 0 : planarArea({ type: 'Polygon', coordinates: [closeRing(vertices)] })
+  vertices.length < 3
+    ? 0
+    : planarArea({ type: 'Polygon', coordinates: [closeRing(vertices)] })
 
 /** The path's new vertices, once `line` replaces the stretch between its first and last crossing. */
-const reroute = (path: Position[], line: Position[], crossings: Crossing[], isRing: boolean): Position[] => {
+const reroute = (
+  path: Position[],
+  line: Position[],
+  crossings: Crossing[],
+  isRing: boolean
+): Position[] => {
   const alongLine = [...crossings].sort((a, b) => a.alongLine - b.alongLine)
   const [enter, leave] = [alongLine[0]!, alongLine.at(-1)!]
   const drawn = withoutRepeats([
@@ -34,7 +53,9 @@ const reroute = (path: Position[], line: Position[], crossings: Crossing[], isRi
 
   // The line divides a ring in two, and the side that encloses more is the one that stays.
   const outer = rerouted.slice(0, -1)
-  const inner = verticesBetween(path, from.alongPath, to.alongPath).concat(detour.reverse())
+  const inner = verticesBetween(path, from.alongPath, to.alongPath).concat(
+    detour.reverse()
+  )
   return ringArea(outer) >= ringArea(inner) ? outer : inner
 }
 
@@ -53,7 +74,10 @@ export const reshape = (geometry: Geometry, line: Position[]): Geometry => {
       if (crossings.length < 2) continue
 
       const vertices = reroute(positions, blade, crossings, isRing)
-      const result = restoreOrdinates(changeVertices(geometry, { part, path }, () => vertices), [geometry])
+      const result = restoreOrdinates(
+        changeVertices(geometry, { part, path }, () => vertices),
+        [geometry]
+      )
       assertValid(result)
       return result
     }

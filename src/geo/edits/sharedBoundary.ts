@@ -1,5 +1,10 @@
 import { isSamePlace, type Part, partsOf } from '/geo/geometry/paths'
-import { interpolate, mayTouchBox, nearestOnSegment, roundingTolerance } from '/geo/geometry/segments'
+import {
+  interpolate,
+  mayTouchBox,
+  nearestOnSegment,
+  roundingTolerance
+} from '/geo/geometry/segments'
 import { FEWEST_VERTICES } from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
 
@@ -33,9 +38,16 @@ const withNode = (path: Position[], place: Position): Position[] | null => {
 
   for (let next = 1; next < path.length; next++) {
     if (!mayTouchBox(path[next - 1]!, path[next]!, box)) continue
-    const { share, distance } = nearestOnSegment(place, path[next - 1]!, path[next]!)
+    const { share, distance } = nearestOnSegment(
+      place,
+      path[next - 1]!,
+      path[next]!
+    )
     if (distance > tolerance) continue
-    const node = fillOrdinates([x, y], interpolate(path[next - 1]!, path[next]!, share))
+    const node = fillOrdinates(
+      [x, y],
+      interpolate(path[next - 1]!, path[next]!, share)
+    )
     return path.slice(0, next).concat([node], path.slice(next))
   }
   return null
@@ -45,17 +57,33 @@ const withNode = (path: Position[], place: Position): Position[] | null => {
  * Moves the neighbour's vertex at `from`, first adding one where `from` lies on an edge.
  * `pins` are the moved vertex's own neighbours: the boundary stays put beyond them.
  */
-export const followMove = (neighbour: Geometry, from: Position, to: Position, pins: Position[]): Geometry =>
+export const followMove = (
+  neighbour: Geometry,
+  from: Position,
+  to: Position,
+  pins: Position[]
+): Geometry =>
   changePaths(neighbour, path => {
     const noded = withNode(path, from)
     if (!noded) return path
     return pins
-      .reduce<Position[]>((pinned, pin) => withNode(pinned, pin) ?? pinned, noded)
-      .map(vertex => (isSamePlace(vertex, from) ? fillOrdinates(to.slice(0, 2), vertex) : vertex))
+      .reduce<Position[]>(
+        (pinned, pin) => withNode(pinned, pin) ?? pinned,
+        noded
+      )
+      .map(vertex =>
+        isSamePlace(vertex, from)
+          ? fillOrdinates(to.slice(0, 2), vertex)
+          : vertex
+      )
   })
 
 /** Deletes the neighbour's vertex at `place`, if it shares the edges on both sides of it. */
-export const followDelete = (neighbour: Geometry, place: Position, pins: Position[]): Geometry =>
+export const followDelete = (
+  neighbour: Geometry,
+  place: Position,
+  pins: Position[]
+): Geometry =>
   changePaths(neighbour, (path, part, pathIndex) => {
     const vertices = verticesOf(part, pathIndex)
     const index = vertices.findIndex(vertex => isSamePlace(vertex, place))
@@ -65,7 +93,8 @@ export const followDelete = (neighbour: Geometry, place: Position, pins: Positio
     const sides = isRing
       ? [vertices.at(index - 1), vertices[(index + 1) % vertices.length]]
       : [vertices[index - 1], vertices[index + 1]]
-    if (!sides.every(side => side && pins.some(pin => isSamePlace(pin, side)))) return path
+    if (!sides.every(side => side && pins.some(pin => isSamePlace(pin, side))))
+      return path
 
     const rest = vertices.filter((_, other) => other !== index)
     return isRing ? closeRing(rest) : rest

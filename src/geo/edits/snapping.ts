@@ -1,5 +1,10 @@
 import { isSamePlace, pathsOf } from '/geo/geometry/paths'
-import { distanceBetween, interpolate, mayTouchBox, nearestOnSegment } from '/geo/geometry/segments'
+import {
+  distanceBetween,
+  interpolate,
+  mayTouchBox,
+  nearestOnSegment
+} from '/geo/geometry/segments'
 import type { Box, Geometry, Position } from '/geo/types'
 
 /** A stored edge, and where its ends are on screen. A point is an edge with both ends alike. */
@@ -28,20 +33,33 @@ export const edgesInBox = <Origin>(
   const edges: SnapEdge<Origin>[] = []
   for (const path of pathsOf(geometry)) {
     let previous: SnapEdge<Origin> | undefined
-    for (let index = Math.min(1, path.length - 1); index >= 0 && index < path.length; index++) {
+    for (
+      let index = Math.min(1, path.length - 1);
+      index >= 0 && index < path.length;
+      index++
+    ) {
       const end = path[index]!
       const start = path[index - 1] ?? end
       if (!mayTouchBox(start, end, box)) continue
-      const startOnScreen = previous?.end === start ? previous.endOnScreen : toScreen(start)
-      previous = { origin, start, end, startOnScreen, endOnScreen: toScreen(end) }
+      const startOnScreen =
+        previous?.end === start ? previous.endOnScreen : toScreen(start)
+      previous = {
+        origin,
+        start,
+        end,
+        startOnScreen,
+        endOnScreen: toScreen(end)
+      }
       edges.push(previous)
     }
   }
   return edges
 }
 
-export const touchesPlace = <Origin>(edge: SnapEdge<Origin>, place: Position): boolean =>
-  isSamePlace(edge.start, place) || isSamePlace(edge.end, place)
+export const touchesPlace = <Origin>(
+  edge: SnapEdge<Origin>,
+  place: Position
+): boolean => isSamePlace(edge.start, place) || isSamePlace(edge.end, place)
 
 /** The nearest vertex within `radius` screen points, or failing that the nearest edge. */
 export const findSnap = <Origin>(
@@ -49,12 +67,25 @@ export const findSnap = <Origin>(
   point: Position,
   radius: number
 ): Snap<Origin> | null => {
-  const box = [point[0]! - radius, point[1]! - radius, point[0]! + radius, point[1]! + radius]
-  const best: Record<'vertex' | 'edge', { distance: number; snap: Snap<Origin> | null }> = {
+  const box = [
+    point[0]! - radius,
+    point[1]! - radius,
+    point[0]! + radius,
+    point[1]! + radius
+  ]
+  const best: Record<
+    'vertex' | 'edge',
+    { distance: number; snap: Snap<Origin> | null }
+  > = {
     vertex: { distance: radius, snap: null },
     edge: { distance: radius, snap: null }
   }
-  const offer = (to: 'vertex' | 'edge', edge: SnapEdge<Origin>, share: number, distance: number): void => {
+  const offer = (
+    to: 'vertex' | 'edge',
+    edge: SnapEdge<Origin>,
+    share: number,
+    distance: number
+  ): void => {
     if (distance >= best[to].distance) return
     const position = interpolate(edge.start, edge.end, share)
     best[to] = { distance, snap: { to, origin: edge.origin, position } }
@@ -64,7 +95,11 @@ export const findSnap = <Origin>(
     if (!mayTouchBox(edge.startOnScreen, edge.endOnScreen, box)) continue
     offer('vertex', edge, 0, distanceBetween(point, edge.startOnScreen))
     offer('vertex', edge, 1, distanceBetween(point, edge.endOnScreen))
-    const { share, distance } = nearestOnSegment(point, edge.startOnScreen, edge.endOnScreen)
+    const { share, distance } = nearestOnSegment(
+      point,
+      edge.startOnScreen,
+      edge.endOnScreen
+    )
     offer('edge', edge, share, distance)
   }
   return best.vertex.snap ?? best.edge.snap

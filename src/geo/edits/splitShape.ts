@@ -8,7 +8,13 @@ import type { Geometry, Position } from '/geo/types'
 import { crossingsOf, overshoot, verticesBetween } from './crossings'
 import { restoreOrdinates } from './ordinates'
 import { facesOf } from './overlay'
-import { isAllOfKind, type Refusal, refuseIf, singleShape, withParts } from './parts'
+import {
+  isAllOfKind,
+  type Refusal,
+  refuseIf,
+  singleShape,
+  withParts
+} from './parts'
 
 export const whyNotSplit = (geometry: Geometry): Refusal =>
   isAllOfKind(geometry, 'point') ? 'editing.refused.notPoints' : null
@@ -17,7 +23,9 @@ const cutLine = (path: Position[], blade: Position[]): Part[] => {
   const last = path.length - 1
   const stops = [
     { alongPath: 0, position: path[0]! },
-    ...crossingsOf(path, blade).filter(({ alongPath }) => alongPath > 0 && alongPath < last),
+    ...crossingsOf(path, blade).filter(
+      ({ alongPath }) => alongPath > 0 && alongPath < last
+    ),
     { alongPath: last, position: path[last]! }
   ]
   return stops.slice(1).map((to, index) => {
@@ -41,10 +49,17 @@ const cutPart = (part: Part, blade: Position[]): Part[] => {
 const sizeOf = (part: Part): number =>
   part.kind === 'polygon'
     ? planarArea(singleShape(part))
-    : part.paths[0]!.reduce((sum, to, index, path) => sum + distanceBetween(path[index - 1] ?? to, to), 0)
+    : part.paths[0]!.reduce(
+        (sum, to, index, path) =>
+          sum + distanceBetween(path[index - 1] ?? to, to),
+        0
+      )
 
 /** The first shape is what the feature keeps: the largest piece of each part, and uncut parts. */
-export const splitShape = (geometry: Geometry, line: Position[]): Geometry[] => {
+export const splitShape = (
+  geometry: Geometry,
+  line: Position[]
+): Geometry[] => {
   refuseIf(whyNotSplit(geometry))
   assertValid({ type: 'LineString', coordinates: line })
   assertValid(geometry)
@@ -60,5 +75,7 @@ export const splitShape = (geometry: Geometry, line: Position[]): Geometry[] => 
   if (cutOff.length === 0) throw new UserError('editing.refused.splitMisses')
 
   const kept = piecesByPart.map(pieces => pieces[0]!)
-  return [kept, ...cutOff.map(piece => [piece])].map(parts => withParts(geometry, parts))
+  return [kept, ...cutOff.map(piece => [piece])].map(parts =>
+    withParts(geometry, parts)
+  )
 }

@@ -27,4 +27,5 @@ export const fromJsts = (geometry: JstsGeometry): Geometry =>
   writer.write(geometry) as Geometry
 
 /** In the square of the geometry's own unit. */
-export const planarArea = (geometry: Geometry): number => toJsts(geometry).getArea()
+export const planarArea = (geometry: Geometry): number =>
+  toJsts(geometry).getArea()

@@ -1,10 +1,16 @@
 import type { Position } from '/geo/types'
 
 /** The place a `share` (0 to 1) of the way along, with Z and M. The ends come back exactly. */
-export const interpolate = (start: Position, end: Position, share: number): Position => {
+export const interpolate = (
+  start: Position,
+  end: Position,
+  share: number
+): Position => {
   if (share === 0) return start
   if (share === 1) return end
-  return start.map((value, axis) => value + ((end[axis] ?? value) - value) * share)
+  return start.map(
+    (value, axis) => value + ((end[axis] ?? value) - value) * share
+  )
 }
 
 /** In the plane. */
@@ -21,7 +27,10 @@ export const nearestOnSegment = (
   const dy = end[1]! - start[1]!
   const px = point[0]! - start[0]!
   const py = point[1]! - start[1]!
-  const share = Math.max(0, Math.min(1, (px * dx + py * dy) / (dx * dx + dy * dy) || 0))
+  const share = Math.max(
+    0,
+    Math.min(1, (px * dx + py * dy) / (dx * dx + dy * dy) || 0)
+  )
   return { share, distance: Math.hypot(px - share * dx, py - share * dy) }
 }
 
@@ -30,7 +39,11 @@ export const roundingTolerance = (position: Position): number =>
   1e-14 * Math.max(1, Math.abs(position[0]!), Math.abs(position[1]!))
 
 /** A cheap first test: whether the segment's bounding box meets this one. */
-export const mayTouchBox = (start: Position, end: Position, box: readonly number[]): boolean =>
+export const mayTouchBox = (
+  start: Position,
+  end: Position,
+  box: readonly number[]
+): boolean =>
   (start[0]! >= box[0]! || end[0]! >= box[0]!) &&
   (start[1]! >= box[1]! || end[1]! >= box[1]!) &&
   (start[0]! <= box[2]! || end[0]! <= box[2]!) &&
