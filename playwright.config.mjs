@@ -1,0 +1,16 @@
+import os from 'node:os'
+
+import { defineConfig } from '@playwright/test'
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/serve.mjs',
+  fullyParallel: true,
+  workers:
+    Number(process.env.E2E_WORKERS) ||
+    Math.max(2, Math.floor(os.availableParallelism() * 0.75)),
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: 'list'
+})

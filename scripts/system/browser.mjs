@@ -1,0 +1,23 @@
+import { findOnPath, run } from './commands.mjs'
+import { ensureDebian } from './install.mjs'
+
+/** Undefined means Playwright's own Chromium. */
+export const browserPath = () =>
+  process.env.CHROMIUM_PATH ??
+  findOnPath('chromium', 'google-chrome', 'chromium-browser')
+
+export const ensureBrowser = () => {
+  if (browserPath() || ensureDebian('chromium')) return
+  run('npx', ['playwright', 'install', 'chromium'])
+}
+
+export const launchOptions = () => ({
+  executablePath: browserPath(),
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--no-first-run'
+  ]
+})
