@@ -23,3 +23,6 @@ export const errorText = (error: unknown): string =>
     : t('common.unexpectedError', {
         reason: error instanceof Error ? error.message : String(error)
       })
+
+/** For numbers and dates, which follow the device even where its language has no translation. */
+export const deviceLocale = new Intl.NumberFormat().resolvedOptions().locale

@@ -72,7 +72,7 @@ export const Sheet = ({
         )
       }}
     >
-      <View style={styles.head} {...(!wide && dragHandlers)}>
+      <View {...(!wide && dragHandlers)}>
         {!wide && <View style={styles.grip} />}
         <Header
           onClose={dock.onClose}

@@ -26,7 +26,7 @@ export const makeStyles = (colors: Colors) =>
       backgroundColor: colors.paper,
       boxShadow: FLOATING_SHADOW
     },
-    head: { userSelect: 'none' },
+
     grip: {
       alignSelf: 'center',
       width: 40,

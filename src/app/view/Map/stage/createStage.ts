@@ -1,0 +1,102 @@
+import { createRef, type ReactNode, type RefObject } from 'react'
+
+import type {
+  MapController,
+  MapInsets,
+  MapPress,
+  MapSource,
+  Viewport
+} from '/libs/map/types'
+import { createSignal, type Signal } from '/ui/signal'
+
+import { createPanelStack, type PanelStack } from './panelStack'
+
+/** From the bottom of the map to the top. */
+export const SLOTS = [
+  'basemap',
+  'layers',
+  'highlight',
+  'position',
+  'tools'
+] as const
+export type Slot = (typeof SLOTS)[number]
+
+/** Within a slot, a lower `order` is drawn first; equal ones keep their places. */
+export type OrderedSource = MapSource & { order?: number }
+
+type Contributions<Value> = Signal<Record<string, Value>>
+
+/** What the Map screen shares with the panels and companions that work on it. */
+export interface Stage {
+  mapRef: RefObject<MapController | null>
+  map: MapController
+  panels: PanelStack
+  settled: Signal<Viewport | null>
+  moving: Signal<{ viewport: Viewport; byUser: boolean } | null>
+  /** Counts the times that the map has finished drawing. */
+  idle: Signal<number>
+  insets: Signal<MapInsets>
+  size: Signal<{ width: number; height: number }>
+  sources: Contributions<{ slot: Slot; sources: OrderedSource[] }>
+  overlays: Contributions<ReactNode>
+  pressHandlers: Contributions<(press: MapPress) => void>
+}
+
+export const createStage = (): Stage => {
+  const mapRef = createRef<MapController>()
+  const settled = createSignal<Viewport | null>(null)
+  const insets = createSignal({ top: 0, right: 0, bottom: 0, left: 0 })
+
+  /** Waits for the map's first view, so that a panel may use it from the start. */
+  const withMap = <Result>(
+    act: (map: MapController) => Result | Promise<Result>
+  ): Promise<Result> =>
+    new Promise(resolve => {
+      const attempt = (): void => {
+        if (!mapRef.current || !settled.get()) return
+        stop()
+        resolve(act(mapRef.current))
+      }
+      const stop = settled.subscribe(attempt)
+      attempt()
+    })
+
+  return {
+    mapRef,
+    map: {
+      moveTo: (camera, options) =>
+        void withMap(map =>
+          map.moveTo(camera, { insets: insets.get(), ...options })
+        ),
+      fitBounds: (bounds, options) =>
+        void withMap(map =>
+          map.fitBounds(bounds, {
+            insets: withMargin(insets.get()),
+            maxZoom: 17,
+            ...options
+          })
+        ),
+      project: lonLat => withMap(map => map.project(lonLat)),
+      unproject: point => withMap(map => map.unproject(point)),
+      featuresAt: (...query) => withMap(map => map.featuresAt(...query))
+    },
+    panels: createPanelStack(),
+    settled,
+    moving: createSignal<ReturnType<Stage['moving']['get']>>(null),
+    idle: createSignal(0),
+    insets,
+    size: createSignal({ width: 0, height: 0 }),
+    sources: createSignal({}),
+    overlays: createSignal({}),
+    pressHandlers: createSignal({})
+  }
+}
+
+const FIT_MARGIN = 24
+
+const withMargin = ({ top, right, bottom, left }: MapInsets): MapInsets => ({
+  top: top + FIT_MARGIN,
+  right: right + FIT_MARGIN,
+  bottom: bottom + FIT_MARGIN,
+  left: left + FIT_MARGIN
+})
