@@ -20,17 +20,22 @@ export const transformFor = ({ proj }: Crs): Transform => {
   if (known) return known
 
   const converter = proj4(proj, WGS84.proj)
+  // Such grids as South Africa's count westward and southward.
+  const hasOwnAxes = proj.includes('+axis=')
   const transform: Transform = {
     isIdentity: false,
     toWgs84: position => [
-      ...converter.forward(position.slice(0, 2)),
+      ...converter.forward(position.slice(0, 2), hasOwnAxes),
       ...position.slice(2)
     ],
     fromWgs84: position => [
-      ...converter.inverse(position.slice(0, 2)),
+      ...converter.inverse(position.slice(0, 2), hasOwnAxes),
       ...position.slice(2)
     ]
   }
   transforms.set(proj, transform)
   return transform
 }
+
+export const isGeographic = ({ proj }: Crs): boolean =>
+  /\+proj=(longlat|latlong)\b/.test(proj)
