@@ -1,0 +1,54 @@
+import {
+  copyFileAssets,
+  MainBundlePath,
+  copyFile,
+  writeFile
+} from '@dr.pogodin/react-native-fs'
+import { Platform } from 'react-native'
+
+import contents from '/assets/map/contents.json'
+import { files } from '/libs/files'
+import { nativePath, vacateNativePath } from '/libs/files/nativePath'
+
+import { BUNDLED_FOLDER } from './basemap'
+
+const GLYPHS_PER_RANGE = 256
+const RANGE_COUNT = 256
+const INSTALLED = `${BUNDLED_FOLDER}/installed-${contents.version}`
+
+const copyOut = async (name: string): Promise<void> => {
+  const target = await vacateNativePath(`${BUNDLED_FOLDER}/${name}`)
+  await (Platform.OS === 'android'
+    ? copyFileAssets(`map/${name}`, target)
+    : copyFile(`${MainBundlePath}/map/${name}`, target))
+}
+
+const unbundledRanges = (): string[] =>
+  contents.fonts
+    .flatMap(font =>
+      Array.from({ length: RANGE_COUNT }, (_, index) => {
+        const first = index * GLYPHS_PER_RANGE
+        return `glyphs/${font}/${first}-${first + GLYPHS_PER_RANGE - 1}.pbf`
+      })
+    )
+    .filter(name => !contents.files.includes(name))
+
+/**
+ * Android crashes on an archive inside the app's package, so the map's files are copied out.
+ * Every other range of glyphs becomes an empty file, since a missing one blanks its whole source.
+ */
+export const installBundledAssets = async (): Promise<void> => {
+  if ((await files.size(INSTALLED)) !== null) return
+
+  await files.remove(BUNDLED_FOLDER)
+  for (const name of contents.files) await copyOut(name)
+  await Promise.all(
+    unbundledRanges().map(name =>
+      writeFile(nativePath(`${BUNDLED_FOLDER}/${name}`), '')
+    )
+  )
+  await files.write(INSTALLED, new Uint8Array())
+}
+
+export const fileUrl = (path: string): string =>
+  `file://${encodeURI(nativePath(path))}`

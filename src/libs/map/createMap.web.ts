@@ -1,0 +1,160 @@
+import 'maplibre-gl/dist/maplibre-gl.css'
+
+import {
+  MapLibreMap,
+  prewarm,
+  setWorkerCount,
+  setWorkerUrl
+} from 'maplibre-gl'
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url'
+
+import { longitudeNear } from '/geo/geometry/longitude'
+import type { LonLat } from '/geo/types'
+
+import { basemapSources, groundLayers } from './basemap'
+import { baseStyle } from './baseStyle'
+import { cameraControls, MAX_CAMERA_ZOOM } from './framing'
+import { mountedLayerIds, nextMounts } from './mounts'
+import { watchPresses } from './presses.web'
+import { BUNDLED_ASSETS, registerProtocols } from './protocols.web'
+import { type Scene, syncScene } from './syncScene.web'
+import type { MapController, MapViewProps, Viewport } from './types'
+import { squareAround, toViewport } from './viewport'
+
+setWorkerUrl(workerUrl)
+setWorkerCount(2)
+registerProtocols()
+prewarm()
+
+export interface BrowserMap {
+  controller: MapController
+  update: (props: MapViewProps) => void
+  remove: () => void
+}
+
+const viewportOf = (map: MapLibreMap): Viewport => {
+  const [southWest, northEast] = map.getBounds().toArray()
+  return toViewport({
+    center: map.getCenter().toArray(),
+    zoom: map.getZoom(),
+    pitch: map.getPitch(),
+    bearing: map.getBearing(),
+    bounds: [...southWest, ...northEast]
+  })
+}
+
+const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
+  ...cameraControls({
+    size: () => ({
+      width: map.getContainer().clientWidth,
+      height: map.getContainer().clientHeight
+    }),
+    camera: () => viewportOf(map).camera,
+    ease: ({ lon, lat, ...rest }, duration) =>
+      void map.easeTo({ ...rest, center: [lon, lat], duration })
+  }),
+  project: async ([lon, lat]) => {
+    const { x, y } = map.project([longitudeNear(lon, map.getCenter().lng), lat])
+    return [x, y]
+  },
+  unproject: async (point): Promise<LonLat> =>
+    map.unproject(point).wrap().toArray(),
+  featuresAt: async (point, radius, layerIds) => {
+    const layers = mountedLayerIds(scene().mounts, layerIds)
+    if (layers.length === 0) return []
+    return map
+      .queryRenderedFeatures(squareAround(point, radius), { layers })
+      .map(({ id, geometry, properties }) => ({
+        type: 'Feature',
+        id,
+        geometry,
+        properties
+      }))
+  }
+})
+
+export const createMap = (
+  container: HTMLElement,
+  firstProps: MapViewProps
+): BrowserMap => {
+  const { lon, lat, ...angles } = firstProps.initialCamera
+  const map = new MapLibreMap({
+    ...angles,
+    container,
+    center: [lon, lat],
+    style: baseStyle(BUNDLED_ASSETS),
+    minZoom: 0,
+    maxZoom: MAX_CAMERA_ZOOM,
+    attributionControl: false,
+    fadeDuration: 0,
+    validateStyle: import.meta.env.DEV,
+    // Like the phone's map, magnify a source's last tiles instead of cutting them up.
+    zoomLevelsToOverscale: undefined
+  })
+
+  let props = firstProps
+  let scene: Scene = { ground: [], mounts: [] }
+  let hasStyle = false
+
+  const show = (next: Scene): void => {
+    syncScene(map, scene, next)
+    scene = next
+  }
+  const showProps = (): void =>
+    show({
+      ground: groundLayers(props),
+      mounts: nextMounts(scene.mounts, [
+        ...basemapSources(props),
+        ...props.sources
+      ])
+    })
+  const retireReplaced = (isReady: (mountId: string) => boolean): void => {
+    const mounts = scene.mounts.filter(
+      ({ replacedBy }) => !replacedBy || !isReady(replacedBy)
+    )
+    if (mounts.length < scene.mounts.length) show({ ...scene, mounts })
+  }
+  const setBusy = (busy: boolean): void =>
+    container.setAttribute('aria-busy', String(busy))
+
+  setBusy(true)
+  map.once('style.load', () => {
+    hasStyle = true
+    showProps()
+    props.onSettle?.(viewportOf(map))
+  })
+  map.on('sourcedata', ({ tile, sourceId }) => {
+    if (tile) retireReplaced(id => id === sourceId && map.isSourceLoaded(id))
+  })
+  map.on('dataloading', () => setBusy(true))
+  map.on('movestart', () => setBusy(true))
+  map.on('idle', () => {
+    retireReplaced(() => true)
+    setBusy(false)
+    props.onIdle?.()
+  })
+  map.on('move', ({ originalEvent }) =>
+    props.onMove?.(viewportOf(map), originalEvent !== undefined)
+  )
+  map.on('moveend', () => props.onSettle?.(viewportOf(map)))
+  // A tile that fails is drawn as missing; whoever added its source reports why.
+  map.on('error', event => {
+    if (!('tile' in event)) console.error(event.error)
+  })
+  watchPresses(map, () => props)
+
+  return {
+    controller: controllerOf(map, () => scene),
+    update: next => {
+      const changed = (['sources', 'basemap', 'scheme'] as const).some(
+        key => next[key] !== props[key]
+      )
+      props = next
+      if (hasStyle && changed) showProps()
+    },
+    remove: () => {
+      if (hasStyle) show({ ground: [], mounts: [] })
+      map.remove()
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import { Camera, Layer, Map } from '@maplibre/maplibre-react-native'
+import { type ReactElement, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { BUNDLED_FOLDER, groundLayers } from './basemap'
+import { BASE_LAYER_ID, baseStyle } from './baseStyle'
+import { fileUrl } from './bundledAssets.native'
+import { MAX_CAMERA_ZOOM } from './framing'
+import { MountedSource } from './MountedSource.native'
+import { mountedLayerId } from './mounts'
+import type { MapViewProps } from './types'
+import { useNativeMap } from './useNativeMap.native'
+
+/** Fills its parent. */
+export const MapView = (props: MapViewProps): ReactElement => {
+  const { native, hasAssets, mounts, events } = useNativeMap(props)
+  // A new style would reload everything.
+  const [style] = useState(() => baseStyle(fileUrl(BUNDLED_FOLDER)))
+  const [{ lon, lat, ...angles }] = useState(props.initialCamera)
+  const [ground, grid] = groundLayers(props)
+
+  const topLayerBefore = (index: number): string =>
+    mounts
+      .slice(0, index)
+      .flatMap(mount => mount.layers.map(layer => mountedLayerId(mount, layer)))
+      .pop() ?? grid.id
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => (native.size = nativeEvent.layout)}
+    >
+      {hasAssets && (
+        <Map
+          ref={map => void (native.map = map)}
+          testID="map"
+          mapStyle={style}
+          attribution={false}
+          logo={false}
+          compass={false}
+          scaleBar={false}
+          {...events}
+        >
+          <Camera
+            ref={mover => void (native.mover = mover)}
+            initialViewState={{ ...angles, center: [lon, lat] }}
+            maxZoom={MAX_CAMERA_ZOOM}
+          />
+          <Layer {...ground} afterId={BASE_LAYER_ID} />
+          <Layer {...grid} afterId={ground.id} />
+          {mounts.map((mount, index) => (
+            <MountedSource
+              key={mount.mountId}
+              mount={mount}
+              below={topLayerBefore(index)}
+            />
+          ))}
+        </Map>
+      )}
+    </View>
+  )
+}
