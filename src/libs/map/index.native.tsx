@@ -1,4 +1,4 @@
-import { Camera, Layer, Map } from '@maplibre/maplibre-react-native'
+import { Camera, Layer, type LayerProps, Map } from '@maplibre/maplibre-react-native'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -15,7 +15,7 @@ import { useNativeMap } from './useNativeMap.native'
 export const MapView = (props: MapViewProps): ReactElement => {
   const { native, hasAssets, mounts, events } = useNativeMap(props)
   // A new style would reload everything.
-  const [style] = useState(() => baseStyle(fileUrl(BUNDLED_FOLDER)))
+  const [style] = useState(() => JSON.stringify(baseStyle(fileUrl(BUNDLED_FOLDER))))
   const [{ lon, lat, ...angles }] = useState(props.initialCamera)
   const [ground, grid] = groundLayers(props)
 
@@ -46,8 +46,8 @@ export const MapView = (props: MapViewProps): ReactElement => {
             initialViewState={{ ...angles, center: [lon, lat] }}
             maxZoom={MAX_CAMERA_ZOOM}
           />
-          <Layer {...ground} afterId={BASE_LAYER_ID} />
-          <Layer {...grid} afterId={ground.id} />
+          <Layer {...(ground as LayerProps)} afterId={BASE_LAYER_ID} />
+          <Layer {...(grid as LayerProps)} afterId={ground.id} />
           {mounts.map((mount, index) => (
             <MountedSource
               key={mount.mountId}
