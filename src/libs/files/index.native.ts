@@ -79,6 +79,7 @@ export const files: FileStore = {
   move,
   copy,
   remove: removeNativePath,
+  hash: path => fs.hash(nativePath(path), 'sha256'),
   uri: async path => `file://${encodeURI(nativePath(path))}`,
   freeBytes: async () => (await fs.getFSInfo()).freeSpace
 }

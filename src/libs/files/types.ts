@@ -24,6 +24,8 @@ export interface FileStore {
   copy: (path: string, toPath: string) => Promise<void>
   /** Deletes a file or a whole folder. A missing one is no error. */
   remove: (path: string) => Promise<void>
+  /** SHA-256, in hexadecimal. */
+  hash: (path: string) => Promise<string>
   /** An address that `Image` can show. */
   uri: (path: string) => Promise<string>
   freeBytes: () => Promise<number>

@@ -1,0 +1,56 @@
+import { files } from '/libs/files'
+import { readBlob, writeBlob } from '/libs/files/webFiles'
+import { ownStorage } from '/libs/storageStatus/ownership'
+import { moveEntry, removeEntry } from '/workers/opfs'
+import { isPoolFolder, mainFileOfPool } from '/workers/poolFolder'
+
+import { type Backend, NO_WAL_MARK } from './backend'
+import { createDatabaseStore } from './store'
+import { callStorage, scanStorage } from './web/storageClient'
+
+let persistence: Promise<boolean> | undefined
+
+const exists: Backend['exists'] = async path => {
+  await ownStorage()
+  return isPoolFolder(path)
+}
+
+const connect: Backend['connect'] = async path => {
+  // Asked with the first data, not at start-up, since some browsers put the question to the user.
+  if (!(await exists(path))) persistence ??= navigator.storage.persist()
+  await callStorage('open', path)
+  return {
+    run: (sql, params) => callStorage('run', path, { sql, params }),
+    runAll: statements => callStorage('runAll', path, statements),
+    scan: (sql, params, signal) => scanStorage(path, { sql, params }, signal),
+    close: () => callStorage('close', path)
+  }
+}
+
+const toPlainFile: Backend['toPlainFile'] = async (path, filePath) => {
+  const { offset, bytes } = NO_WAL_MARK
+  const main = await mainFileOfPool(path)
+  const parts = [
+    main.slice(0, offset),
+    bytes,
+    main.slice(offset + bytes.length)
+  ]
+  await writeBlob(filePath, new Blob(parts))
+}
+
+const remove: Backend['remove'] = async path => {
+  if (await exists(path)) return removeEntry(path)
+  for (const { name } of await files.list(path)) await remove(`${path}/${name}`)
+}
+
+export const databases = createDatabaseStore({
+  connect,
+  exists,
+  move: moveEntry,
+  copy: async (path, toPath) =>
+    callStorage('fill', toPath, await mainFileOfPool(path)),
+  fromPlainFile: async (filePath, path) =>
+    callStorage('fill', path, await readBlob(filePath)),
+  toPlainFile,
+  remove
+})

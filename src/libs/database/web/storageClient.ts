@@ -1,0 +1,80 @@
+import { WorkerMessenger } from 'post-me'
+
+import { UserError } from '/errors/UserError'
+import { cancellable, throwIfCancelled } from '/libs/async/cancellable'
+import { delay } from '/libs/async/delay'
+import { createQueue } from '/libs/async/queue'
+import { type Call, createCaller } from '/workers/calls'
+
+import type { SqlRow, Statement } from '../types'
+import type { StorageMethods } from './storageMethods'
+import { trip } from './tripwire'
+
+/** How long other work waits for a scan to finish by itself. */
+const GRACE_MS = 40
+/** A scan that gave way starts again after this much quiet, so not between the steps of a save. */
+const QUIET_MS = 20
+
+const worker = new Worker(new URL('./storage.worker.ts', import.meta.url), {
+  type: 'module'
+})
+const storage = createCaller<StorageMethods>(new WorkerMessenger({ worker }))
+worker.addEventListener('error', () =>
+  storage.fail(new UserError('platform.storageStopped'))
+)
+
+const inScanTurn = createQueue()
+let isScanning = false
+let callsInFlight = 0
+let lastCallEndedAt = 0
+let graceTimer: ReturnType<typeof setTimeout> | undefined
+
+const stopScan = (): void => void trip().catch(() => undefined)
+
+/** Goes ahead of scans. */
+export const callStorage: Call<StorageMethods> = (name, ...args) => {
+  if (isScanning) graceTimer ??= setTimeout(stopScan, GRACE_MS)
+  callsInFlight++
+  return storage.call(name, ...args).finally(() => {
+    callsInFlight--
+    lastCallEndedAt = performance.now()
+  })
+}
+
+const attemptScan = async (
+  path: string,
+  statement: Statement,
+  signal?: AbortSignal
+): Promise<SqlRow[] | null> => {
+  throwIfCancelled(signal)
+  isScanning = true
+  signal?.addEventListener('abort', stopScan)
+  try {
+    return await storage.call('scan', path, statement)
+  } finally {
+    signal?.removeEventListener('abort', stopScan)
+    clearTimeout(graceTimer)
+    graceTimer = undefined
+    isScanning = false
+  }
+}
+
+const untilQuiet = async (): Promise<void> => {
+  do await delay(QUIET_MS)
+  while (callsInFlight > 0 || performance.now() - lastCallEndedAt < QUIET_MS)
+}
+
+const scanUntilDone = async (
+  path: string,
+  statement: Statement,
+  signal?: AbortSignal
+): Promise<SqlRow[]> => {
+  for (;;) {
+    const rows = await inScanTurn(() => attemptScan(path, statement, signal))
+    if (rows) return rows
+    await untilQuiet()
+  }
+}
+
+export const scanStorage: typeof scanUntilDone = (path, statement, signal) =>
+  cancellable(scanUntilDone(path, statement, signal), signal)

@@ -1,0 +1,1 @@
+export { storageStatus } from './ownership'
