@@ -22,6 +22,7 @@ module.exports = {
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
   },
   transformIgnorePatterns: [],
+  globalSetup: '<rootDir>/scripts/jest/globalSetup.cjs',
   setupFilesAfterEnv: ['<rootDir>/src/tests/setup.ts'],
   testTimeout: 60_000
 }

@@ -9,7 +9,12 @@ export interface SyncHandle {
   write: (bytes: Uint8Array, options: { at: number }) => number
   truncate: (size: number) => void
   getSize: () => number
+  flush: () => void
   close: () => void
+}
+
+declare const FileReaderSync: new () => {
+  readAsArrayBuffer: (blob: Blob) => ArrayBuffer
 }
 
 type FileHandle = FileSystemFileHandle & {
@@ -125,3 +130,7 @@ export const writeEntry = async (
     throw error
   }
 }
+
+/** In workers only. */
+export const readBlobSync = (blob: Blob): ArrayBuffer =>
+  new FileReaderSync().readAsArrayBuffer(blob)

@@ -53,6 +53,7 @@ export const openPooled = async (
     return {
       db,
       close: () => {
+        if (pool.isPaused()) return
         db.close()
         pool.pauseVfs()
       }

@@ -8,6 +8,8 @@ export interface JobOptions<Name extends JobName> {
 }
 
 export interface Engine {
+  /** Starts a worker ahead of the first job. */
+  warmUp: () => void
   /** Jobs that overlap run in separate workers, so ending one spares the others. */
   run: <Name extends JobName>(
     name: Name,

@@ -1,10 +1,6 @@
 // A worker that is inside SQLite hears no message, and shared memory needs headers that a plain
 // host does not send. But it can read a file, and the page can delete that file.
-import { fileAt, removeEntry } from '/workers/opfs'
-
-declare const FileReaderSync: new () => {
-  readAsArrayBuffer: (blob: Blob) => ArrayBuffer
-}
+import { fileAt, readBlobSync, removeEntry } from '/workers/opfs'
 
 const PATH = 'tripwire'
 
@@ -12,7 +8,7 @@ let wire: File | undefined
 
 export const isTripped = (): boolean => {
   try {
-    if (wire) new FileReaderSync().readAsArrayBuffer(wire)
+    if (wire) readBlobSync(wire)
   } catch {
     wire = undefined
   }

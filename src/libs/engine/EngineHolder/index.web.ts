@@ -1,0 +1,2 @@
+/** The browser starts its workers itself. */
+export const EngineHolder = (): null => null
