@@ -5,7 +5,7 @@ import { parentPort, workerData } from 'node:worker_threads'
 
 import { PortMessenger } from 'post-me'
 
-import { runJobInNode } from '/engine/host/node'
+import { runJobInNode } from '/engine/host/node/runJobInNode'
 import { serve } from '/workers/calls'
 import { ARRIVALS_FOLDER, type EngineMethods } from '/workers/engineProtocol'
 

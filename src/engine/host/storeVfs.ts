@@ -14,7 +14,7 @@ const storesByName = new Map<string, ByteStore>()
 let opened = 0
 
 /** Journals and temporary tables. */
-const memoryStore = (): ByteStore => {
+export const memoryStore = (): ByteStore => {
   let bytes = new Uint8Array(0)
   let size = 0
   return {
