@@ -23,7 +23,8 @@ export const nodeEnginePlatform: EnginePlatform = {
     return {
       dataUrl: null,
       messenger: {
-        postMessage: data => worker.postMessage(JSON.parse(JSON.stringify(data))),
+        postMessage: data =>
+          worker.postMessage(JSON.parse(JSON.stringify(data))),
         addMessageListener: listener => {
           const hear = (data: unknown): void =>
             listener({ data: JSON.parse(JSON.stringify(data)) } as MessageEvent)

@@ -108,7 +108,12 @@ export const databaseContract: Contract = {
       const db = await numbersAt(adapters, path)
       const isShared = db === (await databases.open(path))
       void db.close()
-      return [missing, existed, isShared, await sumIn(await databases.open(path))]
+      return [
+        missing,
+        existed,
+        isShared,
+        await sumIn(await databases.open(path))
+      ]
     },
     expected: ['failed', false, true, 3]
   },
@@ -187,7 +192,9 @@ export const slowScanContract: Contract = {
       const scan = outcomeOf(db.scan(ENDLESS, [], { signal: stop.signal }))
       for (const n of [10, 20, 30]) {
         await new Promise(resolve => setTimeout(resolve, 80))
-        await db.transaction(tx => tx.query(`INSERT INTO numbers VALUES (${n})`))
+        await db.transaction(tx =>
+          tx.query(`INSERT INTO numbers VALUES (${n})`)
+        )
       }
       stop.abort()
       return [await scan, await sumIn(db)]

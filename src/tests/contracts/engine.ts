@@ -44,7 +44,11 @@ export const engineContract: Contract = {
         onProgress: hear,
         onEvent: hear
       })
-      return [textOf(await adapters.files.read(staged.path)), staged.size, heard]
+      return [
+        textOf(await adapters.files.read(staged.path)),
+        staged.size,
+        heard
+      ]
     },
     expected: ['> cba', 5, [0.5, 'in']]
   },
@@ -102,7 +106,11 @@ export const engineContract: Contract = {
       const { outcome } = await startSpinning(adapters, stop.signal)
       const beside = await outcomeOf(runJob(adapters, 'create'))
       stop.abort()
-      return [beside, await outcome, await outcomeOf(runJob(adapters, 'create'))]
+      return [
+        beside,
+        await outcome,
+        await outcomeOf(runJob(adapters, 'create'))
+      ]
     },
     expected: ['done', 'cancelled', 'done']
   }

@@ -61,7 +61,7 @@ export const fillStore = async (
   content: ReadableStream<Uint8Array>
 ): Promise<void> => {
   const reader = content.getReader()
-  for (let offset = 0; ; ) {
+  for (let offset = 0; ;) {
     const { value } = await reader.read()
     if (!value) return
     store.write(value, offset)
