@@ -30,7 +30,7 @@ const choice = (
 
 const notes = (): FieldPlan => field('notes', 'longText')
 const numbered = (): FieldPlan =>
-  field('number', 'integer', { defaultKind: 'next' })
+  field('number', 'integer', { min: 0, defaultKind: 'next' })
 const collector = (): FieldPlan =>
   field('collector', 'text', { defaultKind: 'collector' })
 
