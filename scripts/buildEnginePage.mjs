@@ -24,6 +24,6 @@ export const buildEnginePage = ({ outDir, alias = [] }) =>
   })
 
 if (process.argv[1] === fileURLToPath(import.meta.url))
-  await buildEnginePage({
+  void buildEnginePage({
     outDir: path.join(sourceFolder, '../build/phone-assets/engine')
   })
