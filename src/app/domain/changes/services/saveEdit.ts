@@ -1,0 +1,87 @@
+import type { EditKind } from '/app/domain/changes/models/Edit'
+import { LAYER_ROW } from '/app/domain/changes/models/slots'
+import { announceDrafts, deleteDrafts } from '/app/domain/drafts/services/drafts'
+import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
+import type { LayerState } from '/app/domain/layers/models/LayerState'
+import { inLayerTransaction } from '/app/domain/layers/services/layerFile'
+import { readLayerState, writeSummary } from '/app/domain/layers/services/layerState'
+import { statementsOf } from '/app/domain/storage/services/sql'
+import type { Message } from '/errors/UserError'
+import { CHANGES_TABLE, EDITS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
+import type { Queryable, Statement } from '/libs/database/types'
+
+import { applyValues } from './applyValues'
+import { announceChange } from './changeEvents'
+import { editAuthor } from './editAuthor'
+import { revisionValues } from './logChanges'
+
+export interface EditOptions {
+  /** What History and Undo call this edit. */
+  label: Message
+  /** Removed in the same transaction. */
+  draftId?: string | string[]
+}
+
+/** An edit in the making. Its maker logs changes under `revision`, and writes no feature. */
+export interface OpenEdit {
+  tx: Queryable
+  /** As stored at this moment. */
+  state: LayerState
+  revision: number
+  time: string
+}
+
+export const openEdit = async (tx: Queryable): Promise<OpenEdit> => {
+  const state = await readLayerState(tx)
+  return { tx, state, revision: state.summary.revision + 1, time: new Date().toISOString() }
+}
+
+const pushUndo = (revision: number): Statement[] =>
+  statementsOf([
+    `DELETE FROM ${UNDO_TABLE} WHERE is_undone = 1`,
+    `INSERT INTO ${UNDO_TABLE} VALUES (${revision}, 0)`
+  ])
+
+/** Applies what was logged and signs it. An edit that logged nothing leaves no trace, and gives false. */
+export const closeEdit = async (
+  { tx, state, revision, time }: OpenEdit,
+  kind: EditKind,
+  { key, values }: Message
+): Promise<boolean> => {
+  const summary = await applyValues(tx, state, revisionValues(revision))
+  if (!summary) return false
+
+  const seq = summary.seq + 1
+  await tx.batch([
+    {
+      sql: `INSERT INTO ${EDITS_TABLE}
+        SELECT ${revision}, ?, ${seq}, ?, ?, ?, ?, count(DISTINCT fid), 1
+        FROM ${CHANGES_TABLE} WHERE revision = ${revision} AND fid <> ${LAYER_ROW}`,
+      params: [summary.replica, kind, JSON.stringify({ key, values }), time, editAuthor()]
+    },
+    writeSummary({ ...summary, revision, seq }),
+    ...(kind === 'edit' ? pushUndo(revision) : [])
+  ])
+  return true
+}
+
+export const announceEdit = ({ projectId, id }: LayerRef): void =>
+  announceChange({ topic: 'features', projectId, layerId: id })
+
+/** The features, their index, the log and the draft's removal, in one durable transaction. */
+export const saveEdit = async <Result>(
+  layer: LayerRef,
+  { label, draftId }: EditOptions,
+  log: (edit: OpenEdit) => Promise<Result>
+): Promise<Result> => {
+  const result = await inLayerTransaction(layer, async tx => {
+    const edit = await openEdit(tx)
+    const logged = await log(edit)
+    await closeEdit(edit, 'edit', label)
+    if (draftId) await tx.batch([deleteDrafts(draftId)])
+    return logged
+  })
+  announceEdit(layer)
+  if (draftId) announceDrafts(layer)
+  return result
+}

@@ -1,0 +1,1 @@
+export { discardDraft, listDrafts, saveDraft } from './drafts'

@@ -1,0 +1,187 @@
+import { v4 as uuid } from 'uuid'
+
+import { isFieldId } from '/app/domain/changes/models/slots'
+import { announceChange } from '/app/domain/changes/services/changeEvents'
+import type { Form } from '/app/domain/collecting/models/Form'
+import { checkFieldName, newFieldId } from '/app/domain/features/services/fieldNames'
+import type { FeatureLayer, Layer } from '/app/domain/layers/models/Layer'
+import type { LayerRecord, LayerRef } from '/app/domain/layers/models/LayerRecord'
+import { readProjectRecord, touchProject } from '/app/domain/projects/services/projectRecord'
+import type { Source } from '/app/domain/sources/models/Source'
+import { unmarkDiscard, writeOrDiscard } from '/app/domain/storage/services/discards'
+import { layerFilePath } from '/app/domain/storage/services/paths'
+import { projectDatabase } from '/app/domain/storage/services/projectFile'
+import { queryRow } from '/app/domain/storage/services/sql'
+import { inProjectTurn } from '/app/domain/storage/services/turns'
+import { type Style, styleSchema } from '/app/domain/styling/models/Style'
+import type { ImportedLayer } from '/engine/jobs/types/importing'
+import { WGS84 } from '/geo/crs/wgs84'
+import type { FieldDefinition } from '/geo/fields'
+import { FEATURE_TABLE } from '/geo/gpkg/layout'
+import { DRAFTS_TABLE } from '/geo/gpkg/logLayout'
+import { geoPackageSchema } from '/geo/gpkg/schema'
+import type { Crs, GeometryFamily } from '/geo/types'
+import { databases } from '/libs/database'
+import type { Queryable } from '/libs/database/types'
+import { t } from '/locales/translate'
+
+import { layerPath } from './layerFile'
+import { checkLayerName } from './updateLayer'
+import { readRecord, readRecords, writeRecord } from './layerRecords'
+import { layerTables } from './layerTables'
+import { readFeatureLayer, readLayer } from './readLayers'
+
+export interface NewFeatureLayer {
+  name: string
+  geometryFamily: GeometryFamily
+  crs?: Crs
+  hasZ?: boolean
+  /** Give ids (see `newFieldId`) when the form or the style names the fields. */
+  fields: (Omit<FieldDefinition, 'id'> & { id?: string })[]
+  form?: Form | null
+  style?: Style
+  parentLayerId?: string | null
+}
+
+export type NewSourceLayer = Pick<Layer, 'name' | 'kind' | 'source' | 'extent'> &
+  Partial<Pick<Layer, 'style' | 'opacity'>>
+
+type Description = Omit<ImportedLayer, 'name' | 'format' | 'database' | 'warnings'>
+
+/** Puts a layer on top. `writeFile` makes its file first, which a failure or a crash removes again. */
+const addLayer = (
+  projectId: string,
+  values: NewSourceLayer & Partial<LayerRecord>,
+  writeFile?: (path: string, replica: string) => Promise<void>
+): Promise<string> =>
+  inProjectTurn(projectId, async () => {
+    const id = uuid()
+    const name = checkLayerName(values.name)
+    const paths = writeFile ? [layerFilePath(projectId, id)] : []
+    const db = await projectDatabase(projectId)
+    const { replicaId } = await readProjectRecord(db)
+
+    await writeOrDiscard(db, paths, async () => {
+      for (const path of paths) await writeFile?.(path, replicaId)
+      await db.transaction(async tx => {
+        const top = (await readRecords(tx)).at(-1)
+        const record: LayerRecord = {
+          visible: true,
+          editable: Boolean(writeFile),
+          filter: null,
+          parentLayerId: null,
+          ...values,
+          id,
+          name,
+          opacity: values.opacity ?? 1,
+          style: values.style ?? styleSchema.parse({}),
+          order: (top?.order ?? -1) + 1,
+          fileId: writeFile ? id : null,
+          presence: 1,
+          removedAt: {},
+          versions: { name: {}, style: {} }
+        }
+        await tx.batch([writeRecord(record), touchProject(), ...paths.map(unmarkDiscard)])
+      })
+    })
+    announceChange({ topic: 'layers', projectId })
+    return id
+  })
+
+const addLayerTables = async (
+  tx: Queryable,
+  { fields, ...description }: Description,
+  replica: string,
+  form: Form | null
+): Promise<void> => {
+  const { srsId, lastId } = await queryRow<{ srsId: number; lastId: number }>(
+    tx,
+    `SELECT coalesce((SELECT srs_id FROM gpkg_geometry_columns), 0) AS srsId,
+      coalesce((SELECT max(fid) FROM ${FEATURE_TABLE}), 0) AS lastId`
+  )
+  const nextId = Math.max(lastId, 0) + 1
+  const summary = { ...description, srsId, replica, nextId, revision: 0, seq: 0, rebuiltAt: 0 }
+  await tx.batch(layerTables(summary, fields, form))
+}
+
+const fileSource = (uri: string, format: string): Source => ({
+  id: uuid(),
+  type: 'file',
+  uri,
+  format,
+  headers: [],
+  cachedPath: null,
+  status: 'ready',
+  error: null
+})
+
+const defineFields = (fields: NewFeatureLayer['fields']): FieldDefinition[] =>
+  fields.map(({ id = newFieldId(), name, type }, index) => {
+    if (!isFieldId(id)) throw new Error(`Not a field id: ${id}`)
+    return { id, type, name: checkFieldName(name, fields.slice(0, index)) }
+  })
+
+export const createFeatureLayer = async (
+  projectId: string,
+  { name, geometryFamily, crs = WGS84, hasZ = false, fields, form = null, style, parentLayerId = null }: NewFeatureLayer
+): Promise<FeatureLayer> => {
+  const description: Description = {
+    geometryFamily,
+    crs,
+    hasZ,
+    hasM: false,
+    fields: defineFields(fields),
+    featureCount: 0,
+    vertexCount: 0,
+    extent: null
+  }
+  const id = await addLayer(
+    projectId,
+    { name, kind: 'vector', source: fileSource('', 'GeoPackage'), extent: null, style, parentLayerId },
+    async (path, replica) => {
+      const db = await databases.open(path, { create: true })
+      await db.transaction(async tx => {
+        await tx.batch(geoPackageSchema(description))
+        await addLayerTables(tx, description, replica, form)
+      })
+    }
+  )
+  return readFeatureLayer(projectId, id)
+}
+
+/** Adopts what the engine staged, in a time that does not depend on its size. */
+export const addImportedLayer = async (
+  projectId: string,
+  { name, format, database, warnings, ...description }: ImportedLayer,
+  sourceName: string,
+  { style, source = fileSource(sourceName, format) }: Partial<Pick<Layer, 'style' | 'source'>> = {}
+): Promise<FeatureLayer> => {
+  const id = await addLayer(
+    projectId,
+    { name: name.trim() || sourceName, kind: 'vector', source, extent: null, style },
+    async (path, replica) => {
+      await databases.adopt(database.path, path)
+      const db = await databases.open(path)
+      await db.transaction(tx => addLayerTables(tx, description, replica, null))
+    }
+  )
+  return readFeatureLayer(projectId, id)
+}
+
+/** For tiles and rasters. `source.cachedPath` is relative to the project's folder. */
+export const addSourceLayer = async (projectId: string, values: NewSourceLayer): Promise<Layer> =>
+  readLayer(projectId, await addLayer(projectId, values))
+
+export const duplicateLayer = async (layer: LayerRef, name?: string): Promise<Layer> => {
+  const record = await readRecord(await projectDatabase(layer.projectId), layer)
+  const copyFile = async (path: string): Promise<void> => {
+    await databases.copy(await layerPath(layer), path)
+    await (await databases.open(path)).query(`DELETE FROM ${DRAFTS_TABLE}`)
+  }
+  const id = await addLayer(
+    layer.projectId,
+    { ...record, name: name ?? t('storage.copyName', { name: record.name }) },
+    record.fileId ? copyFile : undefined
+  )
+  return readLayer(layer.projectId, id)
+}

@@ -1,0 +1,2 @@
+export { storePhoto } from './photoFiles'
+export { photoPath } from '/app/domain/storage/services/paths'

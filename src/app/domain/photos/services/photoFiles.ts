@@ -1,0 +1,78 @@
+import { v4 as uuid } from 'uuid'
+
+import { photoPath } from '/app/domain/storage/services/paths'
+import { projectDatabase } from '/app/domain/storage/services/projectFile'
+import { queryRow } from '/app/domain/storage/services/sql'
+import { explainStorageError } from '/app/domain/storage/services/storageError'
+import { UserError } from '/errors/UserError'
+import { files } from '/libs/files'
+import { STAGING_FOLDER } from '/libs/files/paths'
+import type { NamedFile } from '/libs/files/types'
+
+/** The SHA-256 of the content, and an extension. */
+export const PHOTO_NAME = /^[0-9a-f]{64}\.[a-z]{3,4}$/
+
+/** By then the system has flushed a file that nobody could fsync. */
+const SETTLED_MS = 10 * 60_000
+
+const SIGNATURES: [extension: string, start: RegExp][] = [
+  ['png', /^.PNG/s],
+  ['gif', /^GIF8/],
+  ['webp', /^RIFF.{4}WEBP/s],
+  ['avif', /^.{4}ftypavif/s],
+  ['heic', /^.{4}ftyp/s]
+]
+
+const extensionOf = (bytes: Uint8Array): string => {
+  const start = String.fromCharCode(...bytes.subarray(0, 12))
+  return SIGNATURES.find(([, pattern]) => pattern.test(start))?.[0] ?? 'jpg'
+}
+
+export const isPhotoWhole = async (path: string, name: string): Promise<boolean> =>
+  (await files.size(path)) !== null && name.startsWith(await files.hash(path))
+
+/** The file takes its name only once it is complete. */
+const writePhoto = async (path: string, bytes: Uint8Array): Promise<void> => {
+  const staged = `${STAGING_FOLDER}/${uuid()}`
+  await files.write(staged, bytes)
+  await files.remove(path)
+  await files.move(staged, path)
+}
+
+/** The bytes are committed in SQLite too, until a later start finds the file whole. */
+const keepPhoto = async (projectId: string, path: string): Promise<string> => {
+  const bytes = await files.read(path)
+  if (bytes.length === 0) throw new UserError('storage.photoEmpty')
+
+  const name = `${await files.hash(path)}.${extensionOf(bytes)}`
+  const target = photoPath(projectId, name)
+  const db = await projectDatabase(projectId)
+  if (!(await isPhotoWhole(target, name))) await writePhoto(target, bytes)
+  await db.query('INSERT OR REPLACE INTO fresh_photos VALUES (?, ?, ?)', [name, Date.now(), bytes])
+  return name
+}
+
+/** Copies a photo into the project, durably, and gives its name. A stored photo is never deleted. */
+export const storePhoto = (projectId: string, { path }: Pick<NamedFile, 'path'>): Promise<string> =>
+  keepPhoto(projectId, path).catch(explainStorageError)
+
+/** Writes again any recent photo that a power cut left missing or incomplete. */
+export const repairPhotos = async (projectId: string): Promise<void> => {
+  const db = await projectDatabase(projectId)
+  const fresh = await db.query<{ name: string; stored_at: number }>(
+    'SELECT name, stored_at FROM fresh_photos'
+  )
+  for (const { name, stored_at: storedAt } of fresh) {
+    const path = photoPath(projectId, name)
+    if (!(await isPhotoWhole(path, name))) {
+      const { bytes } = await queryRow<{ bytes: Uint8Array }>(
+        db,
+        'UPDATE fresh_photos SET stored_at = ? WHERE name = ? RETURNING bytes',
+        [Date.now(), name]
+      )
+      await writePhoto(path, bytes)
+    } else if (Math.abs(Date.now() - storedAt) > SETTLED_MS) {
+      await db.query('DELETE FROM fresh_photos WHERE name = ?', [name])
+    }
+  }
+}
