@@ -12,7 +12,7 @@ import type { Queryable, Statement } from '/libs/database/types'
 
 import { applyValues } from './applyValues'
 import { announceChange } from './changeEvents'
-import { editAuthor } from './editAuthor'
+import { readSettings } from '/app/domain/settings/services/settings'
 import { revisionValues } from './logChanges'
 
 export interface EditOptions {
@@ -57,7 +57,7 @@ export const closeEdit = async (
       sql: `INSERT INTO ${EDITS_TABLE}
         SELECT ${revision}, ?, ${seq}, ?, ?, ?, ?, count(DISTINCT fid), 1
         FROM ${CHANGES_TABLE} WHERE revision = ${revision} AND fid <> ${LAYER_ROW}`,
-      params: [summary.replica, kind, JSON.stringify({ key, values }), time, editAuthor()]
+      params: [summary.replica, kind, JSON.stringify({ key, values }), time, readSettings().collectorName]
     },
     writeSummary({ ...summary, revision, seq }),
     ...(kind === 'edit' ? pushUndo(revision) : [])
