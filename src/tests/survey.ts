@@ -1,8 +1,17 @@
+import type {
+  Feature,
+  FeatureEdit,
+  FeatureValues
+} from '/app/domain/features/models/Feature'
 import { commitEdits, readFeatures } from '/app/domain/features/services'
-import type { Feature, FeatureEdit, FeatureValues } from '/app/domain/features/models/Feature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
-import { createFeatureLayer, layerDatabase, type NewFeatureLayer, readFeatureLayer } from '/app/domain/layers/services'
+import {
+  createFeatureLayer,
+  layerDatabase,
+  type NewFeatureLayer,
+  readFeatureLayer
+} from '/app/domain/layers/services'
 import { storePhoto } from '/app/domain/photos/services'
 import { createProject } from '/app/domain/projects/services'
 import type { Geometry } from '/geo/types'
@@ -14,9 +23,15 @@ export const TAG = 'f3'
 
 export const SAVE = { label: { key: 'common.save' } } as const
 
-export const point = (...coordinates: number[]): Geometry => ({ type: 'Point', coordinates })
+export const point = (...coordinates: number[]): Geometry => ({
+  type: 'Point',
+  coordinates
+})
 
-export const addTrees = (projectId: string, values: Partial<NewFeatureLayer> = {}): Promise<FeatureLayer> =>
+export const addTrees = (
+  projectId: string,
+  values: Partial<NewFeatureLayer> = {}
+): Promise<FeatureLayer> =>
   createFeatureLayer(projectId, {
     name: 'Trees',
     geometryFamily: 'point',
@@ -29,32 +44,48 @@ export const addTrees = (projectId: string, values: Partial<NewFeatureLayer> = {
   })
 
 /** An empty layer of trees in a project of its own. */
-export const newSurvey = async (values: Partial<NewFeatureLayer> = {}): Promise<FeatureLayer> =>
-  addTrees((await createProject('Survey')).id, values)
+export const newSurvey = async (
+  values: Partial<NewFeatureLayer> = {}
+): Promise<FeatureLayer> => addTrees((await createProject('Survey')).id, values)
 
-export const save = (layer: LayerRef, ...edits: FeatureEdit[]): Promise<number[]> =>
-  commitEdits(layer, edits, SAVE)
+export const save = (
+  layer: LayerRef,
+  ...edits: FeatureEdit[]
+): Promise<number[]> => commitEdits(layer, edits, SAVE)
 
-export const add = async (layer: LayerRef, values: FeatureValues): Promise<number> =>
-  (await save(layer, { action: 'create', values }))[0]!
+export const add = async (
+  layer: LayerRef,
+  values: FeatureValues
+): Promise<number> => (await save(layer, { action: 'create', values }))[0]!
 
-export const change = (layer: LayerRef, id: number, values: FeatureValues): Promise<number[]> =>
-  save(layer, { action: 'update', id, values })
+export const change = (
+  layer: LayerRef,
+  id: number,
+  values: FeatureValues
+): Promise<number[]> => save(layer, { action: 'update', id, values })
 
-export const fresh = (layer: LayerRef): Promise<FeatureLayer> => readFeatureLayer(layer.projectId, layer.id)
+export const fresh = (layer: LayerRef): Promise<FeatureLayer> =>
+  readFeatureLayer(layer.projectId, layer.id)
 
 export const allFeatures = async (layer: LayerRef): Promise<Feature[]> => {
-  const rows = await (await layerDatabase(layer)).query<{ fid: number }>('SELECT fid FROM features')
-  return readFeatures(layer, rows.map(row => row.fid))
+  const rows = await (
+    await layerDatabase(layer)
+  ).query<{ fid: number }>('SELECT fid FROM features')
+  return readFeatures(
+    layer,
+    rows.map(row => row.fid)
+  )
 }
 
 /** What must be the same on every device, by feature key. */
 export const contentOf = async (layer: LayerRef): Promise<object> => {
   const { table } = await fresh(layer)
-  const features = (await allFeatures(layer)).map(({ key, geometry, props, photos, observation, parentKey }) => [
-    key,
-    { geometry, props, photos, observation, parentKey }
-  ])
+  const features = (await allFeatures(layer)).map(
+    ({ key, geometry, props, photos, observation, parentKey }) => [
+      key,
+      { geometry, props, photos, observation, parentKey }
+    ]
+  )
   return {
     fields: table.fields.map(({ id, name, type }) => ({ id, name, type })),
     form: table.form,
@@ -65,7 +96,10 @@ export const contentOf = async (layer: LayerRef): Promise<object> => {
 }
 
 /** Stores a photo whose bytes are this text. */
-export const takePhoto = async (projectId: string, text: string): Promise<string> => {
+export const takePhoto = async (
+  projectId: string,
+  text: string
+): Promise<string> => {
   const path = 'staging/IMG_0001.jpg'
   await files.remove(path)
   await files.write(path, Uint8Array.from(Buffer.from(text)))

@@ -1,6 +1,11 @@
 import { WGS84 } from '/geo/crs/wgs84'
 import type { FieldDefinition, FieldType } from '/geo/fields'
-import { FEATURE_TABLE, GEOMETRY_COLUMN, ID_COLUMN, RTREE_TABLE } from '/geo/gpkg/layout'
+import {
+  FEATURE_TABLE,
+  GEOMETRY_COLUMN,
+  ID_COLUMN,
+  RTREE_TABLE
+} from '/geo/gpkg/layout'
 import type { Dimensions } from '/geo/gpkg/wkbTypes'
 import type { Crs } from '/geo/types'
 
@@ -18,7 +23,8 @@ export const COLUMN_TYPES: Record<FieldType, string> = {
 /** Where GDAL starts to number the systems that have no EPSG code. */
 const CUSTOM_SRS_ID = 100000
 
-export const srsIdOf = ({ code }: Crs): number => Number(/^EPSG:(\d+)$/.exec(code ?? '')?.[1] ?? CUSTOM_SRS_ID)
+export const srsIdOf = ({ code }: Crs): number =>
+  Number(/^EPSG:(\d+)$/.exec(code ?? '')?.[1] ?? CUSTOM_SRS_ID)
 
 interface SchemaStatement {
   sql: string
@@ -40,7 +46,11 @@ const addCrs = (crs: Crs): SchemaStatement => {
   const srsId = srsIdOf(crs)
   return {
     sql: `INSERT OR IGNORE INTO gpkg_spatial_ref_sys VALUES (?, ${srsId}, ?, ${srsId}, ?, NULL)`,
-    params: [crs.name, srsId === CUSTOM_SRS_ID ? 'NONE' : 'EPSG', crs.wkt || 'undefined']
+    params: [
+      crs.name,
+      srsId === CUSTOM_SRS_ID ? 'NONE' : 'EPSG',
+      crs.wkt || 'undefined'
+    ]
   }
 }
 
@@ -59,7 +69,9 @@ export const geoPackageSchema = ({
   fields
 }: Dimensions & { crs: Crs; fields: FieldDefinition[] }): SchemaStatement[] => {
   const srsId = srsIdOf(crs)
-  const columns = fields.map(({ id, type }) => `, ${id} ${COLUMN_TYPES[type]}`).join('')
+  const columns = fields
+    .map(({ id, type }) => `, ${id} ${COLUMN_TYPES[type]}`)
+    .join('')
   return [
     ...geoPackageCore(crs),
     ...[

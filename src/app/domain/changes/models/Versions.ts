@@ -10,7 +10,11 @@ export const hasSeen = (mine: Versions, theirs: Versions): boolean =>
 
 export const joinVersions = (mine: Versions, theirs: Versions): Versions => ({
   ...mine,
-  ...Object.fromEntries(Object.entries(theirs).filter(([replica, seq]) => seq > (mine[replica] ?? 0)))
+  ...Object.fromEntries(
+    Object.entries(theirs).filter(
+      ([replica, seq]) => seq > (mine[replica] ?? 0)
+    )
+  )
 })
 
 export const nextVersion = (versions: Versions, replica: string): Versions => ({

@@ -13,19 +13,25 @@ export const LAYER_ROW = -(2 ** 53 - 1)
 export const FORM_SLOT = 'form'
 export const FIELD_SLOT_PREFIX = 'field:'
 
-export const fieldSlot = (fieldId: string): string => FIELD_SLOT_PREFIX + fieldId
+export const fieldSlot = (fieldId: string): string =>
+  FIELD_SLOT_PREFIX + fieldId
 
-export const isFieldId = (slot: string): boolean => /^f[0-9a-f]{1,32}$/.test(slot)
+export const isFieldId = (slot: string): boolean =>
+  /^f[0-9a-f]{1,32}$/.test(slot)
 
-export const isColumnSlot = (slot: string): boolean => slot === GEOMETRY_SLOT || isFieldId(slot)
+export const isColumnSlot = (slot: string): boolean =>
+  slot === GEOMETRY_SLOT || isFieldId(slot)
 
 /** The id of the field that a `field:` slot defines, or null for any other slot. */
 export const definedFieldId = (slot: string): string | null => {
   const fieldId = slot.slice(FIELD_SLOT_PREFIX.length)
-  return slot.startsWith(FIELD_SLOT_PREFIX) && isFieldId(fieldId) ? fieldId : null
+  return slot.startsWith(FIELD_SLOT_PREFIX) && isFieldId(fieldId)
+    ? fieldId
+    : null
 }
 
-export const isLayerSlot = (slot: string): boolean => slot === FORM_SLOT || definedFieldId(slot) !== null
+export const isLayerSlot = (slot: string): boolean =>
+  slot === FORM_SLOT || definedFieldId(slot) !== null
 
 export const isFeatureSlot = (slot: string): boolean =>
   slot === EXISTS_SLOT || isColumnSlot(slot) || RECORD_SLOTS.includes(slot)

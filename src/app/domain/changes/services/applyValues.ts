@@ -1,13 +1,24 @@
-import { definedFieldId, EXISTS_SLOT, GEOMETRY_SLOT, isColumnSlot, isLayerSlot, RECORD_SLOTS } from '/app/domain/changes/models/slots'
-import { fieldRecordSchema, type LayerState, type LayerSummary } from '/app/domain/layers/models/LayerState'
+import {
+  definedFieldId,
+  EXISTS_SLOT,
+  GEOMETRY_SLOT,
+  isColumnSlot,
+  isLayerSlot,
+  RECORD_SLOTS
+} from '/app/domain/changes/models/slots'
+import {
+  fieldRecordSchema,
+  type LayerState,
+  type LayerSummary
+} from '/app/domain/layers/models/LayerState'
 import { statementsOf } from '/app/domain/storage/services/sql'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { DELETED_TABLE, RECORDS_TABLE, VALUES_TABLE } from '/geo/gpkg/logLayout'
 import { COLUMN_TYPES } from '/geo/gpkg/schema'
 import type { Queryable } from '/libs/database/types'
 
-import { readExtent } from './layerExtent'
 import { indexShapes } from './indexShapes'
+import { readExtent } from './layerExtent'
 
 interface SlotUse {
   slot: string
@@ -27,7 +38,10 @@ const readSlotUses = (tx: Queryable, source: string): Promise<SlotUse[]> =>
     FROM ${source} GROUP BY slot`
   )
 
-const addColumn = ({ slot, definition }: SlotUse, { fields }: LayerState): string[] => {
+const addColumn = (
+  { slot, definition }: SlotUse,
+  { fields }: LayerState
+): string[] => {
   const fieldId = definedFieldId(slot)
   if (!fieldId || fields.has(fieldId)) return []
   const { type } = fieldRecordSchema.parse(JSON.parse(definition ?? 'null'))
@@ -37,11 +51,15 @@ const addColumn = ({ slot, definition }: SlotUse, { fields }: LayerState): strin
   ]
 }
 
-const setSlot = ({ slot, reachesDeleted }: SlotUse, source: string): string[] => {
+const setSlot = (
+  { slot, reachesDeleted }: SlotUse,
+  source: string
+): string[] => {
   const given = `${source} AS given WHERE given.slot = '${slot}'`
   if (isColumnSlot(slot)) {
     return [FEATURE_TABLE, ...(reachesDeleted ? [DELETED_TABLE] : [])].map(
-      table => `UPDATE ${table} SET ${slot} = given.value FROM ${given} AND ${table}.fid = given.fid`
+      table =>
+        `UPDATE ${table} SET ${slot} = given.value FROM ${given} AND ${table}.fid = given.fid`
     )
   }
   if (RECORD_SLOTS.includes(slot)) {
@@ -50,7 +68,11 @@ const setSlot = ({ slot, reachesDeleted }: SlotUse, source: string): string[] =>
         ON CONFLICT (fid) DO UPDATE SET ${slot} = excluded.${slot}`
     ]
   }
-  return isLayerSlot(slot) ? [`INSERT OR REPLACE INTO ${VALUES_TABLE} SELECT slot, value FROM ${given}`] : []
+  return isLayerSlot(slot)
+    ? [
+        `INSERT OR REPLACE INTO ${VALUES_TABLE} SELECT slot, value FROM ${given}`
+      ]
+    : []
 }
 
 const withExistence = (source: string, sqls: string[]): string[] => {
@@ -79,15 +101,26 @@ export const applyValues = async (
   const uses = await readSlotUses(tx, source)
   if (uses.length === 0) return null
 
-  const movedIds = new Set(uses.flatMap(use => JSON.parse(use.fids) as number[]))
-  const { summary, mayHaveShrunk } = await indexShapes(tx, state.summary, source, [...movedIds])
+  const movedIds = new Set(
+    uses.flatMap(use => JSON.parse(use.fids) as number[])
+  )
+  const { summary, mayHaveShrunk } = await indexShapes(
+    tx,
+    state.summary,
+    source,
+    [...movedIds]
+  )
 
   const setSlots = uses.flatMap(use => setSlot(use, source))
   await tx.batch(
     statementsOf([
       ...uses.flatMap(use => addColumn(use, state)),
-      ...(uses.some(use => use.slot === EXISTS_SLOT) ? withExistence(source, setSlots) : setSlots)
+      ...(uses.some(use => use.slot === EXISTS_SLOT)
+        ? withExistence(source, setSlots)
+        : setSlots)
     ])
   )
-  return mayHaveShrunk ? { ...summary, extent: await readExtent(tx, summary) } : summary
+  return mayHaveShrunk
+    ? { ...summary, extent: await readExtent(tx, summary) }
+    : summary
 }

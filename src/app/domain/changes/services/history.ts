@@ -1,6 +1,9 @@
 import { z } from 'zod'
 
-import type { FeatureChange, HistoryEntry } from '/app/domain/changes/models/Edit'
+import type {
+  FeatureChange,
+  HistoryEntry
+} from '/app/domain/changes/models/Edit'
 import { EXISTS_SLOT, LAYER_ROW } from '/app/domain/changes/models/slots'
 import { exactSql } from '/app/domain/features/services/fieldValues'
 import { valuesOfSlots } from '/app/domain/features/services/slotValues'
@@ -18,23 +21,34 @@ export const labelSchema = z.object({
   values: z.record(z.string(), z.union([z.string(), z.number()])).optional()
 })
 
-export const parseLabel = (text: string): Message => labelSchema.parse(JSON.parse(text)) as Message
+export const parseLabel = (text: string): Message =>
+  labelSchema.parse(JSON.parse(text)) as Message
 
 /** The latest first. For the next page, pass the last entry's revision as `before`. */
 export const listHistory = async (
   layer: LayerRef,
-  { featureId, before = Number.MAX_SAFE_INTEGER, limit = PAGE }: { featureId?: number; before?: number; limit?: number } = {}
+  {
+    featureId,
+    before = Number.MAX_SAFE_INTEGER,
+    limit = PAGE
+  }: { featureId?: number; before?: number; limit?: number } = {}
 ): Promise<HistoryEntry[]> => {
   const db = await layerDatabase(layer)
   const ofFeature = featureId === undefined ? [] : [featureId]
-  const rows = await db.query<Omit<HistoryEntry, 'label' | 'isLocal'> & { label: string; isLocal: number }>(
+  const rows = await db.query<
+    Omit<HistoryEntry, 'label' | 'isLocal'> & { label: string; isLocal: number }
+  >(
     `SELECT revision, kind, label, time, author, is_local AS isLocal, feature_count AS featureCount
       FROM ${EDITS_TABLE} WHERE revision < ?
       ${ofFeature.length > 0 ? `AND revision IN (SELECT revision FROM ${CHANGES_TABLE} WHERE fid = ?)` : ''}
       ORDER BY revision DESC LIMIT ?`,
     [before, ...ofFeature, limit]
   )
-  return rows.map(row => ({ ...row, label: parseLabel(row.label), isLocal: row.isLocal === 1 }))
+  return rows.map(row => ({
+    ...row,
+    label: parseLabel(row.label),
+    isLocal: row.isLocal === 1
+  }))
 }
 
 interface ChangeRow {
@@ -55,7 +69,11 @@ const actionOf = (rows: ChangeRow[]): FeatureChange['action'] => {
 export const listFeatureChanges = async (
   layer: LayerRef,
   revision: number,
-  { featureId, after = LAYER_ROW, limit = PAGE }: { featureId?: number; after?: number; limit?: number } = {}
+  {
+    featureId,
+    after = LAYER_ROW,
+    limit = PAGE
+  }: { featureId?: number; after?: number; limit?: number } = {}
 ): Promise<FeatureChange[]> => {
   const db = await layerDatabase(layer)
   const state = await readLayerState(db)
@@ -72,8 +90,14 @@ export const listFeatureChanges = async (
     return {
       featureId: fid,
       action: actionOf(own),
-      before: valuesOfSlots(state, own.map(row => [row.slot, row.oldValue])),
-      after: valuesOfSlots(state, own.map(row => [row.slot, row.newValue]))
+      before: valuesOfSlots(
+        state,
+        own.map(row => [row.slot, row.oldValue])
+      ),
+      after: valuesOfSlots(
+        state,
+        own.map(row => [row.slot, row.newValue])
+      )
     }
   })
 }

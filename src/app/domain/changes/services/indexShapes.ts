@@ -1,6 +1,10 @@
 import { EXISTS_SLOT, GEOMETRY_SLOT } from '/app/domain/changes/models/slots'
 import type { LayerSummary } from '/app/domain/layers/models/LayerState'
-import { inChunks, JSON_LIST, valuesList } from '/app/domain/storage/services/sql'
+import {
+  inChunks,
+  JSON_LIST,
+  valuesList
+} from '/app/domain/storage/services/sql'
 import { combineExtents, wgs84Extent } from '/geo/geometry/extent'
 import { boundingBox, forEachPosition } from '/geo/geometry/positions'
 import { decodeGeometry } from '/geo/gpkg/blob'
@@ -33,10 +37,18 @@ const factsOf = (blob: Uint8Array | null, crs: Crs): ShapeFacts => {
   const geometry = decodeGeometry(blob, FLAT)
   let vertices = 0
   forEachPosition(geometry, () => vertices++)
-  return { box: boundingBox(geometry), extent: wgs84Extent(geometry, crs), vertices }
+  return {
+    box: boundingBox(geometry),
+    extent: wgs84Extent(geometry, crs),
+    vertices
+  }
 }
 
-const readMoves = (tx: Queryable, source: string, ids: number[]): Promise<ShapeMove[]> =>
+const readMoves = (
+  tx: Queryable,
+  source: string,
+  ids: number[]
+): Promise<ShapeMove[]> =>
   tx.query(
     `SELECT ids.value AS fid, living.fid IS NOT NULL AS was, living.geom AS oldBlob,
       coalesce(life.value, living.fid IS NOT NULL) AS "is",
@@ -52,8 +64,13 @@ const readMoves = (tx: Queryable, source: string, ids: number[]): Promise<ShapeM
 const replaceBoxes = (ids: number[], rows: number[][]): Statement[] => {
   const { sql, params } = valuesList(rows)
   return [
-    { sql: `DELETE FROM ${RTREE_TABLE} WHERE id IN ${JSON_LIST}`, params: [JSON.stringify(ids)] },
-    ...(rows.length > 0 ? [{ sql: `INSERT INTO ${RTREE_TABLE} ${sql}`, params }] : [])
+    {
+      sql: `DELETE FROM ${RTREE_TABLE} WHERE id IN ${JSON_LIST}`,
+      params: [JSON.stringify(ids)]
+    },
+    ...(rows.length > 0
+      ? [{ sql: `INSERT INTO ${RTREE_TABLE} ${sql}`, params }]
+      : [])
   ]
 }
 
@@ -72,7 +89,10 @@ export const indexShapes = async (
     const extents = [summary.extent]
     for (const move of await readMoves(tx, source, ids)) {
       const old = factsOf(move.oldBlob, summary.crs)
-      const { box, extent, vertices } = factsOf(move.is ? move.newBlob : null, summary.crs)
+      const { box, extent, vertices } = factsOf(
+        move.is ? move.newBlob : null,
+        summary.crs
+      )
       summary.featureCount += move.is - move.was
       summary.vertexCount += vertices - old.vertices
       mayHaveShrunk ||= reachesEdge(old.extent, before.extent)

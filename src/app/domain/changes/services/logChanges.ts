@@ -1,7 +1,18 @@
-import { EXISTS_SLOT, isColumnSlot, isLayerSlot, LAYER_ROW, RECORD_SLOTS } from '/app/domain/changes/models/slots'
+import {
+  EXISTS_SLOT,
+  isColumnSlot,
+  isLayerSlot,
+  LAYER_ROW,
+  RECORD_SLOTS
+} from '/app/domain/changes/models/slots'
 import { inChunks, valuesList } from '/app/domain/storage/services/sql'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
-import { CHANGES_TABLE, DELETED_TABLE, RECORDS_TABLE, VALUES_TABLE } from '/geo/gpkg/logLayout'
+import {
+  CHANGES_TABLE,
+  DELETED_TABLE,
+  RECORDS_TABLE,
+  VALUES_TABLE
+} from '/geo/gpkg/logLayout'
 import type { SqlValue, Statement } from '/libs/database/types'
 
 const ROWS_PER_STATEMENT = 2000
@@ -11,10 +22,13 @@ export const currentValueSql = (slot: string, fid: string): string => {
   const from = (table: string, column: string): string =>
     `(SELECT ${column} FROM ${table} WHERE fid = ${fid})`
 
-  if (slot === EXISTS_SLOT) return `coalesce(${from(FEATURE_TABLE, '1')}, ${from(DELETED_TABLE, '0')})`
-  if (isColumnSlot(slot)) return `coalesce(${from(FEATURE_TABLE, slot)}, ${from(DELETED_TABLE, slot)})`
+  if (slot === EXISTS_SLOT)
+    return `coalesce(${from(FEATURE_TABLE, '1')}, ${from(DELETED_TABLE, '0')})`
+  if (isColumnSlot(slot))
+    return `coalesce(${from(FEATURE_TABLE, slot)}, ${from(DELETED_TABLE, slot)})`
   if (RECORD_SLOTS.includes(slot)) return from(RECORDS_TABLE, slot)
-  if (isLayerSlot(slot)) return `(SELECT value FROM ${VALUES_TABLE} WHERE slot = '${slot}')`
+  if (isLayerSlot(slot))
+    return `(SELECT value FROM ${VALUES_TABLE} WHERE slot = '${slot}')`
   throw new Error(`Not a slot: ${slot}`)
 }
 
@@ -54,8 +68,15 @@ export const logValues = (
     })
   })
 
-export const logLayerValue = (revision: number, slot: string, value: string | null): Statement =>
-  logChanges(revision, slot, { sql: `SELECT ${LAYER_ROW} AS fid, ? AS value`, params: [value] })
+export const logLayerValue = (
+  revision: number,
+  slot: string,
+  value: string | null
+): Statement =>
+  logChanges(revision, slot, {
+    sql: `SELECT ${LAYER_ROW} AS fid, ? AS value`,
+    params: [value]
+  })
 
 /** A subquery with the `slot`, `fid` and `value` that one revision sets. */
 export const revisionValues = (revision: number): string =>

@@ -1,10 +1,16 @@
 import type { EditKind } from '/app/domain/changes/models/Edit'
 import { LAYER_ROW } from '/app/domain/changes/models/slots'
-import { announceDrafts, deleteDrafts } from '/app/domain/drafts/services/drafts'
+import {
+  announceDrafts,
+  deleteDrafts
+} from '/app/domain/drafts/services/drafts'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import type { LayerState } from '/app/domain/layers/models/LayerState'
 import { inLayerTransaction } from '/app/domain/layers/services/layerFile'
-import { readLayerState, writeSummary } from '/app/domain/layers/services/layerState'
+import {
+  readLayerState,
+  writeSummary
+} from '/app/domain/layers/services/layerState'
 import { statementsOf } from '/app/domain/storage/services/sql'
 import type { Message } from '/errors/UserError'
 import { CHANGES_TABLE, EDITS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
@@ -12,7 +18,7 @@ import type { Queryable, Statement } from '/libs/database/types'
 
 import { applyValues } from './applyValues'
 import { announceChange } from './changeEvents'
-import { readSettings } from '/app/domain/settings/services/settings'
+import { editAuthor } from './editAuthor'
 import { revisionValues } from './logChanges'
 
 export interface EditOptions {
@@ -33,7 +39,12 @@ export interface OpenEdit {
 
 export const openEdit = async (tx: Queryable): Promise<OpenEdit> => {
   const state = await readLayerState(tx)
-  return { tx, state, revision: state.summary.revision + 1, time: new Date().toISOString() }
+  return {
+    tx,
+    state,
+    revision: state.summary.revision + 1,
+    time: new Date().toISOString()
+  }
 }
 
 const pushUndo = (revision: number): Statement[] =>
@@ -57,7 +68,13 @@ export const closeEdit = async (
       sql: `INSERT INTO ${EDITS_TABLE}
         SELECT ${revision}, ?, ${seq}, ?, ?, ?, ?, count(DISTINCT fid), 1
         FROM ${CHANGES_TABLE} WHERE revision = ${revision} AND fid <> ${LAYER_ROW}`,
-      params: [summary.replica, kind, JSON.stringify({ key, values }), time, readSettings().collectorName]
+      params: [
+        summary.replica,
+        kind,
+        JSON.stringify({ key, values }),
+        time,
+        editAuthor()
+      ]
     },
     writeSummary({ ...summary, revision, seq }),
     ...(kind === 'edit' ? pushUndo(revision) : [])

@@ -1,7 +1,10 @@
 import type { UndoState } from '/app/domain/changes/models/Edit'
 import { definedFieldId, EXISTS_SLOT } from '/app/domain/changes/models/slots'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
-import { inLayerTransaction, layerDatabase } from '/app/domain/layers/services/layerFile'
+import {
+  inLayerTransaction,
+  layerDatabase
+} from '/app/domain/layers/services/layerFile'
 import type { Message } from '/errors/UserError'
 import { CHANGES_TABLE, EDITS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
 import type { Queryable, Statement } from '/libs/database/types'
@@ -36,7 +39,12 @@ const oldValueSql = (slot: string): string => {
 }
 
 /** A value that someone else has changed since is theirs, and stays. */
-const logReversal = (revision: number, target: number, slot: string, direction: Direction): Statement => {
+const logReversal = (
+  revision: number,
+  target: number,
+  slot: string,
+  direction: Direction
+): Statement => {
   const sides = [oldValueSql(slot), 'change.new_value']
   const [wanted, expected] = direction === 'undo' ? sides : sides.reverse()
   const notCreated = `AND NOT EXISTS (SELECT 1 FROM ${CHANGES_TABLE}
@@ -48,7 +56,10 @@ const logReversal = (revision: number, target: number, slot: string, direction: 
   })
 }
 
-const step = async (layer: LayerRef, direction: Direction): Promise<Message | null> => {
+const step = async (
+  layer: LayerRef,
+  direction: Direction
+): Promise<Message | null> => {
   const label = await inLayerTransaction(layer, async tx => {
     const target = await readTarget(tx, direction)
     if (!target) return null
@@ -58,8 +69,12 @@ const step = async (layer: LayerRef, direction: Direction): Promise<Message | nu
       `SELECT DISTINCT slot FROM ${CHANGES_TABLE} WHERE revision = ${target.revision}`
     )
     await tx.batch([
-      ...slots.map(({ slot }) => logReversal(edit.revision, target.revision, slot, direction)),
-      { sql: `UPDATE ${UNDO_TABLE} SET is_undone = NOT is_undone WHERE revision = ${target.revision}` }
+      ...slots.map(({ slot }) =>
+        logReversal(edit.revision, target.revision, slot, direction)
+      ),
+      {
+        sql: `UPDATE ${UNDO_TABLE} SET is_undone = NOT is_undone WHERE revision = ${target.revision}`
+      }
     ])
     await closeEdit(edit, direction, target.label)
     return target.label
@@ -69,9 +84,11 @@ const step = async (layer: LayerRef, direction: Direction): Promise<Message | nu
 }
 
 /** Takes back this device's last edit with one more edit. Gives its label, or null if there was none. */
-export const undo = (layer: LayerRef): Promise<Message | null> => step(layer, 'undo')
+export const undo = (layer: LayerRef): Promise<Message | null> =>
+  step(layer, 'undo')
 
-export const redo = (layer: LayerRef): Promise<Message | null> => step(layer, 'redo')
+export const redo = (layer: LayerRef): Promise<Message | null> =>
+  step(layer, 'redo')
 
 export const undoState = async (layer: LayerRef): Promise<UndoState> => {
   const db = await layerDatabase(layer)

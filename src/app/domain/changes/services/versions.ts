@@ -23,37 +23,68 @@ const versionSql = ({ featureId, revision, side }: VersionRef): string =>
     )`
 
 /** The whole feature as it was, even if it is deleted now. Null where it had not been made yet. */
-export const readVersion = async (layer: LayerRef, version: VersionRef): Promise<Feature | null> => {
+export const readVersion = async (
+  layer: LayerRef,
+  version: VersionRef
+): Promise<Feature | null> => {
   const db = await layerDatabase(layer)
   const state = await readLayerState(db)
-  const [feature] = await selectFeatures(db, layer, state, [version.featureId], { withDeleted: true })
+  const [feature] = await selectFeatures(
+    db,
+    layer,
+    state,
+    [version.featureId],
+    { withDeleted: true }
+  )
   const rows = await db.query<{ slot: string; value: SqlValue }>(
     `SELECT slot, ${exactSql('value')} AS value FROM (${versionSql(version)})`
   )
-  if (!feature || rows.some(row => row.slot === EXISTS_SLOT && row.value === null)) return null
+  if (
+    !feature ||
+    rows.some(row => row.slot === EXISTS_SLOT && row.value === null)
+  )
+    return null
 
-  const values = valuesOfSlots(state, rows.map(row => [row.slot, row.value]))
+  const values = valuesOfSlots(
+    state,
+    rows.map(row => [row.slot, row.value])
+  )
   return { ...feature, ...values, props: { ...feature.props, ...values.props } }
 }
 
 /** Gives a feature the values of an earlier version, and brings it back if it is deleted. */
-export const restoreVersion = (layer: LayerRef, version: VersionRef): Promise<void> =>
-  saveEdit(layer, { label: { key: 'storage.labels.restore' } }, async ({ tx, revision }) => {
-    const slots = await tx.query<{ slot: string; isNull: number }>(
-      `SELECT slot, value IS NULL AS isNull FROM (${versionSql(version)})`
-    )
-    if (slots.length === 0 || slots.some(({ slot, isNull }) => slot === EXISTS_SLOT && isNull)) {
-      throw new UserError('storage.noSuchVersion')
+export const restoreVersion = (
+  layer: LayerRef,
+  version: VersionRef
+): Promise<void> =>
+  saveEdit(
+    layer,
+    { label: { key: 'storage.labels.restore' } },
+    async ({ tx, revision }) => {
+      const slots = await tx.query<{ slot: string; isBlank: number }>(
+        `SELECT slot, value IS NULL AS isBlank FROM (${versionSql(version)})`
+      )
+      if (
+        slots.length === 0 ||
+        slots.some(({ slot, isBlank }) => slot === EXISTS_SLOT && isBlank)
+      ) {
+        throw new UserError('storage.noSuchVersion')
+      }
+      await tx.batch([
+        ...slots
+          .filter(({ slot }) => slot !== EXISTS_SLOT)
+          .map(({ slot }) =>
+            logChanges(revision, slot, {
+              sql: `SELECT fid, value FROM (${versionSql(version)}) WHERE slot = ?`,
+              params: [slot]
+            })
+          ),
+        ...logValues(
+          revision,
+          EXISTS_SLOT,
+          [[version.featureId, 1]],
+          integerSql
+        )
+      ])
     }
-    await tx.batch([
-      ...slots
-        .filter(({ slot }) => slot !== EXISTS_SLOT)
-        .map(({ slot }) =>
-          logChanges(revision, slot, {
-            sql: `SELECT fid, value FROM (${versionSql(version)}) WHERE slot = ?`,
-            params: [slot]
-          })
-        ),
-      ...logValues(revision, EXISTS_SLOT, [[version.featureId, 1]], integerSql)
-    ])
-  })
+  )

@@ -1,7 +1,10 @@
 import { announceChange } from '/app/domain/changes/services/changeEvents'
 import type { Draft } from '/app/domain/drafts/models/Draft'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
-import { inLayerTransaction, layerDatabase } from '/app/domain/layers/services/layerFile'
+import {
+  inLayerTransaction,
+  layerDatabase
+} from '/app/domain/layers/services/layerFile'
 import { JSON_LIST } from '/app/domain/storage/services/sql'
 import { inLayerTurn } from '/app/domain/storage/services/turns'
 import { DRAFTS_TABLE } from '/geo/gpkg/logLayout'
@@ -15,7 +18,10 @@ export const deleteDrafts = (ids: string | string[]): Statement => ({
   params: [JSON.stringify([ids].flat())]
 })
 
-const writeDrafts = async (layer: LayerRef, statement: Statement): Promise<void> => {
+const writeDrafts = async (
+  layer: LayerRef,
+  statement: Statement
+): Promise<void> => {
   await inLayerTransaction(layer, tx => tx.batch([statement]))
   announceDrafts(layer)
 }
@@ -27,11 +33,18 @@ export const saveDraft = (
 ): Promise<void> =>
   writeDrafts(layer, {
     sql: `INSERT OR REPLACE INTO ${DRAFTS_TABLE} VALUES (?, ?, ?, ?)`,
-    params: [id, kind, JSON.stringify(content ?? null), new Date().toISOString()]
+    params: [
+      id,
+      kind,
+      JSON.stringify(content ?? null),
+      new Date().toISOString()
+    ]
   })
 
-export const discardDraft = (layer: LayerRef, ids: string | string[]): Promise<void> =>
-  writeDrafts(layer, deleteDrafts(ids))
+export const discardDraft = (
+  layer: LayerRef,
+  ids: string | string[]
+): Promise<void> => writeDrafts(layer, deleteDrafts(ids))
 
 const parseContent = (text: string): Pick<Draft, 'content' | 'isDamaged'> => {
   try {
@@ -45,10 +58,19 @@ const parseContent = (text: string): Pick<Draft, 'content' | 'isDamaged'> => {
 export const listDrafts = (layer: LayerRef, kind?: string): Promise<Draft[]> =>
   inLayerTurn(layer, async () => {
     const db = await layerDatabase(layer)
-    const rows = await db.query<{ id: string; kind: string; content: string; updatedAt: string }>(
+    const rows = await db.query<{
+      id: string
+      kind: string
+      content: string
+      updatedAt: string
+    }>(
       `SELECT id, kind, content, updated_at AS updatedAt FROM ${DRAFTS_TABLE}
         WHERE kind = coalesce(?, kind) ORDER BY rowid`,
       [kind ?? null]
     )
-    return rows.map(row => ({ ...row, ...parseContent(row.content), layerId: layer.id }))
+    return rows.map(row => ({
+      ...row,
+      ...parseContent(row.content),
+      layerId: layer.id
+    }))
   })

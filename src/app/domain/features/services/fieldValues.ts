@@ -12,10 +12,16 @@ export const exactSql = (sql: string): string =>
   `CASE WHEN typeof(${sql}) = 'integer' AND ${sql} NOT BETWEEN -${SAFE} AND ${SAFE} THEN CAST(${sql} AS TEXT) ELSE ${sql} END`
 
 /** The expression to select a field with. Pass what it gives to `decodeValue`. */
-export const selectValueSql = ({ id, type }: Pick<FieldDefinition, 'id' | 'type'>): string =>
+export const selectValueSql = ({
+  id,
+  type
+}: Pick<FieldDefinition, 'id' | 'type'>): string =>
   type === 'integer' ? exactSql(id) : id
 
-export const decodeValue = ({ type }: Pick<FieldDefinition, 'type'>, value: SqlValue | undefined): FieldValue => {
+export const decodeValue = (
+  { type }: Pick<FieldDefinition, 'type'>,
+  value: SqlValue | undefined
+): FieldValue => {
   if (value === null || value === undefined) return null
   if (typeof value === 'object') return bytesToHex(value)
   return type === 'boolean' && typeof value === 'number' ? value !== 0 : value
@@ -23,7 +29,9 @@ export const decodeValue = ({ type }: Pick<FieldDefinition, 'type'>, value: SqlV
 
 const isInt64 = (value: FieldValue): boolean =>
   typeof value === 'string'
-    ? /^-?\d{1,19}$/.test(value) && BigInt(value) < INT64_LIMIT && BigInt(value) >= -INT64_LIMIT
+    ? /^-?\d{1,19}$/.test(value) &&
+      BigInt(value) < INT64_LIMIT &&
+      BigInt(value) >= -INT64_LIMIT
     : Number.isSafeInteger(value)
 
 const isText = (value: FieldValue): boolean => typeof value === 'string'
@@ -36,14 +44,26 @@ const FITS: Record<FieldType, (value: FieldValue) => boolean> = {
   number: Number.isFinite,
   integer: isInt64,
   boolean: value => typeof value === 'boolean',
-  binary: value => typeof value === 'string' && /^[0-9a-f]*$/i.test(value) && value.length % 2 === 0
+  binary: value =>
+    typeof value === 'string' &&
+    /^[0-9a-f]*$/i.test(value) &&
+    value.length % 2 === 0
 }
 
-export const wrongType = (field: Pick<FieldDefinition, 'name'>, value: FieldValue): UserError =>
-  new UserError('storage.wrongType', { field: field.name, value: String(value).slice(0, 40) })
+export const wrongType = (
+  field: Pick<FieldDefinition, 'name'>,
+  value: FieldValue
+): UserError =>
+  new UserError('storage.wrongType', {
+    field: field.name,
+    value: String(value).slice(0, 40)
+  })
 
 /** The value to bind. Refuses one that SQLite would quietly turn into something else. */
-export const encodeValue = (field: Omit<FieldDefinition, 'id'>, value: FieldValue): SqlValue => {
+export const encodeValue = (
+  field: Omit<FieldDefinition, 'id'>,
+  value: FieldValue
+): SqlValue => {
   if (value === null) return null
   if (!FITS[field.type](value)) throw wrongType(field, value)
   if (typeof value === 'boolean') return Number(value)

@@ -1,7 +1,12 @@
 export { commitEdits } from './commitEdits'
 export { checkFieldName, newFieldId } from './fieldNames'
 export { addField, deleteField, renameField } from './fields'
-export { decodeValue, encodeValue, exactSql, selectValueSql } from './fieldValues'
+export {
+  decodeValue,
+  encodeValue,
+  exactSql,
+  selectValueSql
+} from './fieldValues'
 export {
   changedFeatureIds,
   listObservations,
@@ -10,5 +15,9 @@ export {
   readFeatureByKey,
   readFeatures
 } from './readFeatures'
-export { type FeatureShape, inBoxSql, readFeaturesInBox } from './readFeaturesInBox'
+export {
+  type FeatureShape,
+  inBoxSql,
+  readFeaturesInBox
+} from './readFeaturesInBox'
 export { type FieldSource, setField } from './setField'

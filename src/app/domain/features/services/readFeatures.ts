@@ -10,13 +10,18 @@ import type { SqlValue } from '/libs/database/types'
 import { selectFeatures } from './selectFeatures'
 
 /** In the order of `ids`, without those that are deleted. */
-export const readFeatures = async (layer: LayerRef, ids: number[]): Promise<Feature[]> => {
+export const readFeatures = async (
+  layer: LayerRef,
+  ids: number[]
+): Promise<Feature[]> => {
   const db = await layerDatabase(layer)
   return selectFeatures(db, layer, await readLayerState(db), ids)
 }
 
-export const readFeature = async (layer: LayerRef, id: number): Promise<Feature | null> =>
-  (await readFeatures(layer, [id]))[0] ?? null
+export const readFeature = async (
+  layer: LayerRef,
+  id: number
+): Promise<Feature | null> => (await readFeatures(layer, [id]))[0] ?? null
 
 const readNewest = async (
   layer: LayerRef,
@@ -31,23 +36,39 @@ const readNewest = async (
       ORDER BY created_at DESC, fid DESC LIMIT ?`,
     [...params, limit]
   )
-  return readFeatures(layer, rows.map(row => row.fid))
+  return readFeatures(
+    layer,
+    rows.map(row => row.fid)
+  )
 }
 
 /** A child table's records for one parent, the newest first. */
-export const readChildren = (childLayer: LayerRef, parentKey: string): Promise<Feature[]> =>
-  readNewest(childLayer, 'parent = ?', [parentKey])
+export const readChildren = (
+  childLayer: LayerRef,
+  parentKey: string
+): Promise<Feature[]> => readNewest(childLayer, 'parent = ?', [parentKey])
 
 /** Features made on a device, the newest first. For the next page, pass the last one as `before`. */
 export const listObservations = (
   layer: LayerRef,
-  { limit, before }: { limit: number; before?: Pick<Feature, 'id' | 'createdAt'> }
+  {
+    limit,
+    before
+  }: { limit: number; before?: Pick<Feature, 'id' | 'createdAt'> }
 ): Promise<Feature[]> =>
   before
-    ? readNewest(layer, 'created_at IS NOT NULL AND (created_at, fid) < (?, ?)', [before.createdAt, before.id], limit)
+    ? readNewest(
+        layer,
+        'created_at IS NOT NULL AND (created_at, fid) < (?, ?)',
+        [before.createdAt, before.id],
+        limit
+      )
     : readNewest(layer, 'created_at IS NOT NULL', [], limit)
 
-export const readFeatureByKey = async (layer: LayerRef, key: string): Promise<Feature | null> => {
+export const readFeatureByKey = async (
+  layer: LayerRef,
+  key: string
+): Promise<Feature | null> => {
   const [feature] = /^-?\d+$/.test(key)
     ? await readFeatures(layer, [Number(key)])
     : await readNewest(layer, 'key = ?', [key])

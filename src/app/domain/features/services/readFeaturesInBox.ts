@@ -12,7 +12,9 @@ import type { ScanOptions, SqlRow } from '/libs/database/types'
 
 import { decodeValue, selectValueSql } from './fieldValues'
 
-export type FeatureShape = Pick<Feature, 'id' | 'props'> & { geometry: Geometry }
+export type FeatureShape = Pick<Feature, 'id' | 'props'> & {
+  geometry: Geometry
+}
 
 export interface BoxOptions extends ScanOptions {
   limit: number
@@ -31,7 +33,10 @@ const splitAtAntimeridian = ([west, south, east, north]: Box): Box[] => {
   const [from, to] = [wrapLongitude(west), wrapLongitude(east)]
   return from <= to
     ? [[from, south, to, north]]
-    : [[from, south, 180, north], [-180, south, to, north]]
+    : [
+        [from, south, 180, north],
+        [-180, south, to, north]
+      ]
 }
 
 /** A projection may mean nothing far from its data, so only the part over the layer is reprojected. */
@@ -53,13 +58,19 @@ const layerBoxes = ({ table, extent }: FeatureLayer, wgs84Box: Box): Box[] => {
   if (isIdentity) {
     // A shape that crosses the antimeridian is stored with longitudes past 180.
     return boxes.flatMap(([west, south, east, north]) =>
-      [0, 360, -360].map((turn): Box => [west + turn, south, east + turn, north])
+      [0, 360, -360].map((turn): Box => [
+        west + turn,
+        south,
+        east + turn,
+        north
+      ])
     )
   }
   const near = extent ? overlaps(boxes, extent) : []
   return (near.length > 0 ? near : boxes).map(box => {
     const own = boundingBox(mapPositions(boxOutline(box), fromWgs84))
-    if (!own?.every(Number.isFinite)) return near.length > 0 ? EVERYWHERE : [1e38, 1e38, 1e38, 1e38]
+    if (!own?.every(Number.isFinite))
+      return near.length > 0 ? EVERYWHERE : [1e38, 1e38, 1e38, 1e38]
     const margin = BULGE * Math.max(own[2] - own[0], own[3] - own[1])
     return [own[0] - margin, own[1] - margin, own[2] + margin, own[3] + margin]
   })
@@ -83,8 +94,14 @@ export const readFeaturesInBox = async (
   wgs84Box: Box,
   { limit, fieldIds, whereSql, signal }: BoxOptions
 ): Promise<FeatureShape[]> => {
-  const fields = layer.table.fields.filter(field => fieldIds?.includes(field.id) ?? true)
-  const columns = ['fid', 'geom', ...fields.map(field => `${selectValueSql(field)} AS ${field.id}`)]
+  const fields = layer.table.fields.filter(
+    field => fieldIds?.includes(field.id) ?? true
+  )
+  const columns = [
+    'fid',
+    'geom',
+    ...fields.map(field => `${selectValueSql(field)} AS ${field.id}`)
+  ]
   const db = await layerDatabase(layer)
   // A join stops at the limit, where `IN` would first gather every id in the box.
   const rows = await db.scan<SqlRow & { fid: number; geom: Uint8Array }>(
@@ -98,6 +115,8 @@ export const readFeaturesInBox = async (
     .map(row => ({
       id: row.fid,
       geometry: decodeGeometry(row.geom, layer.table),
-      props: Object.fromEntries(fields.map(field => [field.id, decodeValue(field, row[field.id])]))
+      props: Object.fromEntries(
+        fields.map(field => [field.id, decodeValue(field, row[field.id])])
+      )
     }))
 }

@@ -5,13 +5,20 @@ import type { LayerState } from '/app/domain/layers/models/LayerState'
 import { liveFields } from '/app/domain/layers/services/layerState'
 import { JSON_LIST } from '/app/domain/storage/services/sql'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
-import { CHANGES_TABLE, DELETED_TABLE, EDITS_TABLE, RECORDS_TABLE, STATE_TABLE } from '/geo/gpkg/logLayout'
+import {
+  CHANGES_TABLE,
+  DELETED_TABLE,
+  EDITS_TABLE,
+  RECORDS_TABLE,
+  STATE_TABLE
+} from '/geo/gpkg/logLayout'
 import type { Queryable, SqlRow } from '/libs/database/types'
 
 import { selectValueSql } from './fieldValues'
 import { valuesOfSlots } from './slotValues'
 
-type FeatureRow = SqlRow & Pick<Feature, 'id' | 'key' | 'createdAt' | 'updatedAt'>
+type FeatureRow = SqlRow &
+  Pick<Feature, 'id' | 'key' | 'createdAt' | 'updatedAt'>
 
 const OWN_EDITS = `FROM ${CHANGES_TABLE} AS change JOIN ${EDITS_TABLE} AS edit USING (revision)
   WHERE change.fid = feature.fid`
@@ -36,7 +43,10 @@ export const selectFeatures = async (
   const fields = liveFields(state)
   const ownSlots = [GEOMETRY_SLOT, ...RECORD_SLOTS]
   const slots = [...ownSlots, ...fields.map(field => field.id)]
-  const columns = [...ownSlots, ...fields.map(field => `${selectValueSql(field)} AS ${field.id}`)]
+  const columns = [
+    ...ownSlots,
+    ...fields.map(field => `${selectValueSql(field)} AS ${field.id}`)
+  ]
   const tables = withDeleted ? [FEATURE_TABLE, DELETED_TABLE] : [FEATURE_TABLE]
   const rows = await db.query<FeatureRow>(
     tables.map(table => featureSql(table, columns)).join(' UNION ALL '),
@@ -55,7 +65,10 @@ export const selectFeatures = async (
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
     dirty: row.dirty === 1,
-    ...valuesOfSlots(state, slots.map(slot => [slot, row[slot] ?? null]))
+    ...valuesOfSlots(
+      state,
+      slots.map(slot => [slot, row[slot] ?? null])
+    )
   })
   const byId = new Map(rows.map(row => [row.id, toFeature(row)]))
   return ids.flatMap(id => byId.get(id) ?? [])

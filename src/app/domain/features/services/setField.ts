@@ -1,5 +1,9 @@
 import { logChanges, logValues } from '/app/domain/changes/services/logChanges'
-import { type EditOptions, type OpenEdit, saveEdit } from '/app/domain/changes/services/saveEdit'
+import {
+  type EditOptions,
+  type OpenEdit,
+  saveEdit
+} from '/app/domain/changes/services/saveEdit'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import type { FieldRecord } from '/app/domain/layers/models/LayerState'
 import { inChunks, queryRow } from '/app/domain/storage/services/sql'
@@ -10,7 +14,12 @@ import { throwIfCancelled } from '/libs/async/cancellable'
 import type { Queryable, SqlValue, Statement } from '/libs/database/types'
 
 import { liveField } from './fields'
-import { decodeValue, encodeValue, storedValueSql, wrongType } from './fieldValues'
+import {
+  decodeValue,
+  encodeValue,
+  storedValueSql,
+  wrongType
+} from './fieldValues'
 
 /** Both pieces of SQL are checked expressions over the feature table's columns. */
 export type FieldSource =
@@ -60,7 +69,10 @@ const idRanges = async (tx: Queryable): Promise<string[]> => {
       FROM start WHERE fid IS NOT NULL
     ) SELECT fid FROM start WHERE fid IS NOT NULL`
   )
-  return starts.map(({ fid }, index) => `fid >= ${fid} AND fid < ${starts[index + 1]?.fid ?? 9e18}`)
+  return starts.map(
+    ({ fid }, index) =>
+      `fid >= ${fid} AND fid < ${starts[index + 1]?.fid ?? 9e18}`
+  )
 }
 
 const planSteps = async (
@@ -71,12 +83,20 @@ const planSteps = async (
 ): Promise<(() => Statement[])[]> => {
   const stored = storedValueSql(field.type)
   if ('values' in source) {
-    return inChunks(source.values, ROWS_PER_STEP).map(chunk => () =>
-      logValues(revision, fieldId, chunk.map(([id, value]) => [id, encodeValue(field, value)]), stored)
+    return inChunks(source.values, ROWS_PER_STEP).map(
+      chunk => () =>
+        logValues(
+          revision,
+          fieldId,
+          chunk.map(([id, value]) => [id, encodeValue(field, value)]),
+          stored
+        )
     )
   }
   const [rawSql, params] =
-    'value' in source ? [stored('?'), [encodeValue(field, source.value)]] : [source.valueSql, []]
+    'value' in source
+      ? [stored('?'), [encodeValue(field, source.value)]]
+      : [source.valueSql, []]
   return (await idRanges(tx)).map(range => () => [
     logChanges(revision, fieldId, {
       sql: `SELECT fid, ${CONVERT_SQL[field.type] ?? 'raw'} AS value FROM (
@@ -104,11 +124,15 @@ export const setField = (
       onProgress?.((LOGGING_SHARE * (index + 1)) / steps.length)
     }
 
-    const { count, misfit } = await queryRow<{ count: number; misfit: SqlValue }>(
+    const { count, misfit } = await queryRow<{
+      count: number
+      misfit: SqlValue
+    }>(
       tx,
       `SELECT count(*) AS count, min(new_value) FILTER (WHERE NOT (${FITS_SQL[field.type]})) AS misfit
         FROM ${CHANGES_TABLE} WHERE revision = ${revision}`
     )
-    if (misfit !== null) throw wrongType(field, decodeValue({ type: 'string' }, misfit))
+    if (misfit !== null)
+      throw wrongType(field, decodeValue({ type: 'string' }, misfit))
     return count
   })

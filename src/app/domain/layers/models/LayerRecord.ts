@@ -26,4 +26,5 @@ export const layerRecordSchema = layerSchema
 
 export type LayerRecord = z.infer<typeof layerRecordSchema>
 
-export const isPresent = ({ presence }: LayerRecord): boolean => presence % 2 === 1
+export const isPresent = ({ presence }: LayerRecord): boolean =>
+  presence % 2 === 1

@@ -3,12 +3,24 @@ import { v4 as uuid } from 'uuid'
 import { isFieldId } from '/app/domain/changes/models/slots'
 import { announceChange } from '/app/domain/changes/services/changeEvents'
 import type { Form } from '/app/domain/collecting/models/Form'
-import { checkFieldName, newFieldId } from '/app/domain/features/services/fieldNames'
+import {
+  checkFieldName,
+  newFieldId
+} from '/app/domain/features/services/fieldNames'
 import type { FeatureLayer, Layer } from '/app/domain/layers/models/Layer'
-import type { LayerRecord, LayerRef } from '/app/domain/layers/models/LayerRecord'
-import { readProjectRecord, touchProject } from '/app/domain/projects/services/projectRecord'
+import type {
+  LayerRecord,
+  LayerRef
+} from '/app/domain/layers/models/LayerRecord'
+import {
+  readProjectRecord,
+  touchProject
+} from '/app/domain/projects/services/projectRecord'
 import type { Source } from '/app/domain/sources/models/Source'
-import { unmarkDiscard, writeOrDiscard } from '/app/domain/storage/services/discards'
+import {
+  unmarkDiscard,
+  writeOrDiscard
+} from '/app/domain/storage/services/discards'
 import { layerFilePath } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { queryRow } from '/app/domain/storage/services/sql'
@@ -26,10 +38,10 @@ import type { Queryable } from '/libs/database/types'
 import { t } from '/locales/translate'
 
 import { layerPath } from './layerFile'
-import { checkLayerName } from './updateLayer'
 import { readRecord, readRecords, writeRecord } from './layerRecords'
 import { layerTables } from './layerTables'
 import { readFeatureLayer, readLayer } from './readLayers'
+import { checkLayerName } from './updateLayer'
 
 export interface NewFeatureLayer {
   name: string
@@ -43,10 +55,16 @@ export interface NewFeatureLayer {
   parentLayerId?: string | null
 }
 
-export type NewSourceLayer = Pick<Layer, 'name' | 'kind' | 'source' | 'extent'> &
+export type NewSourceLayer = Pick<
+  Layer,
+  'name' | 'kind' | 'source' | 'extent'
+> &
   Partial<Pick<Layer, 'style' | 'opacity'>>
 
-type Description = Omit<ImportedLayer, 'name' | 'format' | 'database' | 'warnings'>
+type Description = Omit<
+  ImportedLayer,
+  'name' | 'format' | 'database' | 'warnings'
+>
 
 /** Puts a layer on top. `writeFile` makes its file first, which a failure or a crash removes again. */
 const addLayer = (
@@ -81,7 +99,11 @@ const addLayer = (
           removedAt: {},
           versions: { name: {}, style: {} }
         }
-        await tx.batch([writeRecord(record), touchProject(), ...paths.map(unmarkDiscard)])
+        await tx.batch([
+          writeRecord(record),
+          touchProject(),
+          ...paths.map(unmarkDiscard)
+        ])
       })
     })
     announceChange({ topic: 'layers', projectId })
@@ -100,7 +122,15 @@ const addLayerTables = async (
       coalesce((SELECT max(fid) FROM ${FEATURE_TABLE}), 0) AS lastId`
   )
   const nextId = Math.max(lastId, 0) + 1
-  const summary = { ...description, srsId, replica, nextId, revision: 0, seq: 0, rebuiltAt: 0 }
+  const summary = {
+    ...description,
+    srsId,
+    replica,
+    nextId,
+    revision: 0,
+    seq: 0,
+    rebuiltAt: 0
+  }
   await tx.batch(layerTables(summary, fields, form))
 }
 
@@ -123,7 +153,16 @@ const defineFields = (fields: NewFeatureLayer['fields']): FieldDefinition[] =>
 
 export const createFeatureLayer = async (
   projectId: string,
-  { name, geometryFamily, crs = WGS84, hasZ = false, fields, form = null, style, parentLayerId = null }: NewFeatureLayer
+  {
+    name,
+    geometryFamily,
+    crs = WGS84,
+    hasZ = false,
+    fields,
+    form = null,
+    style,
+    parentLayerId = null
+  }: NewFeatureLayer
 ): Promise<FeatureLayer> => {
   const description: Description = {
     geometryFamily,
@@ -137,7 +176,14 @@ export const createFeatureLayer = async (
   }
   const id = await addLayer(
     projectId,
-    { name, kind: 'vector', source: fileSource('', 'GeoPackage'), extent: null, style, parentLayerId },
+    {
+      name,
+      kind: 'vector',
+      source: fileSource('', 'GeoPackage'),
+      extent: null,
+      style,
+      parentLayerId
+    },
     async (path, replica) => {
       const db = await databases.open(path, { create: true })
       await db.transaction(async tx => {
@@ -154,11 +200,20 @@ export const addImportedLayer = async (
   projectId: string,
   { name, format, database, warnings, ...description }: ImportedLayer,
   sourceName: string,
-  { style, source = fileSource(sourceName, format) }: Partial<Pick<Layer, 'style' | 'source'>> = {}
+  {
+    style,
+    source = fileSource(sourceName, format)
+  }: Partial<Pick<Layer, 'style' | 'source'>> = {}
 ): Promise<FeatureLayer> => {
   const id = await addLayer(
     projectId,
-    { name: name.trim() || sourceName, kind: 'vector', source, extent: null, style },
+    {
+      name: name.trim() || sourceName,
+      kind: 'vector',
+      source,
+      extent: null,
+      style
+    },
     async (path, replica) => {
       await databases.adopt(database.path, path)
       const db = await databases.open(path)
@@ -169,10 +224,15 @@ export const addImportedLayer = async (
 }
 
 /** For tiles and rasters. `source.cachedPath` is relative to the project's folder. */
-export const addSourceLayer = async (projectId: string, values: NewSourceLayer): Promise<Layer> =>
-  readLayer(projectId, await addLayer(projectId, values))
+export const addSourceLayer = async (
+  projectId: string,
+  values: NewSourceLayer
+): Promise<Layer> => readLayer(projectId, await addLayer(projectId, values))
 
-export const duplicateLayer = async (layer: LayerRef, name?: string): Promise<Layer> => {
+export const duplicateLayer = async (
+  layer: LayerRef,
+  name?: string
+): Promise<Layer> => {
   const record = await readRecord(await projectDatabase(layer.projectId), layer)
   const copyFile = async (path: string): Promise<void> => {
     await databases.copy(await layerPath(layer), path)

@@ -17,7 +17,8 @@ import { LAYER_FORMAT } from './layerTables'
 const knownPaths = new WeakMap<Database, Map<string, string>>()
 
 /** Call it after a commit that removes layers or gives them other files. */
-export const forgetLayerPaths = (project: Database): void => void knownPaths.delete(project)
+export const forgetLayerPaths = (project: Database): void =>
+  void knownPaths.delete(project)
 
 export const layerPath = async (layer: LayerRef): Promise<string> => {
   const project = await projectDatabase(layer.projectId)
@@ -48,11 +49,18 @@ export const inLayerTransaction = <Result>(
   inLayerTurn(layer, async () => (await layerDatabase(layer)).transaction(work))
 
 /** The layer as an engine job's input. Its copy holds at least `revision`. */
-export const layerJobFile = async (layer: LayerRef): Promise<JobFile & { revision: number }> => {
+export const layerJobFile = async (
+  layer: LayerRef
+): Promise<JobFile & { revision: number }> => {
   const path = await layerPath(layer)
   const { revision } = await queryRow<{ revision: number }>(
     await openLayerFile(path),
     `SELECT summary ->> 'revision' AS revision FROM ${STATE_TABLE}`
   )
-  return { name: `${layer.id}.gpkg`, path, databaseStamp: `${path}@${revision}`, revision }
+  return {
+    name: `${layer.id}.gpkg`,
+    path,
+    databaseStamp: `${path}@${revision}`,
+    revision
+  }
 }

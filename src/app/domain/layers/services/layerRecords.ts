@@ -19,8 +19,14 @@ export const readAllRecords = async (db: Queryable): Promise<LayerRecord[]> =>
 export const readRecords = async (db: Queryable): Promise<LayerRecord[]> =>
   (await readAllRecords(db)).filter(isPresent)
 
-export const readRecord = async (db: Queryable, { id }: LayerRef): Promise<LayerRecord> => {
-  const rows = await db.query<{ record: string }>('SELECT record FROM layers WHERE id = ?', [id])
+export const readRecord = async (
+  db: Queryable,
+  { id }: LayerRef
+): Promise<LayerRecord> => {
+  const rows = await db.query<{ record: string }>(
+    'SELECT record FROM layers WHERE id = ?',
+    [id]
+  )
   const record = rows.map(parseRecord).find(isPresent)
   if (!record) throw new UserError('storage.layerGone')
   return record

@@ -10,8 +10,8 @@ import {
 } from '/app/domain/layers/models/LayerState'
 import { queryRow } from '/app/domain/storage/services/sql'
 import type { FieldDefinition } from '/geo/fields'
-import { EDITS_TABLE, STATE_TABLE, VALUES_TABLE } from '/geo/gpkg/logLayout'
 import { freeName } from '/geo/gpkg/freeName'
+import { EDITS_TABLE, STATE_TABLE, VALUES_TABLE } from '/geo/gpkg/logLayout'
 import type { Queryable, Statement } from '/libs/database/types'
 
 export const readLayerState = async (db: Queryable): Promise<LayerState> => {
@@ -43,7 +43,9 @@ export const liveFields = ({ fields }: LayerState): FieldDefinition[] => {
   const taken = new Set<string>()
   return [...fields]
     .filter(([, field]) => !field.isDeleted)
-    .sort(([idA, a], [idB, b]) => a.position - b.position || (idA < idB ? -1 : 1))
+    .sort(
+      ([idA, a], [idB, b]) => a.position - b.position || (idA < idB ? -1 : 1)
+    )
     .map(([id, { name, type }]) => ({ id, name: freeName(name, taken), type }))
 }
 

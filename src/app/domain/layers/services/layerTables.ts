@@ -1,7 +1,13 @@
 import { fieldSlot, FORM_SLOT } from '/app/domain/changes/models/slots'
 import type { Form } from '/app/domain/collecting/models/Form'
-import type { FieldRecord, LayerSummary } from '/app/domain/layers/models/LayerState'
-import { currentVersion, type Format } from '/app/domain/storage/services/migrate'
+import type {
+  FieldRecord,
+  LayerSummary
+} from '/app/domain/layers/models/LayerState'
+import {
+  currentVersion,
+  type Format
+} from '/app/domain/storage/services/migrate'
 import { queryRow, statementsOf } from '/app/domain/storage/services/sql'
 import type { FieldDefinition } from '/geo/fields'
 import {
@@ -20,8 +26,14 @@ import type { Statement } from '/libs/database/types'
 export const LAYER_FORMAT: Format = {
   migrations: [],
   readVersion: async db =>
-    (await queryRow<{ format: number }>(db, `SELECT format FROM ${STATE_TABLE}`)).format,
-  writeVersion: (tx, version) => tx.query(`UPDATE ${STATE_TABLE} SET format = ?`, [version])
+    (
+      await queryRow<{ format: number }>(
+        db,
+        `SELECT format FROM ${STATE_TABLE}`
+      )
+    ).format,
+  writeVersion: (tx, version) =>
+    tx.query(`UPDATE ${STATE_TABLE} SET format = ?`, [version])
 }
 
 const SCHEMA = [
@@ -39,8 +51,12 @@ const SCHEMA = [
 ]
 
 /** Keys always come in this order, so that equal records are equal text. */
-export const fieldRecordText = ({ name, type, position, isDeleted }: FieldRecord): string =>
-  JSON.stringify({ name, type, position, isDeleted })
+export const fieldRecordText = ({
+  name,
+  type,
+  position,
+  isDeleted
+}: FieldRecord): string => JSON.stringify({ name, type, position, isDeleted })
 
 const setValue = (slot: string, value: string): Statement => ({
   sql: `INSERT INTO ${VALUES_TABLE} VALUES (?, ?)`,
@@ -62,7 +78,10 @@ export const layerTables = (
     params: [currentVersion(LAYER_FORMAT), JSON.stringify(summary)]
   },
   ...fields.map((field, position) =>
-    setValue(fieldSlot(field.id), fieldRecordText({ ...field, position, isDeleted: false }))
+    setValue(
+      fieldSlot(field.id),
+      fieldRecordText({ ...field, position, isDeleted: false })
+    )
   ),
   ...(form ? [setValue(FORM_SLOT, JSON.stringify(form))] : [])
 ]

@@ -1,8 +1,18 @@
 import { announceChange } from '/app/domain/changes/services/changeEvents'
-import type { LayerRecord, LayerRef } from '/app/domain/layers/models/LayerRecord'
+import type {
+  LayerRecord,
+  LayerRef
+} from '/app/domain/layers/models/LayerRecord'
 import { touchProject } from '/app/domain/projects/services/projectRecord'
-import { finishDiscards, markDiscard } from '/app/domain/storage/services/discards'
-import { layerFilePath, overviewFolder, projectFolder } from '/app/domain/storage/services/paths'
+import {
+  finishDiscards,
+  markDiscard
+} from '/app/domain/storage/services/discards'
+import {
+  layerFilePath,
+  overviewFolder,
+  projectFolder
+} from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inLayerTurn, inProjectTurn } from '/app/domain/storage/services/turns'
 
@@ -11,13 +21,21 @@ import { readRecord, readRecords, writeRecord } from './layerRecords'
 import { readVersions } from './layerState'
 
 /** The files that no other layer needs. */
-export const ownPaths = (projectId: string, record: LayerRecord, records: LayerRecord[]): string[] => {
+export const ownPaths = (
+  projectId: string,
+  record: LayerRecord,
+  records: LayerRecord[]
+): string[] => {
   const { cachedPath } = record.source
-  const isShared = records.some(({ id, source }) => id !== record.id && source.cachedPath === cachedPath)
+  const isShared = records.some(
+    ({ id, source }) => id !== record.id && source.cachedPath === cachedPath
+  )
   return [
     overviewFolder(projectId, record.id),
     ...(record.fileId ? [layerFilePath(projectId, record.fileId)] : []),
-    ...(cachedPath?.startsWith('files/') && !isShared ? [`${projectFolder(projectId)}/${cachedPath}`] : [])
+    ...(cachedPath?.startsWith('files/') && !isShared
+      ? [`${projectFolder(projectId)}/${cachedPath}`]
+      : [])
   ]
 }
 

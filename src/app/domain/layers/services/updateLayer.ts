@@ -4,8 +4,14 @@ import { announceChange } from '/app/domain/changes/services/changeEvents'
 import { logLayerValue } from '/app/domain/changes/services/logChanges'
 import { saveEdit } from '/app/domain/changes/services/saveEdit'
 import { type Form, formSchema } from '/app/domain/collecting/models/Form'
-import type { LayerRecord, LayerRef } from '/app/domain/layers/models/LayerRecord'
-import { readProjectRecord, touchProject } from '/app/domain/projects/services/projectRecord'
+import type {
+  LayerRecord,
+  LayerRef
+} from '/app/domain/layers/models/LayerRecord'
+import {
+  readProjectRecord,
+  touchProject
+} from '/app/domain/projects/services/projectRecord'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { explainStorageError } from '/app/domain/storage/services/storageError'
 import { UserError } from '/errors/UserError'
@@ -14,7 +20,17 @@ import type { Queryable } from '/libs/database/types'
 import { readRecord, readRecords, writeRecord } from './layerRecords'
 
 type RecordValues = Partial<
-  Pick<LayerRecord, 'name' | 'visible' | 'opacity' | 'editable' | 'style' | 'filter' | 'source' | 'extent'>
+  Pick<
+    LayerRecord,
+    | 'name'
+    | 'visible'
+    | 'opacity'
+    | 'editable'
+    | 'style'
+    | 'filter'
+    | 'source'
+    | 'extent'
+  >
 >
 
 /** `extent` is for tiles and rasters: a feature layer's follows its features. */
@@ -31,13 +47,21 @@ const changeLayerList = async (
 ): Promise<void> => {
   const db = await projectDatabase(projectId)
   await db
-    .transaction(async tx => tx.batch([...(await change(tx)).map(writeRecord), touchProject()]))
+    .transaction(async tx =>
+      tx.batch([...(await change(tx)).map(writeRecord), touchProject()])
+    )
     .catch(explainStorageError)
   announceChange({ topic: 'layers', projectId })
 }
 
-const withValues = (record: LayerRecord, values: RecordValues, replica: string): LayerRecord => {
-  const given = Object.entries(values).filter(([, value]) => value !== undefined)
+const withValues = (
+  record: LayerRecord,
+  values: RecordValues,
+  replica: string
+): LayerRecord => {
+  const given = Object.entries(values).filter(
+    ([, value]) => value !== undefined
+  )
   const next = { ...record, ...(Object.fromEntries(given) as RecordValues) }
   next.name = checkLayerName(next.name)
   next.versions = { ...record.versions }
@@ -50,12 +74,24 @@ const withValues = (record: LayerRecord, values: RecordValues, replica: string):
 }
 
 const saveForm = (layer: LayerRef, form: Form | null): Promise<void> =>
-  saveEdit(layer, { label: { key: 'storage.labels.form' } }, ({ tx, revision }) =>
-    tx.batch([logLayerValue(revision, FORM_SLOT, form && JSON.stringify(formSchema.parse(form)))])
+  saveEdit(
+    layer,
+    { label: { key: 'storage.labels.form' } },
+    ({ tx, revision }) =>
+      tx.batch([
+        logLayerValue(
+          revision,
+          FORM_SLOT,
+          form && JSON.stringify(formSchema.parse(form))
+        )
+      ])
   )
 
 /** What is left out stays as it is stored, whatever the caller's copy says. */
-export const updateLayer = async (layer: LayerRef, { form, ...values }: LayerValues): Promise<void> => {
+export const updateLayer = async (
+  layer: LayerRef,
+  { form, ...values }: LayerValues
+): Promise<void> => {
   if (form !== undefined) await saveForm(layer, form)
   if (Object.keys(values).length === 0) return
 
@@ -66,11 +102,18 @@ export const updateLayer = async (layer: LayerRef, { form, ...values }: LayerVal
 }
 
 /** Bottom first. Layers that are not named keep their places. */
-export const reorderLayers = (projectId: string, layerIds: string[]): Promise<void> =>
+export const reorderLayers = (
+  projectId: string,
+  layerIds: string[]
+): Promise<void> =>
   changeLayerList(projectId, async tx => {
     const records = await readRecords(tx)
-    const named = [...new Set(layerIds)].flatMap(id => records.filter(record => record.id === id))
+    const named = [...new Set(layerIds)].flatMap(id =>
+      records.filter(record => record.id === id)
+    )
     return records
-      .map(record => (layerIds.includes(record.id) ? (named.shift() ?? record) : record))
+      .map(record =>
+        layerIds.includes(record.id) ? (named.shift() ?? record) : record
+      )
       .map((record, order) => ({ ...record, order }))
   })

@@ -28,7 +28,10 @@ const extensionOf = (bytes: Uint8Array): string => {
   return SIGNATURES.find(([, pattern]) => pattern.test(start))?.[0] ?? 'jpg'
 }
 
-export const isPhotoWhole = async (path: string, name: string): Promise<boolean> =>
+export const isPhotoWhole = async (
+  path: string,
+  name: string
+): Promise<boolean> =>
   (await files.size(path)) !== null && name.startsWith(await files.hash(path))
 
 /** The file takes its name only once it is complete. */
@@ -48,13 +51,19 @@ const keepPhoto = async (projectId: string, path: string): Promise<string> => {
   const target = photoPath(projectId, name)
   const db = await projectDatabase(projectId)
   if (!(await isPhotoWhole(target, name))) await writePhoto(target, bytes)
-  await db.query('INSERT OR REPLACE INTO fresh_photos VALUES (?, ?, ?)', [name, Date.now(), bytes])
+  await db.query('INSERT OR REPLACE INTO fresh_photos VALUES (?, ?, ?)', [
+    name,
+    Date.now(),
+    bytes
+  ])
   return name
 }
 
 /** Copies a photo into the project, durably, and gives its name. A stored photo is never deleted. */
-export const storePhoto = (projectId: string, { path }: Pick<NamedFile, 'path'>): Promise<string> =>
-  keepPhoto(projectId, path).catch(explainStorageError)
+export const storePhoto = (
+  projectId: string,
+  { path }: Pick<NamedFile, 'path'>
+): Promise<string> => keepPhoto(projectId, path).catch(explainStorageError)
 
 /** Writes again any recent photo that a power cut left missing or incomplete. */
 export const repairPhotos = async (projectId: string): Promise<void> => {

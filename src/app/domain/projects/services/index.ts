@@ -1,6 +1,11 @@
 export { duplicateProject } from './duplicateProject'
 export { listProjects, readProject } from './readProjects'
-export { createProject, deleteProject, renameProject, updateProject } from './writeProjects'
+export {
+  createProject,
+  deleteProject,
+  renameProject,
+  updateProject
+} from './writeProjects'
 export { projectFolder } from '/app/domain/storage/services/paths'
 export { prepareStorage } from '/app/domain/storage/services/prepareStorage'
 export { projectDatabase } from '/app/domain/storage/services/projectFile'

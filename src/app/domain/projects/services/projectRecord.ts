@@ -1,13 +1,24 @@
-import { type Project, projectSchema } from '/app/domain/projects/models/Project'
+import {
+  type Project,
+  projectSchema
+} from '/app/domain/projects/models/Project'
 import { queryRow } from '/app/domain/storage/services/sql'
 import type { Queryable, Statement } from '/libs/database/types'
 
-export const projectRecordSchema = projectSchema.omit({ id: true, layerIds: true })
+export const projectRecordSchema = projectSchema.omit({
+  id: true,
+  layerIds: true
+})
 
 export type ProjectRecord = Omit<Project, 'id' | 'layerIds'>
 
-export const readProjectRecord = async (db: Queryable): Promise<ProjectRecord> => {
-  const { record } = await queryRow<{ record: string }>(db, 'SELECT record FROM project')
+export const readProjectRecord = async (
+  db: Queryable
+): Promise<ProjectRecord> => {
+  const { record } = await queryRow<{ record: string }>(
+    db,
+    'SELECT record FROM project'
+  )
   return projectRecordSchema.parse(JSON.parse(record))
 }
 

@@ -1,6 +1,9 @@
 import { readRecords } from '/app/domain/layers/services/layerRecords'
 import { readActivity } from '/app/domain/layers/services/unsentEdits'
-import type { Project, ProjectSummary } from '/app/domain/projects/models/Project'
+import type {
+  Project,
+  ProjectSummary
+} from '/app/domain/projects/models/Project'
 import { listProjectIds } from '/app/domain/storage/services/catalog'
 import { isNewerFormat } from '/app/domain/storage/services/migrate'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
@@ -17,7 +20,14 @@ export const readProject = async (id: string): Promise<Project> => {
 /** A save touches only its layer's file, so the time and the count are gathered from those. */
 const summarize = async (id: string): Promise<ProjectSummary> => {
   const { name, updatedAt, layerIds } = await readProject(id)
-  const summary = { id, name, updatedAt, layerCount: layerIds.length, unsentEdits: 0, fault: null }
+  const summary = {
+    id,
+    name,
+    updatedAt,
+    layerCount: layerIds.length,
+    unsentEdits: 0,
+    fault: null
+  }
   const activities = await Promise.allSettled(
     layerIds.map(layerId => readActivity({ projectId: id, id: layerId }))
   )
@@ -42,7 +52,9 @@ const unreadable = (id: string, error: unknown): ProjectSummary => ({
 /** The latest first. A project that cannot be opened is listed with its fault. */
 export const listProjects = async (): Promise<ProjectSummary[]> => {
   const summaries = await Promise.all(
-    (await listProjectIds()).map(id => summarize(id).catch((error: unknown) => unreadable(id, error)))
+    (await listProjectIds()).map(id =>
+      summarize(id).catch((error: unknown) => unreadable(id, error))
+    )
   )
   return summaries.sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
 }

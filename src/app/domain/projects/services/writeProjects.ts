@@ -1,28 +1,49 @@
 import { v4 as uuid } from 'uuid'
 
 import { announceChange } from '/app/domain/changes/services/changeEvents'
-import { MAX_NAME_LENGTH, type Project, projectNameSchema } from '/app/domain/projects/models/Project'
-import { catalogDatabase, makeProjectFolder } from '/app/domain/storage/services/catalog'
-import { finishDiscards, markDiscard } from '/app/domain/storage/services/discards'
+import {
+  MAX_NAME_LENGTH,
+  type Project,
+  projectNameSchema
+} from '/app/domain/projects/models/Project'
+import {
+  catalogDatabase,
+  makeProjectFolder
+} from '/app/domain/storage/services/catalog'
+import {
+  finishDiscards,
+  markDiscard
+} from '/app/domain/storage/services/discards'
 import { projectFolder } from '/app/domain/storage/services/paths'
-import { createProjectDatabase, projectDatabase } from '/app/domain/storage/services/projectFile'
+import {
+  createProjectDatabase,
+  projectDatabase
+} from '/app/domain/storage/services/projectFile'
 import { explainStorageError } from '/app/domain/storage/services/storageError'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
 import { UserError } from '/errors/UserError'
 import type { Camera } from '/geo/camera'
 
-import { type ProjectRecord, readProjectRecord, writeProjectRecord } from './projectRecord'
+import {
+  type ProjectRecord,
+  readProjectRecord,
+  writeProjectRecord
+} from './projectRecord'
 import { readProject } from './readProjects'
 
 const WHOLE_WORLD: Camera = { lon: 0, lat: 20, zoom: 1, pitch: 0, bearing: 0 }
 
 export const checkProjectName = (name: string): string => {
   const { data } = projectNameSchema.safeParse(name)
-  if (!data) throw new UserError('storage.projectName', { max: MAX_NAME_LENGTH })
+  if (!data)
+    throw new UserError('storage.projectName', { max: MAX_NAME_LENGTH })
   return data
 }
 
-export const createProject = async (name: string, basemap = 'world'): Promise<Project> => {
+export const createProject = async (
+  name: string,
+  basemap = 'world'
+): Promise<Project> => {
   const id = uuid()
   const now = new Date().toISOString()
   const record = writeProjectRecord({
@@ -45,7 +66,9 @@ const changeProject = async (
 ): Promise<void> => {
   const db = await projectDatabase(id)
   await db
-    .transaction(async tx => tx.batch([writeProjectRecord(change(await readProjectRecord(tx)))]))
+    .transaction(async tx =>
+      tx.batch([writeProjectRecord(change(await readProjectRecord(tx)))])
+    )
     .catch(explainStorageError)
   announceChange({ topic: 'projects', projectId: id })
 }

@@ -4,7 +4,12 @@ import { databases } from '/libs/database'
 import type { Database } from '/libs/database/types'
 import { files } from '/libs/files'
 
-import { DISCARDS_SCHEMA, listDiscards, unmarkDiscard, writeOrDiscard } from './discards'
+import {
+  DISCARDS_SCHEMA,
+  listDiscards,
+  unmarkDiscard,
+  writeOrDiscard
+} from './discards'
 import { projectFolder, PROJECTS_FOLDER } from './paths'
 import { explainStorageError } from './storageError'
 

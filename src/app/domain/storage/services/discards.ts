@@ -6,7 +6,8 @@ import { files } from '/libs/files'
  * No transaction spans files. So a path is listed here before it is written or deleted, and taken off
  * in the commit that puts it to use. Whatever is still listed after a crash is safe to delete.
  */
-export const DISCARDS_SCHEMA = 'CREATE TABLE IF NOT EXISTS discards (path TEXT PRIMARY KEY NOT NULL)'
+export const DISCARDS_SCHEMA =
+  'CREATE TABLE IF NOT EXISTS discards (path TEXT PRIMARY KEY NOT NULL)'
 
 export const markDiscard = (path: string): Statement => ({
   sql: 'INSERT OR IGNORE INTO discards VALUES (?)',
@@ -19,7 +20,9 @@ export const unmarkDiscard = (path: string): Statement => ({
 })
 
 export const listDiscards = async (db: Database): Promise<string[]> =>
-  (await db.query<{ path: string }>('SELECT path FROM discards')).map(row => row.path)
+  (await db.query<{ path: string }>('SELECT path FROM discards')).map(
+    row => row.path
+  )
 
 export const removeTree = async (path: string): Promise<void> => {
   await databases.remove(path)
@@ -27,7 +30,10 @@ export const removeTree = async (path: string): Promise<void> => {
 }
 
 /** Deletes listed paths. One that resists stays listed for the next start, so this never fails. */
-export const finishDiscards = async (db: Database, paths: string[]): Promise<void> => {
+export const finishDiscards = async (
+  db: Database,
+  paths: string[]
+): Promise<void> => {
   for (const path of paths) {
     await removeTree(path)
       .then(() => db.batch([unmarkDiscard(path)]))
@@ -47,7 +53,10 @@ export const writeOrDiscard = async <Result>(
   } catch (error) {
     // A commit can reach the disk and still report a failure. Only the list knows.
     const listed = await listDiscards(db).catch((): string[] => [])
-    await finishDiscards(db, paths.filter(path => listed.includes(path)))
+    await finishDiscards(
+      db,
+      paths.filter(path => listed.includes(path))
+    )
     throw error
   }
 }

@@ -10,7 +10,8 @@ export interface Format {
   writeVersion: (tx: Queryable, version: number) => Promise<unknown>
 }
 
-export const currentVersion = (format: Format): number => format.migrations.length + 1
+export const currentVersion = (format: Format): number =>
+  format.migrations.length + 1
 
 export const isNewerFormat = (error: unknown): boolean =>
   error instanceof UserError && error.key === 'storage.newerFormat'
@@ -19,7 +20,8 @@ export const isNewerFormat = (error: unknown): boolean =>
 export const migrate = async (db: Database, format: Format): Promise<void> => {
   const version = await format.readVersion(db)
   if (version === currentVersion(format)) return
-  if (version > currentVersion(format)) throw new UserError('storage.newerFormat')
+  if (version > currentVersion(format))
+    throw new UserError('storage.newerFormat')
   if (!(version >= 1)) throw new UserError('storage.damaged')
 
   await db.transaction(async tx => {
@@ -32,7 +34,10 @@ export const migrate = async (db: Database, format: Format): Promise<void> => {
 const upToDate = new WeakSet<Database>()
 
 /** Checks each connection once. */
-export const migrated = async (db: Database, format: Format): Promise<Database> => {
+export const migrated = async (
+  db: Database,
+  format: Format
+): Promise<Database> => {
   if (!upToDate.has(db)) {
     await migrate(db, format)
     upToDate.add(db)

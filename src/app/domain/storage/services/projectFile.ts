@@ -17,7 +17,8 @@ const SCHEMA = [
 const PROJECT_FORMAT: Format = {
   migrations: [],
   readVersion: async db =>
-    (await queryRow<{ user_version: number }>(db, 'PRAGMA user_version')).user_version,
+    (await queryRow<{ user_version: number }>(db, 'PRAGMA user_version'))
+      .user_version,
   writeVersion: (tx, version) => tx.query(`PRAGMA user_version = ${version}`)
 }
 

@@ -11,7 +11,8 @@ export const queryRow = async <Row>(
   return row
 }
 
-export const statementsOf = (sqls: string[]): Statement[] => sqls.map(sql => ({ sql }))
+export const statementsOf = (sqls: string[]): Statement[] =>
+  sqls.map(sql => ({ sql }))
 
 export const inChunks = <Item>(items: Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>

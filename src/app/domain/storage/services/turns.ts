@@ -4,7 +4,10 @@ import { explainStorageError } from './storageError'
 
 const queues = new Map<string, Queue>()
 
-const inTurn = <Result>(key: string, work: () => Promise<Result>): Promise<Result> => {
+const inTurn = <Result>(
+  key: string,
+  work: () => Promise<Result>
+): Promise<Result> => {
   const queue = queues.get(key) ?? createQueue()
   queues.set(key, queue)
   return queue(work).catch(explainStorageError)
