@@ -37,7 +37,7 @@ const ROWS_PER_STEP = 20_000
 const LOGGING_SHARE = 0.7
 
 /** Converts only where nothing is lost but a fraction. What is left over fails `FITS_SQL`. */
-const CONVERT_SQL: Partial<Record<FieldType, string>> = {
+export const CONVERT_SQL: Partial<Record<FieldType, string>> = {
   string: 'CAST(raw AS TEXT)',
   json: 'CAST(raw AS TEXT)',
   number: 'iif(CAST(raw AS NUMERIC) = raw, CAST(raw AS REAL), raw)',
