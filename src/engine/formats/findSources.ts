@@ -1,6 +1,7 @@
 import { detectFormat } from '/engine/formats/detectFormat'
 import { extensionOf, withoutExtension } from '/engine/formats/fileNames'
 import { formatList } from '/engine/formats/formatList'
+import { MAX_FILE_GB } from '/engine/formats/limits'
 import type {
   OpenedSource,
   SourceContext,
@@ -43,20 +44,29 @@ export const findSources = (files: InputFile[]): Source[] => {
 export const sourceError = (
   { file, format }: Source,
   error: unknown
-): UserError =>
-  error instanceof UserError
-    ? new UserError(error.key, { source: file.name, ...error.values })
+): UserError => {
+  const source = file.name
+  if (error instanceof UserError) {
+    return new UserError(error.key, { source, ...error.values })
+  }
+  const reason = String((error as Partial<Error> | null)?.message ?? error)
+  return /SQLITE_(FULL|IOERR)|quota|disk is full|ENOSPC/i.test(reason)
+    ? new UserError('importing.noRoom', { source })
     : new UserError('importing.damaged', {
-        source: file.name,
+        source,
         format: format?.name ?? '',
-        reason: String((error as Partial<Error> | null)?.message ?? error)
+        reason: reason.replace(/^(SQLITE_\w+: |sqlite3 result code \d+: )+/, '')
       })
+}
 
 export const openSource = async (
   { file, format }: Source,
   context: SourceContext
 ): Promise<OpenedSource> => {
   if (file.size === 0) throw new UserError('importing.emptyFile')
+  if (file.size > MAX_FILE_GB * 2 ** 30) {
+    throw new UserError('importing.fileTooLarge', { limit: MAX_FILE_GB })
+  }
   if (!format) {
     const formats = formatList.map(({ name }) => name).join(', ')
     throw new UserError('importing.unknownFormat', { formats })

@@ -31,6 +31,8 @@ export interface FeatureSink {
    * With no `type`, the values decide. A value that does not fit widens the field, at most to text.
    */
   addField: (name: string, type?: FieldType) => number
+  /** Puts these fields first, in this order. */
+  orderFields: (fields: number[]) => void
   /** `values` are by field index. A third ordinate is Z, unless `thirdIsM`; a fourth is M. */
   add: (
     geometry: Geometry | null,
@@ -42,7 +44,10 @@ export interface FeatureSink {
   readonly wkb: ByteWriter
   /** A field that is not set is null. */
   setValue: (field: number, value: SourceValue) => void
-  /** Text that is valid UTF-8 already, so that no string need be made. */
+  /** A number written with a decimal point, which makes the field's type `number` even if whole. */
+  setFloat: (field: number, value: number) => void
+  setJson: (field: number, text: string) => void
+  /** Plain text that is valid UTF-8 already, so that no string need be made. */
   setUtf8: (
     field: number,
     bytes: Uint8Array,

@@ -65,7 +65,8 @@ export interface ImportRequest {
 export const CRS_ERROR_KEYS: readonly Message['key'][] = [
   'importing.crsUnknown',
   'importing.crsNeeded',
-  'importing.notDegrees'
+  'importing.notDegrees',
+  'importing.outsideCrs'
 ]
 
 /** Both take every picked file, with archives unpacked. */

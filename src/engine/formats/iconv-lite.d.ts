@@ -1,0 +1,4 @@
+declare module 'iconv-lite/encodings/sbcs-data-generated.js' {
+  const tables: unknown
+  export default tables
+}

@@ -1,0 +1,3 @@
+import { describeSamples } from '/tests/vectorSamples'
+
+describe.each(['geojson', 'shapefile', 'geopackage'])('%s', describeSamples)

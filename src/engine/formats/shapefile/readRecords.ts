@@ -1,0 +1,70 @@
+import { MAX_FEATURE_MB } from '/engine/formats/limits'
+import type { DbfHeader } from '/engine/formats/shapefile/dbfHeader'
+import { DbfReader } from '/engine/formats/shapefile/DbfReader'
+import { damagedPart, FileWindow } from '/engine/formats/shapefile/FileWindow'
+import { ShapeWriter } from '/engine/formats/shapefile/ShapeWriter'
+import type { FeatureSink } from '/engine/formats/types'
+import type { InputFile } from '/engine/host/types'
+import { UserError } from '/errors/UserError'
+
+export const FILE_HEADER_BYTES = 100
+/** Both an index entry and a record's header are two big-endian numbers. */
+export const ENTRY_BYTES = 8
+
+export interface Shapefile {
+  shp: InputFile
+  shx: InputFile
+  dbf: InputFile
+  table: DbfHeader
+  shapeCount: number
+  encoding: string | null
+}
+
+export const readRecords = (
+  { shp, shx, dbf, table, shapeCount, encoding }: Shapefile,
+  sink: FeatureSink
+): void => {
+  const index = new FileWindow(shx)
+  const shapes = new FileWindow(shp)
+  const writer = new ShapeWriter(sink.wkb)
+  const rows = new DbfReader(dbf, table, encoding, sink)
+  const rowCount = table.fields.length > 0 ? table.recordCount : 0
+  const count = Math.max(shapeCount, rowCount)
+  if (table.fields.length > 0 && rowCount !== shapeCount) {
+    sink.warn({
+      key: 'importing.shapefileCountsDiffer',
+      values: { shapes: shapeCount, rows: rowCount }
+    })
+  }
+
+  // An index that names the same bytes again and again would otherwise fill the disk.
+  let unreadBytes = shp.size
+  const readShape = (record: number): void => {
+    const entry = index.load(
+      FILE_HEADER_BYTES + ENTRY_BYTES * record,
+      ENTRY_BYTES
+    )
+    const offset = 2 * index.view.getUint32(entry)
+    if (offset === 0 || index.view.getUint32(entry + 4) === 0) return
+    if (offset < FILE_HEADER_BYTES) throw damagedPart(shx)
+
+    const header = shapes.load(offset, ENTRY_BYTES)
+    const length = 2 * shapes.view.getUint32(header + 4)
+    unreadBytes -= length
+    if (length < 4 || unreadBytes < 0) throw damagedPart(shp)
+    if (length > MAX_FEATURE_MB << 20) {
+      throw new UserError('importing.featureTooLarge', {
+        limit: MAX_FEATURE_MB
+      })
+    }
+    const at = shapes.load(offset + ENTRY_BYTES, length)
+    if (!writer.write(shapes.view, at, at + length)) throw damagedPart(shp)
+  }
+
+  for (let record = 0; record < count; record++) {
+    if (record % 4096 === 0) sink.progress(record / count)
+    if (record < rowCount && !rows.read(record)) continue
+    if (record < shapeCount) readShape(record)
+    sink.endFeature()
+  }
+}

@@ -1,0 +1,67 @@
+import type { SourceLayer } from '/engine/formats/types'
+import type { EngineHost } from '/engine/host/types'
+import { BatchStore } from '/engine/importing/BatchStore'
+import { requireCrs } from '/engine/importing/layerCrs'
+import { LayerSink } from '/engine/importing/LayerSink'
+import { placeLayer } from '/engine/importing/placeLayer'
+import {
+  beginLayerFile,
+  writeLayerFile
+} from '/engine/importing/writeLayerFile'
+import type { ImportedLayer } from '/engine/jobs/types/importing'
+import type { Crs } from '/geo/types'
+
+/** The shares of a layer's progress. The index takes the rest. */
+const READING = 0.45
+const WRITING = 0.45
+
+export interface LayerTask {
+  layer: SourceLayer
+  fileName: string
+  chosenCrs: Crs | undefined
+}
+
+export type WrittenLayer = Omit<ImportedLayer, 'database' | 'format'> & {
+  stage: () => Promise<ImportedLayer['database']>
+}
+
+/** Reads a layer once, and writes it as a GeoPackage that is not yet staged. */
+export const importLayer = async (
+  { layer, fileName, chosenCrs }: LayerTask,
+  host: Omit<EngineHost, 'emit'>
+): Promise<WrittenLayer> => {
+  const { db, stageAsDatabase } = await host.createDatabase()
+  beginLayerFile(db)
+  const store = new BatchStore(db)
+  const sink = new LayerSink(store, layer.crs, fraction =>
+    host.progress(READING * Math.min(fraction, 1))
+  )
+  await layer.read(sink)
+  sink.finish()
+
+  const { featureCount } = sink
+  const { summary } = sink.geometries
+  const sourceCrs = chosenCrs ?? sink.crs
+  if (sourceCrs === 'missing' && summary.box) {
+    sink.warn({ key: 'importing.crsMissing' })
+  }
+  const described = {
+    name: layer.name,
+    ...(await placeLayer(requireCrs(sourceCrs, fileName), summary, store)),
+    geometryFamily:
+      summary.family ??
+      layer.geometryFamily ??
+      (featureCount > 0 ? 'none' : 'mixed'),
+    hasZ: summary.box ? summary.hasZ : (layer.hasZ ?? false),
+    hasM: summary.box ? summary.hasM : (layer.hasM ?? false),
+    fields: sink.cells.settleFields(),
+    featureCount,
+    vertexCount: summary.vertexCount,
+    warnings: sink.warnings
+  }
+
+  writeLayerFile(host.sqlite, db, described, summary, store.drain(), count =>
+    host.progress(READING + (WRITING * count) / featureCount)
+  )
+  return { ...described, stage: stageAsDatabase }
+}
