@@ -41,3 +41,6 @@ export const pathsOf = (geometry: Geometry): Position[][] =>
 /** Compares x and y alone. */
 export const isSamePlace = (a: Position, b: Position): boolean =>
   a[0] === b[0] && a[1] === b[1]
+
+export const countPositions = (geometry: Geometry): number =>
+  pathsOf(geometry).reduce((sum, path) => sum + path.length, 0)

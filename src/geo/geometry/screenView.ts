@@ -1,5 +1,8 @@
 import type { Camera } from '/geo/camera'
-import type { LonLat, Position } from '/geo/types'
+import { latitudeAt, mercatorY, TILE_POINTS } from '/geo/drawing/mercator'
+import type { Box, LonLat, Position } from '/geo/types'
+
+import { boundingBox } from './positions'
 
 /** Points from the map's top left corner. */
 export type Pixel = [x: number, y: number]
@@ -14,16 +17,12 @@ export interface ScreenView {
 }
 
 const RADIANS = Math.PI / 180
-const MERCATOR_LIMIT = 85.051129
 /** MapLibre's eye is this many map heights from the centre. */
 const EYE_HEIGHTS = 1.5
 
-const northing = (lat: number): number =>
-  Math.atanh(Math.sin(Math.max(-MERCATOR_LIMIT, Math.min(MERCATOR_LIMIT, lat)) * RADIANS))
-
 export const screenView = (camera: Camera, width: number, height: number): ScreenView => {
-  const scale = (512 * 2 ** camera.zoom) / (2 * Math.PI)
-  const centre = northing(camera.lat)
+  const scale = TILE_POINTS * 2 ** camera.zoom
+  const centre = mercatorY(camera.lat)
   const [sin, cos] = [Math.sin(camera.bearing * RADIANS), Math.cos(camera.bearing * RADIANS)]
   const [tilt, flat] = [Math.sin(camera.pitch * RADIANS), Math.cos(camera.pitch * RADIANS)]
   const eye = EYE_HEIGHTS * height
@@ -32,9 +31,9 @@ export const screenView = (camera: Camera, width: number, height: number): Scree
     width,
     height,
     toScreen: lonLat => {
-      const degrees = lonLat[0]! - camera.lon
-      const east = (degrees - 360 * Math.round(degrees / 360)) * RADIANS * scale
-      const south = (centre - northing(lonLat[1]!)) * scale
+      const turns = (lonLat[0]! - camera.lon) / 360
+      const east = (turns - Math.round(turns)) * scale
+      const south = (mercatorY(lonLat[1]!) - centre) * scale
       const down = south * cos - east * sin
       // Ground behind the eye is sent far off screen.
       const zoom = eye / Math.max(1e-6, eye - down * tilt)
@@ -46,8 +45,8 @@ export const screenView = (camera: Camera, width: number, height: number): Scree
       const right = ((pixel[0]! - width / 2) * (eye - down * tilt)) / eye
       const south = right * sin + down * cos
       return [
-        camera.lon + (right * cos - down * sin) / scale / RADIANS,
-        Math.asin(Math.tanh(centre - south / scale)) / RADIANS
+        camera.lon + (360 * (right * cos - down * sin)) / scale,
+        latitudeAt(centre + south / scale)
       ]
     }
   }
@@ -56,3 +55,17 @@ export const screenView = (camera: Camera, width: number, height: number): Scree
 /** How many points a pixel lies beyond the nearest edge of the map; 0 on it. */
 export const distanceOffScreen = ({ width, height }: ScreenView, pixel: Position): number =>
   Math.max(0, -pixel[0]!, -pixel[1]!, pixel[0]! - width, pixel[1]! - height)
+
+/** The place of a square of the screen, in whichever CRS `convert` gives. */
+export const boxAround = (
+  view: ScreenView,
+  centre: Position,
+  reach: number,
+  convert: (lonLat: Position) => Position = lonLat => lonLat
+): Box =>
+  boundingBox({
+    type: 'MultiPoint',
+    coordinates: [-reach, reach].flatMap(dx =>
+      [-reach, reach].map(dy => convert(view.toLonLat([centre[0]! + dx, centre[1]! + dy])))
+    )
+  }) ?? [0, 0, 0, 0]

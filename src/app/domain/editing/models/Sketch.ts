@@ -1,3 +1,4 @@
+import type { Observation } from '/app/domain/collecting/models/Observation'
 import type { VertexRef } from '/geo/edits/parts'
 import type { ShapeKind } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
@@ -36,6 +37,8 @@ export interface Sketch {
   /** Split off, to become features of their own. */
   pieces: Geometry[]
   neighbours: Neighbour[]
+  /** The last GPS position used. A point that is saved there takes its observation. */
+  fix: { position: Position; observation: Observation } | null
 }
 
 /** Every step's result, so that no step needs code to undo it. */

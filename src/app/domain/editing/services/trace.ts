@@ -17,7 +17,8 @@ export const sketchOf = (geometry: Geometry | null): Sketch => ({
   isMoving: false,
   isCopy: false,
   pieces: [],
-  neighbours: []
+  neighbours: [],
+  fix: null
 })
 
 export const startTrace = (

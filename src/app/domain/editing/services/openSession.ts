@@ -1,0 +1,50 @@
+import { v4 as uuid } from 'uuid'
+
+import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
+import { readFeature } from '/app/domain/features/services'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { UserError } from '/errors/UserError'
+import { countPositions, type ShapeKind } from '/geo/geometry/paths'
+
+import { listShapeDrafts } from './shapeDrafts'
+import { kindOf } from './shapeTools'
+import { sketchOf, startTrace } from './trace'
+
+export interface EditRequest {
+  featureId?: number
+  draftId?: string
+  /** What to draw in a layer that holds several kinds. */
+  kind?: ShapeKind
+}
+
+export const layerKind = ({ table: { geometryFamily } }: FeatureLayer): ShapeKind | null =>
+  geometryFamily === 'mixed' || geometryFamily === 'none' ? null : geometryFamily
+
+/**
+ * Starts on a feature or a new shape, or goes on from a draft: the one asked for, or the feature's
+ * own. The draft of a feature that has since been deleted becomes a new shape.
+ */
+export const openSession = async (layer: FeatureLayer, request: EditRequest): Promise<EditSession> => {
+  if (layer.table.geometryFamily === 'none') throw new UserError('editing.refused.noShapes')
+  if (!layer.editable) throw new UserError('editing.refused.locked')
+
+  const stored = (await listShapeDrafts(layer)).find(({ id, draft }) =>
+    request.draftId ? id === request.draftId : draft && draft.featureId === request.featureId
+  )
+  const wantedId = stored?.draft?.featureId ?? request.featureId
+  const feature = wantedId === undefined ? null : await readFeature(layer, wantedId)
+  if (!feature && request.featureId !== undefined) throw new UserError('storage.featureGone')
+
+  const drafted = stored?.draft?.steps ?? []
+  const kind = layerKind(layer) ?? request.kind ?? (drafted[0] ? kindOf(drafted[0]) : 'point')
+  const first: Sketch =
+    feature?.geometry && countPositions(feature.geometry) > 0
+      ? sketchOf(feature.geometry)
+      : startTrace(sketchOf(null), 'shape', kind)
+
+  return {
+    draftId: stored?.id ?? uuid(),
+    featureId: feature?.id ?? null,
+    timeline: { steps: [first, ...drafted], at: drafted.length }
+  }
+}
