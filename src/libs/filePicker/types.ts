@@ -2,7 +2,7 @@ import type { NamedFile } from '/libs/files/types'
 
 export interface FilePicker {
   /**
-   * Copies the chosen files into staging, and is empty if the user backs out. Any kind of file can
+   * Puts the chosen files in staging, and is empty if the user backs out. Any kind of file can
    * be chosen, since systems know few GIS types. In the browser, call it straight from a press.
    */
   pick: (options?: {
