@@ -9,8 +9,19 @@ export interface Part {
 interface Ring extends Part {
   /** Twice the area; positive when clockwise. */
   area: number
+  /** The turn at its lowest vertex, which like GDAL we ask of a ring that may cross itself. */
+  turn: number
   box: [number, number, number, number]
   holes: Ring[]
+}
+
+/** Positive when clockwise; 0 where it cannot be told. */
+const turnAt = (view: DataView, at: number, firstAt: number, lastAt: number): number => {
+  if (at < firstAt || at >= lastAt) return 0
+  const before = at === firstAt ? lastAt - 16 : at - 16
+  const step = (to: number, axis: number): number =>
+    view.getFloat64(to + 8 * axis, true) - view.getFloat64(at + 8 * axis, true)
+  return step(before, 0) * step(at + 16, 1) - step(before, 1) * step(at + 16, 0)
 }
 
 const measure = (view: DataView, xyAt: number, { first, end }: Part): Ring => {
@@ -20,18 +31,23 @@ const measure = (view: DataView, xyAt: number, { first, end }: Part): Ring => {
   let area = 0
   let lastX = 0
   let lastY = 0
+  let lowestAt = 0
   for (let at = xyAt + 16 * first; at < xyAt + 16 * end; at += 16) {
     const x = view.getFloat64(at, true)
     const y = view.getFloat64(at + 8, true)
     if (x < box[0]) box[0] = x
-    if (y < box[1]) box[1] = y
+    if (y < box[1]) {
+      box[1] = y
+      lowestAt = at
+    }
     if (x > box[2]) box[2] = x
     if (y > box[3]) box[3] = y
     area += (x - originX) * lastY - (y - originY) * lastX
     lastX = x - originX
     lastY = y - originY
   }
-  return { first, end, area, box, holes: [] }
+  const turn = turnAt(view, lowestAt, xyAt + 16 * first, xyAt + 16 * (end - 1))
+  return { first, end, area, turn: turn || area, box, holes: [] }
 }
 
 const boxHolds = ({ box: outer }: Ring, { box: inner }: Ring): boolean =>
@@ -75,11 +91,11 @@ export const groupRings = (
   const largest = rings.reduce((a, b) =>
     Math.abs(b.area) > Math.abs(a.area) ? b : a
   )
-  const isHole = (ring: Ring): boolean => ring.area * largest.area < 0
+  const isHole = (ring: Ring): boolean => ring !== largest && ring.turn * largest.area < 0
   const shells = rings.filter(ring => !isHole(ring))
   if (shells.length === rings.length) return parts.map(part => [part])
 
-  let near = (_hole: Ring): Ring[] => shells
+  let near: (hole: Ring) => Ring[] = () => shells
   if (shells.length > 32) {
     const index = new Flatbush(shells.length)
     for (const { box } of shells) index.add(...box)
