@@ -1,0 +1,2 @@
+export const PACKAGE_EXTENSION = '.gismap'
+export const MANIFEST_NAME = 'gismap-package.json'

@@ -1,0 +1,41 @@
+import type { WorkOptions } from '/app/domain/exchange/models/Work'
+import { isPhotoWhole } from '/app/domain/photos/services/photoFiles'
+import { photoPath } from '/app/domain/storage/services/paths'
+import { PHOTO_FOLDER } from '/geo/gpkg/recordColumns'
+import { files } from '/libs/files'
+
+import { eachInTurn } from './eachInTurn'
+
+export const packedPhotoPath = (folder: string, name: string): string =>
+  `${folder}/${PHOTO_FOLDER}/${name}`
+
+/** Gives the names that it copied. One lost photo must not keep the rest of the work on the device. */
+export const packPhotos = async (
+  projectId: string,
+  names: string[],
+  folder: string,
+  options: WorkOptions
+): Promise<string[]> => {
+  const copied = await eachInTurn(names, options, async name => {
+    const path = photoPath(projectId, name)
+    if (!(await isPhotoWhole(path, name))) return []
+    await files.copy(path, packedPhotoPath(folder, name))
+    return [name]
+  })
+  return copied.flat()
+}
+
+/** Moves in the photos that the project lacks, or has damaged. */
+export const unpackPhotos = async (
+  projectId: string,
+  names: string[],
+  folder: string,
+  options: WorkOptions
+): Promise<void> => {
+  await eachInTurn(names, options, async name => {
+    const path = photoPath(projectId, name)
+    if (await isPhotoWhole(path, name)) return
+    await files.remove(path)
+    await files.move(packedPhotoPath(folder, name), path)
+  })
+}
