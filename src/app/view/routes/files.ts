@@ -1,5 +1,7 @@
+import { IncomingFiles } from '/app/view/AddData/IncomingFiles'
 import type { NamedFile } from '/libs/files/types'
 
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface FilesPanels {
@@ -10,4 +12,9 @@ export interface FilesScreens {
   export: { projectId: string; layerId?: string; filterSql?: string }
 }
 
-export const filesRoutes: Routes<FilesPanels, FilesScreens> = {}
+export const filesRoutes: Routes<FilesPanels, FilesScreens> = {
+  panels: {
+    addData: lazyView(() => import('/app/view/AddData'), 'AddDataPanel')
+  },
+  appCompanions: [IncomingFiles]
+}

@@ -1,0 +1,60 @@
+import type {
+  ImportPlan,
+  WorkControls
+} from '/app/domain/importing/models/ImportPlan'
+import { chosenSources } from '/app/domain/importing/services/questions'
+import type { Layer } from '/app/domain/layers/models/Layer'
+import { addImportedLayer, removeLayer } from '/app/domain/layers/services'
+import type { ImportedLayer } from '/engine/jobs/types/importing'
+import { Cancelled, type Message } from '/errors/UserError'
+import { engine } from '/libs/engine'
+
+export interface ImportOutcome {
+  layers: Layer[]
+  warnings: Message[]
+}
+
+const addLayer = (
+  projectId: string,
+  imported: ImportedLayer,
+  sourceName: string
+): Promise<Layer> => addImportedLayer(projectId, imported, sourceName)
+
+/** Adds every chosen layer, or none. */
+export const runImport = async (
+  projectId: string,
+  plan: ImportPlan,
+  controls: WorkControls
+): Promise<ImportOutcome> => {
+  const sources = chosenSources(plan)
+  const requests = sources.map(({ fileName, chosenLayers, options }) => ({
+    fileName,
+    layerNames: chosenLayers,
+    options
+  }))
+  const sourceNames = sources.flatMap(({ fileName, chosenLayers }) =>
+    chosenLayers.map(() => fileName)
+  )
+  const added: Layer[] = []
+  try {
+    const { layers } = await engine.run(
+      'importLayers',
+      plan.files,
+      { requests },
+      controls
+    )
+    for (const [index, imported] of layers.entries()) {
+      if (controls.signal?.aborted) throw new Cancelled()
+      added.push(
+        await addLayer(projectId, imported, sourceNames[index] ?? imported.name)
+      )
+    }
+    return {
+      layers: added,
+      warnings: [...sources, ...layers].flatMap(({ warnings }) => warnings)
+    }
+  } catch (error) {
+    for (const layer of added) await removeLayer(layer)
+    throw error
+  }
+}

@@ -1,0 +1,45 @@
+import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
+import type { Layer } from '/app/domain/layers/models/Layer'
+import type { NamedFile } from '/libs/files/types'
+
+interface LayerHandler {
+  accepts: (file: NamedFile) => Promise<boolean>
+  add: (
+    projectId: string,
+    file: NamedFile,
+    controls: WorkControls
+  ) => Promise<Layer>
+}
+
+interface ProjectHandler {
+  accepts: (file: NamedFile) => Promise<boolean>
+  /** Shows its own screen, and owns the staged file from then on. */
+  open: (file: NamedFile) => void | Promise<void>
+}
+
+/** Files that become a layer without the vector readers. They are offered after unzipping. */
+export const layerHandlers: LayerHandler[] = []
+
+/** Files that are a whole project. They are offered first, as they were picked. */
+export const projectHandlers: ProjectHandler[] = []
+
+/** Hands each file to the first handler that accepts it, and gives the files that none did. */
+export const offerFiles = async <Handler extends Pick<LayerHandler, 'accepts'>>(
+  handlers: Handler[],
+  offered: NamedFile[],
+  handle: (handler: Handler, file: NamedFile) => unknown
+): Promise<NamedFile[]> => {
+  const left: NamedFile[] = []
+  for (const file of offered) {
+    const answers = await Promise.all(
+      handlers.map(({ accepts }) => accepts(file))
+    )
+    const handler = handlers[answers.indexOf(true)]
+    if (handler) await handle(handler, file)
+    else left.push(file)
+  }
+  return left
+}
+
+export const openProjectFiles = (picked: NamedFile[]): Promise<NamedFile[]> =>
+  offerFiles(projectHandlers, picked, ({ open }, file) => open(file))
