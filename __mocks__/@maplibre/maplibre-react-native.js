@@ -60,5 +60,10 @@ module.exports = {
     setMaximumAmbientCacheSize: jest.fn(async () => {}),
     clearAmbientCache: jest.fn(async () => {})
   },
-  TransformRequestManager: { addHeader: jest.fn(), removeHeader: jest.fn() }
+  TransformRequestManager: {
+    addHeader: jest.fn(),
+    removeHeader: jest.fn(),
+    addUrlTransform: jest.fn(),
+    removeUrlTransform: jest.fn()
+  }
 }

@@ -1,1 +1,3 @@
-export const drawingJobs = {}
+import { cutOverview } from '/engine/tiles/cutOverview'
+
+export const drawingJobs = { cutOverview }

@@ -9,12 +9,14 @@ export const DRAWN_SOURCE_LAYER = 'features'
  */
 export interface DrawnProperties {
   /**
-   * Absent for a feature's own shape. A `dot` is a point for lines or polygons smaller than a
-   * pixel, an `anchor` carries a polygon's label, and a `cluster` stands for two or more points.
+   * Absent for a feature's own shape. A `dot` is a point for lines or polygons too small to see,
+   * or for points too crowded for markers, an `anchor` carries a polygon's label, and a `cluster` stands for two or more points.
    */
   role?: 'dot' | 'anchor' | 'cluster'
   /** How many features this stands for; absent means 1. */
   count?: number
+  /** Of a dot in an overview: from 0 for a lone feature to 1 for the densest places at its zoom. */
+  density?: number
   /** The sum of `weightField` over those features. */
   weight?: number
   /** The formatted value of the label's field. */
@@ -33,4 +35,13 @@ export interface DrawingNeeds {
   asPoints: boolean
   /** In screen points; null leaves points apart. */
   clusterRadius: number | null
+}
+
+/** Shapes alone, which is all that one symbol with no labels needs. */
+export const PLAIN_NEEDS: DrawingNeeds = {
+  fieldIds: [],
+  weightField: null,
+  label: null,
+  asPoints: false,
+  clusterRadius: null
 }

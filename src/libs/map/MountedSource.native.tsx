@@ -73,7 +73,12 @@ export const MountedSource = ({
   const address =
     data.type === 'archive'
       ? { url: `pmtiles://${fileUrl(data.path)}` }
-      : { tiles: [data.template], minzoom: data.minZoom, maxzoom: data.maxZoom }
+      : {
+          tiles: [data.template],
+          scheme: data.scheme,
+          minzoom: data.minZoom,
+          maxzoom: data.maxZoom
+        }
   return data.content === 'raster' ? (
     <RasterSource id={mountId} tileSize={data.tileSize ?? 256} {...address}>
       {layers}

@@ -22,6 +22,7 @@ const sourceSpec = ({ mountId, data }: Mount): SourceSpecification => {
   return {
     ...kind,
     tiles: [data.template],
+    scheme: data.scheme ?? 'xyz',
     minzoom: data.minZoom ?? 0,
     maxzoom: data.maxZoom ?? 22,
     ...(data.bounds && { bounds: data.bounds })

@@ -24,6 +24,7 @@ export type MapData =
   | {
       type: 'tiles'
       template: string
+      scheme?: 'xyz' | 'tms'
       content: 'vector' | 'raster'
       tileSize?: number
       minZoom?: number

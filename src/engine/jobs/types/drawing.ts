@@ -1,1 +1,39 @@
-export type DrawingJobs = Record<never, never>
+import type { DrawingNeeds } from '/geo/drawing/drawnFeature'
+import type { FieldDefinition } from '/geo/fields'
+import type { Box, Crs, GeometryFamily } from '/geo/types'
+
+import type { StagedFile } from '.'
+
+/** A PMTiles archive of a layer's features, from zoom 0 to `maxZoom`. */
+export interface StagedOverview {
+  file: StagedFile
+  maxZoom: number
+  /** From this zoom on, a view holds few enough vertices to be read from the layer itself. */
+  exactZoom: number
+  /** False for a first archive, which stops short of `exactZoom` to be ready sooner. */
+  isComplete: boolean
+  /** WGS 84; null when there is nothing to draw. */
+  extent: Box | null
+  geometryFamily: GeometryFamily
+}
+
+export interface OverviewRequest {
+  crs: Crs
+  needs: DrawingNeeds
+  /** The fields that `needs` names. */
+  fields: FieldDefinition[]
+  filterSql: string | null
+  /** Before the filter. */
+  featureCount: number
+  /** A first archive up to this zoom is emitted early. Null asks for the complete one alone. */
+  firstZoom: number | null
+}
+
+export interface DrawingJobs {
+  /** Takes one layer file. */
+  cutOverview: {
+    params: OverviewRequest
+    result: StagedOverview
+    event: StagedOverview
+  }
+}

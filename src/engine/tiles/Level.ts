@@ -1,0 +1,125 @@
+import { type Band, clipPaths } from '/geo/drawing/clipPaths'
+import { type Axis, type FlatPath, rangeAlong } from '/geo/drawing/flatPaths'
+import { unitsPerPoint, unitsPerTile, WORLD } from '/geo/drawing/worldUnits'
+
+/** Tiles overlap by this many screen points, so that a wide outline shows no seam. */
+const BUFFER = 12
+
+/** A shape that spans tiles, clipped to one of them. */
+export interface Piece {
+  shape: number
+  paths: FlatPath[]
+}
+
+export interface Anchor {
+  shape: number
+  position: [number, number]
+}
+
+export interface TileContents {
+  column: number
+  row: number
+  /** In draw order. A number is a shape that lies wholly inside. */
+  shapes: (number | Piece)[]
+  /** Indexes into the level's points. */
+  points: number[]
+  anchors: Anchor[]
+}
+
+/** Sorts what one zoom shows into its tiles. */
+export class Level {
+  readonly tiles = new Map<number, TileContents>()
+  readonly tileSize: number
+  private readonly buffer: number
+  private readonly side: number
+
+  constructor(readonly zoom: number) {
+    this.tileSize = unitsPerTile(zoom)
+    this.buffer = BUFFER * unitsPerPoint(zoom)
+    this.side = 2 ** zoom
+  }
+
+  tileAt(x: number, y: number): TileContents {
+    return this.tile(
+      Math.floor(x / this.tileSize),
+      Math.floor(y / this.tileSize)
+    )
+  }
+
+  /** True when a square around this centre shows in one tile alone. */
+  isWithinOneTile(x: number, y: number, size: number): boolean {
+    const reach = size / 2 + this.buffer
+    const across = x % this.tileSize
+    const down = y % this.tileSize
+    return (
+      Math.min(across, down) >= reach &&
+      Math.max(across, down) + reach < this.tileSize
+    )
+  }
+
+  addPieces(shape: number, paths: FlatPath[], areRings: boolean): void {
+    this.slice(paths, areRings, 0, (columnPaths, column) =>
+      this.slice(columnPaths, areRings, 1, (tilePaths, row) => {
+        if (row < 0 || row >= this.side) return
+        const turns = Math.floor(column / this.side)
+        const shifted =
+          turns === 0
+            ? tilePaths
+            : tilePaths.map(path =>
+                path.map((value, at) =>
+                  at & 1 ? value : value - turns * WORLD
+                )
+              )
+        this.tile(column - turns * this.side, row).shapes.push({
+          shape,
+          paths: shifted
+        })
+      })
+    )
+  }
+
+  /** Halves the paths along an axis again and again, so that each vertex is clipped few times. */
+  private slice(
+    paths: FlatPath[],
+    areRings: boolean,
+    axis: Axis,
+    take: (paths: FlatPath[], index: number) => void
+  ): void {
+    const { tileSize, buffer } = this
+    const split = (part: FlatPath[], first: number, last: number): void => {
+      if (part.length === 0) return
+      if (first === last) return take(part, first)
+      const middle = Math.floor((first + last) / 2)
+      for (const [from, to] of [
+        [first, middle],
+        [middle + 1, last]
+      ] as const) {
+        const band: Band = {
+          axis,
+          min: from * tileSize - buffer,
+          max: (to + 1) * tileSize + buffer
+        }
+        split(clipPaths(part, areRings, band), from, to)
+      }
+    }
+    const [least, most] = rangeAlong(
+      paths.length === 1 ? paths[0]! : paths.flat(),
+      axis
+    )
+    split(
+      paths,
+      Math.floor((least - buffer) / tileSize),
+      Math.floor((most + buffer) / tileSize)
+    )
+  }
+
+  private tile(column: number, row: number): TileContents {
+    const key = column * this.side + row
+    let tile = this.tiles.get(key)
+    if (!tile) {
+      tile = { column, row, shapes: [], points: [], anchors: [] }
+      this.tiles.set(key, tile)
+    }
+    return tile
+  }
+}
