@@ -4,6 +4,7 @@ import { exchangeJobs } from '/engine/jobs/exchange'
 import { exportJobs } from '/engine/jobs/exporting'
 import { importJobs } from '/engine/jobs/importing'
 import { offlineJobs } from '/engine/jobs/offline'
+import { stylingJobs } from '/engine/jobs/styling'
 import type { JobName, Jobs } from '/engine/jobs/types'
 
 export type Job<Name extends JobName> = (
@@ -17,5 +18,6 @@ export const jobList: { [Name in JobName]: Job<Name> } = {
   ...exportJobs,
   ...drawingJobs,
   ...exchangeJobs,
-  ...offlineJobs
+  ...offlineJobs,
+  ...stylingJobs
 }

@@ -3,6 +3,7 @@ import type { ExchangeJobs } from './exchange'
 import type { ExportJobs } from './exporting'
 import type { ImportJobs } from './importing'
 import type { OfflineJobs } from './offline'
+import type { StylingJobs } from './styling'
 
 /** A finished output in staging. The app moves or adopts it, or it is swept at the next start. */
 export interface StagedFile {
@@ -22,5 +23,6 @@ export type Jobs = ImportJobs &
   ExportJobs &
   DrawingJobs &
   ExchangeJobs &
-  OfflineJobs
+  OfflineJobs &
+  StylingJobs
 export type JobName = keyof Jobs

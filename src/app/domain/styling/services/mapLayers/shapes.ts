@@ -1,0 +1,169 @@
+import type { Style } from '/app/domain/styling/models/Style'
+import { MARKER_IMAGE_SIZE } from '/constants/markers'
+import type { MapLayer } from '/libs/map/types'
+
+import {
+  byRule,
+  type DrawingPlan,
+  type Expression,
+  FEATURE_COUNT,
+  hasRole,
+  isShape,
+  ownColor,
+  symbolColor,
+  zoomForSpacing
+} from './drawingPlan'
+
+/** In line widths. */
+export const DASH_PATTERNS: Record<Style['dash'], number[] | null> = {
+  solid: null,
+  dashed: [3, 2],
+  dotted: [1, 1.5]
+}
+
+interface Stroke {
+  color: string | Expression
+  width: number | Expression
+  opacity: number | Expression
+}
+
+/** The dash is in the id, because Android keeps a paint key that is no longer given. */
+const stroke = (
+  { base, style: { dash } }: DrawingPlan,
+  family: 'line' | 'polygon',
+  { color, width, opacity }: Stroke
+): MapLayer => ({
+  ...base(`${family}-${dash}`, isShape(family)),
+  type: 'line',
+  layout: {
+    'line-cap': dash === 'solid' ? 'round' : 'butt',
+    'line-join': 'round'
+  },
+  paint: {
+    'line-color': color,
+    'line-width': width,
+    'line-opacity': opacity,
+    ...(DASH_PATTERNS[dash] && { 'line-dasharray': DASH_PATTERNS[dash] })
+  }
+})
+
+export const polygonLayers = (plan: DrawingPlan): MapLayer[] => {
+  const { base, layer, style } = plan
+  // Far out, outlines would cover the fill of small polygons, and with it their class.
+  const roomy = zoomForSpacing(layer, 24)
+  const fades =
+    layer.table.featureCount > 1000 && style.fillOpacity >= 0.3 && roomy > 1
+
+  return [
+    {
+      ...base('fill', isShape('polygon')),
+      type: 'fill',
+      paint: {
+        'fill-color': symbolColor(plan, 'fill'),
+        'fill-opacity': style.fillOpacity * layer.opacity
+      }
+    },
+    stroke(plan, 'polygon', {
+      color: ownColor(plan, 'stroke', style.outlineColor) ?? style.outlineColor,
+      width: style.outlineWidth,
+      opacity: fades
+        ? [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            roomy - 1,
+            0,
+            roomy + 1,
+            layer.opacity
+          ]
+        : layer.opacity
+    })
+  ]
+}
+
+export const lineLayers = (plan: DrawingPlan): MapLayer[] => [
+  stroke(plan, 'line', {
+    color: symbolColor(plan, 'stroke'),
+    width: byRule(plan.rules, rule => rule.scale * plan.style.lineWidth),
+    opacity: plan.layer.opacity
+  })
+]
+
+export const markerLayers = (plan: DrawingPlan): MapLayer[] => {
+  const { base, layer, style, rules } = plan
+  const opacity =
+    (layer.table.geometryFamily === 'point' ? style.fillOpacity : 1) *
+    layer.opacity
+  const scaled = (size: number): number | Expression =>
+    byRule(rules, rule => rule.scale * size)
+
+  if (style.marker === 'circle') {
+    return [
+      {
+        ...base('circle', isShape('point')),
+        type: 'circle',
+        paint: {
+          'circle-color': symbolColor(plan, 'marker'),
+          'circle-radius': scaled(style.size / 2),
+          'circle-opacity': opacity,
+          'circle-stroke-color': style.outlineColor,
+          'circle-stroke-width': style.outlineWidth,
+          'circle-stroke-opacity': layer.opacity
+        }
+      }
+    ]
+  }
+  const iconSize = style.size / MARKER_IMAGE_SIZE
+  return [
+    {
+      ...base('marker', isShape('point')),
+      type: 'symbol',
+      layout: {
+        'icon-image': `marker-${style.marker}`,
+        'icon-size': scaled(iconSize),
+        'icon-anchor': style.marker === 'pin' ? 'bottom' : 'center',
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true
+      },
+      paint: {
+        'icon-color': symbolColor(plan, 'marker'),
+        'icon-opacity': opacity,
+        'icon-halo-color': style.outlineColor,
+        // A wider halo than the image's distance field holds would fill its whole square.
+        'icon-halo-width': byRule(rules, rule =>
+          Math.min(style.outlineWidth, 2.5 * rule.scale * iconSize)
+        )
+      }
+    }
+  ]
+}
+
+const DOT_COLOR = {
+  polygon: 'fill',
+  line: 'stroke',
+  point: 'marker',
+  mixed: 'fill',
+  none: 'fill'
+} as const
+
+/** Features too small or too crowded for their symbol. The more a dot stands for, the denser it is. */
+export const dotLayer = (plan: DrawingPlan): MapLayer => {
+  const { opacity, table } = plan.layer
+  return {
+    ...plan.base('dot', hasRole('dot')),
+    type: 'circle',
+    paint: {
+      'circle-color': symbolColor(plan, DOT_COLOR[table.geometryFamily]),
+      'circle-radius': 1,
+      'circle-opacity': [
+        'interpolate',
+        ['linear'],
+        FEATURE_COUNT,
+        1,
+        0.6 * opacity,
+        8,
+        opacity
+      ]
+    }
+  }
+}
