@@ -1,43 +1,14 @@
 import path from 'node:path'
 
-import { transformAsync } from '@babel/core'
 import { defineConfig } from 'vite'
 
 import { rootedImport, sourceFolder } from './scripts/sourceRoots.cjs'
-
-const USES_WORKLETS =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler|reorderable-list)\/.*\.js$/
-
-/** Without this Babel pass a drag silently does nothing. */
-const worklets = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: USES_WORKLETS,
-      code: /worklet|useAnimated|useDerivedValue|Gesture\./
-    },
-    handler: async (code, filename) => {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: [
-          [
-            'react-native-worklets/plugin',
-            { disableSourceMaps: true, omitNativeOnlyData: true }
-          ]
-        ]
-      })
-      return { code: result.code, map: null }
-    }
-  }
-}
+import { workletsPlugin } from './scripts/workletsPlugin.mjs'
 
 export default defineConfig({
   root: 'web',
   base: './',
-  plugins: [worklets],
+  plugins: [workletsPlugin],
   define: {
     __DEV__: 'false',
     global: 'globalThis',
@@ -46,7 +17,10 @@ export default defineConfig({
   resolve: {
     alias: [
       { find: rootedImport, replacement: path.join(sourceFolder, '$1') },
-      { find: /^react-native$/, replacement: 'react-native-web' }
+      {
+        find: /^react-native$/,
+        replacement: path.join(import.meta.dirname, 'web/reactNative.js')
+      }
     ],
     extensions: [
       '.web.tsx',
@@ -67,6 +41,11 @@ export default defineConfig({
     chunkSizeWarningLimit: 2000,
     reportCompressedSize: false,
     // Some React Native libraries ship JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } }
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { pluginTimings: false },
+      onLog: (level, log, report) =>
+        log.code !== 'MODULE_LEVEL_DIRECTIVE' && report(level, log)
+    }
   }
 })

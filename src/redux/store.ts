@@ -1,17 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { configureStore } from '@reduxjs/toolkit'
 import { useSelector } from 'react-redux'
-import { persistCombineReducers, persistStore } from 'redux-persist'
+import { persistReducer, persistStore } from 'redux-persist'
 
 import { projectsSlice } from '/redux/projectsSlice'
 import { settingsSlice } from '/redux/settingsSlice'
 
+// Stored values are laid over the defaults, so a new setting needs no migration.
+const kept = { storage: AsyncStorage, timeout: 0 }
+
 export const store = configureStore({
-  // Stored values are merged over the defaults, so a new setting needs no migration.
-  reducer: persistCombineReducers(
-    { key: 'gismap', storage: AsyncStorage, timeout: 0 },
-    { settings: settingsSlice.reducer, projects: projectsSlice.reducer }
-  ),
+  reducer: {
+    settings: persistReducer(
+      { key: 'settings', ...kept },
+      settingsSlice.reducer
+    ),
+    projects: persistReducer(
+      { key: 'projects', ...kept },
+      projectsSlice.reducer
+    )
+  },
   middleware: defaults => defaults({ serializableCheck: false })
 })
 

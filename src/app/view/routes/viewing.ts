@@ -1,6 +1,8 @@
 import type { FeatureHit } from '/app/domain/features/models/FeatureHit'
+import { ProjectsScreen } from '/app/view/Projects'
 
 import type { PanelRequest } from '.'
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface ViewingPanels {
@@ -19,4 +21,21 @@ export interface ViewingScreens {
   settings: Record<never, never>
 }
 
-export const viewingRoutes: Routes<ViewingPanels, ViewingScreens> = {}
+export const viewingRoutes: Routes<ViewingPanels, ViewingScreens> = {
+  screens: {
+    projects: ProjectsScreen,
+    map: lazyView(() => import('/app/view/Map'), 'MapScreen'),
+    settings: lazyView(() => import('/app/view/Settings'), 'SettingsScreen')
+  },
+  panels: {
+    layers: lazyView(() => import('/app/view/Layers'), 'LayersPanel'),
+    layer: lazyView(() => import('/app/view/LayerDetails'), 'LayerPanel'),
+    style: lazyView(() => import('/app/view/Style'), 'StylePanel'),
+    feature: lazyView(() => import('/app/view/FeatureSheet'), 'FeaturePanel'),
+    featureChoice: lazyView(
+      () => import('/app/view/FeatureSheet/FeatureChoice'),
+      'FeatureChoicePanel'
+    ),
+    menu: lazyView(() => import('/app/view/MapMenu'), 'MapMenu')
+  }
+}

@@ -9,6 +9,10 @@ export interface Settings {
   antennaHeightM: number
   cacheLimitMb: number
   forceOffline: boolean
+  snapping: boolean
+  sharedBoundaries: boolean
+  trimOverlaps: boolean
+  legendOpen: boolean
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -18,5 +22,9 @@ export const DEFAULT_SETTINGS: Settings = {
   coordinateFormat: 'decimal',
   antennaHeightM: 0,
   cacheLimitMb: 500,
-  forceOffline: false
+  forceOffline: false,
+  snapping: true,
+  sharedBoundaries: true,
+  trimOverlaps: false,
+  legendOpen: true
 }

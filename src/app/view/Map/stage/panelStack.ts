@@ -19,6 +19,8 @@ export interface PanelStack extends Panels {
   guard: Signal<(() => Promise<boolean> | boolean) | null>
   /** Does `act` if the top panel agrees to be left. */
   leave: (act: () => void) => void
+  /** Shows a panel in place of all the others, if the top one agrees to be left. */
+  start: Show
 }
 
 export const createPanelStack = (): PanelStack => {
@@ -36,6 +38,12 @@ export const createPanelStack = (): PanelStack => {
         { ...({ name, props } as PanelRequest), key: nextKey++ }
       ])
 
+  const leave = (act: () => void): void => {
+    const ask = guard.get()
+    if (!ask) return act()
+    void Promise.resolve(ask()).then(agreed => agreed && act())
+  }
+
   return {
     entries,
     guard,
@@ -43,10 +51,7 @@ export const createPanelStack = (): PanelStack => {
     replace: showAfter(1),
     close: () => entries.set(entries.get().slice(0, -1)),
     closeAll: () => entries.set([]),
-    leave: act => {
-      const ask = guard.get()
-      if (!ask) return act()
-      void Promise.resolve(ask()).then(agreed => agreed && act())
-    }
+    leave,
+    start: (name, props) => leave(() => showAfter(Infinity)(name, props))
   }
 }

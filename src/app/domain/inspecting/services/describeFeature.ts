@@ -1,0 +1,75 @@
+import { formatValue } from '/app/domain/collecting/services/formatValue'
+import { formFields, labelOf } from '/app/domain/collecting/services/layerForm'
+import type { Feature } from '/app/domain/features/models/Feature'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { Settings } from '/app/domain/settings/models/Settings'
+import { type CoordinateFormat, formatCoordinates } from '/geo/coordinates'
+import { areaOf, formatArea, formatLength, lengthOf } from '/geo/measure'
+import type { Geometry, LonLat } from '/geo/types'
+import { t } from '/locales/translate'
+
+interface Fact {
+  label: string
+  value: string | null
+}
+
+const NAMING_FIELD = /^(name|title|label|nom|nombre|naam|nome)$/i
+
+/** What people would call a feature: its label, its name, its first text, or else its number. */
+export const featureTitle = (
+  { table, style }: FeatureLayer,
+  { id, props }: Feature
+): string => {
+  const fields = formFields(table).map(({ field }) => field)
+  const candidates = [
+    ...fields.filter(field => field.id === style.labelField),
+    ...fields.filter(({ name }) => NAMING_FIELD.test(name)),
+    ...fields.filter(({ type }) => type === 'string')
+  ]
+  const title = candidates
+    .map(field => formatValue(field.type, props[field.id] ?? null).trim())
+    .find(Boolean)
+  return title?.slice(0, 120) ?? t('layers.featureNumber', { id })
+}
+
+export const attributeFacts = (
+  { table }: FeatureLayer,
+  { props }: Feature
+): Fact[] =>
+  formFields(table).map(formField => {
+    const value = props[formField.field.id] ?? null
+    return {
+      label: labelOf(formField),
+      value: value === null ? null : formatValue(formField.field.type, value)
+    }
+  })
+
+/** Takes a WGS 84 shape, its middle, and how to show them. */
+export const shapeFacts = (
+  shape: Geometry,
+  hasZ: boolean,
+  middle: LonLat,
+  units: Settings['units'],
+  format: CoordinateFormat
+): Fact[] => {
+  const area = areaOf(shape)
+  const length = lengthOf(shape)
+  const isPoint = shape.type === 'Point'
+  const height = isPoint && hasZ ? shape.coordinates[2] : undefined
+
+  return [
+    area > 0 && { label: t('layers.area'), value: formatArea(area, units) },
+    length > 0 && {
+      label: t(area > 0 ? 'layers.perimeter' : 'layers.length'),
+      value: formatLength(length, units)
+    },
+    {
+      label: t(isPoint ? 'layers.coordinates' : 'layers.middle'),
+      value: formatCoordinates(middle, format)
+    },
+    height !== undefined && {
+      label: t('layers.height'),
+      value: formatValue('number', Number(height.toFixed(3)))
+    }
+  ].filter(fact => fact !== false)
+}

@@ -1,0 +1,49 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { StatusBar } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider } from 'react-redux'
+import { PersistGate } from 'redux-persist/integration/react'
+
+import { useTheme } from '/app/theme'
+import { queryClient } from '/app/view/data/queryClient'
+import { routes } from '/app/view/routes'
+import { StorageGate } from '/app/view/StorageGate'
+import { EngineHolder } from '/libs/engine/EngineHolder'
+import { persistor, store } from '/redux/store'
+import { PromptOutlet } from '/ui/Dialog/prompts'
+import { ToastOutlet } from '/ui/Toast'
+
+import { Companions } from './Companions'
+import { PreparedStorage } from './PreparedStorage'
+import { Screens } from './Screens'
+
+export const App = (): ReactElement => {
+  const { scheme, colors } = useTheme()
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <QueryClientProvider client={queryClient}>
+            <StorageGate>
+              <PersistGate persistor={persistor}>
+                <PreparedStorage>
+                  <Screens />
+                  <Companions of={routes.appCompanions} />
+                </PreparedStorage>
+              </PersistGate>
+            </StorageGate>
+            <EngineHolder />
+            <PromptOutlet />
+            <ToastOutlet />
+          </QueryClientProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

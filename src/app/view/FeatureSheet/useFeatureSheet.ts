@@ -1,0 +1,104 @@
+import { useEffect, useEffectEvent, useMemo } from 'react'
+
+import type { Feature } from '/app/domain/features/models/Feature'
+import { commitEdits } from '/app/domain/features/services'
+import { shapeFacts } from '/app/domain/inspecting/services/describeFeature'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
+import { useSettings } from '/app/view/data'
+import {
+  useMap,
+  useMapInsets,
+  useMapSize,
+  useMapSources,
+  usePanels
+} from '/app/view/Map/stage'
+import { transformFor } from '/geo/crs/transform'
+import { wgs84Extent } from '/geo/geometry/extent'
+import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
+import { mapPositions } from '/geo/geometry/positions'
+import type { Box, LonLat } from '/geo/types'
+import { t } from '/locales/translate'
+import { confirm } from '/ui/Dialog/prompts'
+import type { Fact } from '/ui/Facts'
+import { toastError } from '/ui/Toast'
+
+import { highlightSource } from './highlight'
+
+interface FeatureSheetState {
+  measures: Fact[]
+  middle: LonLat | null
+  zoomTo: (() => void) | null
+  remove: () => void
+}
+
+const middleOf = ([west, south, east, north]: Box): LonLat => [
+  wrapLongitude((west + east + (east < west ? 360 : 0)) / 2),
+  (south + north) / 2
+]
+
+export const useFeatureSheet = (
+  layer: FeatureLayer,
+  { id, geometry }: Feature,
+  zoom = false
+): FeatureSheetState => {
+  const map = useMap()
+  const panels = usePanels()
+  const insets = useMapInsets()
+  const size = useMapSize()
+  const { units } = useSettings()
+  const format = useCoordinateFormat()
+  const { crs, hasZ } = layer.table
+
+  const place = useMemo(() => {
+    const shape = geometry && mapPositions(geometry, transformFor(crs).toWgs84)
+    const extent = shape && wgs84Extent(shape)
+    return shape && extent && { shape, extent, middle: middleOf(extent) }
+  }, [geometry, crs])
+  useMapSources(
+    'highlight',
+    useMemo(() => (place ? [highlightSource(place.shape)] : []), [place])
+  )
+
+  const zoomTo =
+    place && ((): void => map.fitBounds(place.extent, { maxZoom: 18 }))
+  const bringIntoView = useEffectEvent(async () => {
+    if (!place) return
+    if (zoom) return zoomTo?.()
+    const [west, south, east, north] = place.extent
+    const [[, top], [right]] = await Promise.all([
+      map.project([west, north]),
+      map.project([longitudeNear(east, west), south])
+    ])
+    const [lon, lat] = place.middle
+    if (top > size.height - insets.bottom - 16 || right < insets.left + 16)
+      map.moveTo({ lon, lat })
+  })
+  // Once the sheet has its size, so that the feature lands in the part of the map that is left.
+  useEffect(() => void bringIntoView(), [id, insets.bottom, insets.left])
+
+  const remove = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: t('layers.deleteFeature'),
+      message: t('layers.deleteFeatureMessage'),
+      action: t('common.delete'),
+      danger: true
+    })
+    if (!agreed) return
+    await commitEdits(layer, [{ action: 'delete', id }], {
+      label: { key: 'layers.deletedFeature' }
+    })
+    panels.closeAll()
+  }
+
+  return {
+    measures: useMemo(
+      () =>
+        place ? shapeFacts(place.shape, hasZ, place.middle, units, format) : [],
+      [place, hasZ, units, format]
+    ),
+    middle: place?.middle ?? null,
+    zoomTo,
+    remove: () => void remove().catch(toastError)
+  }
+}

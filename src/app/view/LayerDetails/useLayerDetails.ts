@@ -1,0 +1,106 @@
+import type { Layer } from '/app/domain/layers/models/Layer'
+import {
+  duplicateLayer,
+  removeLayer,
+  unsentEdits
+} from '/app/domain/layers/services'
+import { changeLayer, type Task, useTask } from '/app/view/data'
+import { arrangeLayers } from '/app/view/data/layerChanges'
+import { useMap, useOpenProject, usePanels } from '/app/view/Map/stage'
+import { t } from '/locales/translate'
+import { askText, confirm } from '/ui/Dialog/prompts'
+import type { Fact } from '/ui/Facts'
+
+interface LayerDetails {
+  task: Task
+  facts: Fact[]
+  zoomTo: (() => void) | null
+  /** For those who cannot drag; null for the top layer. */
+  raise: (() => void) | null
+  rename: () => void
+  duplicate: () => void
+  remove: () => void
+}
+
+const factsOf = ({ source, table, extent }: Layer): Fact[] => [
+  {
+    label: t('layers.source'),
+    value: source.uri
+      ? `${source.uri} (${source.format})`
+      : t('layers.madeHere')
+  },
+  ...(table && table.geometryFamily !== 'none'
+    ? [
+        {
+          label: t('layers.crs'),
+          value: table.crs.code
+            ? `${table.crs.name} (${table.crs.code})`
+            : table.crs.name
+        }
+      ]
+    : []),
+  {
+    label: t('layers.extent'),
+    value:
+      extent && extent.map(degrees => Number(degrees.toFixed(5))).join(', ')
+  }
+]
+
+const agreesToRemove = async (layer: Layer): Promise<boolean> => {
+  const count = layer.table ? await unsentEdits(layer) : 0
+  return confirm({
+    title: t('layers.removeTitle', { name: layer.name }),
+    message:
+      count > 0
+        ? t('layers.removeUnsent', { count })
+        : t('layers.removeMessage'),
+    action: t('common.remove'),
+    danger: true
+  })
+}
+
+export const useLayerDetails = (layer: Layer): LayerDetails => {
+  const task = useTask()
+  const map = useMap()
+  const panels = usePanels()
+  const { layers } = useOpenProject()
+  const { extent, name } = layer
+  const place = layers.indexOf(layer)
+  const above = layers[place + 1]
+
+  const rename = async (): Promise<void> => {
+    const typed = await askText({
+      title: t('layers.rename'),
+      label: t('layers.name'),
+      action: t('common.rename'),
+      initial: name
+    })
+    if (typed !== null) changeLayer(layer, { name: typed })
+  }
+  const remove = async (): Promise<void> => {
+    if (!(await agreesToRemove(layer))) return
+    await removeLayer(layer)
+    panels.close()
+  }
+
+  return {
+    task,
+    facts: factsOf(layer),
+    zoomTo: extent && (() => map.fitBounds(extent)),
+    raise: above
+      ? () =>
+          arrangeLayers(layer.projectId, [
+            ...layers.slice(0, place),
+            above,
+            layer,
+            ...layers.slice(place + 2)
+          ])
+      : null,
+    rename: () => void rename(),
+    duplicate: () =>
+      void task.run(() =>
+        duplicateLayer(layer, t('projects.copyOf', { name })).then(panels.close)
+      ),
+    remove: () => void task.run(remove)
+  }
+}

@@ -1,0 +1,57 @@
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import Grip from 'lucide-react-native/icons/grip-vertical'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { useReorderableDrag } from 'react-native-reorderable-list'
+
+import type { Layer } from '/app/domain/layers/models/Layer'
+import { useStyles } from '/app/theme'
+import { changeLayer } from '/app/view/data'
+import { LayerSwatch } from '/app/view/Legend/LayerSwatch'
+import { usePanels } from '/app/view/Map/stage'
+import { t } from '/locales/translate'
+import { Icon } from '/ui/Icon'
+import { IconButton } from '/ui/IconButton'
+import { ListItem } from '/ui/List'
+import { Touchable } from '/ui/Touchable'
+
+import { layerSummary } from './layerSummary'
+import { makeStyles } from './styles'
+
+export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
+  const styles = useStyles(makeStyles)
+  const drag = useReorderableDrag()
+  const { open } = usePanels()
+  const { name, visible } = layer
+
+  return (
+    <View style={styles.row}>
+      <ListItem
+        title={name}
+        subtitle={layerSummary(layer)}
+        leading={<LayerSwatch layer={layer} />}
+        onPress={() => open('layer', { layerId: layer.id })}
+        trailing={
+          <>
+            {layer.table?.geometryFamily !== 'none' && (
+              <IconButton
+                icon={visible ? Eye : EyeOff}
+                label={t(visible ? 'layers.hide' : 'layers.show', { name })}
+                onPress={() => changeLayer(layer, { visible: !visible })}
+              />
+            )}
+            <Touchable
+              aria-label={t('layers.reorder', { name })}
+              unstable_pressDelay={0}
+              onPressIn={drag}
+              style={styles.handle}
+            >
+              <Icon glyph={Grip} color="textSecondary" />
+            </Touchable>
+          </>
+        }
+      />
+    </View>
+  )
+}

@@ -1,0 +1,20 @@
+import type { Layer } from '/app/domain/layers/models/Layer'
+import { t } from '/locales/translate'
+
+/** What a layer holds and the state that it is in, on one line. */
+export const layerSummary = ({ table, source, editable }: Layer): string => {
+  if (!table)
+    return source.type === 'file' && source.error ? source.error : source.format
+  return [
+    t(
+      table.geometryFamily === 'none'
+        ? 'layers.rowCount'
+        : 'layers.featureCount',
+      { count: table.featureCount }
+    ),
+    table.filter && t('layers.filtered'),
+    !editable && t('layers.locked')
+  ]
+    .filter(Boolean)
+    .join(' · ')
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { heatColors } from '/app/domain/styling/services/mapLayers/density'
+import { changeRule } from '/app/domain/styling/services/symbolRules'
+import { useStyles } from '/app/theme'
+import { changeLayer } from '/app/view/data'
+import { t } from '/locales/translate'
+import { Row } from '/ui/Stack'
+import { Text } from '/ui/Text'
+import { Touchable } from '/ui/Touchable'
+
+import { RampStrip } from './RampStrip'
+import { makeStyles } from './styles'
+import { Swatch } from './Swatch'
+import { useLegendRules } from './useLegendRules'
+
+export const LayerKey = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+  const styles = useStyles(makeStyles)
+  const { style, rules } = useLegendRules(layer)
+  const family = layer.table.geometryFamily
+  const fieldName = layer.table.fields.find(
+    ({ id }) => id === style.field
+  )?.name
+
+  if (style.renderer === 'single' || style.renderer === 'cluster') {
+    return (
+      <View style={styles.row}>
+        <Swatch
+          family={family}
+          style={style}
+          rule={{ color: style.color, scale: 1 }}
+        />
+        <Text variant="small" numberOfLines={1} style={styles.label}>
+          {layer.name}
+        </Text>
+      </View>
+    )
+  }
+  return (
+    <View>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={2}
+        style={styles.layerName}
+      >
+        {fieldName ? `${layer.name} · ${fieldName}` : layer.name}
+      </Text>
+      {style.renderer === 'heatmap' ? (
+        <View style={styles.heat}>
+          <RampStrip colors={heatColors(style)} width={126} height={12} />
+          <Row style={[styles.heatEnds, { width: 126 }]}>
+            <Text variant="caption">{t('styling.low')}</Text>
+            <Text variant="caption">{t('styling.high')}</Text>
+          </Row>
+        </View>
+      ) : (
+        rules.map(rule => (
+          <Touchable
+            key={rule.key}
+            role="checkbox"
+            aria-checked={rule.visible}
+            aria-label={rule.label}
+            onPress={() =>
+              changeLayer(layer, {
+                style: changeRule(layer.style, rule.key, {
+                  visible: !rule.visible
+                })
+              })
+            }
+            style={[styles.row, styles.target]}
+          >
+            <View style={!rule.visible && styles.hiddenSwatch}>
+              <Swatch family={family} style={style} rule={rule} />
+            </View>
+            <Text
+              variant="small"
+              color={rule.visible ? 'text' : 'textSecondary'}
+              numberOfLines={2}
+              style={[styles.label, !rule.visible && styles.hiddenLabel]}
+            >
+              {rule.label}
+            </Text>
+          </Touchable>
+        ))
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,79 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Footprints from 'lucide-react-native/icons/footprints'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Navigation from 'lucide-react-native/icons/navigation'
+import Package from 'lucide-react-native/icons/package'
+import Ruler from 'lucide-react-native/icons/ruler'
+import Settings from 'lucide-react-native/icons/settings'
+import Share from 'lucide-react-native/icons/share'
+import SquarePlus from 'lucide-react-native/icons/square-plus'
+import type { ReactElement } from 'react'
+
+import { useOpenProject, usePanels } from '/app/view/Map/stage'
+import { openScreen } from '/app/view/navigation'
+import { t } from '/locales/translate'
+import { Sheet } from '/ui/Sheet'
+import { Tiles } from '/ui/Tiles'
+
+export const MapMenu = (): ReactElement => {
+  const { replace, close } = usePanels()
+  const projectId = useOpenProject().project.id
+  const leaveFor: typeof openScreen = (name, props) => {
+    close()
+    openScreen(name, props)
+  }
+
+  return (
+    <Sheet title={t('map.more')} size="full">
+      <Tiles
+        tiles={[
+          {
+            icon: SquarePlus,
+            label: t('map.newLayer'),
+            onPress: () => replace('newLayer', {})
+          },
+          {
+            icon: ListChecks,
+            label: t('map.observations'),
+            onPress: () => replace('observations', {})
+          },
+          {
+            icon: Footprints,
+            label: t('map.recordTrack'),
+            onPress: () => replace('recordTrack', {})
+          },
+          {
+            icon: Ruler,
+            label: t('map.measure'),
+            onPress: () => replace('measure', {})
+          },
+          {
+            icon: Navigation,
+            label: t('map.goTo'),
+            onPress: () => replace('goTo', {} as never)
+          },
+          {
+            icon: CloudOff,
+            label: t('map.offlineMaps'),
+            onPress: () => replace('offlineMaps', {})
+          },
+          {
+            icon: Share,
+            label: t('map.export'),
+            onPress: () => leaveFor('export', { projectId })
+          },
+          {
+            icon: Package,
+            label: t('map.shareProject'),
+            onPress: () => leaveFor('sharePackage', { projectId })
+          },
+          {
+            icon: Settings,
+            label: t('projects.settings.title'),
+            onPress: () => leaveFor('settings', {})
+          }
+        ]}
+      />
+    </Sheet>
+  )
+}

@@ -1,0 +1,74 @@
+import Redo from 'lucide-react-native/icons/redo-2'
+import Undo from 'lucide-react-native/icons/undo-2'
+import { type ReactElement, useState } from 'react'
+
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { useFeatureLayer } from '/app/view/Map/stage'
+import type { PanelProps } from '/app/view/routes'
+import { t } from '/locales/translate'
+import { IconButton } from '/ui/IconButton'
+import { Notice } from '/ui/Notice'
+import { Segmented } from '/ui/Segmented'
+import { Sheet } from '/ui/Sheet'
+
+import { LabelControls } from './LabelControls'
+import { RendererControls } from './RendererControls'
+import { SymbolControls } from './SymbolControls'
+import { useStyleEditor } from './useStyleEditor'
+
+const TABS = {
+  renderer: RendererControls,
+  symbol: SymbolControls,
+  labels: LabelControls
+}
+type Tab = keyof typeof TABS
+
+const StyleSheet = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+  const editor = useStyleEditor(layer)
+  const [tab, setTab] = useState<Tab>('renderer')
+  const Controls = TABS[tab]
+  const { undo, redo, task } = editor
+
+  return (
+    <Sheet
+      title={t('styling.title')}
+      subtitle={layer.name}
+      actions={
+        <>
+          <IconButton
+            icon={Undo}
+            label={t('common.undo')}
+            disabled={!undo}
+            onPress={() => undo?.()}
+          />
+          <IconButton
+            icon={Redo}
+            label={t('common.redo')}
+            disabled={!redo}
+            onPress={() => redo?.()}
+          />
+        </>
+      }
+    >
+      <Segmented
+        tabs
+        label={t('styling.title')}
+        value={tab}
+        onChange={setTab}
+        options={(Object.keys(TABS) as Tab[]).map(value => ({
+          value,
+          label: t(`styling.tabs.${value}`)
+        }))}
+      />
+      {task.error !== null && <Notice tone="error" message={task.error} />}
+      <Controls editor={editor} />
+    </Sheet>
+  )
+}
+
+export const StylePanel = ({
+  layerId
+}: PanelProps['style']): ReactElement | undefined => {
+  const layer = useFeatureLayer(layerId)
+  return layer && <StyleSheet layer={layer} />
+}

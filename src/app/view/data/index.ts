@@ -1,0 +1,6 @@
+export { changeLayer } from './layerChanges'
+export { useLayerQuery, useProjectQuery } from './queries'
+export { useLayer, useLayers } from './useLayers'
+export { useSettings } from './useSettings'
+export { type Task, type TaskControls, useTask } from './useTask'
+export { updateSettings } from '/app/domain/settings/services/settings'

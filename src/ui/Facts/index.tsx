@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react'
+
+import { clipboard } from '/libs/clipboard'
+import { t } from '/locales/translate'
+import { List } from '/ui/List'
+import { Text } from '/ui/Text'
+import { toast, toastError } from '/ui/Toast'
+import { Touchable } from '/ui/Touchable'
+
+import { styles } from './styles'
+
+export interface Fact {
+  label: string
+  /** Null where there is none, which is not the same as empty text. */
+  value: string | null
+}
+
+/** Laying out more would stall the screen. Copying still takes the whole value. */
+const LONGEST_SHOWN = 2000
+
+const copy = ({ label, value }: Fact): void =>
+  void clipboard
+    .copy(value ?? '')
+    .then(() => toast(t('common.copied', { label })), toastError)
+
+/** Named values to read. A tap copies one. */
+export const Facts = ({ facts }: { facts: Fact[] }): ReactElement => (
+  <List>
+    {facts.map((fact, index) => (
+      <Touchable
+        key={index}
+        accessibilityHint={t('common.tapToCopy')}
+        disabled={!fact.value}
+        onPress={() => copy(fact)}
+        style={styles.fact}
+      >
+        <Text variant="small" color="textSecondary" style={styles.label}>
+          {fact.label}
+        </Text>
+        <Text
+          color={fact.value === null ? 'textSecondary' : 'text'}
+          style={styles.value}
+        >
+          {fact.value === null
+            ? '—'
+            : fact.value.length > LONGEST_SHOWN
+              ? `${fact.value.slice(0, LONGEST_SHOWN)}…`
+              : fact.value}
+        </Text>
+      </Touchable>
+    ))}
+  </List>
+)

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native'
+
+import { space, TOUCH_TARGET } from '/app/theme'
+
+export const styles = StyleSheet.create({
+  fact: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: space.s
+  },
+  label: { flex: 2 },
+  value: { flex: 3 }
+})

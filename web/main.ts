@@ -1,0 +1,8 @@
+import { AppRegistry } from 'react-native'
+
+import { App } from '/app/view/App'
+
+AppRegistry.registerComponent('GisMap', () => App)
+AppRegistry.runApplication('GisMap', {
+  rootTag: document.getElementById('root')
+})
