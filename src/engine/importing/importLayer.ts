@@ -1,6 +1,7 @@
 import type { SourceLayer } from '/engine/formats/types'
 import type { EngineHost } from '/engine/host/types'
 import { BatchStore } from '/engine/importing/BatchStore'
+import { cutPicture } from '/engine/importing/cutPicture'
 import { requireCrs } from '/engine/importing/layerCrs'
 import { LayerSink } from '/engine/importing/LayerSink'
 import { placeLayer } from '/engine/importing/placeLayer'
@@ -8,7 +9,9 @@ import {
   beginLayerFile,
   writeLayerFile
 } from '/engine/importing/writeLayerFile'
+import type { StagedOverview } from '/engine/jobs/types/drawing'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
+import { isSmallLayer } from '/geo/drawing/limits'
 import type { Crs } from '/geo/types'
 
 /** The shares of a layer's progress. The index takes the rest. */
@@ -25,10 +28,11 @@ export type WrittenLayer = Omit<ImportedLayer, 'database' | 'format'> & {
   stage: () => Promise<ImportedLayer['database']>
 }
 
-/** Reads a layer once, and writes it as a GeoPackage that is not yet staged. */
+/** Reads a layer once, gives its picture, and then writes it as a GeoPackage that is not yet staged. */
 export const importLayer = async (
   { layer, fileName, chosenCrs }: LayerTask,
-  host: Omit<EngineHost, 'emit'>
+  host: Omit<EngineHost, 'emit'>,
+  onPicture: ((picture: StagedOverview) => void) | null
 ): Promise<WrittenLayer> => {
   const { db, stageAsDatabase } = await host.createDatabase()
   beginLayerFile(db)
@@ -60,8 +64,14 @@ export const importLayer = async (
     warnings: sink.warnings
   }
 
+  const overview =
+    onPicture && !isSmallLayer(described)
+      ? await cutPicture(store, described.crs, host)
+      : null
+  if (overview) onPicture?.(overview)
+
   writeLayerFile(host.sqlite, db, described, summary, store.drain(), count =>
     host.progress(READING + (WRITING * count) / featureCount)
   )
-  return { ...described, stage: stageAsDatabase }
+  return { ...described, ...(overview && { overview }), stage: stageAsDatabase }
 }

@@ -21,7 +21,7 @@ jest.mock('/engine/formats/limits', () => ({
 
 const file = (
   geometries: (Geometry | null)[],
-  properties = (_index: number): object => ({})
+  properties: (index: number) => object = () => ({})
 ) => ({
   'a.geojson': JSON.stringify({
     features: geometries.map((geometry, index) => ({
@@ -155,6 +155,27 @@ describe('importing a layer', () => {
     expect(fs.readdirSync(folder)).toEqual([])
     expect(seen.length).toBeGreaterThan(1)
     expect(seen).toEqual([...seen].sort())
+  })
+
+  it("gives a large layer's picture before it writes the features", async () => {
+    const points = Array.from({ length: 12_000 }, (_, at) =>
+      point(...scatter(at))
+    )
+    let progress = 0
+    const pictures: object[] = []
+    const { layers } = await runJobInNode(
+      'importLayers',
+      writeTestFiles(file(points)),
+      {},
+      {
+        folder: testFolder,
+        onProgress: fraction => (progress = fraction),
+        onEvent: ({ picture }) =>
+          pictures.push({ picture, isEarly: progress < 0.5 })
+      }
+    )
+    expect(pictures).toEqual([{ picture: layers[0]!.overview, isEarly: true }])
+    expect(layers[0]!.overview!.file.size).toBeGreaterThan(10_000)
   })
 
   it('names the formats that it opens when a file is none of them', async () => {

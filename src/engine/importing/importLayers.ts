@@ -80,7 +80,14 @@ export const importLayers: Job<'importLayers'> = async (
     const progress = (fraction: number): void =>
       host.progress((index + fraction) / planned.length)
     const { stage, ...written } = await blaming(task.source, () =>
-      importLayer(task, { ...host, progress })
+      importLayer(
+        task,
+        { ...host, progress },
+        params.withoutPictures
+          ? null
+          : picture =>
+              host.emit({ type: 'picture', layerIndex: index, picture })
+      )
     )
     const warnings = [...task.warnings, ...written.warnings].map(
       ({ key, values }) => ({

@@ -4,6 +4,7 @@ import type { Box, Crs, GeometryFamily } from '/geo/types'
 
 import type { StagedFile } from '.'
 import type { CsvOptions, CsvPreview } from './csv'
+import type { StagedOverview } from './drawing'
 
 export interface ImportedLayer {
   name: string
@@ -20,6 +21,15 @@ export interface ImportedLayer {
   /** WGS 84; null when no feature has a geometry. */
   extent: Box | null
   warnings: Message[]
+  /** Its first picture, the one that was emitted. Absent for a small layer, which needs none. */
+  overview?: StagedOverview
+}
+
+export interface PictureEvent {
+  type: 'picture'
+  /** Among the layers of the result. */
+  layerIndex: number
+  picture: StagedOverview
 }
 
 /** The user's answers, for one source. */
@@ -80,8 +90,8 @@ export interface ImportJobs {
   /** Stages every layer or none. An error's `source` value is the name of the file at fault. */
   importLayers: {
     /** With no `requests`, every layer of every source is imported. */
-    params: { requests?: ImportRequest[] }
+    params: { requests?: ImportRequest[]; withoutPictures?: boolean }
     result: { layers: ImportedLayer[] }
-    event: never
+    event: PictureEvent
   }
 }

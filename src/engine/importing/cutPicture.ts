@@ -1,0 +1,22 @@
+import type { EngineHost } from '/engine/host/types'
+import { forEachWkb } from '/engine/importing/batch'
+import type { BatchStore } from '/engine/importing/BatchStore'
+import type { StagedOverview } from '/engine/jobs/types/drawing'
+import { cutFirstPicture } from '/engine/tiles/firstPicture'
+import { ShapeReader } from '/engine/tiles/ShapeReader'
+import type { Crs } from '/geo/types'
+
+export const cutPicture = (
+  store: BatchStore,
+  crs: Crs,
+  host: Pick<EngineHost, 'createFile'>
+): Promise<StagedOverview | null> => {
+  const shapes = new ShapeReader(crs)
+  let firstId = 1
+  for (const batch of store.geometries()) {
+    firstId = forEachWkb(batch, firstId, (id, view, offset) => {
+      shapes.addWkb(id, view, offset)
+    })
+  }
+  return cutFirstPicture(shapes, host)
+}
