@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { configureStore } from '@reduxjs/toolkit'
+import { configureStore, type Reducer } from '@reduxjs/toolkit'
 import { useSelector } from 'react-redux'
 import { persistReducer, persistStore } from 'redux-persist'
 
@@ -7,18 +7,19 @@ import { projectsSlice } from '/redux/projectsSlice'
 import { settingsSlice } from '/redux/settingsSlice'
 
 // Stored values are laid over the defaults, so a new setting needs no migration.
-const kept = { storage: AsyncStorage, timeout: 0 }
+const kept = <State>(slice: {
+  name: string
+  reducer: Reducer<State>
+}): Reducer<State> =>
+  persistReducer(
+    { key: slice.name, storage: AsyncStorage, timeout: 0 },
+    slice.reducer
+  ) as Reducer<State>
 
 export const store = configureStore({
   reducer: {
-    settings: persistReducer(
-      { key: 'settings', ...kept },
-      settingsSlice.reducer
-    ),
-    projects: persistReducer(
-      { key: 'projects', ...kept },
-      projectsSlice.reducer
-    )
+    settings: kept(settingsSlice),
+    projects: kept(projectsSlice)
   },
   middleware: defaults => defaults({ serializableCheck: false })
 })

@@ -1,5 +1,5 @@
-import { useMemo } from 'react'
-import { useColorScheme, useWindowDimensions } from 'react-native'
+import { useMemo, useSyncExternalStore } from 'react'
+import { Appearance, useWindowDimensions } from 'react-native'
 
 import { type Colors, darkColors, lightColors } from './colors'
 import { WIDE_WINDOW } from './metrics'
@@ -15,8 +15,16 @@ export interface Theme {
 const light: Theme = { scheme: 'light', colors: lightColors }
 const dark: Theme = { scheme: 'dark', colors: darkColors }
 
+const onSchemeChange = (listener: () => void): (() => void) => {
+  const subscription = Appearance.addChangeListener(listener)
+  return () => subscription.remove()
+}
+
+// Not `useColorScheme`: on the web it subscribes anew on each render, and so misses a change.
 export const useTheme = (): Theme =>
-  useColorScheme() === 'dark' ? dark : light
+  useSyncExternalStore(onSchemeChange, () =>
+    Appearance.getColorScheme() === 'dark' ? dark : light
+  )
 
 export const useIsWide = (): boolean =>
   useWindowDimensions().width >= WIDE_WINDOW

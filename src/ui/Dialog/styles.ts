@@ -4,8 +4,9 @@ import { type Colors, radius, space } from '/app/theme'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
-    modal: { margin: space.m, alignItems: 'center' },
+    modal: { margin: space.m },
     dialog: {
+      alignSelf: 'center',
       width: '100%',
       maxWidth: 460,
       maxHeight: '88%',

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useStyles } from '/app/theme'
 import { goBack } from '/app/view/navigation'
 import type { ScreenProps } from '/app/view/routes'
+import { StyleKeeper } from '/app/view/Style/StyleKeeper'
 import { t } from '/locales/translate'
 import { Notice } from '/ui/Notice'
 import { Screen } from '/ui/Screen'
@@ -37,6 +38,7 @@ export const MapScreen = (props: ScreenProps['map']): ReactElement | null => {
             <MapCanvas />
             <MapControls />
             <PanelOutlet />
+            <StyleKeeper />
           </View>
         </KeyboardAvoidingView>
       </OpenProjectContext>

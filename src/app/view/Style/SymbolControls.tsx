@@ -83,7 +83,7 @@ const CopyStyleButton = ({
       }))
     })
     if (!target) return
-    historyOf(target.id).record(target.style, 'copy')
+    historyOf(target).record(target.style, 'copy')
     changeLayer(target, { style: adoptStyle(layer, target) })
     toast(t('styling.copied', { name: target.name }))
   }

@@ -1,3 +1,4 @@
+import type { Layer } from '/app/domain/layers/models/Layer'
 import type { Style } from '/app/domain/styling/models/Style'
 
 const SAME_GESTURE_MS = 600
@@ -44,8 +45,12 @@ const createHistory = (): StyleHistory => {
 const histories = new Map<string, StyleHistory>()
 
 /** It outlives the Style sheet, so that a change can be undone after a look at the whole map. */
-export const historyOf = (layerId: string): StyleHistory => {
-  const history = histories.get(layerId) ?? createHistory()
-  histories.set(layerId, history)
+export const historyOf = ({
+  projectId,
+  id
+}: Pick<Layer, 'projectId' | 'id'>): StyleHistory => {
+  const key = `${projectId}/${id}`
+  const history = histories.get(key) ?? createHistory()
+  histories.set(key, history)
   return history
 }

@@ -25,7 +25,7 @@ export interface StyleEditor {
 export const useStyleEditor = (layer: FeatureLayer): StyleEditor => {
   const task = useTask()
   const { style } = layer
-  const history = historyOf(layer.id)
+  const history = historyOf(layer)
   const latest = useRef(layer)
   const reading = useRef<Promise<unknown>>(null)
   useEffect(() => void (latest.current = layer))

@@ -14,12 +14,18 @@ type Read<Result> = (signal: AbortSignal) => Promise<Result>
  * stays while the next loads, and a read that nobody waits for is aborted.
  */
 export const useLayerQuery = <Result>(
-  layer: Pick<Layer, 'id' | 'table'> | undefined,
+  layer: Pick<Layer, 'id' | 'projectId' | 'table'> | undefined,
   key: unknown[],
   read: Read<Result>
 ): UseQueryResult<Result> =>
   useQuery({
-    queryKey: ['layer', layer?.id, layer?.table?.fields, ...key],
+    queryKey: [
+      'layer',
+      layer?.id,
+      layer?.projectId,
+      layer?.table?.fields,
+      ...key
+    ],
     queryFn: layer ? ({ signal }) => read(signal) : skipToken,
     placeholderData: keepPreviousData
   })

@@ -31,7 +31,12 @@ type FieldRead<Result> = (
 const remembered = <Result>(read: FieldRead<Result>): FieldRead<Result> => {
   let last: { key: string; result: Result } | undefined
   return async (layer, field, signal) => {
-    const key = [layer.id, layer.table.revision, field.id].join()
+    const key = [
+      layer.projectId,
+      layer.id,
+      layer.table.revision,
+      field.id
+    ].join()
     if (last?.key !== key)
       last = { key, result: await read(layer, field, signal) }
     return last.result

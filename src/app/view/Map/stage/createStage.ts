@@ -71,7 +71,7 @@ export const createStage = (): Stage => {
       fitBounds: (bounds, options) =>
         void withMap(map =>
           map.fitBounds(bounds, {
-            insets: withMargin(insets.get()),
+            insets: insets.get(),
             maxZoom: 17,
             ...options
           })
@@ -91,12 +91,3 @@ export const createStage = (): Stage => {
     pressHandlers: createSignal({})
   }
 }
-
-const FIT_MARGIN = 24
-
-const withMargin = ({ top, right, bottom, left }: MapInsets): MapInsets => ({
-  top: top + FIT_MARGIN,
-  right: right + FIT_MARGIN,
-  bottom: bottom + FIT_MARGIN,
-  left: left + FIT_MARGIN
-})

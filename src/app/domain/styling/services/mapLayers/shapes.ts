@@ -6,7 +6,6 @@ import {
   byRule,
   type DrawingPlan,
   type Expression,
-  FEATURE_COUNT,
   hasRole,
   isShape,
   ownColor,
@@ -146,7 +145,7 @@ const DOT_COLOR = {
   none: 'fill'
 } as const
 
-/** Features too small or too crowded for their symbol. The more a dot stands for, the denser it is. */
+/** Features too small or too crowded for their symbol. The denser the place, the stronger the dot. */
 export const dotLayer = (plan: DrawingPlan): MapLayer => {
   const { opacity, table } = plan.layer
   return {
@@ -158,10 +157,10 @@ export const dotLayer = (plan: DrawingPlan): MapLayer => {
       'circle-opacity': [
         'interpolate',
         ['linear'],
-        FEATURE_COUNT,
+        ['to-number', ['coalesce', ['get', 'density'], 0.5]],
+        0,
+        0.45 * opacity,
         1,
-        0.6 * opacity,
-        8,
         opacity
       ]
     }
