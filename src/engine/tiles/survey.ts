@@ -23,6 +23,7 @@ const FAMILIES = {
 export interface Survey {
   extent: Box | null
   geometryFamily: GeometryFamily
+  featureCount: number
   /** The deepest zoom at which a screen is likely to show the whole layer. */
   wholeZoom: number
   exactZoom: number
@@ -95,10 +96,12 @@ const measure = (
 /** `loadFactor` allows for features that must be read beside these, and are not drawn. */
 export const surveyShapes = (shapes: Shapes, loadFactor = 1): Survey => {
   const geometryFamily = familyOf(shapes)
+  const { featureCount } = shapes
   if (shapes.length === 0) {
     return {
       extent: null,
       geometryFamily,
+      featureCount,
       wholeZoom: 0,
       exactZoom: DEEPEST_ZOOM + 1
     }
@@ -120,5 +123,5 @@ export const surveyShapes = (shapes: Shapes, loadFactor = 1): Survey => {
     longitudeAt(right),
     latitudeAt(top)
   ])
-  return { extent, geometryFamily, wholeZoom, exactZoom }
+  return { extent, geometryFamily, featureCount, wholeZoom, exactZoom }
 }

@@ -15,6 +15,8 @@ export interface StagedOverview {
   /** WGS 84; null when there is nothing to draw. */
   extent: Box | null
   geometryFamily: GeometryFamily
+  /** Of those that have a geometry and pass the filter. */
+  featureCount: number
 }
 
 export interface OverviewRequest {
