@@ -1,12 +1,13 @@
-import type { FilterSpecification } from '@maplibre/maplibre-gl-style-spec'
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec'
 
 import { mapLayersFor, type StyledLayer } from '/app/domain/styling/services'
 import { DRAWN_SOURCE_LAYER } from '/geo/drawing/drawnFeature'
 import type { MapData, MapLayer } from '/libs/map/types'
 
 const without = (layer: MapLayer, ids: number[]): MapLayer => {
-  const isOther = ['match', ['id'], ids, false, true]
-  return { ...layer, filter: ['all', isOther, layer.filter ?? true] as FilterSpecification }
+  const isOther: ExpressionSpecification = ['match', ['id'], ids, false, true]
+  const own = (layer.filter ?? true) as ExpressionSpecification
+  return { ...layer, filter: ['all', isOther, own] }
 }
 
 /** Their ids are the same for every kind of data, so that a tap can ask for them. */
