@@ -6,7 +6,10 @@ import { PMTiles, tileIdToZxy } from 'pmtiles'
 import { DRAWN_SOURCE_LAYER } from '/geo/drawing/drawnFeature'
 
 /** What an overview draws at one zoom, in WGS 84, as the map's own libraries read it. */
-export const featuresAtZoom = async (bytes: Uint8Array, zoom: number): Promise<Feature[]> => {
+export const featuresAtZoom = async (
+  bytes: Uint8Array,
+  zoom: number
+): Promise<Feature[]> => {
   const archive = new PMTiles({
     getKey: () => 'overview',
     getBytes: async (offset, length) => ({
@@ -17,12 +20,19 @@ export const featuresAtZoom = async (bytes: Uint8Array, zoom: number): Promise<F
   const features: Feature[] = []
 
   const walk = async (offset: number, length: number): Promise<void> => {
-    for (const entry of await archive.cache.getDirectory(archive.source, offset, length, header)) {
+    for (const entry of await archive.cache.getDirectory(
+      archive.source,
+      offset,
+      length,
+      header
+    )) {
       const [z, x, y] = tileIdToZxy(entry.tileId)
-      if (entry.runLength === 0) await walk(header.leafDirectoryOffset + entry.offset, entry.length)
+      if (entry.runLength === 0)
+        await walk(header.leafDirectoryOffset + entry.offset, entry.length)
       else if (z === zoom) {
         const { data } = (await archive.getZxy(z, x, y))!
-        const layer = new VectorTile(new PbfReader(new Uint8Array(data))).layers[DRAWN_SOURCE_LAYER]!
+        const layer = new VectorTile(new PbfReader(new Uint8Array(data)))
+          .layers[DRAWN_SOURCE_LAYER]!
         for (let index = 0; index < layer.length; index++) {
           features.push(layer.feature(index).toGeoJSON(x, y, z))
         }
@@ -39,7 +49,8 @@ export const countOf = (features: Feature[]): number => {
   return features
     .filter(({ id }) => id === undefined)
     .reduce((sum, { geometry, properties }) => {
-      const points = geometry.type === 'MultiPoint' ? geometry.coordinates.length : 1
+      const points =
+        geometry.type === 'MultiPoint' ? geometry.coordinates.length : 1
       return sum + points * (properties!.count ?? 1)
     }, ids.size)
 }

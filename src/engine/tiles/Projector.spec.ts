@@ -21,10 +21,16 @@ it.each<[string, LonLat]>([
 
   let worst = 0
   for (let index = 0; index < 1500; index++) {
-    const [x, y] = fromWgs84([lon + 0.04 * random(), lat + 0.02 * random()]) as LonLat
+    const [x, y] = fromWgs84([
+      lon + 0.04 * random(),
+      lat + 0.02 * random()
+    ]) as LonLat
     projector.project(x, y)
     const drawn: LonLat = [longitudeAt(projector.x), latitudeAt(projector.y)]
-    worst = Math.max(worst, distanceAndBearing(drawn, toWgs84([x, y]) as LonLat).distanceM)
+    worst = Math.max(
+      worst,
+      distanceAndBearing(drawn, toWgs84([x, y]) as LonLat).distanceM
+    )
   }
   expect(worst).toBeLessThan(0.3)
 })

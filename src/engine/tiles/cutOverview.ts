@@ -23,8 +23,10 @@ export const cutOverview: Job<'cutOverview'> = async (
     1,
     (FILTERED_LOAD * featureCount) / (drawable.shapes.featureCount || 1)
   )
-  const { wholeZoom, ...survey } = surveyShapes(drawable.shapes, loadFactor)
-  const deepestZoom = survey.exactZoom - 1
+  const { wholeZoom, deepestZoom, ...survey } = surveyShapes(
+    drawable.shapes,
+    loadFactor
+  )
   const complete = new ArchiveWriter(await host.createFile())
 
   // With no early archive the passes meet at the first picture's zoom, so that it stays as it was.

@@ -15,8 +15,7 @@ export const cutFirstPicture = async (
 ): Promise<StagedOverview | null> => {
   if (isSmallLayer(shapes)) return null
 
-  const { wholeZoom, ...survey } = surveyShapes(shapes)
-  const deepestZoom = survey.exactZoom - 1
+  const { wholeZoom, deepestZoom, ...survey } = surveyShapes(shapes)
   const archive = new ArchiveWriter(await host.createFile())
   cutLevels(
     { shapes, needs: PLAIN_NEEDS, values: [], weights: null, labelOf: null },

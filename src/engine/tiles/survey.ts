@@ -9,7 +9,7 @@ import { LINE, POINT, POLYGON, type Shapes } from './Shapes'
 const DEEPEST_ZOOM = 17
 const SAMPLE_SIZE = 20_000
 /** The load, in vertices, that a tile's worth of the screen may hold to be drawn exactly. */
-const EXACT_TILE_LOAD = 10_000
+const EXACT_TILE_LOAD = 20_000
 /** Each zoom has four times the tiles inside large shapes, so these end the pyramid early. */
 const MAX_TILES = 100_000
 const MAX_SPANNED_TILES = 20_000
@@ -26,6 +26,8 @@ export interface Survey {
   featureCount: number
   /** The deepest zoom at which a screen is likely to show the whole layer. */
   wholeZoom: number
+  /** The last zoom of a complete overview. */
+  deepestZoom: number
   exactZoom: number
 }
 
@@ -103,6 +105,7 @@ export const surveyShapes = (shapes: Shapes, loadFactor = 1): Survey => {
       geometryFamily,
       featureCount,
       wholeZoom: 0,
+      deepestZoom: 0,
       exactZoom: DEEPEST_ZOOM + 1
     }
   }
@@ -110,18 +113,29 @@ export const surveyShapes = (shapes: Shapes, loadFactor = 1): Survey => {
     units => units / WORLD
   ) as Box
   const fit = -Math.log2(Math.max(right - left, bottom - top))
-  const wholeZoom = Math.max(0, Math.min(DEEPEST_ZOOM, Math.floor(fit + 0.6)))
+  const wholeZoom = Math.max(0, Math.min(DEEPEST_ZOOM, Math.floor(fit + 0.2)))
 
   let exactZoom = wholeZoom + 1
+  // The zoom before the switch would be the costliest to cut, so it shows the one above it magnified.
+  let magnifiedZooms = 1
   for (; exactZoom <= DEEPEST_ZOOM; exactZoom++) {
     const { load, isTooLarge } = measure(shapes, exactZoom)
+    if (isTooLarge) magnifiedZooms = 0
     if (isTooLarge || load * loadFactor <= EXACT_TILE_LOAD) break
   }
+  const deepestZoom = Math.max(wholeZoom, exactZoom - 1 - magnifiedZooms)
   const extent = wrapBox([
     longitudeAt(left),
     latitudeAt(bottom),
     longitudeAt(right),
     latitudeAt(top)
   ])
-  return { extent, geometryFamily, featureCount, wholeZoom, exactZoom }
+  return {
+    extent,
+    geometryFamily,
+    featureCount,
+    wholeZoom,
+    deepestZoom,
+    exactZoom
+  }
 }

@@ -21,26 +21,39 @@ export interface ExactView {
   box: Box | null
 }
 
-const point = (coordinates: LonLat, properties: DrawnProperties, id?: number): Feature => ({
+const point = (
+  coordinates: LonLat,
+  properties: DrawnProperties,
+  id?: number
+): Feature => ({
   type: 'Feature',
   id,
   geometry: { type: 'Point', coordinates },
   properties
 })
 
-const asPoint = ({ id, parts, properties }: ExactShape): Feature => point(parts[0].centre, properties, id)
+const asPoint = ({ id, parts, properties }: ExactShape): Feature =>
+  point(parts[0].centre, properties, id)
 
 const dotParts = ({ parts }: ExactShape, zoom: number): PartPlace[] => {
   const limit = DOT_SIZE * unitsPerPoint(zoom)
   return parts.filter(({ kind, size }) => kind !== 'point' && size < limit)
 }
 
-const ownFeatures = (shape: ExactShape, { zoom, box }: ExactView): Feature[] => {
+const ownFeatures = (
+  shape: ExactShape,
+  { zoom, box }: ExactView
+): Feature[] => {
   const { id, anchor, properties } = shape
-  const geometry = box && shape.vertexCount > CLIPPED_FROM ? clipGeometry(shape.geometry, box) : shape.geometry
+  const geometry =
+    box && shape.vertexCount > CLIPPED_FROM
+      ? clipGeometry(shape.geometry, box)
+      : shape.geometry
   return [
     { type: 'Feature', id, geometry, properties },
-    ...dotParts(shape, zoom).map(({ centre }) => point(centre, { ...properties, role: 'dot' }, id)),
+    ...dotParts(shape, zoom).map(({ centre }) =>
+      point(centre, { ...properties, role: 'dot' }, id)
+    ),
     ...(anchor ? [point(anchor, { ...properties, role: 'anchor' }, id)] : [])
   ]
 }
@@ -48,27 +61,46 @@ const ownFeatures = (shape: ExactShape, { zoom, box }: ExactView): Feature[] => 
 const clustered = (shapes: ExactShape[], radius: number): Feature[] => {
   const grid = new ClusterGrid(radius, shapes.length)
   shapes.forEach(({ parts: [{ centre }] }, index) =>
-    grid.add(wrapUnits(mercatorX(centre[0]) * WORLD), mercatorY(centre[1]) * WORLD, 1, 1, index)
+    grid.add(
+      wrapUnits(mercatorX(centre[0]) * WORLD),
+      mercatorY(centre[1]) * WORLD,
+      1,
+      1,
+      index
+    )
   )
   const { x, y, count, member, length } = grid.finish()
   return Array.from({ length }, (_, index) =>
     count[index] === 1
       ? asPoint(shapes[member[index]!]!)
-      : point([longitudeAt(x[index]! / WORLD), latitudeAt(y[index]! / WORLD)], { role: 'cluster', count: count[index] })
+      : point([longitudeAt(x[index]! / WORLD), latitudeAt(y[index]! / WORLD)], {
+          role: 'cluster',
+          count: count[index]
+        })
   )
 }
 
 /** What `DrawnProperties` describes, from exact geometry. */
-export const exactFeatures = (shapes: ExactShape[], view: ExactView): Feature[] => {
+export const exactFeatures = (
+  shapes: ExactShape[],
+  view: ExactView
+): Feature[] => {
   const { needs, zoom } = view
   if (needs.clusterRadius !== null && zoom < UNCLUSTERED_ZOOM) {
     return clustered(shapes, needs.clusterRadius * unitsPerPoint(zoom))
   }
-  return needs.asPoints ? shapes.map(asPoint) : shapes.flatMap(shape => ownFeatures(shape, view))
+  return needs.asPoints
+    ? shapes.map(asPoint)
+    : shapes.flatMap(shape => ownFeatures(shape, view))
 }
 
 /** Equal for two zooms at which these shapes give the same features. */
-export const zoomSignature = (shapes: ExactShape[], { needs, zoom }: ExactView): number => {
+export const zoomSignature = (
+  shapes: ExactShape[],
+  { needs, zoom }: ExactView
+): number => {
   if (needs.clusterRadius !== null) return Math.min(zoom, UNCLUSTERED_ZOOM)
-  return needs.asPoints ? 0 : shapes.reduce((sum, shape) => sum + dotParts(shape, zoom).length, 0)
+  return needs.asPoints
+    ? 0
+    : shapes.reduce((sum, shape) => sum + dotParts(shape, zoom).length, 0)
 }

@@ -38,12 +38,23 @@ const placeOf = ({ kind, paths }: Part): PartPlace => {
   const outline = flatten(paths[0] ?? [])
   const [west, east] = rangeAlong(outline, 0)
   const [south, north] = rangeAlong(outline, 1)
-  const side = Math.max(mercatorX(east) - mercatorX(west), mercatorY(south) - mercatorY(north))
-  return { kind, centre: [(west + east) / 2, (south + north) / 2], size: side * WORLD }
+  const side = Math.max(
+    mercatorX(east) - mercatorX(west),
+    mercatorY(south) - mercatorY(north)
+  )
+  return {
+    kind,
+    centre: [(west + east) / 2, (south + north) / 2],
+    size: side * WORLD
+  }
 }
 
 /** Null for a geometry that is empty or has no place on the map. */
-export const toExactShape = (id: number, geometry: Geometry, properties: DrawnProperties): ExactShape | null => {
+export const toExactShape = (
+  id: number,
+  geometry: Geometry,
+  properties: DrawnProperties
+): ExactShape | null => {
   const placed = partsOf(geometry)
     .map(part => ({ part, place: placeOf(part) }))
     .filter(({ place }) => place.centre.every(Number.isFinite))
@@ -51,12 +62,15 @@ export const toExactShape = (id: number, geometry: Geometry, properties: DrawnPr
   const [main, ...others] = placed
   if (!main) return null
 
-  const isLabelled = main.part.kind === 'polygon' && properties.label !== undefined
+  const isLabelled =
+    main.part.kind === 'polygon' && properties.label !== undefined
   return {
     id,
     geometry,
     properties,
-    vertexCount: placed.flatMap(({ part }) => part.paths).reduce((sum, path) => sum + path.length, 0),
+    vertexCount: placed
+      .flatMap(({ part }) => part.paths)
+      .reduce((sum, path) => sum + path.length, 0),
     parts: [main.place, ...others.map(({ place }) => place)],
     anchor: isLabelled ? interiorPoint(main.part.paths.map(flatten)) : null
   }

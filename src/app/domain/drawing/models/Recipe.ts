@@ -5,7 +5,13 @@ import type { DrawingNeeds } from '/geo/drawing/drawnFeature'
 const needsSchema: z.ZodType<DrawingNeeds> = z.object({
   fieldIds: z.array(z.string()),
   weightField: z.string().nullable(),
-  label: z.object({ fieldId: z.string(), decimals: z.int().nullable(), locale: z.string() }).nullable(),
+  label: z
+    .object({
+      fieldId: z.string(),
+      decimals: z.int().nullable(),
+      locale: z.string()
+    })
+    .nullable(),
   asPoints: z.boolean(),
   clusterRadius: z.number().nullable()
 })

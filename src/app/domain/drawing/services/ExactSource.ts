@@ -6,7 +6,12 @@ import type { ExactShape } from '/geo/drawing/exactShape'
 import type { Box } from '/geo/types'
 import type { MapData } from '/libs/map/types'
 
-import { listShapes, readShapes, type Scope, type ShapeEntry } from './readShapes'
+import {
+  listShapes,
+  readShapes,
+  type Scope,
+  type ShapeEntry
+} from './readShapes'
 import { serves } from './recipes'
 
 /** More than this is left to the overview, apart from a few shapes, which zooming in cannot make fewer. */
@@ -22,35 +27,57 @@ interface Loaded {
 
 const isTooMuch = (entries: ShapeEntry[]): boolean =>
   entries.length > LIMIT.features ||
-  (entries.length > LIMIT.alwaysFeatures && entries.reduce((sum, { bytes }) => sum + bytes, 0) > LIMIT.bytes)
+  (entries.length > LIMIT.alwaysFeatures &&
+    entries.reduce((sum, { bytes }) => sum + bytes, 0) > LIMIT.bytes)
 
 /** Exact features from SQLite. After a pan or an edit it reads only those that it does not hold. */
 export class ExactSource {
   private loaded: Loaded | null = null
-  private drawn: { from: Loaded; zoom: number; signature: number; data: MapData } | null = null
+  private drawn: {
+    from: Loaded
+    zoom: number
+    signature: number
+    data: MapData
+  } | null = null
 
   /** The box that it holds; null for none, or for the whole layer. */
   get box(): Box | null {
-    return this.loaded && 'box' in this.loaded.scope ? this.loaded.scope.box : null
+    return this.loaded && 'box' in this.loaded.scope
+      ? this.loaded.scope.box
+      : null
   }
 
   isCurrent(layer: FeatureLayer, recipe: Recipe): boolean {
-    return this.loaded?.revision === layer.table.revision && serves(this.loaded.recipe, recipe)
+    return (
+      this.loaded?.revision === layer.table.revision &&
+      serves(this.loaded.recipe, recipe)
+    )
   }
 
   /** False, with nothing changed, when the scope holds too much to draw exactly. */
-  async load(layer: FeatureLayer, wanted: Recipe, scope: Scope): Promise<boolean> {
+  async load(
+    layer: FeatureLayer,
+    wanted: Recipe,
+    scope: Scope
+  ): Promise<boolean> {
     const { loaded } = this
-    if (this.isCurrent(layer, wanted) && JSON.stringify(loaded?.scope) === JSON.stringify(scope)) return true
+    if (
+      this.isCurrent(layer, wanted) &&
+      JSON.stringify(loaded?.scope) === JSON.stringify(scope)
+    )
+      return true
 
     const entries = await listShapes(layer, wanted, scope, LIMIT.features + 1)
     if (isTooMuch(entries)) return false
 
     const isReusable = loaded !== null && serves(loaded.recipe, wanted)
     const recipe = isReusable ? loaded.recipe : wanted
-    const known = isReusable ? await this.unchangedShapes(layer, loaded) : new Map<number, ExactShape>()
+    const known = isReusable
+      ? await this.unchangedShapes(layer, loaded)
+      : new Map<number, ExactShape>()
     const missing = entries.filter(({ id }) => !known.has(id))
-    for (const shape of await readShapes(layer, recipe, missing)) known.set(shape.id, shape)
+    for (const shape of await readShapes(layer, recipe, missing))
+      known.set(shape.id, shape)
 
     const ids = [...new Set(entries.map(({ id }) => id))].sort((a, b) => a - b)
     const shapes = ids.flatMap(id => known.get(id) ?? [])
@@ -70,13 +97,25 @@ export class ExactSource {
     const data: MapData =
       drawn?.from === loaded && drawn.signature === signature
         ? drawn.data
-        : { type: 'geojson', features: { type: 'FeatureCollection', features: exactFeatures(loaded.shapes, view) } }
+        : {
+            type: 'geojson',
+            features: {
+              type: 'FeatureCollection',
+              features: exactFeatures(loaded.shapes, view)
+            }
+          }
     this.drawn = { from: loaded, zoom, signature, data }
     return data
   }
 
-  private async unchangedShapes(layer: FeatureLayer, { revision, shapes }: Loaded): Promise<Map<number, ExactShape>> {
-    const changed = revision === layer.table.revision ? [] : await changedFeatureIds(layer, revision)
+  private async unchangedShapes(
+    layer: FeatureLayer,
+    { revision, shapes }: Loaded
+  ): Promise<Map<number, ExactShape>> {
+    const changed =
+      revision === layer.table.revision
+        ? []
+        : await changedFeatureIds(layer, revision)
     const known = new Map(changed ? shapes.map(shape => [shape.id, shape]) : [])
     for (const id of changed ?? []) known.delete(id)
     return known

@@ -84,7 +84,11 @@ export class LayerPainter {
     while (this.isStale && !this.isClosed && this.layer && this.viewport) {
       this.isStale = false
       try {
-        await this.paint({ layer: this.layer, recipe: recipeOf(this.layer), viewport: this.viewport })
+        await this.paint({
+          layer: this.layer,
+          recipe: recipeOf(this.layer),
+          viewport: this.viewport
+        })
         this.error = null
       } catch (error) {
         this.error = error
@@ -97,18 +101,32 @@ export class LayerPainter {
   private async paint(wanted: Wanted): Promise<void> {
     const { layer, recipe, viewport } = wanted
     const { zoom } = viewport.camera
-    if (isSmallLayer(layer.table) && (await this.exact.load(layer, recipe, { box: null }))) {
+    if (
+      isSmallLayer(layer.table) &&
+      (await this.exact.load(layer, recipe, { box: null }))
+    ) {
       this.isBehind = false
-      return this.show({ layer, recipe, data: this.exact.dataAt(zoom), patch: null })
+      return this.show({
+        layer,
+        recipe,
+        data: this.exact.dataAt(zoom),
+        patch: null
+      })
     }
 
     await this.keeper.open(layer)
     const overview = this.keeper.bestFor(recipe)
     const changed = overview && (await this.patch.changedIds(layer, overview))
     if (this.isClosed) return
-    const isCloseUp = zoom >= (overview ?? this.keeper.overviews[0] ?? { exactZoom: 0 }).exactZoom
+    const isCloseUp =
+      zoom >=
+      (overview ?? this.keeper.overviews[0] ?? { exactZoom: 0 }).exactZoom
     const cut = (): void =>
-      this.keeper.cut({ layer, recipe, firstZoom: changed ? null : Math.floor(zoom) })
+      this.keeper.cut({
+        layer,
+        recipe,
+        firstZoom: changed ? null : Math.floor(zoom)
+      })
     this.isBehind = !overview?.isComplete || !changed
     if (this.isBehind) cut()
     else this.keeper.settle(recipe)
@@ -116,13 +134,19 @@ export class LayerPainter {
     const { box } = this.exact
     const isCovered = box !== null && boxHolds(box, viewport.bounds)
     // The overview fills the view while exact features are on their way.
-    if (overview && !(isCloseUp && isCovered)) await this.showOverview(wanted, overview)
+    if (overview && !(isCloseUp && isCovered))
+      await this.showOverview(wanted, overview)
     const isExact = isCloseUp && (await this.showExact(wanted))
-    if (overview && isCloseUp && isCovered && !isExact) await this.showOverview(wanted, overview)
+    if (overview && isCloseUp && isCovered && !isExact)
+      await this.showOverview(wanted, overview)
 
     // Close up the overview is not seen, so a day's collecting costs no cuts.
     clearTimeout(this.recutTimer)
-    if (changed && changed.length > (isExact ? PATCH_LIMIT / 2 : 0) && !this.isClosed) {
+    if (
+      changed &&
+      changed.length > (isExact ? PATCH_LIMIT / 2 : 0) &&
+      !this.isClosed
+    ) {
       this.recutTimer = setTimeout(cut, RECUT_PAUSE_MS)
     }
   }
@@ -137,15 +161,25 @@ export class LayerPainter {
       boxHolds(padBox(viewport.bounds, READ_MARGIN), tooDense.viewport.bounds)
     if (isHopeless) return false
 
-    const isRoomy = held !== null && boxHolds(held, padBox(viewport.bounds, LEAST_MARGIN))
+    const isRoomy =
+      held !== null && boxHolds(held, padBox(viewport.bounds, LEAST_MARGIN))
     const box = isRoomy ? held : padBox(viewport.bounds, READ_MARGIN)
     const isLoaded = await this.exact.load(layer, recipe, { box })
     this.tooDense = isLoaded ? null : wanted
-    if (isLoaded) this.show({ layer, recipe, data: this.exact.dataAt(viewport.camera.zoom), patch: null })
+    if (isLoaded)
+      this.show({
+        layer,
+        recipe,
+        data: this.exact.dataAt(viewport.camera.zoom),
+        patch: null
+      })
     return isLoaded
   }
 
-  private async showOverview({ layer, viewport }: Wanted, overview: Overview): Promise<void> {
+  private async showOverview(
+    { layer, viewport }: Wanted,
+    overview: Overview
+  ): Promise<void> {
     const patch = await this.patch.draw(layer, overview, viewport.camera.zoom)
     const shown = this.picture?.data
     const data: MapData =
@@ -158,18 +192,26 @@ export class LayerPainter {
 
   private show(next: Picture): void {
     const { picture, layer: latest } = this
-    const layer = latest && serves(next.recipe, recipeOf(latest)) ? latest : next.layer
-    const isSame = picture?.layer === layer && picture.data === next.data && picture.patch?.data === next.patch?.data
+    const layer =
+      latest && serves(next.recipe, recipeOf(latest)) ? latest : next.layer
+    const isSame =
+      picture?.layer === layer &&
+      picture.data === next.data &&
+      picture.patch?.data === next.patch?.data
     this.picture = { ...next, layer }
     if (!isSame && !this.isClosed) this.listeners.onPicture(this.picture)
   }
 
   private report(): void {
     if (this.isClosed) return
-    const error = this.error ?? (this.isBehind ? this.keeper.failure?.error : null)
+    const error =
+      this.error ?? (this.isBehind ? this.keeper.failure?.error : null)
     if (error) this.listeners.onStatus({ state: 'failed', error })
     else if (this.isBehind || !this.picture) {
-      this.listeners.onStatus({ state: 'preparing', progress: this.keeper.cutting?.progress ?? null })
+      this.listeners.onStatus({
+        state: 'preparing',
+        progress: this.keeper.cutting?.progress ?? null
+      })
     } else this.listeners.onStatus({ state: 'ready' })
   }
 }

@@ -44,7 +44,9 @@ export class OverviewKeeper {
   private opening: Promise<void> | null = null
   private readonly storing = createQueue()
 
-  constructor(private readonly listeners: { onChange: () => void; onProgress: () => void }) {}
+  constructor(
+    private readonly listeners: { onChange: () => void; onProgress: () => void }
+  ) {}
 
   open(layer: FeatureLayer): Promise<void> {
     return (this.opening ??= (async () => {
@@ -56,7 +58,9 @@ export class OverviewKeeper {
   }
 
   bestFor(recipe: Recipe): Overview | null {
-    const fitting = this.overviews.filter(overview => serves(overview.recipe, recipe))
+    const fitting = this.overviews.filter(overview =>
+      serves(overview.recipe, recipe)
+    )
     const revision = Math.max(...fitting.map(overview => overview.revision))
     const latest = fitting.filter(overview => overview.revision === revision)
     return latest.find(({ isComplete }) => isComplete) ?? latest[0] ?? null
@@ -67,10 +71,18 @@ export class OverviewKeeper {
     const { cutting, failure } = this
     const { layer, recipe } = request
     if (cutting && serves(cutting.recipe, recipe)) return
-    if (failure?.layer.table.revision === layer.table.revision && serves(failure.recipe, recipe)) return
+    if (
+      failure?.layer.table.revision === layer.table.revision &&
+      serves(failure.recipe, recipe)
+    )
+      return
 
     this.stop()
-    const next: Cutting = { ...request, abort: new AbortController(), progress: null }
+    const next: Cutting = {
+      ...request,
+      abort: new AbortController(),
+      progress: null
+    }
     this.cutting = next
     this.failure = null
     void (cutting ? delay(RESTART_MS) : Promise.resolve())
@@ -103,7 +115,12 @@ export class OverviewKeeper {
       this.storing(async () => {
         throwIfCancelled(signal)
         const serial = (this.overviews[0]?.serial ?? 0) + 1
-        const overview = await storeOverview(layer, staged, { recipe, revision, serial }, 'move')
+        const overview = await storeOverview(
+          layer,
+          staged,
+          { recipe, revision, serial },
+          'move'
+        )
         const shown = this.shown
         this.overviews = [overview, ...this.overviews]
         this.listeners.onChange()
@@ -111,7 +128,13 @@ export class OverviewKeeper {
       })
 
     const { crs, fields, featureCount } = layer.table
-    const params = { ...recipe, crs, featureCount, firstZoom, fields: neededFields(recipe.needs, fields) }
+    const params = {
+      ...recipe,
+      crs,
+      featureCount,
+      firstZoom,
+      fields: neededFields(recipe.needs, fields)
+    }
     const complete = await engine.run('cutOverview', [file], params, {
       signal,
       // If the early archive cannot be stored, nor can the complete one, which reports why.

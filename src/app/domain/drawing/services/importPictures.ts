@@ -27,18 +27,29 @@ export const onImportPictures = (listener: () => void): (() => void) => {
   return () => void listeners.delete(listener)
 }
 
-export const showImportPicture = (projectId: string, overview: StagedOverview): void =>
-  setPictures([...pictures, { projectId, overview, layerId: null }])
+export const showImportPicture = (
+  projectId: string,
+  overview: StagedOverview
+): void => setPictures([...pictures, { projectId, overview, layerId: null }])
 
 /** Makes it the new layer's first overview. Its staged file stays for the sweep, as the map is reading it. */
-export const keepImportPicture = async (layer: LayerRef, overview: StagedOverview | null | undefined): Promise<void> => {
+export const keepImportPicture = async (
+  layer: LayerRef,
+  overview: StagedOverview | null | undefined
+): Promise<void> => {
   if (!overview) return
-  const origin = { recipe: { needs: PLAIN_NEEDS, filterSql: null }, revision: 0, serial: 0 }
+  const origin = {
+    recipe: { needs: PLAIN_NEEDS, filterSql: null },
+    revision: 0,
+    serial: 0
+  }
   // Without it the layer only waits for its own overview, so the import must not fail for this.
   await storeOverview(layer, overview, origin, 'copy').catch(() => undefined)
   setPictures(
     pictures.map(picture =>
-      picture.overview.file.path === overview.file.path ? { ...picture, layerId: layer.id } : picture
+      picture.overview.file.path === overview.file.path
+        ? { ...picture, layerId: layer.id }
+        : picture
     )
   )
 }
@@ -60,7 +71,11 @@ export const importPictureSettled = (layer: LayerRef): Promise<void> =>
   new Promise(resolve => {
     const check = (): void => {
       const isKept = pictures.some(({ layerId }) => layerId === layer.id)
-      if (!isKept && pictures.some(picture => isUnclaimed(picture, layer.projectId))) return
+      if (
+        !isKept &&
+        pictures.some(picture => isUnclaimed(picture, layer.projectId))
+      )
+        return
       stop()
       resolve()
     }

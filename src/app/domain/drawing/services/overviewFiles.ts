@@ -1,7 +1,10 @@
 import { strFromU8, strToU8 } from 'fflate'
 import { v4 as uuid } from 'uuid'
 
-import { type Overview, overviewSchema } from '/app/domain/drawing/models/Overview'
+import {
+  type Overview,
+  overviewSchema
+} from '/app/domain/drawing/models/Overview'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { overviewFolder } from '/app/domain/layers/services'
 import type { StagedOverview } from '/engine/jobs/types/drawing'
@@ -12,12 +15,18 @@ import { serves } from './recipes'
 /** Enough to undo a change of style without cutting again. */
 const KEPT = 2
 
-const pathOf = (layer: LayerRef, name: string): string => `${overviewFolder(layer.projectId, layer.id)}/${name}`
+const pathOf = (layer: LayerRef, name: string): string =>
+  `${overviewFolder(layer.projectId, layer.id)}/${name}`
 
 /** Null for one that a crash left short, or that another version wrote. It can be cut again. */
-const readOverview = async (layer: LayerRef, fileName: string): Promise<Overview | null> => {
+const readOverview = async (
+  layer: LayerRef,
+  fileName: string
+): Promise<Overview | null> => {
   try {
-    const stored = overviewSchema.parse(JSON.parse(strFromU8(await files.read(pathOf(layer, fileName)))))
+    const stored = overviewSchema.parse(
+      JSON.parse(strFromU8(await files.read(pathOf(layer, fileName))))
+    )
     const path = pathOf(layer, `${stored.name}.pmtiles`)
     return (await files.size(path)) === stored.size ? { ...stored, path } : null
   } catch {
@@ -26,13 +35,21 @@ const readOverview = async (layer: LayerRef, fileName: string): Promise<Overview
 }
 
 const fileNames = async (layer: LayerRef): Promise<string[]> =>
-  (await files.list(overviewFolder(layer.projectId, layer.id))).map(({ name }) => name)
+  (await files.list(overviewFolder(layer.projectId, layer.id))).map(
+    ({ name }) => name
+  )
 
 /** The newest first. */
 export const listOverviews = async (layer: LayerRef): Promise<Overview[]> => {
-  const descriptions = (await fileNames(layer)).filter(name => name.endsWith('.json'))
-  const overviews = await Promise.all(descriptions.map(name => readOverview(layer, name)))
-  return overviews.filter(overview => overview !== null).sort((a, b) => b.serial - a.serial)
+  const descriptions = (await fileNames(layer)).filter(name =>
+    name.endsWith('.json')
+  )
+  const overviews = await Promise.all(
+    descriptions.map(name => readOverview(layer, name))
+  )
+  return overviews
+    .filter(overview => overview !== null)
+    .sort((a, b) => b.serial - a.serial)
 }
 
 /** Deletes what newer overviews have replaced, apart from `shown`, and gives the rest. */
@@ -42,12 +59,19 @@ export const pruneOverviews = async (
   shown: Overview | null
 ): Promise<Overview[]> => {
   const isReplaced = (overview: Overview, index: number): boolean =>
-    overviews.slice(0, index).some(newer => newer.isComplete && serves(newer.recipe, overview.recipe))
-  const useful = overviews.filter((overview, index) => !isReplaced(overview, index)).slice(0, KEPT)
-  const kept = overviews.filter(overview => useful.includes(overview) || overview === shown)
+    overviews
+      .slice(0, index)
+      .some(newer => newer.isComplete && serves(newer.recipe, overview.recipe))
+  const useful = overviews
+    .filter((overview, index) => !isReplaced(overview, index))
+    .slice(0, KEPT)
+  const kept = overviews.filter(
+    overview => useful.includes(overview) || overview === shown
+  )
 
   for (const fileName of await fileNames(layer)) {
-    if (!kept.some(({ name }) => fileName.startsWith(name))) await files.remove(pathOf(layer, fileName))
+    if (!kept.some(({ name }) => fileName.startsWith(name)))
+      await files.remove(pathOf(layer, fileName))
   }
   return kept
 }
@@ -59,9 +83,20 @@ export const storeOverview = async (
   origin: Pick<Overview, 'recipe' | 'revision' | 'serial'>,
   transfer: 'move' | 'copy'
 ): Promise<Overview> => {
-  const stored = { format: 1 as const, name: uuid(), size: file.size, maxZoom, exactZoom, isComplete, ...origin }
+  const stored = {
+    format: 1 as const,
+    name: uuid(),
+    size: file.size,
+    maxZoom,
+    exactZoom,
+    isComplete,
+    ...origin
+  }
   const path = pathOf(layer, `${stored.name}.pmtiles`)
   await files[transfer](file.path, path)
-  await files.write(pathOf(layer, `${stored.name}.json`), strToU8(JSON.stringify(stored)))
+  await files.write(
+    pathOf(layer, `${stored.name}.json`),
+    strToU8(JSON.stringify(stored))
+  )
   return { ...stored, path }
 }

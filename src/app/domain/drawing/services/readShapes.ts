@@ -1,5 +1,9 @@
 import type { Recipe } from '/app/domain/drawing/models/Recipe'
-import { decodeValue, idsInBoxSql, selectValueSql } from '/app/domain/features/services'
+import {
+  decodeValue,
+  idsInBoxSql,
+  selectValueSql
+} from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
 import { JSON_LIST } from '/app/domain/storage/services/sql'
@@ -26,7 +30,8 @@ export interface ShapeEntry {
 const BATCH = { features: 1500, bytes: 400_000 }
 
 const sourceSql = (layer: FeatureLayer, scope: Scope): string => {
-  if ('ids' in scope) return `${FEATURE_TABLE} WHERE fid IN (${scope.ids.join()})`
+  if ('ids' in scope)
+    return `${FEATURE_TABLE} WHERE fid IN (${scope.ids.join()})`
   if (!scope.box) return `${FEATURE_TABLE} WHERE geom IS NOT NULL`
   return `(${idsInBoxSql(layer, scope.box)}) AS hit CROSS JOIN ${FEATURE_TABLE} WHERE fid = hit.id`
 }
@@ -58,7 +63,10 @@ const inBatches = (entries: ShapeEntry[]): number[][] => {
   return batches
 }
 
-const propertyReader = (layer: FeatureLayer, { needs }: Recipe): ((row: SqlRow) => DrawnProperties) => {
+const propertyReader = (
+  layer: FeatureLayer,
+  { needs }: Recipe
+): ((row: SqlRow) => DrawnProperties) => {
   const fields = neededFields(needs, layer.table.fields)
   const labelOf = labeller(needs, fields)
   return row => {
@@ -68,15 +76,22 @@ const propertyReader = (layer: FeatureLayer, { needs }: Recipe): ((row: SqlRow) 
       const label = field.id === needs.label?.fieldId ? labelOf(value) : null
       if (label !== null) properties.label = label
       if (field.id === needs.weightField) properties.weight = weightOf(value)
-      if (value !== null && needs.fieldIds.includes(field.id)) properties[field.id] = value
+      if (value !== null && needs.fieldIds.includes(field.id))
+        properties[field.id] = value
     }
     return properties
   }
 }
 
-export const readShapes = async (layer: FeatureLayer, recipe: Recipe, entries: ShapeEntry[]): Promise<ExactShape[]> => {
+export const readShapes = async (
+  layer: FeatureLayer,
+  recipe: Recipe,
+  entries: ShapeEntry[]
+): Promise<ExactShape[]> => {
   const db = await layerDatabase(layer)
-  const columns = neededFields(recipe.needs, layer.table.fields).map(field => `, ${selectValueSql(field)} AS ${field.id}`)
+  const columns = neededFields(recipe.needs, layer.table.fields).map(
+    field => `, ${selectValueSql(field)} AS ${field.id}`
+  )
   const propertiesOf = propertyReader(layer, recipe)
   const shapes: ExactShape[] = []
 
@@ -85,8 +100,14 @@ export const readShapes = async (layer: FeatureLayer, recipe: Recipe, entries: S
       `SELECT fid, geom${columns.join('')} FROM ${FEATURE_TABLE} WHERE geom IS NOT NULL AND fid IN ${JSON_LIST}`,
       [JSON.stringify(ids)]
     )
-    const read = rows.map(row => ({ row, geometry: decodeGeometry(row.geom, FLAT) }))
-    await reprojectInPlace(read.map(({ geometry }) => geometry), layer.table.crs)
+    const read = rows.map(row => ({
+      row,
+      geometry: decodeGeometry(row.geom, FLAT)
+    }))
+    await reprojectInPlace(
+      read.map(({ geometry }) => geometry),
+      layer.table.crs
+    )
     for (const { row, geometry } of read) {
       const shape = toExactShape(row.fid, geometry, propertiesOf(row))
       if (shape) shapes.push(shape)

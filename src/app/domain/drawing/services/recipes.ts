@@ -7,7 +7,8 @@ export const recipeOf = (layer: FeatureLayer): Recipe => ({
   filterSql: layer.table.filter?.sql ?? null
 })
 
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b)
+const isSame = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a) === JSON.stringify(b)
 
 /** True when features read for one recipe carry all that another needs. */
 export const serves = (read: Recipe, wanted: Recipe): boolean =>

@@ -7,7 +7,10 @@ import { delay } from '/libs/async/delay'
 const TURN_MS = 25
 
 /** To WGS 84, in turns that let the UI thread answer, as one shape may have a million vertices. */
-export const reprojectInPlace = async (geometries: Geometry[], crs: Crs): Promise<void> => {
+export const reprojectInPlace = async (
+  geometries: Geometry[],
+  crs: Crs
+): Promise<void> => {
   const { isIdentity, toWgs84 } = transformFor(crs)
   if (isIdentity) return
 

@@ -1,10 +1,17 @@
 import { useEffect, useMemo, useState } from 'react'
 
 import type { Picture } from '/app/domain/drawing/models/Picture'
-import { type ImportPicture, retireImportPicture } from '/app/domain/drawing/services/importPictures'
+import {
+  type ImportPicture,
+  retireImportPicture
+} from '/app/domain/drawing/services/importPictures'
 import { pictureLayers } from '/app/domain/drawing/services/pictureLayers'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
-import { type OrderedSource, useMapIdle, useMapSources } from '/app/view/Map/stage'
+import {
+  type OrderedSource,
+  useMapIdle,
+  useMapSources
+} from '/app/view/Map/stage'
 
 import { useHiddenIds } from './hiddenFeatures'
 import { importSourceId } from './importPictureSource'
@@ -29,18 +36,35 @@ export const FeatureLayerDrawing = ({ layer, importPicture }: Props): null => {
   const patch = useLingeringPatch(picture?.patch ?? null)
   const hiddenIds = useHiddenIds(layer.id)
   const [id, setId] = useState(layer.id)
-  if (importPicture && id !== importSourceId(importPicture)) setId(importSourceId(importPicture))
+  if (importPicture && id !== importSourceId(importPicture))
+    setId(importSourceId(importPicture))
 
   const { order } = layer
   const standIn = picture ? undefined : importPicture?.overview.file.path
   const drawnLayer = picture?.layer ?? layer
   const sources = useMemo((): OrderedSource[] => {
-    const data = picture?.data ?? (standIn && ({ type: 'archive', path: standIn, content: 'vector' } as const))
+    const data =
+      picture?.data ??
+      (standIn &&
+        ({ type: 'archive', path: standIn, content: 'vector' } as const))
     if (!data) return []
     const replacedIds = [...hiddenIds, ...(picture?.patch?.ids ?? [])]
-    const main = { id, order, data, layers: pictureLayers(drawnLayer, data.type, replacedIds) }
+    const main = {
+      id,
+      order,
+      data,
+      layers: pictureLayers(drawnLayer, data.type, replacedIds)
+    }
     if (!patch) return [main]
-    return [main, { id: `${id}-edits`, order, data: patch.data, layers: pictureLayers(drawnLayer, 'geojson', hiddenIds) }]
+    return [
+      main,
+      {
+        id: `${id}-edits`,
+        order,
+        data: patch.data,
+        layers: pictureLayers(drawnLayer, 'geojson', hiddenIds)
+      }
+    ]
   }, [id, order, drawnLayer, picture, patch, standIn, hiddenIds])
   useMapSources('layers', sources)
 

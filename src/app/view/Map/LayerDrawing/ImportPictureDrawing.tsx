@@ -5,7 +5,11 @@ import { useMap, useMapSources, useOpenProject } from '/app/view/Map/stage'
 
 import { importPictureSource } from './importPictureSource'
 
-export const ImportPictureDrawing = ({ picture }: { picture: ImportPicture }): null => {
+export const ImportPictureDrawing = ({
+  picture
+}: {
+  picture: ImportPicture
+}): null => {
   const map = useMap()
   const { layers } = useOpenProject()
   // Made once, since the layer that it becomes would count against its colour.

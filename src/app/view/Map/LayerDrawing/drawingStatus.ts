@@ -10,7 +10,10 @@ const READY: ShownStatus = { state: 'ready', retry: () => undefined }
 
 const statuses = createSignal<Record<string, ShownStatus | undefined>>({})
 
-export const setDrawingStatus = (layerId: string, status: ShownStatus | undefined): void => {
+export const setDrawingStatus = (
+  layerId: string,
+  status: ShownStatus | undefined
+): void => {
   if (JSON.stringify(statuses.get()[layerId]) !== JSON.stringify(status)) {
     statuses.set({ ...statuses.get(), [layerId]: status })
   }
@@ -18,7 +21,10 @@ export const setDrawingStatus = (layerId: string, status: ShownStatus | undefine
 
 /** A layer that is hidden, or that is not drawn from stored features, is ready. */
 export const useDrawingStatus = (layerId: string): ShownStatus =>
-  useSyncExternalStore(statuses.subscribe, () => statuses.get()[layerId] ?? READY)
+  useSyncExternalStore(
+    statuses.subscribe,
+    () => statuses.get()[layerId] ?? READY
+  )
 
 export const useIsPreparing = (): boolean =>
   useSyncExternalStore(statuses.subscribe, () =>

@@ -6,7 +6,10 @@ import { createSignal, useSignal } from '/ui/signal'
 const hidden = createSignal<FeatureHit[]>([])
 
 /** Takes a stored feature off the map while mounted, as when an editor draws its own version. */
-export const useHideFeature = (layerId: string | null | undefined, featureId: number | null | undefined): void =>
+export const useHideFeature = (
+  layerId: string | null | undefined,
+  featureId: number | null | undefined
+): void =>
   useLayoutEffect(() => {
     if (!layerId || typeof featureId !== 'number') return
     const feature = { layerId, featureId }
@@ -16,5 +19,8 @@ export const useHideFeature = (layerId: string | null | undefined, featureId: nu
 
 export const useHiddenIds = (layerId: string): number[] => {
   const all = useSignal(hidden)
-  return useMemo(() => all.filter(hit => hit.layerId === layerId).map(hit => hit.featureId), [all, layerId])
+  return useMemo(
+    () => all.filter(hit => hit.layerId === layerId).map(hit => hit.featureId),
+    [all, layerId]
+  )
 }

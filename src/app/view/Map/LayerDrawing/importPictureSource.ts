@@ -9,7 +9,10 @@ export const importSourceId = ({ overview }: ImportPicture): string =>
   `import-${overview.file.path.replace(/\W/g, '-')}`
 
 /** In the style that the layer is about to get. */
-export const importPictureSource = (picture: ImportPicture, otherLayers: Pick<Layer, 'style'>[]): OrderedSource => {
+export const importPictureSource = (
+  picture: ImportPicture,
+  otherLayers: Pick<Layer, 'style'>[]
+): OrderedSource => {
   const { file, extent, geometryFamily, featureCount } = picture.overview
   const layer = {
     id: 'import',

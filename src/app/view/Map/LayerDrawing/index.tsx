@@ -1,6 +1,9 @@
 import { type ReactElement, useSyncExternalStore } from 'react'
 
-import { importPictures, onImportPictures } from '/app/domain/drawing/services/importPictures'
+import {
+  importPictures,
+  onImportPictures
+} from '/app/domain/drawing/services/importPictures'
 import { isFeatureLayer } from '/app/domain/layers/models/Layer'
 import { useOpenProject } from '/app/view/Map/stage'
 
@@ -10,9 +13,10 @@ import { ImportPictureDrawing } from './ImportPictureDrawing'
 /** Puts the project's feature layers on the map. It shows nothing itself. */
 export const LayerDrawing = (): ReactElement => {
   const { project, layers } = useOpenProject()
-  const pictures = useSyncExternalStore(onImportPictures, importPictures).filter(
-    ({ projectId }) => projectId === project.id
-  )
+  const pictures = useSyncExternalStore(
+    onImportPictures,
+    importPictures
+  ).filter(({ projectId }) => projectId === project.id)
   const drawn = layers
     .filter(isFeatureLayer)
     .filter(({ visible, table }) => visible && table.geometryFamily !== 'none')
@@ -29,7 +33,10 @@ export const LayerDrawing = (): ReactElement => {
       {pictures
         .filter(({ layerId }) => !layers.some(({ id }) => id === layerId))
         .map(picture => (
-          <ImportPictureDrawing key={picture.overview.file.path} picture={picture} />
+          <ImportPictureDrawing
+            key={picture.overview.file.path}
+            picture={picture}
+          />
         ))}
     </>
   )

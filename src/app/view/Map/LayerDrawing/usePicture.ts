@@ -16,7 +16,8 @@ export const usePicture = (layer: FeatureLayer): Picture | null => {
   useLayoutEffect(() => {
     const own: LayerPainter = new LayerPainter({
       onPicture: setPicture,
-      onStatus: status => setDrawingStatus(id, { ...status, retry: () => own.retry() })
+      onStatus: status =>
+        setDrawingStatus(id, { ...status, retry: () => own.retry() })
     })
     painter.current = own
     return () => {
