@@ -5,6 +5,7 @@ import { exportJobs } from '/engine/jobs/exporting'
 import { importJobs } from '/engine/jobs/importing'
 import { offlineJobs } from '/engine/jobs/offline'
 import { stylingJobs } from '/engine/jobs/styling'
+import { tableJobs } from '/engine/jobs/table'
 import type { JobName, Jobs } from '/engine/jobs/types'
 
 export type Job<Name extends JobName> = (
@@ -19,5 +20,6 @@ export const jobList: { [Name in JobName]: Job<Name> } = {
   ...drawingJobs,
   ...exchangeJobs,
   ...offlineJobs,
-  ...stylingJobs
+  ...stylingJobs,
+  ...tableJobs
 }

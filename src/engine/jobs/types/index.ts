@@ -4,6 +4,7 @@ import type { ExportJobs } from './exporting'
 import type { ImportJobs } from './importing'
 import type { OfflineJobs } from './offline'
 import type { StylingJobs } from './styling'
+import type { TableJobs } from './table'
 
 /** A finished output in staging. The app moves or adopts it, or it is swept at the next start. */
 export interface StagedFile {
@@ -24,5 +25,6 @@ export type Jobs = ImportJobs &
   DrawingJobs &
   ExchangeJobs &
   OfflineJobs &
-  StylingJobs
+  StylingJobs &
+  TableJobs
 export type JobName = keyof Jobs

@@ -24,3 +24,6 @@ export const scanAll = async <Row>(
 export const scanOne = async <Row>(
   ...scan: Parameters<typeof scanAll>
 ): Promise<Row> => (await scanAll<Row>(...scan))[0] as Row
+
+export const countRows = async (rows: Rows): Promise<number> =>
+  (await scanOne<{ count: number }>(rows, `SELECT count(*) AS count ${fromSql(rows)}`)).count

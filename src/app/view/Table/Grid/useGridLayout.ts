@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react'
+import { useWindowDimensions } from 'react-native'
+
+import type { TableRow } from '/app/domain/table/models/TableView'
+import { TOUCH_TARGET, useStyles } from '/app/theme'
+import type { FieldDefinition } from '/geo/fields'
+
+import { columnsWithin, idWidth, widenToFit } from './columns'
+import type { GridLayout } from './layout'
+import { makeStyles } from './styles'
+
+/** Scrolling renders again only this often, in points. */
+const SCROLL_STEP = 100
+
+export const useGridLayout = (
+  fields: FieldDefinition[],
+  rows: TableRow[]
+): {
+  layout: GridLayout
+  contentWidth: number
+  onScrollX: (x: number) => void
+} => {
+  const styles = useStyles(makeStyles)
+  const { width: windowWidth, fontScale } = useWindowDimensions()
+  const [left, setLeft] = useState(0)
+  const [fitted, setFitted] = useState(() => ({
+    fields,
+    rows,
+    widths: widenToFit({}, fields, rows, fontScale)
+  }))
+  if (fitted.fields !== fields || fitted.rows !== rows) {
+    const widths = widenToFit(fitted.widths, fields, rows, fontScale)
+    setFitted({ fields, rows, widths })
+  }
+
+  const pinnedWidth = idWidth(rows, fontScale)
+  const columns = useMemo(
+    () =>
+      fitted.fields.map(field => ({
+        field,
+        width: fitted.widths[field.id] ?? 0
+      })),
+    [fitted]
+  )
+  const layout = useMemo(
+    () => ({
+      ...columnsWithin(columns, left, left + windowWidth - pinnedWidth),
+      idWidth: pinnedWidth,
+      rowHeight: Math.ceil(TOUCH_TARGET * Math.max(1, fontScale)) + 1,
+      styles
+    }),
+    [columns, left, windowWidth, pinnedWidth, fontScale, styles]
+  )
+
+  return {
+    layout,
+    contentWidth: columns.reduce((sum, { width }) => sum + width, pinnedWidth),
+    onScrollX: x => setLeft(Math.round(x / SCROLL_STEP) * SCROLL_STEP)
+  }
+}
