@@ -45,7 +45,11 @@ exports.open = ({ name, location, failOnCreate = false }) => {
   // A phone's SQLite has neither of these defaults of better-sqlite3.
   db.unsafeMode(true)
   db.pragma('foreign_keys = OFF')
-  const forget = phone.onPowerOff(() => db.close())
+  let isKilled = false
+  const forget = phone.onPowerOff(() => {
+    isKilled = true
+    db.close()
+  })
 
   const executeSync = (sql, params = []) => {
     try {
@@ -56,7 +60,9 @@ exports.open = ({ name, location, failOnCreate = false }) => {
   }
   return {
     executeSync,
-    executeRaw: async (sql, params) => executeSync(sql, params),
+    // What a killed app left under way never goes on.
+    executeRaw: async (sql, params) =>
+      isKilled ? new Promise(() => undefined) : executeSync(sql, params),
     // Statements here run to their end on the calling thread.
     interrupt: () => undefined,
     close: () => {

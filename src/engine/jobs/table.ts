@@ -12,7 +12,10 @@ const measureRows: Job<'measureRows'> = async ([layer], params, host) => {
     'measure',
     (_, name, blob) =>
       blob instanceof Uint8Array
-        ? SHAPE_MEASURES[name as MeasureName](decodeGeometry(blob), params.space)
+        ? SHAPE_MEASURES[name as MeasureName](
+            decodeGeometry(blob),
+            params.space
+          )
         : null,
     { arity: 2 }
   )

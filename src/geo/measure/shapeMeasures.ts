@@ -32,7 +32,9 @@ export const SHAPE_MEASURES = {
   x: middle(0),
   y: middle(1),
   z: (geometry, { hasZ }) =>
-    hasZ && geometry.type === 'Point' ? (geometry.coordinates[2] ?? null) : null,
+    hasZ && geometry.type === 'Point'
+      ? (geometry.coordinates[2] ?? null)
+      : null,
   lon: (geometry, { crs }) => {
     const box = wgs84Extent(geometry, crs)
     if (!box) return null

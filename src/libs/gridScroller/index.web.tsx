@@ -4,7 +4,11 @@ import { View, type ViewStyle } from 'react-native'
 import type { GridScrollerProps, PinnedProps } from './types'
 
 // React Native's types do not know `sticky`.
-const PINNED = { position: 'sticky', left: 0, zIndex: 1 } as unknown as ViewStyle
+const PINNED = {
+  position: 'sticky',
+  left: 0,
+  zIndex: 1
+} as unknown as ViewStyle
 
 export const GridScroller = ({
   ref,

@@ -53,7 +53,9 @@ export const FormulaEditor = ({
         fields={table.fields}
         field={undefined}
         onChange={fieldId =>
-          append(spellName(table.fields.find(({ id }) => id === fieldId)?.name ?? ''))
+          append(
+            spellName(table.fields.find(({ id }) => id === fieldId)?.name ?? '')
+          )
         }
       />
       <Row wrap>

@@ -81,7 +81,9 @@ export const useCalculator = (
       const changed = await (draft.mode === 'value'
         ? fillField(calculation, value, controls)
         : calculateField(calculation, formula, controls))
-      toast(t('table.calculate.done', { count: changed, all: countText(changed) }))
+      toast(
+        t('table.calculate.done', { count: changed, all: countText(changed) })
+      )
       goBack()
     })
   }

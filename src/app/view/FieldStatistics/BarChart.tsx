@@ -17,7 +17,10 @@ const THICKNESS = 14
 
 const labelOf = (type: FieldType, bar: Bar): string => {
   if ('value' in bar) return valueText(type, bar.value)
-  const ends = { from: valueText(type, bar.from), below: valueText(type, bar.below) }
+  const ends = {
+    from: valueText(type, bar.from),
+    below: valueText(type, bar.below)
+  }
   if (bar.from === null)
     return t(bar.below === null ? 'table.bins.all' : 'table.bins.below', ends)
   return t(bar.below === null ? 'table.bins.from' : 'table.bins.between', ends)
@@ -60,7 +63,12 @@ export const BarChart = ({
               <Text variant="label">{countText(bar.count)}</Text>
             </Row>
             <Svg width="100%" height={THICKNESS}>
-              <Rect width="100%" height={THICKNESS} rx={3} fill={colors.muted} />
+              <Rect
+                width="100%"
+                height={THICKNESS}
+                rx={3}
+                fill={colors.muted}
+              />
               <Rect
                 width={`${percent}%`}
                 height={THICKNESS}

@@ -44,7 +44,10 @@ export const useFieldStatistics = (
 
   const filterTo = async ({ filterText }: Bar): Promise<void> => {
     const kept = (whereSql && view.filter?.text) || ''
-    const filter = compileFilter(joinConditions(kept, 'AND', filterText), fields)
+    const filter = compileFilter(
+      joinConditions(kept, 'AND', filterText),
+      fields
+    )
     goBack()
     if (!whereSql) view.update({ search: '', inView: false, editedOnly: false })
     await view.setFilter(filter)

@@ -41,7 +41,12 @@ export const AddFieldDialog = ({
       title={t('table.menu.addField')}
       onClose={onClose}
       actions={
-        <Button grow label={t('common.add')} busy={task.running} onPress={add} />
+        <Button
+          grow
+          label={t('common.add')}
+          busy={task.running}
+          onPress={add}
+        />
       }
     >
       <TextField

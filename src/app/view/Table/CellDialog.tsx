@@ -55,7 +55,9 @@ export const CellDialog = ({
         onChange={editor.change}
         onSubmit={editor.save}
       />
-      {editor.isAsking && <Notice tone="warning" message={t('table.unsaved')} />}
+      {editor.isAsking && (
+        <Notice tone="warning" message={t('table.unsaved')} />
+      )}
       {!layer.editable && <Notice tone="info" message={t('table.locked')} />}
     </Dialog>
   )

@@ -42,7 +42,11 @@ export const Tools = ({ layer, view }: ToolsProps): ReactElement => {
         />
       </View>
       <Row wrap>
-        <Chip icon={Funnel} label={t('table.filter.title')} onPress={editFilter} />
+        <Chip
+          icon={Funnel}
+          label={t('table.filter.title')}
+          onPress={editFilter}
+        />
         {hasMap && (
           <Chip
             label={t('table.inView')}

@@ -113,7 +113,9 @@ const Table = ({ layer, featureId }: TableProps): ReactElement => {
           onPage={page => view.update({ page })}
         />
       )}
-      {cell && <CellDialog layer={layer} cell={cell} onClose={table.closeCell} />}
+      {cell && (
+        <CellDialog layer={layer} cell={cell} onClose={table.closeCell} />
+      )}
       {isAddingField && (
         <AddFieldDialog layer={layer} onClose={() => setIsAddingField(false)} />
       )}

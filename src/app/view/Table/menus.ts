@@ -103,7 +103,9 @@ export const offerFieldMenu = (
   const { id: fieldId } = field
   const { projectId, id: layerId, editable } = layer
   const sorting = (descending: boolean): MenuEntry | false =>
-    !(view.sort?.fieldId === fieldId && view.sort.descending === descending) && {
+    !(
+      view.sort?.fieldId === fieldId && view.sort.descending === descending
+    ) && {
       title: t(descending ? 'table.menu.descending' : 'table.menu.ascending'),
       icon: descending ? ArrowDown : ArrowUp,
       value: () => view.update({ sort: { fieldId, descending } })

@@ -23,7 +23,8 @@ export const useUndo = (
     return () =>
       void task.run(() =>
         STEPS[direction](layer).then(label => {
-          if (label) toast(t(`table.stepped.${direction}`, { edit: messageText(label) }))
+          if (label)
+            toast(t(`table.stepped.${direction}`, { edit: messageText(label) }))
         }, toastError)
       )
   }

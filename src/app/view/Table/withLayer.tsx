@@ -8,19 +8,19 @@ import { EmptyState } from '/ui/EmptyState'
 import { Progress } from '/ui/Progress'
 import { Screen } from '/ui/Screen'
 
-interface LayerRoute {
+type LayerRoute<Props> = Omit<Props, 'layer'> & {
   projectId: string
   layerId: string
 }
 
 /** Makes a screen of a view that needs its layer. */
-export const withLayer = <Props,>(
-  View: ComponentType<Props & { layer: FeatureLayer }>
-): ComponentType<Props & LayerRoute> => {
-  const LayerScreen = (props: Props & LayerRoute): ReactElement => {
+export const withLayer = <Props extends { layer: FeatureLayer }>(
+  View: ComponentType<Props>
+): ComponentType<LayerRoute<Props>> => {
+  const LayerScreen = (props: LayerRoute<Props>): ReactElement => {
     const { isPending } = useLayers(props.projectId)
     const layer = useLayer(props.projectId, props.layerId)
-    if (layer) return <View {...props} layer={layer} />
+    if (layer) return <View {...(props as unknown as Props)} layer={layer} />
 
     return (
       <Screen title={t('table.title')} onBack={goBack}>

@@ -49,7 +49,9 @@ export const ConditionBuilder = ({
           <FieldSelect
             fields={layer.table.fields}
             field={field}
-            onChange={fieldId => change({ fieldId, operator: null, entry: null })}
+            onChange={fieldId =>
+              change({ fieldId, operator: null, entry: null })
+            }
           />
         </Stack>
         <Stack grow>

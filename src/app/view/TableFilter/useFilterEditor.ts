@@ -1,9 +1,7 @@
 import { useState } from 'react'
 
 import type { Entry, FormField } from '/app/domain/collecting/models/Answer'
-import {
-  plainQuestion
-} from '/app/domain/collecting/services/layerForm'
+import { plainQuestion } from '/app/domain/collecting/services/layerForm'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import {
   conditionText,
@@ -64,7 +62,8 @@ export const useFilterEditor = (
     field,
     question: { ...plainQuestion(field), label: t('table.value') }
   }
-  const operator = draft.operator ?? operatorsFor(field?.type ?? 'string')[0] ?? 'is'
+  const operator =
+    draft.operator ?? operatorsFor(field?.type ?? 'string')[0] ?? 'is'
   const hasCondition = takesValue(operator)
     ? String(draft.entry ?? '').trim() !== ''
     : draft.operator !== null

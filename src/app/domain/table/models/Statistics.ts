@@ -2,8 +2,7 @@ import type { FieldValue } from '/geo/fields'
 
 /** One bar of a chart, with the filter expression that finds exactly its rows. */
 export type Bar = { count: number; filterText: string } & (
-  | { value: FieldValue }
-  | { from: FieldValue; below: FieldValue }
+  { value: FieldValue } | { from: FieldValue; below: FieldValue }
 )
 
 export interface Statistics {

@@ -6,7 +6,10 @@ import { UserError } from '/errors/UserError'
 import type { FieldValue } from '/geo/fields'
 
 /** Reads an entry by the form's rules, or throws the rule that it breaks. */
-export const valueOfEntry = (formField: FormField, entry: Entry): FieldValue => {
+export const valueOfEntry = (
+  formField: FormField,
+  entry: Entry
+): FieldValue => {
   const { value, error } = checkEntry(formField, entry)
   if (error) throw new UserError(error.key, error.values)
   return value

@@ -26,4 +26,9 @@ export const scanOne = async <Row>(
 ): Promise<Row> => (await scanAll<Row>(...scan))[0] as Row
 
 export const countRows = async (rows: Rows): Promise<number> =>
-  (await scanOne<{ count: number }>(rows, `SELECT count(*) AS count ${fromSql(rows)}`)).count
+  (
+    await scanOne<{ count: number }>(
+      rows,
+      `SELECT count(*) AS count ${fromSql(rows)}`
+    )
+  ).count

@@ -27,7 +27,14 @@ interface CellProps extends Column, Pick<RowHandlers, 'onOpenCell'> {
 }
 
 const Cell = memo(
-  ({ id, field, width, value, styles, onOpenCell }: CellProps): ReactElement => {
+  ({
+    id,
+    field,
+    width,
+    value,
+    styles,
+    onOpenCell
+  }: CellProps): ReactElement => {
     const text = cellText(field.type, value)
     const isAbsent = absenceText(value) !== null
     return (

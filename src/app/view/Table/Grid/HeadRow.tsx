@@ -40,7 +40,11 @@ export const HeadRow = ({
       const way = sort?.descending ? 'descending' : 'ascending'
       const sorted = sort?.fieldId === field.id ? way : 'none'
       return (
-        <View key={field.id} role="columnheader" style={[styles.slot, { width }]}>
+        <View
+          key={field.id}
+          role="columnheader"
+          style={[styles.slot, { width }]}
+        >
           <Touchable
             aria-label={t(`table.heading.${sorted}`, { name: field.name })}
             onPress={() => onPress(field)}

@@ -41,7 +41,9 @@ export const compileFilter = (
   text: string,
   fields: FieldDefinition[]
 ): Filter | null =>
-  text.trim() ? { text: text.trim(), sql: translate(text, scopeOf(fields)) } : null
+  text.trim()
+    ? { text: text.trim(), sql: translate(text, scopeOf(fields)) }
+    : null
 
 export const compileFormula = (
   text: string,

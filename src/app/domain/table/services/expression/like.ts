@@ -6,7 +6,9 @@ export const escapeLike = (text: string): string =>
   text.replace(/[\\%_]/g, `${LIKE_ESCAPE}$&`)
 
 const inEitherCase = (letter: string): string => {
-  const cases = [...new Set([letter, letter.toLowerCase(), letter.toUpperCase()])]
+  const cases = [
+    ...new Set([letter, letter.toLowerCase(), letter.toUpperCase()])
+  ]
   const single = cases.filter(form => [...form].length === 1)
   return single.length > 1 || '*?['.includes(letter)
     ? `[${single.join('')}]`

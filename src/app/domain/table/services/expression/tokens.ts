@@ -59,7 +59,7 @@ const tokenAt = (text: string, start: number): Token => {
 
 export const tokenize = (text: string): Token[] => {
   const tokens: Token[] = []
-  for (let at = 0; at < text.length; ) {
+  for (let at = 0; at < text.length;) {
     if (/\s/.test(text.charAt(at))) at++
     else {
       const token = tokenAt(text, at)

@@ -42,7 +42,8 @@ const offsetFrom = (centre: number, offset: number): number | string => {
   const whole = BigInt(centre) + BigInt(Math.floor(offset))
   const fraction = offset - Math.floor(offset)
   if (fraction === 0) return String(whole)
-  const [digits, part] = whole < 0 ? [whole + BigInt(1), 1 - fraction] : [whole, fraction]
+  const [digits, part] =
+    whole < 0 ? [whole + BigInt(1), 1 - fraction] : [whole, fraction]
   return `${digits}${part.toFixed(6).replace(/^\d|\.?0+$/g, '')}`
 }
 
