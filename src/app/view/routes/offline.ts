@@ -1,9 +1,30 @@
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface OfflinePanels {
   offlineMaps: Record<never, never>
+  /** The layers to tick at first; with none, all are. */
+  saveArea: { layerIds: string[] }
 }
 
 export type OfflineScreens = Record<never, never>
 
-export const offlineRoutes: Routes<OfflinePanels, OfflineScreens> = {}
+export const offlineRoutes: Routes<OfflinePanels, OfflineScreens> = {
+  panels: {
+    offlineMaps: lazyView(
+      () => import('/app/view/OfflineMaps'),
+      'OfflineMapsPanel'
+    ),
+    saveArea: lazyView(() => import('/app/view/SaveArea'), 'SaveAreaPanel')
+  },
+  mapCompanions: [lazyView(() => import('/app/view/TileLayers'), 'TileLayers')],
+  appCompanions: [
+    lazyView(
+      () => import('/app/view/TileLayers/OfflineUpkeep'),
+      'OfflineUpkeep'
+    )
+  ],
+  settingsSections: [
+    lazyView(() => import('/app/view/StorageSettings'), 'StorageSettings')
+  ]
+}

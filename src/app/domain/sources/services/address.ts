@@ -1,0 +1,58 @@
+import type { UrlType } from '/app/domain/sources/models/UrlSource'
+import { UserError } from '/errors/UserError'
+
+const GUESSES: [RegExp, UrlType][] = [
+  [/\.pmtiles(\?|$)/i, 'pmtiles'],
+  [/\/VectorTileServer\/?(\?|$)/i, 'vectortileserver'],
+  [/\.(pbf|mvt|json)(\?|$)/i, 'vectortile'],
+  [/{z}/i, 'xyz'],
+  [/wms|\/ows\b|mapserv|GetCapabilities/i, 'wms']
+]
+
+/** Browsers copy a template's braces escaped. */
+const withBraces = (text: string): string =>
+  text.trim().replace(/%7B/gi, '{').replace(/%7D/gi, '}')
+
+export const guessUrlType = (text: string): UrlType | null =>
+  GUESSES.find(([pattern]) => pattern.test(withBraces(text)))?.[1] ?? null
+
+export const isTemplate = (text: string): boolean =>
+  /{z}/i.test(withBraces(text))
+
+/**
+ * Brings the usual spellings of a template to one. Subdomains serve the same tiles, so the first
+ * stands for all, and the source keeps a single origin.
+ */
+export const normalTemplate = (text: string): string =>
+  withBraces(text)
+    .replace(/{(z|x|-?y)}/gi, placeholder => placeholder.toLowerCase())
+    .replace(/{s}/g, 'a')
+    .replace(/{(?:switch:(\w+)[\w,]*|(\w)-\w)}/g, '$1$2')
+    .replace(/{(r|ratio)}/g, '')
+
+const parseUrl = (text: string): URL | null => {
+  try {
+    return new URL(text)
+  } catch {
+    return null
+  }
+}
+
+export const checkAddress = (text: string): string => {
+  const address = normalTemplate(text).replace(/^pmtiles:\/\//, '')
+  const url = /^https?:\/\//i.test(address) ? parseUrl(address) : null
+  if (!url || url.host.includes('{'))
+    throw new UserError('offline.url.invalidAddress')
+  // It would be stored in the project, and travel with it.
+  if (url.username || url.password)
+    throw new UserError('offline.url.passwordInAddress')
+  return address
+}
+
+/** Resolves a server's own relative link, leaving its placeholders as they are. */
+export const resolveTemplate = (link: string, base: string): string =>
+  checkAddress(new URL(normalTemplate(link), base).href)
+
+/** The address's host, as the name of a source that gives none. */
+export const hostOf = (address: string): string =>
+  parseUrl(address)?.host ?? address

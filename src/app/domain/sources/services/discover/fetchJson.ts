@@ -1,0 +1,13 @@
+import { strFromU8 } from 'fflate'
+
+import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
+import { bodyOf } from '/app/domain/sources/services/serverFaults'
+import { parseJson } from '/geo/tiles/tileMetadata'
+import { http } from '/libs/http'
+
+/** Null if the answer is not a JSON object. */
+export const fetchJson = async (
+  address: string,
+  { secret, signal }: UrlRequest
+): Promise<Record<string, unknown> | null> =>
+  parseJson(strFromU8(bodyOf(await http.get(address, { secret, signal }))))

@@ -1,0 +1,63 @@
+import { type ReactElement, useEffect, useState } from 'react'
+
+import {
+  isTileLayer,
+  type TileLayer
+} from '/app/domain/sources/models/TileLayer'
+import { useSettings } from '/app/view/data/useSettings'
+import { useMapSources, useOpenProject } from '/app/view/Map/stage'
+
+import { Attribution } from './Attribution'
+import { OfflineBadge } from './OfflineBadge'
+import { SourceFault } from './SourceFault'
+import { useSourceHealth } from './useSourceHealth'
+import { useTileSources } from './useTileSources'
+
+interface DrawnLayerProps {
+  layer: TileLayer
+  isBasemap: boolean
+  countSilent: (update: (count: number) => number) => void
+}
+
+const DrawnLayer = ({
+  layer,
+  isBasemap,
+  countSilent
+}: DrawnLayerProps): ReactElement => {
+  useMapSources(isBasemap ? 'basemap' : 'layers', useTileSources(layer))
+  const health = useSourceHealth(layer)
+  const isSilent = health?.state === 'silent'
+  useEffect(() => {
+    if (!isSilent) return
+    countSilent(count => count + 1)
+    return () => countSilent(count => count - 1)
+  }, [isSilent, countSilent])
+
+  return <SourceFault layer={layer} health={health} />
+}
+
+/** Draws the project's tile layers, and says over the map what is wrong with them and whose they are. */
+export const TileLayers = (): ReactElement => {
+  const { project, layers } = useOpenProject()
+  const { forceOffline } = useSettings()
+  const [silentCount, countSilent] = useState(0)
+  const shown = layers.filter(isTileLayer).filter(layer => layer.visible)
+
+  return (
+    <>
+      {(forceOffline || silentCount > 0) && <OfflineBadge />}
+      {shown.map(layer => {
+        const isBasemap = project.basemap === layer.id
+        return (
+          <DrawnLayer
+            key={`${layer.id}${isBasemap}`}
+            layer={layer}
+            isBasemap={isBasemap}
+            countSilent={countSilent}
+          />
+        )
+      })}
+      <Attribution layers={shown} />
+    </>
+  )
+}

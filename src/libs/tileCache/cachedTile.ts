@@ -1,0 +1,31 @@
+import { UserError } from '/errors/UserError'
+import type { Tile } from '/geo/tiles/grid'
+import { delay } from '/libs/async/delay'
+
+import { tileStore } from './tileStore'
+import type { RemoteTiles } from './types'
+
+const SLOW_MS = 700
+
+/** A fresh copy needs no request. A stale one is shown when the server is slow, fails or cannot be asked. */
+export const cachedTile = async (
+  remote: RemoteTiles,
+  tile: Tile,
+  { isOffline, signal }: { isOffline: boolean; signal?: AbortSignal }
+): Promise<Uint8Array | null> => {
+  const key = `${remote.id}/${tile.z}/${tile.x}/${tile.y}`
+  const stored = await tileStore.read(key).catch(() => undefined)
+  if (stored && (isOffline || stored.freshUntil > Date.now()))
+    return stored.bytes
+  if (isOffline) throw new UserError('offline.reason.unreachable')
+
+  const fetched = remote.fetchTile(tile, signal).then(({ bytes, freshMs }) => {
+    tileStore.write(key, { bytes, freshUntil: Date.now() + freshMs })
+    return bytes
+  })
+  if (!stored) return fetched
+  return Promise.race([
+    fetched.catch(() => stored.bytes),
+    delay(SLOW_MS).then(() => stored.bytes)
+  ])
+}

@@ -1,0 +1,67 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  LibraryDirectoryPath,
+  stat
+} from '@dr.pogodin/react-native-fs'
+import {
+  NetworkManager,
+  OfflineManager,
+  TransformRequestManager
+} from '@maplibre/maplibre-react-native'
+import { Platform } from 'react-native'
+
+import type { TileCache } from './types'
+
+const OFFLINE_RULE = 'offline'
+
+/** MapLibre Native keeps its own LRU in this database, and shows a stale tile while it asks for a new one. */
+const cacheFile = (): string =>
+  Platform.OS === 'ios'
+    ? `${LibraryDirectoryPath}/Application Support/org.gismap.app/.mapbox/cache.db`
+    : `${DocumentDirectoryPath}/mbgl-offline.db`
+
+const setOffline = (isOffline: boolean): void => {
+  if (Platform.OS === 'android') return NetworkManager.setConnected(!isOffline)
+  if (!isOffline)
+    return TransformRequestManager.removeUrlTransform(OFFLINE_RULE)
+  // iOS has no such switch. A request with an unknown scheme fails at once, after the cache has answered.
+  TransformRequestManager.addUrlTransform({
+    id: OFFLINE_RULE,
+    find: '^https?:',
+    replace: 'offline:'
+  })
+}
+
+/** A rule's pattern is unanchored, and one server may hold sources with different secrets. */
+const addressPattern = (fixedPart: string): string =>
+  `^${fixedPart.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`
+
+export const tileCache: TileCache = {
+  configure: async ({ limitBytes, isOffline }) => {
+    setOffline(isOffline)
+    await OfflineManager.setMaximumAmbientCacheSize(limitBytes)
+  },
+  serve: async ({ template, isTms, secret }) => {
+    const { origin, pathname } = new URL(
+      template.replace(/^pmtiles:\/\//, '').replace(/{.*/, '')
+    )
+    const rule =
+      secret?.origin === origin &&
+      TransformRequestManager.addHeader({
+        match: addressPattern(origin + pathname),
+        name: secret.name,
+        value: secret.value
+      })
+    return {
+      template,
+      scheme: isTms ? 'tms' : 'xyz',
+      release: () => {
+        if (rule) TransformRequestManager.removeHeader(rule)
+      }
+    }
+  },
+  usedBytes: async () =>
+    (await exists(cacheFile())) ? (await stat(cacheFile())).size : 0,
+  clear: () => OfflineManager.clearAmbientCache()
+}
