@@ -8,7 +8,7 @@ import type { Drawable } from './Drawable'
 
 /** In screen points. Heat spreads far wider than a dot, so its cells can be wider too. */
 const DOT_CELL = 1.5
-const HEAT_CELL = 3
+const HEAT_CELL = 4
 
 export const isAllPoints = ({ needs }: Drawable): boolean =>
   needs.asPoints || needs.clusterRadius !== null

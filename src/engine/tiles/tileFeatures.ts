@@ -1,4 +1,5 @@
 import type { DrawnProperties } from '/geo/drawing/drawnFeature'
+import type { FieldValue } from '/geo/fields'
 import type { PointGrid } from '/geo/drawing/PointGrid'
 
 import type { Drawable } from './Drawable'
@@ -8,7 +9,7 @@ import { simplifiedPaths } from './simplify'
 import type { TileEncoder } from './TileEncoder'
 
 /** Past this many in a tile, alike points share a feature, which the maps draw far faster. */
-const GROUPED_FROM = 2000
+const GROUPED_FROM = 500
 /** A tap fetches a whole feature from the map, so none may be huge. */
 const GROUP_SIZE = 256
 const DENSITY_STEPS = 16
@@ -21,6 +22,12 @@ export interface LevelLook {
   denseCount: number
   /** In world units. */
   tolerance: number
+}
+
+interface Group {
+  /** The index of a point that is like all the others. */
+  first: number
+  path: number[]
 }
 
 const valueTags = (
@@ -78,41 +85,39 @@ const pointTags = (
   return tags
 }
 
-const addPoints = (
-  drawable: Drawable,
-  look: LevelLook,
-  indexes: number[],
-  encoder: TileEncoder
-): void => {
+/** Points look alike when they share a count and a value, so more than one value leaves them apart. */
+const canGroup = ({ values, weights }: Drawable): boolean => values.length <= 1 && weights === null
+
+const addPoints = (drawable: Drawable, look: LevelLook, indexes: number[], encoder: TileEncoder): void => {
   const { x, y, count, member } = look.points
-  const mayGroup = indexes.length > GROUPED_FROM
-  const groups = new Map<string, { tags: number[]; path: number[] }>()
-  const addGroup = (
-    tags: number[],
-    path: number[],
-    id: number | null = null
-  ): void => encoder.add({ id, kind: POINT, paths: [path], tags })
+  const features = drawable.shapes.features.values
+  const column = drawable.values[0]?.column
+  const isGrouped = indexes.length > GROUPED_FROM && canGroup(drawable)
+  const groups = new Map<FieldValue | undefined, Map<number, Group>>()
+  const add = ({ first, path }: Group): void => {
+    const isOne = path.length === 2 && count[first] === 1
+    const id = isOne ? drawable.shapes.idOf(member[first]!) : null
+    encoder.add({ id, kind: POINT, paths: [path], tags: pointTags(drawable, look, first, encoder) })
+  }
 
   for (const index of indexes) {
-    const tags = pointTags(drawable, look, index, encoder)
-    const isAlone = count[index] === 1
-    if (!mayGroup || (isAlone && !look.isCrowded)) {
-      addGroup(
-        tags,
-        [x[index]!, y[index]!],
-        isAlone ? drawable.shapes.idOf(member[index]!) : null
-      )
+    if (!isGrouped || !(look.isCrowded || roleOf(drawable, look, index) === 'dot')) {
+      add({ first: index, path: [x[index]!, y[index]!] })
       continue
     }
-    const key = tags.join()
-    const group = groups.get(key) ?? { tags, path: [] }
-    if (group.path.length === 0) groups.set(key, group)
+    const value = column?.[features[member[index]!]!]
+    let byCount = groups.get(value)
+    if (!byCount) groups.set(value, (byCount = new Map()))
+    let group = byCount.get(count[index]!)
+    if (!group) byCount.set(count[index]!, (group = { first: index, path: [] }))
     if (group.path.push(x[index]!, y[index]!) === 2 * GROUP_SIZE) {
-      addGroup(group.tags, group.path)
-      groups.delete(key)
+      add(group)
+      byCount.delete(count[index]!)
     }
   }
-  for (const { tags, path } of groups.values()) addGroup(tags, path)
+  for (const byCount of groups.values()) {
+    for (const group of byCount.values()) add(group)
+  }
 }
 
 export const addTileFeatures = (

@@ -9,6 +9,7 @@ import type { Layer } from '/app/domain/layers/models/Layer'
 import { useStyles } from '/app/theme'
 import { changeLayer } from '/app/view/data'
 import { LayerSwatch } from '/app/view/Legend/LayerSwatch'
+import { statusText, useDrawingStatus } from '/app/view/Map/LayerDrawing/drawingStatus'
 import { usePanels } from '/app/view/Map/stage'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
@@ -23,13 +24,14 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
   const styles = useStyles(makeStyles)
   const drag = useReorderableDrag()
   const { open } = usePanels()
+  const status = statusText(useDrawingStatus(layer.id))
   const { name, visible } = layer
 
   return (
     <View style={styles.row}>
       <ListItem
         title={name}
-        subtitle={layerSummary(layer)}
+        subtitle={[layerSummary(layer), status].filter(Boolean).join(' · ')}
         leading={<LayerSwatch layer={layer} />}
         onPress={() => open('layer', { layerId: layer.id })}
         trailing={

@@ -1,3 +1,4 @@
+import { findFeaturesAt } from '/app/domain/drawing/services/findFeaturesAt'
 import type { PanelName } from '/app/view/routes'
 import type { MapPress } from '/libs/map/types'
 import { toastError } from '/ui/Toast'
@@ -23,8 +24,7 @@ export const useFeatureTap = (): ((press: MapPress) => void) => {
   const answer = async (press: MapPress): Promise<void> => {
     const top = panels.entries.get().at(-1)
     if (top && !ALLOWS_TAPS.includes(top.name)) return
-    const found = await Promise.resolve({ hits: [], layers, press } as
-      { hits: { layerId: string; featureId: number }[] } | { cluster: object })
+    const found = await findFeaturesAt(map, layers, press)
     if (panels.entries.get().at(-1) !== top) return
     if ('cluster' in found) return map.moveTo(found.cluster)
 

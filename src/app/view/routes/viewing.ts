@@ -37,5 +37,6 @@ export const viewingRoutes: Routes<ViewingPanels, ViewingScreens> = {
       'FeatureChoicePanel'
     ),
     menu: lazyView(() => import('/app/view/MapMenu'), 'MapMenu')
-  }
+  },
+  mapCompanions: [lazyView(() => import('/app/view/Map/LayerDrawing'), 'LayerDrawing')]
 }

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react'
 
 import type { DrawingStatus } from '/app/domain/drawing/models/Picture'
+import { t } from '/locales/translate'
 import { createSignal } from '/ui/signal'
 
 /** `retry` cuts the layer's overview again after a failure. */
@@ -26,7 +27,11 @@ export const useDrawingStatus = (layerId: string): ShownStatus =>
     () => statuses.get()[layerId] ?? READY
   )
 
-export const useIsPreparing = (): boolean =>
-  useSyncExternalStore(statuses.subscribe, () =>
-    Object.values(statuses.get()).some(status => status?.state === 'preparing')
-  )
+/** A few words for a layer's row; null when the map shows the layer as it should. */
+export const statusText = (status: DrawingStatus): string | null => {
+  if (status.state === 'ready') return null
+  if (status.state === 'failed') return t('drawing.failed')
+  return status.progress === null
+    ? t('drawing.preparing')
+    : t('drawing.preparingShare', { percent: Math.round(100 * status.progress) })
+}

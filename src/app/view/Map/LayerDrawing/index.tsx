@@ -7,10 +7,11 @@ import {
 import { isFeatureLayer } from '/app/domain/layers/models/Layer'
 import { useOpenProject } from '/app/view/Map/stage'
 
+import { DrawingFault } from './DrawingFault'
 import { FeatureLayerDrawing } from './FeatureLayerDrawing'
 import { ImportPictureDrawing } from './ImportPictureDrawing'
 
-/** Puts the project's feature layers on the map. It shows nothing itself. */
+/** Puts the project's feature layers on the map. Itself it shows only why one is missing. */
 export const LayerDrawing = (): ReactElement => {
   const { project, layers } = useOpenProject()
   const pictures = useSyncExternalStore(
@@ -29,6 +30,9 @@ export const LayerDrawing = (): ReactElement => {
           layer={layer}
           importPicture={pictures.find(({ layerId }) => layerId === layer.id)}
         />
+      ))}
+      {drawn.map(layer => (
+        <DrawingFault key={layer.id} layer={layer} />
       ))}
       {pictures
         .filter(({ layerId }) => !layers.some(({ id }) => id === layerId))

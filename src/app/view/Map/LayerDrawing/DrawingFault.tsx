@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react'
+
+import type { Layer } from '/app/domain/layers/models/Layer'
+import { errorText, t } from '/locales/translate'
+import { Button } from '/ui/Button'
+import { Notice } from '/ui/Notice'
+
+import { useDrawingStatus } from './drawingStatus'
+
+export const DrawingFault = ({ layer }: { layer: Layer }): ReactElement | null => {
+  const status = useDrawingStatus(layer.id)
+  if (status.state !== 'failed') return null
+
+  return (
+    <Notice tone="error" title={t('drawing.failedTitle', { name: layer.name })} message={errorText(status.error)}>
+      <Button variant="secondary" label={t('drawing.retry')} onPress={status.retry} />
+    </Notice>
+  )
+}
