@@ -1,6 +1,6 @@
 import type { Job } from '/engine/jobs/jobList'
 import { distributionOf } from '/geo/classify/distribution'
-import { numbersSql } from '/geo/classify/fieldQueries'
+import { numbersSql } from '/geo/classify/numbersSql'
 
 const readDistribution: Job<'readDistribution'> = async (
   [file],

@@ -1,11 +1,11 @@
-import { decodeValue } from '/app/domain/features/services'
+import { decodeValue, selectValueSql } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase, layerJobFile } from '/app/domain/layers/services'
 import type { Category } from '/app/domain/styling/models/Style'
 import type { StyleField } from '/app/domain/styling/services/activeStyle'
 import { MAX_CATEGORIES } from '/app/domain/styling/services/classify'
 import { type Distribution, distributionOf } from '/geo/classify/distribution'
-import { numbersSql, valueCountsSql } from '/geo/classify/fieldQueries'
+import { numbersSql } from '/geo/classify/numbersSql'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import type { SqlRow, SqlValue } from '/libs/database/types'
 import { engine } from '/libs/engine'
@@ -75,7 +75,9 @@ export interface Tally {
 
 export const readValueCounts = remembered(
   async (layer, field, signal): Promise<Tally> => {
-    const sql = valueCountsSql(field.id, MAX_CATEGORIES)
+    const sql = `SELECT ${selectValueSql(field)} AS value, count(*) AS count, sum(count(*)) OVER () AS filled
+      FROM ${FEATURE_TABLE} WHERE ${field.id} IS NOT NULL
+      GROUP BY ${field.id} ORDER BY count DESC, ${field.id} LIMIT ${MAX_CATEGORIES}`
     const rows: SqlRow[] = isSmall(layer)
       ? await (await layerDatabase(layer)).query(sql)
       : await engine.run(
