@@ -1,12 +1,20 @@
+import type { ShapeKind } from '/geo/geometry/paths'
+
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface EditingPanels {
-  /** Draws a new feature, or with an id changes that feature's shape. */
-  editShape: { layerId?: string; featureId?: number }
+  /** Draws a new feature, changes a feature's shape, or goes on from a draft. */
+  editShape: { layerId?: string; featureId?: number; draftId?: string; kind?: ShapeKind }
   selectFeatures: { layerId: string }
   history: { layerId: string; featureId?: number }
 }
 
 export type EditingScreens = Record<never, never>
 
-export const editingRoutes: Routes<EditingPanels, EditingScreens> = {}
+export const editingRoutes: Routes<EditingPanels, EditingScreens> = {
+  panels: {
+    editShape: lazyView(() => import('/app/view/EditShape'), 'EditShapePanel')
+  },
+  mapCompanions: [lazyView(() => import('/app/view/EditShape/Companion'), 'EditingCompanion')]
+}

@@ -34,6 +34,11 @@ export const hasWork = ({ timeline }: EditSession): boolean => {
   return isCopy || geometry !== timeline.steps[0]?.geometry || (trace?.vertices.length ?? 0) > (trace?.from ? 1 : 0)
 }
 
+export const storeDraft = (layer: LayerRef, session: EditSession): Promise<void> =>
+  hasWork(session)
+    ? saveDraft(layer, { id: session.draftId, kind: SHAPE_DRAFT, content: draftOf(session) })
+    : discardDraft(layer, session.draftId)
+
 export interface DraftKeeper {
   keep: (session: EditSession) => void
   /** Stores at once whatever is waiting. A layer's writes keep the order of the calls. */
@@ -53,11 +58,7 @@ export const createDraftKeeper = (layer: LayerRef, onError: (error: unknown) => 
   const flush = (): void => {
     const session = waiting
     forget()
-    if (!session) return
-    const written = hasWork(session)
-      ? saveDraft(layer, { id: session.draftId, kind: SHAPE_DRAFT, content: draftOf(session) })
-      : discardDraft(layer, session.draftId)
-    written.catch(onError)
+    if (session) storeDraft(layer, session).catch(onError)
   }
 
   return {

@@ -7,8 +7,8 @@ import type { Position } from '/geo/types'
 import type { ScreenPart, ScreenPath } from './shapeOnScreen'
 
 export interface Handle {
-  /** A midpoint's `ref` is the vertex at which its edge starts. */
-  role: 'vertex' | 'midpoint'
+  /** A midpoint's `ref` is the vertex at which its edge starts. `shape` is the middle of the whole. */
+  role: 'vertex' | 'midpoint' | 'shape'
   ref: VertexRef
   isSelected: boolean
   stored: Position

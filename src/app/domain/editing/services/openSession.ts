@@ -2,7 +2,7 @@ import { v4 as uuid } from 'uuid'
 
 import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
 import { readFeature } from '/app/domain/features/services'
-import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { type FeatureLayer, isFeatureLayer, type Layer } from '/app/domain/layers/models/Layer'
 import { UserError } from '/errors/UserError'
 import { countPositions, type ShapeKind } from '/geo/geometry/paths'
 
@@ -17,15 +17,25 @@ export interface EditRequest {
   kind?: ShapeKind
 }
 
-export const layerKind = ({ table: { geometryFamily } }: FeatureLayer): ShapeKind | null =>
-  geometryFamily === 'mixed' || geometryFamily === 'none' ? null : geometryFamily
+const kindsOf = ({ table: { geometryFamily } }: FeatureLayer): ShapeKind[] => {
+  if (geometryFamily === 'none') return []
+  return geometryFamily === 'mixed' ? ['point', 'line', 'polygon'] : [geometryFamily]
+}
+
+/** The topmost first. A layer of mixed shapes comes once for each kind. */
+export const drawableLayers = (layers: Layer[]): { layer: FeatureLayer; kind: ShapeKind }[] =>
+  layers
+    .filter(isFeatureLayer)
+    .reverse()
+    .flatMap(layer => kindsOf(layer).map(kind => ({ layer, kind })))
 
 /**
  * Starts on a feature or a new shape, or goes on from a draft: the one asked for, or the feature's
  * own. The draft of a feature that has since been deleted becomes a new shape.
  */
 export const openSession = async (layer: FeatureLayer, request: EditRequest): Promise<EditSession> => {
-  if (layer.table.geometryFamily === 'none') throw new UserError('editing.refused.noShapes')
+  const [usualKind] = kindsOf(layer)
+  if (!usualKind) throw new UserError('editing.refused.noShapes')
   if (!layer.editable) throw new UserError('editing.refused.locked')
 
   const stored = (await listShapeDrafts(layer)).find(({ id, draft }) =>
@@ -36,7 +46,7 @@ export const openSession = async (layer: FeatureLayer, request: EditRequest): Pr
   if (!feature && request.featureId !== undefined) throw new UserError('storage.featureGone')
 
   const drafted = stored?.draft?.steps ?? []
-  const kind = layerKind(layer) ?? request.kind ?? (drafted[0] ? kindOf(drafted[0]) : 'point')
+  const kind = drafted[0] ? kindOf(drafted[0]) : (request.kind ?? usualKind)
   const first: Sketch =
     feature?.geometry && countPositions(feature.geometry) > 0
       ? sketchOf(feature.geometry)

@@ -1,5 +1,7 @@
 import type { Sketch } from '/app/domain/editing/models/Sketch'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { Capture } from '/app/domain/position/models/Capture'
+import { layerPosition } from '/app/domain/position/services/layerPosition'
 import { UserError } from '/errors/UserError'
 import { isGeographic } from '/geo/crs/transform'
 import { adjacentVertices, vertexAt, type VertexRef } from '/geo/edits/parts'
@@ -20,7 +22,7 @@ export interface EditContext {
   sharedBoundaries: boolean
 }
 
-const FIRST_VERTEX: VertexRef = { part: 0, path: 0, index: 0 }
+export const FIRST_VERTEX: VertexRef = { part: 0, path: 0, index: 0 }
 
 /** Shapes are planar, so one that crosses the antimeridian has longitudes that run on past 180. */
 const beside = ({ layer }: EditContext, sketch: Sketch, position: Position, reference: Position | undefined): Position => {
@@ -63,6 +65,14 @@ export const placePosition = async (context: EditContext, sketch: Sketch, positi
   const centre = sketch.geometry ? centreOf(sketch.geometry) : undefined
   const to = beside(context, sketch, position, sketch.trace?.vertices.at(-1) ?? centre)
   return target === 'shape' ? moveShapeStep(sketch, centre as Position, to) : extendTrace(sketch, to)
+}
+
+/** A fix is never snapped, and gives its height too where it has one and the layer has Z. */
+export const placeCapture = async (context: EditContext, sketch: Sketch, { lonLat, observation }: Capture): Promise<Sketch> => {
+  const { table } = context.layer
+  const hasHeight = table.hasZ && observation.altitudeM !== undefined
+  const position = layerPosition(table, lonLat, observation.altitudeM).slice(0, hasHeight ? 3 : 2)
+  return { ...(await placePosition(context, sketch, position)), fix: { position, observation } }
 }
 
 /** A drag changes x and y alone. A midpoint becomes a vertex in the same step. */

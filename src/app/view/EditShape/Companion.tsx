@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native'
+import { type ReactElement, useEffect, useState } from 'react'
+
+import { onChange } from '/app/domain/changes/services/changeEvents'
+import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
+import { useSavedEditKeys } from '/app/view/History/savedEdits'
+import { useOpenProject, useStage } from '/app/view/Map/stage/contexts'
+import { useSignal } from '/ui/signal'
+
+import { DraftOffer } from './DraftOffer'
+
+/** While the map has no panel: offers drafts back, and lets the keyboard undo the latest layer's edits. */
+export const EditingCompanion = (): ReactElement | null => {
+  const isIdle = useSignal(useStage().panels.entries).length === 0
+  const { project } = useOpenProject()
+  const isFocused = useIsFocused()
+  const [edited, setEdited] = useState<LayerRef | null>(null)
+  useEffect(
+    () =>
+      onChange(change => {
+        if (change.topic === 'features' && change.projectId === project.id) setEdited({ id: change.layerId, projectId: project.id })
+      }),
+    [project.id]
+  )
+  useSavedEditKeys(isIdle && isFocused ? edited : null)
+
+  return isIdle ? <DraftOffer /> : null
+}

@@ -1,0 +1,65 @@
+import { discardDraft } from '/app/domain/drafts/services'
+import type { EditSession } from '/app/domain/editing/models/Sketch'
+import { hasWork, storeDraft } from '/app/domain/editing/services/draftKeeper'
+import { finishNewShape, saveShape } from '/app/domain/editing/services/saveSketch'
+import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
+import { currentSketch } from '/app/domain/editing/services/timeline'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { useSettings } from '/app/view/data'
+import { toastSaved } from '/app/view/History/savedEdits'
+import { usePanels } from '/app/view/Map/stage'
+import { t } from '/locales/translate'
+import { confirm } from '/ui/Dialog/prompts'
+
+import type { SessionControls } from './useSession'
+
+interface Ending {
+  save: () => void
+  discard: () => void
+  deleteFeature: () => void
+}
+
+/** The ways out of the editor. Any other way out keeps the draft, which the map then offers back. */
+export const useEnding = (layer: FeatureLayer, session: EditSession, { end }: SessionControls): Ending => {
+  const panels = usePanels()
+  const { trimOverlaps } = useSettings()
+  const { draftId, featureId } = session
+
+  const leave = async (): Promise<void> => {
+    await discardDraft(layer, draftId)
+    panels.close()
+  }
+
+  return {
+    save: () =>
+      end(async now => {
+        if (featureId === null) {
+          const geometry = await finishNewShape(layer, currentSketch(now.timeline), trimOverlaps)
+          await storeDraft(layer, now)
+          return panels.replace('featureForm', { layerId: layer.id, geometry, draftId })
+        }
+        if (!hasWork(now) && currentSketch(now.timeline).geometry) return leave()
+        const savedId = await saveShape(layer, featureId, now)
+        toastSaved(layer, t('editing.saved'))
+        panels.close()
+        if (savedId !== featureId) panels.open('feature', { layerId: layer.id, featureId: savedId })
+      }),
+
+    discard: () => {
+      if (!hasWork(session)) return end(leave)
+      void confirm({
+        title: t(featureId === null ? 'editing.discardShape' : 'editing.discardChanges'),
+        action: t('common.discard'),
+        cancel: t('editing.keepEditing'),
+        danger: true
+      }).then(agreed => agreed && end(leave))
+    },
+
+    deleteFeature: () =>
+      end(async () => {
+        await deleteFeatures(layer, [featureId as number], draftId)
+        toastSaved(layer, t('editing.deleted', { count: 1 }))
+        panels.closeAll()
+      })
+  }
+}
