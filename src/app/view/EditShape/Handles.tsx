@@ -1,19 +1,16 @@
-import Move from 'lucide-react-native/icons/move'
-import { type ReactElement, useMemo } from 'react'
+import { type ReactElement, useMemo, useState } from 'react'
 import { View } from 'react-native'
 
 import type { Handle } from '/app/domain/editing/services/handles'
 import type { Scene } from '/app/domain/editing/services/scene'
 import type { Placement } from '/app/domain/editing/services/snapper'
 import { useStyles } from '/app/theme'
-import type { Pixel } from '/geo/geometry/screenView'
 import type { LonLat } from '/geo/types'
-import { t } from '/locales/translate'
-import { Icon } from '/ui/Icon'
 
 import { DragPreview } from './DragPreview'
-import { centredOn, makeStyles } from './styles'
-import { type Hold, LIFT, useHandleDrag } from './useHandleDrag'
+import { HandleTarget } from './HandleTarget'
+import { makeStyles } from './styles'
+import type { Drag, Listeners } from './useHandleDrag'
 import { useScreenView } from './useScreenView'
 
 export interface HandlesProps {
@@ -24,63 +21,39 @@ export interface HandlesProps {
   onDrop: (handle: Handle, lonLat: LonLat) => void
 }
 
-const nameOf = ({ role, ref }: Handle): string => {
-  const name = t(`editing.handles.${role}`, { number: ref.index + 1 })
-  const ofHole = ref.path > 0 ? t('editing.handles.ofHole', { name, number: ref.path }) : name
-  return ref.part > 0 ? t('editing.handles.ofPart', { name: ofHole, number: ref.part + 1 }) : ofHole
-}
+const keyOf = ({ role, ref }: Handle): string => `${role} ${ref.part} ${ref.path} ${ref.index}`
 
 /** Finger-sized targets over the handles that the map draws, and the knobs that have no dot. */
 export const Handles = ({ scene, movesShape, snapFrom, onTap, onDrop }: HandlesProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { view, handles } = scene
   const liveView = useScreenView({ live: true }) ?? view
-  const { drag, responderFor } = useHandleDrag(onTap, ({ handle, target }) => onDrop(handle, view.toLonLat(target)))
-
-  const target = (handle: Handle, hold: Hold, pixel: Pixel, label: string): ReactElement => (
-    <View
-      key={label}
-      accessible
-      role="button"
-      aria-label={label}
-      onAccessibilityTap={() => onTap(handle)}
-      style={[styles.target, centredOn(pixel)]}
-      {...responderFor(handle, hold)}
-    >
-      {(hold === 'grip' || handle.role === 'shape') && (
-        <View style={styles.knob}>
-          {hold === 'grip' && <View style={styles.stem} />}
-          <Icon glyph={Move} color="onPrimary" size={20} />
-        </View>
-      )}
-    </View>
+  const [drag, onDrag] = useState<Drag | null>(null)
+  const listeners = useMemo<Listeners>(
+    () => ({ onTap, onDrag, onDrop: ({ handle, target }) => onDrop(handle, view.toLonLat(target)) }),
+    [onTap, onDrop, view]
   )
 
-  // Up to 60 of these stay as they are through every frame of a pan or a drag.
+  // These stay as they are through every frame of a pan or a drag. The most important lies on top.
   const dots = useMemo(
     () =>
       handles
         .filter(handle => handle.role !== 'shape')
-        .map(handle => target(handle, 'direct', handle.pixel, nameOf(handle)))
+        .map(handle => <HandleTarget key={keyOf(handle)} handle={handle} hold="direct" pixel={handle.pixel} listeners={listeners} />)
         .reverse(),
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-    [handles, styles, onTap, onDrop]
+    [handles, listeners]
   )
-  const knobs = handles.flatMap(handle => {
-    if (handle.role !== 'shape' && !handle.isSelected) return []
-    const [x, y] = liveView.toScreen(handle.lonLat)
-    return handle.role === 'shape'
-      ? target(handle, 'direct', [x, y], nameOf(handle))
-      : target(handle, 'grip', [x, y + LIFT], t('editing.handles.grip'))
-  })
+  const knob = handles.find(handle => handle.role === 'shape' || handle.isSelected)
 
   return (
     <>
-      {drag && <DragPreview scene={scene} drag={drag} movesShape={movesShape} snapFrom={snapFrom} />}
       <View style={[styles.layer, drag && styles.unseen]}>
         {dots}
-        {knobs}
+        {knob && (
+          <HandleTarget handle={knob} hold={knob.isSelected ? 'grip' : 'direct'} pixel={liveView.toScreen(knob.lonLat)} listeners={listeners} />
+        )}
       </View>
+      {drag && <DragPreview scene={scene} drag={drag} movesShape={movesShape} snapFrom={snapFrom} />}
     </>
   )
 }

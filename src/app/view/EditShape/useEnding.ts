@@ -6,7 +6,7 @@ import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
 import { currentSketch } from '/app/domain/editing/services/timeline'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings } from '/app/view/data'
-import { toastSaved } from '/app/view/History/savedEdits'
+import { saveWithUndo } from '/app/view/History/savedEdits'
 import { usePanels } from '/app/view/Map/stage'
 import { t } from '/locales/translate'
 import { confirm } from '/ui/Dialog/prompts'
@@ -39,8 +39,7 @@ export const useEnding = (layer: FeatureLayer, session: EditSession, { end }: Se
           return panels.replace('featureForm', { layerId: layer.id, geometry, draftId })
         }
         if (!hasWork(now) && currentSketch(now.timeline).geometry) return leave()
-        const savedId = await saveShape(layer, featureId, now)
-        toastSaved(layer, t('editing.saved'))
+        const savedId = await saveWithUndo(layer, t('editing.saved'), () => saveShape(layer, featureId, now))
         panels.close()
         if (savedId !== featureId) panels.open('feature', { layerId: layer.id, featureId: savedId })
       }),
@@ -57,8 +56,7 @@ export const useEnding = (layer: FeatureLayer, session: EditSession, { end }: Se
 
     deleteFeature: () =>
       end(async () => {
-        await deleteFeatures(layer, [featureId as number], draftId)
-        toastSaved(layer, t('editing.deleted', { count: 1 }))
+        await saveWithUndo(layer, t('editing.deleted', { count: 1 }), () => deleteFeatures(layer, [featureId as number], draftId))
         panels.closeAll()
       })
   }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
 import type { GestureResponderEvent, ViewProps } from 'react-native'
 
 import type { Handle } from '/app/domain/editing/services/handles'
@@ -19,26 +19,26 @@ export interface Drag {
 /** `grip` is the knob under the selected vertex, where the finger is out of the way already. */
 export type Hold = 'direct' | 'grip'
 
-interface HandleDrag {
-  drag: Drag | null
-  responderFor: (handle: Handle, hold: Hold) => ViewProps
-}
-
 const isMouse = ({ nativeEvent }: GestureResponderEvent): boolean =>
   'type' in nativeEvent && String(nativeEvent.type).startsWith('mouse')
 
-/** Handles are views over the map, so the map never sees their touches and does not pan. */
-export const useHandleDrag = (onTap: (handle: Handle) => void, onDrop: (drag: Drag) => void): HandleDrag => {
-  const [drag, setDrag] = useState<Drag | null>(null)
+export interface Listeners {
+  onTap: (handle: Handle) => void
+  onDrag: (drag: Drag | null) => void
+  onDrop: (drag: Drag) => void
+}
+
+/** The touch handlers of one handle. It is a view over the map, so the map never sees them and does not pan. */
+export const useHandleDrag = (handle: Handle, hold: Hold, { onTap, onDrag, onDrop }: Listeners): ViewProps => {
   const gesture = useRef<{ start: Pixel; lift: number; drag: Drag | null } | null>(null)
 
   const finish = (): void => {
     gesture.current = null
-    setDrag(null)
+    onDrag(null)
   }
 
-  const responderFor = (handle: Handle, hold: Hold): ViewProps => ({
-    onStartShouldSetResponder: () => !gesture.current,
+  return {
+    onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: event => {
       const isLifted = hold === 'direct' && handle.role !== 'shape' && !isMouse(event)
@@ -48,7 +48,7 @@ export const useHandleDrag = (onTap: (handle: Handle) => void, onDrop: (drag: Dr
     },
     onResponderMove: ({ nativeEvent: { pageX, pageY, touches } }) => {
       const held = gesture.current
-      if (!held || touches?.length > 1) return
+      if (!held || touches.length > 1) return
       const [dx, dy] = [pageX - held.start[0], pageY - held.start[1]]
       if (!held.drag && Math.hypot(dx, dy) < SLOP) return
       held.drag = {
@@ -56,7 +56,7 @@ export const useHandleDrag = (onTap: (handle: Handle) => void, onDrop: (drag: Dr
         target: [handle.pixel[0] + dx, handle.pixel[1] + dy - held.lift],
         stem: hold === 'grip' ? LIFT : held.lift
       }
-      setDrag(held.drag)
+      onDrag(held.drag)
     },
     onResponderRelease: () => {
       const moved = gesture.current?.drag
@@ -65,7 +65,5 @@ export const useHandleDrag = (onTap: (handle: Handle) => void, onDrop: (drag: Dr
       else onTap(handle)
     },
     onResponderTerminate: finish
-  })
-
-  return { drag, responderFor }
+  }
 }

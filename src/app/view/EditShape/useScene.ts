@@ -5,18 +5,16 @@ import type { EditContext } from '/app/domain/editing/services/placing'
 import { createSceneBuilder, type Scene } from '/app/domain/editing/services/scene'
 import { createSnapper, type Snapper } from '/app/domain/editing/services/snapper'
 import { isFeatureLayer } from '/app/domain/layers/models/Layer'
-import { useTheme } from '/app/theme'
 import { useSettings } from '/app/view/data'
-import { useMapSources, useOpenProject } from '/app/view/Map/stage'
+import { useOpenProject } from '/app/view/Map/stage'
 import { transformFor } from '/geo/crs/transform'
 
-import { sketchLayers } from './sketchLayers'
+import { useSketchSource } from './useSketchSource'
 import { useScreenView } from './useScreenView'
 
 /** Draws the sketch on the map, and gives its handles and what it snaps to. Null until the map shows. */
 export const useScene = ({ layer, featureId }: EditContext, sketch: Sketch): (Scene & { snapper: Snapper }) | null => {
   const view = useScreenView()
-  const { colors } = useTheme()
   const { snapping } = useSettings()
   const { layers } = useOpenProject()
   const transform = transformFor(layer.table.crs)
@@ -28,11 +26,6 @@ export const useScene = ({ layer, featureId }: EditContext, sketch: Sketch): (Sc
     return { ...build(sketch, view), snapper: createSnapper({ layer, targets, featureId, sketch, view }) }
   }, [build, sketch, view, layers, snapping, layer, featureId])
 
-  const mapLayers = useMemo(() => sketchLayers(colors), [colors])
-  const features = scene?.features
-  useMapSources(
-    'tools',
-    useMemo(() => (features ? [{ id: 'sketch', data: { type: 'geojson', features }, layers: mapLayers }] : []), [features, mapLayers])
-  )
+  useSketchSource(scene?.features)
   return scene
 }

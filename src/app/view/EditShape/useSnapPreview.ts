@@ -14,11 +14,12 @@ export const useSnapPreview = (find: (() => Promise<Placement>) | null): Snap =>
     state.wanted = find
     const run = async (): Promise<void> => {
       state.isRunning = true
-      for (let done = null; state.wanted && state.wanted !== done; ) {
+      let done: typeof find = null
+      while (state.wanted && state.wanted !== done) {
         done = state.wanted
         // A preview has nothing to report: the placement itself meets the same error and shows it.
         const found = await done().catch(() => null)
-        setSnap(state.wanted ? (found?.snap ?? null) : null)
+        setSnap(search.current.wanted === null ? null : (found?.snap ?? null))
       }
       state.isRunning = false
     }

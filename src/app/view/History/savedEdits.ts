@@ -1,5 +1,6 @@
 import { redo, undo } from '/app/domain/changes/services'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
+import { readFeatureLayer } from '/app/domain/layers/services'
 import { useShortcuts } from '/libs/shortcuts'
 import { messageText, t } from '/locales/translate'
 import { toast, toastError } from '/ui/Toast'
@@ -13,9 +14,18 @@ export const stepSavedEdit = (layer: LayerRef, direction: keyof typeof STEPS): v
     toastError
   )
 
-/** A save needs no confirmation before it, since it can be taken back after it. */
-export const toastSaved = (layer: LayerRef, message: string): void =>
-  toast(message, { action: { label: t('common.undo'), onPress: () => stepSavedEdit(layer, 'undo') } })
+const revisionOf = async ({ projectId, id }: LayerRef): Promise<number> =>
+  (await readFeatureLayer(projectId, id)).table.revision
+
+/** Saves, then offers to take that back, which is why no question comes before it. */
+export const saveWithUndo = async <Result>(layer: LayerRef, message: string, save: () => Promise<Result>): Promise<Result> => {
+  const before = await revisionOf(layer)
+  const result = await save()
+  // A save that changed nothing is not logged, and Undo would take back the edit before it.
+  if ((await revisionOf(layer)) === before) toast(t('editing.unchanged'), { tone: 'info' })
+  else toast(message, { action: { label: t('common.undo'), onPress: () => stepSavedEdit(layer, 'undo') } })
+  return result
+}
 
 export const useSavedEditKeys = (layer: LayerRef | null): void =>
   useShortcuts(

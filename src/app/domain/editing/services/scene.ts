@@ -1,16 +1,17 @@
-import type { Feature, FeatureCollection } from 'geojson'
+import type { Feature } from 'geojson'
 
 import type { Sketch } from '/app/domain/editing/models/Sketch'
 import type { Transform } from '/geo/crs/transform'
 import { distanceOffScreen, type ScreenView } from '/geo/geometry/screenView'
 import type { Geometry } from '/geo/types'
 
+import type { ShapeRole } from './displayShape'
 import { type Handle, layOutHandles } from './handles'
 import { centreOf, FIRST_VERTEX } from './placing'
 import { createShapeProjector, outlineOf, type ScreenPart } from './shapeOnScreen'
 import { activeShape } from './vertexSteps'
 
-export type SceneRole = 'active' | 'passive' | 'selected' | Handle['role']
+export type SceneRole = ShapeRole | 'selected' | Handle['role']
 
 /** A sketch as it shows in one view of the map. */
 export interface Scene {
@@ -21,7 +22,7 @@ export interface Scene {
   /** The shape has no handle in view. */
   isOutOfView: boolean
   /** In WGS 84, each with its `role`. */
-  features: FeatureCollection
+  features: Feature[]
 }
 
 const drawn = (role: SceneRole, geometry: Geometry): Feature => ({ type: 'Feature', properties: { role }, geometry })
@@ -67,6 +68,6 @@ export const createSceneBuilder = (transform: Transform): ((sketch: Sketch, view
       )
     ]
     const isOutOfView = handles.every(({ pixel }) => distanceOffScreen(view, pixel) > 0)
-    return { view, parts, handles, isOutOfView, features: { type: 'FeatureCollection', features } }
+    return { view, parts, handles, isOutOfView, features }
   }
 }
