@@ -56,16 +56,13 @@ export const screenView = (camera: Camera, width: number, height: number): Scree
 export const distanceOffScreen = ({ width, height }: ScreenView, pixel: Position): number =>
   Math.max(0, -pixel[0]!, -pixel[1]!, pixel[0]! - width, pixel[1]! - height)
 
-/** The place of a square of the screen, in whichever CRS `convert` gives. */
-export const boxAround = (
+/** Around the place of a box of the screen, in whichever CRS `convert` gives. */
+export const groundBox = (
   view: ScreenView,
-  centre: Position,
-  reach: number,
+  [left, top, right, bottom]: Box,
   convert: (lonLat: Position) => Position = lonLat => lonLat
 ): Box =>
   boundingBox({
     type: 'MultiPoint',
-    coordinates: [-reach, reach].flatMap(dx =>
-      [-reach, reach].map(dy => convert(view.toLonLat([centre[0]! + dx, centre[1]! + dy])))
-    )
+    coordinates: [left, right].flatMap(x => [top, bottom].map(y => convert(view.toLonLat([x, y]))))
   }) ?? [0, 0, 0, 0]

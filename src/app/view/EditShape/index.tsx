@@ -13,6 +13,7 @@ import { Sheet } from '/ui/Sheet'
 
 import { Editor } from './Editor'
 import { LayerChoice } from './LayerChoice'
+import { LayerGone } from './LayerGone'
 
 const OpenedEditor = ({ layer, request }: { layer: FeatureLayer; request: EditRequest }): ReactElement => {
   const [session, setSession] = useState<EditSession>()
@@ -27,11 +28,5 @@ const OpenedEditor = ({ layer, request }: { layer: FeatureLayer; request: EditRe
 export const EditShapePanel = ({ layerId, ...request }: EditingPanels['editShape']): ReactElement => {
   const layer = useFeatureLayer(layerId)
   if (layer) return <OpenedEditor layer={layer} request={request} />
-  return layerId ? (
-    <Sheet title={t('editing.draw')}>
-      <Notice tone="error" message={t('storage.layerGone')} />
-    </Sheet>
-  ) : (
-    <LayerChoice />
-  )
+  return layerId ? <LayerGone title={t('editing.draw')} /> : <LayerChoice />
 }

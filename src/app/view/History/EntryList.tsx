@@ -38,7 +38,7 @@ export const EntryList = ({ layer, featureId, onOpen }: EntryListProps): ReactEl
       title={t('editing.history.title')}
       subtitle={isOfLayer ? layer.name : `${layer.name} · ${t('editing.history.feature', { id: featureId })}`}
       // Undo acts on the layer's last edit, which may be another feature's.
-      actions={isOfLayer && layer.editable && <LayerUndo layer={layer} />}
+      actions={isOfLayer && <LayerUndo layer={layer} />}
     >
       {pages.items?.length === 0 ? (
         <EmptyState icon={History} title={t('editing.history.empty')} message={t('editing.history.emptyHint')} />

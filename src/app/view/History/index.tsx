@@ -4,8 +4,7 @@ import type { HistoryEntry } from '/app/domain/changes/models/Edit'
 import { useFeatureLayer } from '/app/view/Map/stage'
 import type { EditingPanels } from '/app/view/routes/editing'
 import { t } from '/locales/translate'
-import { Notice } from '/ui/Notice'
-import { Sheet } from '/ui/Sheet'
+import { LayerGone } from '/app/view/EditShape/LayerGone'
 
 import { EntryList } from './EntryList'
 import { EntrySheet } from './EntrySheet'
@@ -14,13 +13,7 @@ export const HistoryPanel = ({ layerId, featureId }: EditingPanels['history']): 
   const layer = useFeatureLayer(layerId)
   const [entry, setEntry] = useState<HistoryEntry | null>(null)
 
-  if (!layer) {
-    return (
-      <Sheet title={t('editing.history.title')}>
-        <Notice tone="error" message={t('storage.layerGone')} />
-      </Sheet>
-    )
-  }
+  if (!layer) return <LayerGone title={t('editing.history.title')} />
   return entry ? (
     <EntrySheet layer={layer} entry={entry} featureId={featureId} onBack={() => setEntry(null)} />
   ) : (

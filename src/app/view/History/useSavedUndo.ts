@@ -8,9 +8,9 @@ import type { UndoActions } from './UndoButtons'
 /** Undo and redo of a layer's saved edits, by button and by keyboard. */
 export const useSavedUndo = (layer: FeatureLayer): UndoActions => {
   const { data } = useLayerQuery(layer, ['undoState'], () => undoState(layer))
-  useSavedEditKeys(layer)
+  useSavedEditKeys(layer.editable ? layer : null)
   return {
-    undo: data?.undo ? () => stepSavedEdit(layer, 'undo') : undefined,
-    redo: data?.redo ? () => stepSavedEdit(layer, 'redo') : undefined
+    undo: layer.editable && data?.undo ? () => stepSavedEdit(layer, 'undo') : undefined,
+    redo: layer.editable && data?.redo ? () => stepSavedEdit(layer, 'redo') : undefined
   }
 }

@@ -14,7 +14,9 @@ export type EditingScreens = Record<never, never>
 
 export const editingRoutes: Routes<EditingPanels, EditingScreens> = {
   panels: {
-    editShape: lazyView(() => import('/app/view/EditShape'), 'EditShapePanel')
+    editShape: lazyView(() => import('/app/view/EditShape'), 'EditShapePanel'),
+ selectFeatures: lazyView(() => import('/app/view/SelectFeatures'), 'SelectFeaturesPanel'),
+ history: lazyView(() => import('/app/view/History'), 'HistoryPanel')
   },
   mapCompanions: [lazyView(() => import('/app/view/EditShape/Companion'), 'EditingCompanion')]
 }

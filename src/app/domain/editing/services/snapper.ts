@@ -4,7 +4,7 @@ import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerPosition } from '/app/domain/position/services/layerPosition'
 import { transformFor } from '/geo/crs/transform'
 import { edgesInBox, findSnap, type Snap, type SnapEdge, touchesPlace } from '/geo/edits/snapping'
-import { boxAround, type Pixel, type ScreenView } from '/geo/geometry/screenView'
+import { groundBox, type Pixel, type ScreenView } from '/geo/geometry/screenView'
 import { distanceBetween } from '/geo/geometry/segments'
 import type { Box, Geometry, LonLat, Position } from '/geo/types'
 
@@ -49,9 +49,9 @@ const withUnsaved = (
     .concat(sketch.pieces, sketch.trace && sketch.geometry ? [sketch.geometry] : [])
 }
 
-const edgesOf = (shapes: Geometry[], target: FeatureLayer, view: ScreenView, centre: Pixel, reach: number): Patch['edges'] => {
+const edgesOf = (shapes: Geometry[], target: FeatureLayer, view: ScreenView, square: Box): Patch['edges'] => {
   const { isIdentity, toWgs84, fromWgs84 } = transformFor(target.table.crs)
-  const box = boxAround(view, centre, reach, fromWgs84)
+  const box = groundBox(view, square, fromWgs84)
   // Stored longitudes may run past 180.
   const turn = box[0] > 0 ? -360 : 360
   const boxes: Box[] = isIdentity ? [box, [box[0] + turn, box[1], box[2] + turn, box[3]]] : [box]
@@ -62,7 +62,8 @@ const edgesOf = (shapes: Geometry[], target: FeatureLayer, view: ScreenView, cen
 
 const readPatch = async (scene: SnapScene, target: FeatureLayer, centre: Pixel, reaches: number[]): Promise<Patch> => {
   const [reach = SNAP_RADIUS, ...narrower] = reaches
-  const stored = await readFeaturesInBox(target, boxAround(scene.view, centre, reach), {
+  const square: Box = [centre[0] - reach, centre[1] - reach, centre[0] + reach, centre[1] + reach]
+  const stored = await readFeaturesInBox(target, groundBox(scene.view, square), {
     limit: MOST_FEATURES,
     fieldIds: [],
     whereSql: target.table.filter?.sql
@@ -70,7 +71,7 @@ const readPatch = async (scene: SnapScene, target: FeatureLayer, centre: Pixel, 
   if (stored.length === MOST_FEATURES && narrower.length > 0) return readPatch(scene, target, centre, narrower)
 
   const shapes = target.id === scene.layer.id ? withUnsaved(stored, scene) : stored.map(({ geometry }) => geometry)
-  return { centre, reach, edges: edgesOf(shapes, target, scene.view, centre, reach) }
+  return { centre, reach, edges: edgesOf(shapes, target, scene.view, square) }
 }
 
 const placementOf = ({ table }: FeatureLayer, { to, origin, position }: Snap<FeatureLayer>): Placement => {
