@@ -20,11 +20,21 @@ const RADIANS = Math.PI / 180
 /** MapLibre's eye is this many map heights from the centre. */
 const EYE_HEIGHTS = 1.5
 
-export const screenView = (camera: Camera, width: number, height: number): ScreenView => {
+export const screenView = (
+  camera: Camera,
+  width: number,
+  height: number
+): ScreenView => {
   const scale = TILE_POINTS * 2 ** camera.zoom
   const centre = mercatorY(camera.lat)
-  const [sin, cos] = [Math.sin(camera.bearing * RADIANS), Math.cos(camera.bearing * RADIANS)]
-  const [tilt, flat] = [Math.sin(camera.pitch * RADIANS), Math.cos(camera.pitch * RADIANS)]
+  const [sin, cos] = [
+    Math.sin(camera.bearing * RADIANS),
+    Math.cos(camera.bearing * RADIANS)
+  ]
+  const [tilt, flat] = [
+    Math.sin(camera.pitch * RADIANS),
+    Math.cos(camera.pitch * RADIANS)
+  ]
   const eye = EYE_HEIGHTS * height
 
   return {
@@ -37,7 +47,10 @@ export const screenView = (camera: Camera, width: number, height: number): Scree
       const down = south * cos - east * sin
       // Ground behind the eye is sent far off screen.
       const zoom = eye / Math.max(1e-6, eye - down * tilt)
-      return [width / 2 + (east * cos + south * sin) * zoom, height / 2 + down * flat * zoom]
+      return [
+        width / 2 + (east * cos + south * sin) * zoom,
+        height / 2 + down * flat * zoom
+      ]
     },
     toLonLat: pixel => {
       const y = pixel[1]! - height / 2
@@ -53,7 +66,10 @@ export const screenView = (camera: Camera, width: number, height: number): Scree
 }
 
 /** How many points a pixel lies beyond the nearest edge of the map; 0 on it. */
-export const distanceOffScreen = ({ width, height }: ScreenView, pixel: Position): number =>
+export const distanceOffScreen = (
+  { width, height }: ScreenView,
+  pixel: Position
+): number =>
   Math.max(0, -pixel[0]!, -pixel[1]!, pixel[0]! - width, pixel[1]! - height)
 
 /** Around the place of a box of the screen, in whichever CRS `convert` gives. */
@@ -64,5 +80,7 @@ export const groundBox = (
 ): Box =>
   boundingBox({
     type: 'MultiPoint',
-    coordinates: [left, right].flatMap(x => [top, bottom].map(y => convert(view.toLonLat([x, y]))))
+    coordinates: [left, right].flatMap(x =>
+      [top, bottom].map(y => convert(view.toLonLat([x, y])))
+    )
   }) ?? [0, 0, 0, 0]

@@ -15,14 +15,25 @@ interface BarHeadingProps {
   children: ReactNode
 }
 
-export const BarHeading = ({ title, status, closeLabel = t('common.close'), onClose, children }: BarHeadingProps): ReactElement => (
+export const BarHeading = ({
+  title,
+  status,
+  closeLabel = t('common.close'),
+  onClose,
+  children
+}: BarHeadingProps): ReactElement => (
   <Row gap="xs">
     <IconButton icon={X} label={closeLabel} onPress={onClose} />
     <Stack grow gap="none">
       <Text role="heading" variant="label" numberOfLines={1}>
         {title}
       </Text>
-      <Text aria-live="polite" variant="small" color="textSecondary" numberOfLines={2}>
+      <Text
+        aria-live="polite"
+        variant="small"
+        color="textSecondary"
+        numberOfLines={2}
+      >
         {status}
       </Text>
     </Stack>

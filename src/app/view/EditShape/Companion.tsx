@@ -18,7 +18,8 @@ export const EditingCompanion = (): ReactElement | null => {
   useEffect(
     () =>
       onChange(change => {
-        if (change.topic === 'features' && change.projectId === project.id) setEdited({ id: change.layerId, projectId: project.id })
+        if (change.topic === 'features' && change.projectId === project.id)
+          setEdited({ id: change.layerId, projectId: project.id })
       }),
     [project.id]
   )

@@ -6,7 +6,11 @@ import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Dialog } from '/ui/Dialog'
 
-export const CoordinatesDialog = ({ onAnswer }: { onAnswer: (lonLat: LonLat | null) => void }): ReactElement => {
+export const CoordinatesDialog = ({
+  onAnswer
+}: {
+  onAnswer: (lonLat: LonLat | null) => void
+}): ReactElement => {
   const [place, setPlace] = useState<LonLat | null>(null)
   const submit = (): void => void (place && onAnswer(place))
 
@@ -14,7 +18,14 @@ export const CoordinatesDialog = ({ onAnswer }: { onAnswer: (lonLat: LonLat | nu
     <Dialog
       title={t('editing.typeCoordinates')}
       onClose={() => onAnswer(null)}
-      actions={<Button grow label={t('editing.place')} disabled={!place} onPress={submit} />}
+      actions={
+        <Button
+          grow
+          label={t('editing.place')}
+          disabled={!place}
+          onPress={submit}
+        />
+      }
     >
       <CoordinateField autoFocus onChange={setPlace} onSubmit={submit} />
     </Dialog>

@@ -16,22 +16,44 @@ export const DraftOffer = (): ReactElement | null => {
   const panels = usePanels()
   const { project, layers } = useOpenProject()
   const featureLayers = layers.filter(isFeatureLayer)
-  const { data } = useProjectQuery('drafts', project.id, ['shapes', featureLayers.map(({ id }) => id)], async () =>
-    (await Promise.all(featureLayers.map(listShapeDrafts))).flat()
+  const { data } = useProjectQuery(
+    'drafts',
+    project.id,
+    ['shapes', featureLayers.map(({ id }) => id)],
+    async () => (await Promise.all(featureLayers.map(listShapeDrafts))).flat()
   )
   if (!data?.[0]) return null
   const [{ id, layer, draft }] = data
 
   const discard = async (): Promise<void> => {
-    const question = { title: t('editing.discardShape'), action: t('common.discard'), danger: true }
+    const question = {
+      title: t('editing.discardShape'),
+      action: t('common.discard'),
+      danger: true
+    }
     if (!draft || (await confirm(question))) await discardDraft(layer, id)
   }
 
   return (
-    <Notice tone={draft ? 'info' : 'warning'} message={t(draft ? 'editing.draft.offer' : 'editing.draft.damaged', { layer: layer.name })}>
-      <Button variant="text" label={t('common.discard')} onPress={() => void discard().catch(toastError)} />
+    <Notice
+      tone={draft ? 'info' : 'warning'}
+      message={t(draft ? 'editing.draft.offer' : 'editing.draft.damaged', {
+        layer: layer.name
+      })}
+    >
+      <Button
+        variant="text"
+        label={t('common.discard')}
+        onPress={() => void discard().catch(toastError)}
+      />
       {draft && (
-        <Button variant="text" label={t('editing.draft.resume')} onPress={() => panels.open('editShape', { layerId: layer.id, draftId: id })} />
+        <Button
+          variant="text"
+          label={t('editing.draft.resume')}
+          onPress={() =>
+            panels.open('editShape', { layerId: layer.id, draftId: id })
+          }
+        />
       )}
     </Notice>
   )

@@ -44,18 +44,71 @@ export const Editor = ({ layer, opened }: EditorProps): ReactElement => {
         <UndoButtons undo={editor.undo} redo={editor.redo} />
       </BarHeading>
       <Row gap="none" style={styles.tools}>
-        <IconButton captioned icon={LocateFixed} label={t('editing.gps')} active={placing.isLocating} disabled={!placeLabel} onPress={placing.atGps} />
-        <IconButton captioned icon={Keyboard} label={t('editing.coordinates')} disabled={!placeLabel} onPress={placing.atTyped} />
-        <IconButton captioned icon={Eraser} label={t('editing.deleteVertex')} onPress={editor.deleteVertex} />
-        <IconButton captioned icon={Magnet} label={t('editing.snap')} active={editor.snapping} onPress={editor.toggleSnapping} />
-        <IconButton captioned icon={PencilRuler} label={t('editing.tools.title')} onPress={editor.openTools} />
+        <IconButton
+          captioned
+          icon={LocateFixed}
+          label={t('editing.gps')}
+          active={placing.isLocating}
+          disabled={!placeLabel}
+          onPress={placing.atGps}
+        />
+        <IconButton
+          captioned
+          icon={Keyboard}
+          label={t('editing.coordinates')}
+          disabled={!placeLabel}
+          onPress={placing.atTyped}
+        />
+        <IconButton
+          captioned
+          icon={Eraser}
+          label={t('editing.deleteVertex')}
+          onPress={editor.deleteVertex}
+        />
+        <IconButton
+          captioned
+          icon={Magnet}
+          label={t('editing.snap')}
+          active={editor.snapping}
+          onPress={editor.toggleSnapping}
+        />
+        <IconButton
+          captioned
+          icon={PencilRuler}
+          label={t('editing.tools.title')}
+          onPress={editor.openTools}
+        />
       </Row>
       <Row gap="xs">
-        {stepVertex && <IconButton icon={ChevronLeft} label={t('editing.previousVertex')} onPress={() => stepVertex(-1)} />}
-        {stepVertex && <IconButton icon={ChevronRight} label={t('editing.nextVertex')} onPress={() => stepVertex(1)} />}
+        {stepVertex && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t('editing.previousVertex')}
+            onPress={() => stepVertex(-1)}
+          />
+        )}
+        {stepVertex && (
+          <IconButton
+            icon={ChevronRight}
+            label={t('editing.nextVertex')}
+            onPress={() => stepVertex(1)}
+          />
+        )}
         <Row grow>
-          {placeLabel && <Button grow variant="secondary" label={placeLabel} onPress={placing.atCrosshair} />}
-          <Button grow label={t(isInTool ? 'common.done' : 'common.save')} busy={editor.isSaving} onPress={editor.finish} />
+          {placeLabel && (
+            <Button
+              grow
+              variant="secondary"
+              label={placeLabel}
+              onPress={placing.atCrosshair}
+            />
+          )}
+          <Button
+            grow
+            label={t(isInTool ? 'common.done' : 'common.save')}
+            busy={editor.isSaving}
+            onPress={editor.finish}
+          />
         </Row>
       </Row>
     </Bar>

@@ -20,11 +20,21 @@ interface HandleTargetProps {
 
 const nameOf = ({ role, ref }: Handle): string => {
   const name = t(`editing.handles.${role}`, { number: ref.index + 1 })
-  const ofHole = ref.path > 0 ? t('editing.handles.ofHole', { name, number: ref.path }) : name
-  return ref.part > 0 ? t('editing.handles.ofPart', { name: ofHole, number: ref.part + 1 }) : ofHole
+  const ofHole =
+    ref.path > 0
+      ? t('editing.handles.ofHole', { name, number: ref.path })
+      : name
+  return ref.part > 0
+    ? t('editing.handles.ofPart', { name: ofHole, number: ref.part + 1 })
+    : ofHole
 }
 
-export const HandleTarget = ({ handle, hold, pixel: [x, y], listeners }: HandleTargetProps): ReactElement => {
+export const HandleTarget = ({
+  handle,
+  hold,
+  pixel: [x, y],
+  listeners
+}: HandleTargetProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const isGrip = hold === 'grip'
 

@@ -21,16 +21,27 @@ export interface HandlesProps {
   onDrop: (handle: Handle, lonLat: LonLat) => void
 }
 
-const keyOf = ({ role, ref }: Handle): string => `${role} ${ref.part} ${ref.path} ${ref.index}`
+const keyOf = ({ role, ref }: Handle): string =>
+  `${role} ${ref.part} ${ref.path} ${ref.index}`
 
 /** Finger-sized targets over the handles that the map draws, and the knobs that have no dot. */
-export const Handles = ({ scene, movesShape, snapFrom, onTap, onDrop }: HandlesProps): ReactElement => {
+export const Handles = ({
+  scene,
+  movesShape,
+  snapFrom,
+  onTap,
+  onDrop
+}: HandlesProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { view, handles } = scene
   const liveView = useScreenView({ live: true }) ?? view
   const [drag, onDrag] = useState<Drag | null>(null)
   const listeners = useMemo<Listeners>(
-    () => ({ onTap, onDrag, onDrop: ({ handle, target }) => onDrop(handle, view.toLonLat(target)) }),
+    () => ({
+      onTap,
+      onDrag,
+      onDrop: ({ handle, target }) => onDrop(handle, view.toLonLat(target))
+    }),
     [onTap, onDrop, view]
   )
 
@@ -39,21 +50,43 @@ export const Handles = ({ scene, movesShape, snapFrom, onTap, onDrop }: HandlesP
     () =>
       handles
         .filter(handle => handle.role !== 'shape')
-        .map(handle => <HandleTarget key={keyOf(handle)} handle={handle} hold="direct" pixel={handle.pixel} listeners={listeners} />)
+        .map(handle => (
+          <HandleTarget
+            key={keyOf(handle)}
+            handle={handle}
+            hold="direct"
+            pixel={handle.pixel}
+            listeners={listeners}
+          />
+        ))
         .reverse(),
     [handles, listeners]
   )
-  const knob = handles.find(handle => handle.role === 'shape' || handle.isSelected)
+  const knob = handles.find(
+    handle => handle.role === 'shape' || handle.isSelected
+  )
 
   return (
     <>
       <View style={[styles.layer, drag && styles.unseen]}>
         {dots}
         {knob && (
-          <HandleTarget handle={knob} hold={knob.isSelected ? 'grip' : 'direct'} pixel={liveView.toScreen(knob.lonLat)} listeners={listeners} />
+          <HandleTarget
+            handle={knob}
+            hold={knob.isSelected ? 'grip' : 'direct'}
+            pixel={liveView.toScreen(knob.lonLat)}
+            listeners={listeners}
+          />
         )}
       </View>
-      {drag && <DragPreview scene={scene} drag={drag} movesShape={movesShape} snapFrom={snapFrom} />}
+      {drag && (
+        <DragPreview
+          scene={scene}
+          drag={drag}
+          movesShape={movesShape}
+          snapFrom={snapFrom}
+        />
+      )}
     </>
   )
 }

@@ -25,11 +25,21 @@ export const LayerChoice = (): ReactElement => {
     <Sheet
       title={t('editing.draw')}
       footer={
-        <Button grow variant={isEmpty ? 'primary' : 'secondary'} icon={Plus} label={t('editing.newLayer')} onPress={() => panels.open('newLayer', {})} />
+        <Button
+          grow
+          variant={isEmpty ? 'primary' : 'secondary'}
+          icon={Plus}
+          label={t('editing.newLayer')}
+          onPress={() => panels.open('newLayer', {})}
+        />
       }
     >
       {isEmpty ? (
-        <EmptyState icon={PenLine} title={t('editing.noLayers')} message={t('editing.noLayersHint')} />
+        <EmptyState
+          icon={PenLine}
+          title={t('editing.noLayers')}
+          message={t('editing.noLayersHint')}
+        />
       ) : (
         <Section title={t('editing.pickLayer')}>
           <List>
@@ -38,9 +48,15 @@ export const LayerChoice = (): ReactElement => {
                 key={`${layer.id} ${kind}`}
                 icon={ICONS[kind]}
                 title={layer.name}
-                subtitle={t(layer.editable ? `editing.new.${kind}` : 'editing.refused.locked')}
+                subtitle={t(
+                  layer.editable
+                    ? `editing.new.${kind}`
+                    : 'editing.refused.locked'
+                )}
                 disabled={!layer.editable}
-                onPress={() => panels.replace('editShape', { layerId: layer.id, kind })}
+                onPress={() =>
+                  panels.replace('editShape', { layerId: layer.id, kind })
+                }
               />
             ))}
           </List>

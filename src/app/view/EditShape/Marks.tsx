@@ -26,7 +26,12 @@ export interface MarksProps {
 }
 
 /** What follows the map on each frame and takes no touches. */
-export const Marks = ({ hasCrosshair, aimsFrom, snap, problemAt }: MarksProps): ReactElement | null => {
+export const Marks = ({
+  hasCrosshair,
+  aimsFrom,
+  snap,
+  problemAt
+}: MarksProps): ReactElement | null => {
   const styles = useStyles(makeStyles)
   const { colors } = useTheme()
   const { units } = useSettings()
@@ -40,20 +45,31 @@ export const Marks = ({ hasCrosshair, aimsFrom, snap, problemAt }: MarksProps): 
     <View style={styles.marks}>
       {aimsFrom && (
         <Svg aria-hidden width={view.width} height={view.height}>
-          <Path d={tether(centre, view.toScreen(aimsFrom))} stroke={colors.primary} strokeWidth={2} strokeDasharray="7 5" />
+          <Path
+            d={tether(centre, view.toScreen(aimsFrom))}
+            stroke={colors.primary}
+            strokeWidth={2}
+            strokeDasharray="7 5"
+          />
         </Svg>
       )}
       {next && (
         <View style={styles.centring}>
           <Text variant="label" style={styles.nextEdge}>
-            {formatLength(next.distanceM, units)} · {Math.round(next.bearing) % 360}°
+            {formatLength(next.distanceM, units)} ·{' '}
+            {Math.round(next.bearing) % 360}°
           </Text>
         </View>
       )}
       {hasCrosshair && <Crosshair />}
       {snap && <SnapCue snap={snap} view={view} />}
       {problemAt && (
-        <View accessible role="img" aria-label={t('editing.problemHere')} style={[styles.mark, centredOn(view.toScreen(problemAt))]}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('editing.problemHere')}
+          style={[styles.mark, centredOn(view.toScreen(problemAt))]}
+        >
           <View style={styles.problem} />
         </View>
       )}

@@ -11,7 +11,11 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
 import type { Sketch } from '/app/domain/editing/models/Sketch'
-import { kindOf, listTools, type ToolName } from '/app/domain/editing/services/shapeTools'
+import {
+  kindOf,
+  listTools,
+  type ToolName
+} from '/app/domain/editing/services/shapeTools'
 import { updateSettings, useSettings } from '/app/view/data'
 import { t } from '/locales/translate'
 import { Dialog } from '/ui/Dialog'
@@ -39,7 +43,11 @@ interface ToolsDialogProps {
   onAnswer: (choice: ToolChoice) => void
 }
 
-export const ToolsDialog = ({ sketch, isStored, onAnswer }: ToolsDialogProps): ReactElement => {
+export const ToolsDialog = ({
+  sketch,
+  isStored,
+  onAnswer
+}: ToolsDialogProps): ReactElement => {
   const { sharedBoundaries, trimOverlaps } = useSettings()
   const kind = kindOf(sketch)
 
@@ -73,7 +81,12 @@ export const ToolsDialog = ({ sketch, isStored, onAnswer }: ToolsDialogProps): R
           />
         ))}
         {isStored && !sketch.isCopy && (
-          <ListItem danger icon={Trash} title={t('editing.tools.deleteFeature')} onPress={() => onAnswer('deleteFeature')} />
+          <ListItem
+            danger
+            icon={Trash}
+            title={t('editing.tools.deleteFeature')}
+            onPress={() => onAnswer('deleteFeature')}
+          />
         )}
       </List>
     </Dialog>

@@ -4,10 +4,24 @@ import type { SceneRole } from '/app/domain/editing/services/scene'
 import type { Colors } from '/app/theme'
 import type { MapLayer } from '/libs/map/types'
 
-const hasRole = (role: SceneRole): ExpressionSpecification => ['==', ['get', 'role'], role]
-const isType = (type: string): ExpressionSpecification => ['==', ['geometry-type'], type]
+const hasRole = (role: SceneRole): ExpressionSpecification => [
+  '==',
+  ['get', 'role'],
+  role
+]
+const isType = (type: string): ExpressionSpecification => [
+  '==',
+  ['geometry-type'],
+  type
+]
 
-const dots = (role: SceneRole, radius: number, fill: string, stroke: string, width: number): MapLayer => ({
+const dots = (
+  role: SceneRole,
+  radius: number,
+  fill: string,
+  stroke: string,
+  width: number
+): MapLayer => ({
   id: `sketch-${role}-dots`,
   type: 'circle',
   filter: ['all', hasRole(role), isType('Point')],
@@ -20,7 +34,12 @@ const dots = (role: SceneRole, radius: number, fill: string, stroke: string, wid
   }
 })
 
-const stroke = (name: string, filter: ExpressionSpecification, color: string, width: number): MapLayer => ({
+const stroke = (
+  name: string,
+  filter: ExpressionSpecification,
+  color: string,
+  width: number
+): MapLayer => ({
   id: `sketch-${name}`,
   type: 'line',
   filter: ['all', filter, ['!', isType('Point')]],
@@ -30,7 +49,12 @@ const stroke = (name: string, filter: ExpressionSpecification, color: string, wi
 
 /** Every line has a casing, so that it shows on any layer or imagery. */
 export const sketchLayers = ({ primary, paper, text }: Colors): MapLayer[] => [
-  { id: 'sketch-fill', type: 'fill', filter: isType('Polygon'), paint: { 'fill-color': primary, 'fill-opacity': 0.18 } },
+  {
+    id: 'sketch-fill',
+    type: 'fill',
+    filter: isType('Polygon'),
+    paint: { 'fill-color': primary, 'fill-opacity': 0.18 }
+  },
   stroke('passive-casing', hasRole('passive'), paper, 4),
   stroke('passive', hasRole('passive'), text, 1.5),
   stroke('active-casing', hasRole('active'), paper, 6),

@@ -1,12 +1,24 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
 import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
-import { deleteSelectedVertex, placingTarget } from '/app/domain/editing/services/placing'
+import {
+  deleteSelectedVertex,
+  placingTarget
+} from '/app/domain/editing/services/placing'
 import { describeSketch } from '/app/domain/editing/services/readout'
 import { kindOf, runTool } from '/app/domain/editing/services/shapeTools'
-import { canRedoStep, canUndoStep, currentSketch, redoStep, undoStep } from '/app/domain/editing/services/timeline'
+import {
+  canRedoStep,
+  canUndoStep,
+  currentSketch,
+  redoStep,
+  undoStep
+} from '/app/domain/editing/services/timeline'
 import { cancelTrace, finishTrace } from '/app/domain/editing/services/trace'
-import { activeShape, selectNextVertex } from '/app/domain/editing/services/vertexSteps'
+import {
+  activeShape,
+  selectNextVertex
+} from '/app/domain/editing/services/vertexSteps'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { updateSettings, useSettings } from '/app/view/data'
 import { useMap } from '/app/view/Map/stage'
@@ -47,20 +59,30 @@ export interface EditorState {
   close: Action
 }
 
-const titleOf = (sketch: Sketch, { name }: FeatureLayer, isStored: boolean): string => {
+const titleOf = (
+  sketch: Sketch,
+  { name }: FeatureLayer,
+  isStored: boolean
+): string => {
   const purpose = sketch.trace?.purpose ?? 'shape'
   if (purpose !== 'shape') return t(`editing.doing.${purpose}`)
-  if (sketch.isCopy || sketch.isMoving) return t(sketch.isCopy ? 'editing.doing.duplicate' : 'editing.doing.move')
+  if (sketch.isCopy || sketch.isMoving)
+    return t(sketch.isCopy ? 'editing.doing.duplicate' : 'editing.doing.move')
   return `${t(isStored ? 'editing.editShape' : `editing.new.${kindOf(sketch)}`)} · ${name}`
 }
 
 const placeLabelOf = (sketch: Sketch): string | null => {
   const target = placingTarget(sketch)
   if (target !== 'newVertex') return target && t('editing.moveHere')
-  return t(sketch.trace?.kind === 'point' ? 'editing.placeHere' : 'editing.addVertex')
+  return t(
+    sketch.trace?.kind === 'point' ? 'editing.placeHere' : 'editing.addVertex'
+  )
 }
 
-export const useEditor = (layer: FeatureLayer, opened: EditSession): EditorState => {
+export const useEditor = (
+  layer: FeatureLayer,
+  opened: EditSession
+): EditorState => {
   const map = useMap()
   const { units, snapping, sharedBoundaries } = useSettings()
   const controls = useSession(layer, opened)
@@ -69,7 +91,10 @@ export const useEditor = (layer: FeatureLayer, opened: EditSession): EditorState
   const { crs } = layer.table
   const isStored = featureId !== null
   const sketch = currentSketch(timeline)
-  const context = useMemo(() => ({ layer, featureId, sharedBoundaries }), [layer, featureId, sharedBoundaries])
+  const context = useMemo(
+    () => ({ layer, featureId, sharedBoundaries }),
+    [layer, featureId, sharedBoundaries]
+  )
 
   const scene = useScene(context, sketch)
   const placing = usePlacing(context, sketch, scene, controls)
@@ -90,13 +115,17 @@ export const useEditor = (layer: FeatureLayer, opened: EditSession): EditorState
   const close = isInTool ? () => step(cancelTrace) : ending.discard
   const undo = canUndoStep(timeline) ? () => travel(undoStep) : undefined
   const redo = canRedoStep(timeline) ? () => travel(redoStep) : undefined
-  const deleteVertex = (): void => step(now => deleteSelectedVertex(context, now))
+  const deleteVertex = (): void =>
+    step(now => deleteSelectedVertex(context, now))
   const toggleSnapping = (): void => updateSettings({ snapping: !snapping })
   const stepVertex = (direction: 1 | -1): void =>
     step(now => {
       const next = selectNextVertex(now, direction)
       const shape = activeShape(next)
-      if (shape && next.selected) placing.reveal(transformFor(crs).toWgs84(vertexAt(shape, next.selected)))
+      if (shape && next.selected)
+        placing.reveal(
+          transformFor(crs).toWgs84(vertexAt(shape, next.selected))
+        )
       return next
     })
 
@@ -106,7 +135,9 @@ export const useEditor = (layer: FeatureLayer, opened: EditSession): EditorState
     'mod+y': redo,
     'mod+s': finish,
     enter: finish,
-    escape: sketch.selected ? () => step(now => ({ ...now, selected: null })) : close,
+    escape: sketch.selected
+      ? () => step(now => ({ ...now, selected: null }))
+      : close,
     delete: deleteVertex,
     backspace: deleteVertex,
     a: placing.atCrosshair,
@@ -118,7 +149,10 @@ export const useEditor = (layer: FeatureLayer, opened: EditSession): EditorState
   const { geometry, trace } = sketch
   return {
     title: titleOf(sketch, layer, isStored),
-    readout: useMemo(() => describeSketch({ geometry, trace }, crs, units), [geometry, trace, crs, units]),
+    readout: useMemo(
+      () => describeSketch({ geometry, trace }, crs, units),
+      [geometry, trace, crs, units]
+    ),
     error: failure ? errorText(failure) : null,
     placing,
     placeLabel: placeLabelOf(sketch),
@@ -127,13 +161,16 @@ export const useEditor = (layer: FeatureLayer, opened: EditSession): EditorState
     snapping,
     undo,
     redo,
-    stepVertex: sketch.selected && kindOf(sketch) !== 'point' ? stepVertex : undefined,
+    stepVertex:
+      sketch.selected && kindOf(sketch) !== 'point' ? stepVertex : undefined,
     deleteVertex,
     toggleSnapping,
     finish,
     close,
     openTools: () =>
-      void ask<ToolChoice>(onAnswer => <ToolsDialog sketch={sketch} isStored={isStored} onAnswer={onAnswer} />).then(choice => {
+      void ask<ToolChoice>(onAnswer => (
+        <ToolsDialog sketch={sketch} isStored={isStored} onAnswer={onAnswer} />
+      )).then(choice => {
         if (choice === 'deleteFeature') ending.deleteFeature()
         else if (choice) step(now => runTool(choice, now, isStored))
       })

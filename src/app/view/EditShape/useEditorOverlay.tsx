@@ -2,10 +2,18 @@ import { useCallback, useEffect, useEffectEvent, useMemo } from 'react'
 
 import type { Sketch } from '/app/domain/editing/models/Sketch'
 import type { Handle } from '/app/domain/editing/services/handles'
-import { carriesNeighbours, dropHandle, type EditContext, placingTarget } from '/app/domain/editing/services/placing'
+import {
+  carriesNeighbours,
+  dropHandle,
+  type EditContext,
+  placingTarget
+} from '/app/domain/editing/services/placing'
 import type { Scene } from '/app/domain/editing/services/scene'
-import { type Placement, type Snapper } from '/app/domain/editing/services/snapper'
-import { insertVertexStep, toggleVertex } from '/app/domain/editing/services/vertexSteps'
+import type { Placement, Snapper } from '/app/domain/editing/services/snapper'
+import {
+  insertVertexStep,
+  toggleVertex
+} from '/app/domain/editing/services/vertexSteps'
 import { useMapOverlay } from '/app/view/Map/stage'
 import { transformFor } from '/geo/crs/transform'
 import { GeometryProblem } from '/geo/geometry/validateGeometry'
@@ -31,23 +39,46 @@ const tapHandle = (sketch: Sketch, { role, ref }: Handle): Sketch => {
 }
 
 /** Lays the handles, the crosshair and the marks over the map. */
-export const useEditorOverlay = ({ context, sketch, scene, placing, failure, step }: OverlayState): void => {
+export const useEditorOverlay = ({
+  context,
+  sketch,
+  scene,
+  placing,
+  failure,
+  step
+}: OverlayState): void => {
   const { toWgs84 } = transformFor(context.layer.table.crs)
 
   const snapFrom = useCallback(
     (handle: Handle, lonLat: LonLat): Promise<Placement> =>
-      (scene?.snapper as Snapper)(lonLat, carriesNeighbours(context, sketch) ? handle.stored : undefined),
+      (scene?.snapper as Snapper)(
+        lonLat,
+        carriesNeighbours(context, sketch) ? handle.stored : undefined
+      ),
     [scene, context, sketch]
   )
-  const onTap = useCallback((handle: Handle) => step(now => tapHandle(now, handle)), [step])
+  const onTap = useCallback(
+    (handle: Handle) => step(now => tapHandle(now, handle)),
+    [step]
+  )
   const onDrop = useCallback(
     (handle: Handle, lonLat: LonLat) =>
-      step(async now => dropHandle(context, now, handle, (await snapFrom(handle, lonLat)).position)),
+      step(async now =>
+        dropHandle(
+          context,
+          now,
+          handle,
+          (await snapFrom(handle, lonLat)).position
+        )
+      ),
     [step, context, snapFrom]
   )
 
   const problemAt = useMemo(
-    () => (failure instanceof GeometryProblem && failure.at ? toWgs84(failure.at) : null),
+    () =>
+      failure instanceof GeometryProblem && failure.at
+        ? toWgs84(failure.at)
+        : null,
     [failure, toWgs84]
   )
   const reveal = useEffectEvent(placing.reveal)
@@ -56,7 +87,10 @@ export const useEditorOverlay = ({ context, sketch, scene, placing, failure, ste
   }, [problemAt])
 
   const target = placingTarget(sketch)
-  const last = target === 'newVertex' && sketch.trace?.kind !== 'point' ? sketch.trace?.vertices.at(-1) : undefined
+  const last =
+    target === 'newVertex' && sketch.trace?.kind !== 'point'
+      ? sketch.trace?.vertices.at(-1)
+      : undefined
   useMapOverlay(
     scene && (
       <>
@@ -66,7 +100,13 @@ export const useEditorOverlay = ({ context, sketch, scene, placing, failure, ste
           snap={placing.snap}
           problemAt={problemAt}
         />
-        <Handles scene={scene} movesShape={sketch.isMoving} snapFrom={snapFrom} onTap={onTap} onDrop={onDrop} />
+        <Handles
+          scene={scene}
+          movesShape={sketch.isMoving}
+          snapFrom={snapFrom}
+          onTap={onTap}
+          onDrop={onDrop}
+        />
       </>
     )
   )

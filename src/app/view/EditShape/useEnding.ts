@@ -1,7 +1,10 @@
 import { discardDraft } from '/app/domain/drafts/services'
 import type { EditSession } from '/app/domain/editing/models/Sketch'
 import { hasWork, storeDraft } from '/app/domain/editing/services/draftKeeper'
-import { finishNewShape, saveShape } from '/app/domain/editing/services/saveSketch'
+import {
+  finishNewShape,
+  saveShape
+} from '/app/domain/editing/services/saveSketch'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
 import { currentSketch } from '/app/domain/editing/services/timeline'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
@@ -20,7 +23,11 @@ interface Ending {
 }
 
 /** The ways out of the editor. Any other way out keeps the draft, which the map then offers back. */
-export const useEnding = (layer: FeatureLayer, session: EditSession, { end }: SessionControls): Ending => {
+export const useEnding = (
+  layer: FeatureLayer,
+  session: EditSession,
+  { end }: SessionControls
+): Ending => {
   const panels = usePanels()
   const { trimOverlaps } = useSettings()
   const { draftId, featureId } = session
@@ -34,20 +41,34 @@ export const useEnding = (layer: FeatureLayer, session: EditSession, { end }: Se
     save: () =>
       end(async now => {
         if (featureId === null) {
-          const geometry = await finishNewShape(layer, currentSketch(now.timeline), trimOverlaps)
+          const geometry = await finishNewShape(
+            layer,
+            currentSketch(now.timeline),
+            trimOverlaps
+          )
           await storeDraft(layer, now)
-          return panels.replace('featureForm', { layerId: layer.id, geometry, draftId })
+          return panels.replace('featureForm', {
+            layerId: layer.id,
+            geometry,
+            draftId
+          })
         }
-        if (!hasWork(now) && currentSketch(now.timeline).geometry) return leave()
-        const savedId = await saveWithUndo(layer, t('editing.saved'), () => saveShape(layer, featureId, now))
+        if (!hasWork(now) && currentSketch(now.timeline).geometry)
+          return leave()
+        const savedId = await saveWithUndo(layer, t('editing.saved'), () =>
+          saveShape(layer, featureId, now)
+        )
         panels.close()
-        if (savedId !== featureId) panels.open('feature', { layerId: layer.id, featureId: savedId })
+        if (savedId !== featureId)
+          panels.open('feature', { layerId: layer.id, featureId: savedId })
       }),
 
     discard: () => {
       if (!hasWork(session)) return end(leave)
       void confirm({
-        title: t(featureId === null ? 'editing.discardShape' : 'editing.discardChanges'),
+        title: t(
+          featureId === null ? 'editing.discardShape' : 'editing.discardChanges'
+        ),
         action: t('common.discard'),
         cancel: t('editing.keepEditing'),
         danger: true
@@ -56,7 +77,9 @@ export const useEnding = (layer: FeatureLayer, session: EditSession, { end }: Se
 
     deleteFeature: () =>
       end(async () => {
-        await saveWithUndo(layer, t('editing.deleted', { count: 1 }), () => deleteFeatures(layer, [featureId as number], draftId))
+        await saveWithUndo(layer, t('editing.deleted', { count: 1 }), () =>
+          deleteFeatures(layer, [featureId as number], draftId)
+        )
         panels.closeAll()
       })
   }

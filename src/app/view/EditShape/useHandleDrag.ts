@@ -29,8 +29,16 @@ export interface Listeners {
 }
 
 /** The touch handlers of one handle. It is a view over the map, so the map never sees them and does not pan. */
-export const useHandleDrag = (handle: Handle, hold: Hold, { onTap, onDrag, onDrop }: Listeners): ViewProps => {
-  const gesture = useRef<{ start: Pixel; lift: number; drag: Drag | null } | null>(null)
+export const useHandleDrag = (
+  handle: Handle,
+  hold: Hold,
+  { onTap, onDrag, onDrop }: Listeners
+): ViewProps => {
+  const gesture = useRef<{
+    start: Pixel
+    lift: number
+    drag: Drag | null
+  } | null>(null)
 
   const finish = (): void => {
     gesture.current = null
@@ -41,8 +49,13 @@ export const useHandleDrag = (handle: Handle, hold: Hold, { onTap, onDrag, onDro
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: event => {
-      const isLifted = hold === 'direct' && handle.role !== 'shape' && !isMouse(event)
-      gesture.current = { start: [event.nativeEvent.pageX, event.nativeEvent.pageY], lift: isLifted ? LIFT : 0, drag: null }
+      const isLifted =
+        hold === 'direct' && handle.role !== 'shape' && !isMouse(event)
+      gesture.current = {
+        start: [event.nativeEvent.pageX, event.nativeEvent.pageY],
+        lift: isLifted ? LIFT : 0,
+        drag: null
+      }
       // Android then keeps native views, such as the map, out of this gesture.
       return true
     },

@@ -1,14 +1,24 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 
 import type { Sketch } from '/app/domain/editing/models/Sketch'
-import { type EditContext, placeCapture, placePosition, placingTarget } from '/app/domain/editing/services/placing'
+import {
+  type EditContext,
+  placeCapture,
+  placePosition,
+  placingTarget
+} from '/app/domain/editing/services/placing'
 import type { Scene } from '/app/domain/editing/services/scene'
 import type { Placement, Snapper } from '/app/domain/editing/services/snapper'
 import { captureFix } from '/app/domain/position/services/capture'
 import { awaitFreshFix } from '/app/domain/position/services/freshFix'
 import { layerPosition } from '/app/domain/position/services/layerPosition'
 import { useSettings } from '/app/view/data'
-import { useMap, useMapInsets, useMapMove, useMapPress } from '/app/view/Map/stage'
+import {
+  useMap,
+  useMapInsets,
+  useMapMove,
+  useMapPress
+} from '/app/view/Map/stage'
 import { distanceOffScreen } from '/geo/geometry/screenView'
 import type { LonLat, Position } from '/geo/types'
 import type { Fix } from '/libs/location/types'
@@ -43,7 +53,10 @@ export const usePlacing = (
   const { antennaHeightM } = useSettings()
   const [isAiming, setAiming] = useState(false)
   const [isLocating, setLocating] = useState(false)
-  const [tapped, setTapped] = useState<{ snap: Placement['snap']; sketch: Sketch } | null>(null)
+  const [tapped, setTapped] = useState<{
+    snap: Placement['snap']
+    sketch: Sketch
+  } | null>(null)
   const movedCentre = useRef<LonLat | null>(null)
   useMapMove(({ camera }, byUser) => {
     movedCentre.current = [camera.lon, camera.lat]
@@ -51,11 +64,15 @@ export const usePlacing = (
   })
 
   const centre = (): LonLat | undefined =>
-    movedCentre.current ?? scene?.view.toLonLat([scene.view.width / 2, scene.view.height / 2])
+    movedCentre.current ??
+    scene?.view.toLonLat([scene.view.width / 2, scene.view.height / 2])
 
   const reveal = (lonLat: Position): void => {
     const [x, y] = scene?.view.toScreen(lonLat) ?? [0, 0]
-    const isCovered = scene && (distanceOffScreen(scene.view, [x, y - insets.top]) > 0 || distanceOffScreen(scene.view, [x, y + insets.bottom]) > 0)
+    const isCovered =
+      scene &&
+      (distanceOffScreen(scene.view, [x, y - insets.top]) > 0 ||
+        distanceOffScreen(scene.view, [x, y + insets.bottom]) > 0)
     if (isCovered) map.moveTo({ lon: lonLat[0], lat: lonLat[1] })
   }
 
@@ -64,7 +81,11 @@ export const usePlacing = (
     setAiming(false)
     step(async now => {
       const { position, snap } = await scene.snapper(lonLat)
-      const next = await placePosition(context, now, now.trace && !now.selected ? position : position.slice(0, 2))
+      const next = await placePosition(
+        context,
+        now,
+        now.trace && !now.selected ? position : position.slice(0, 2)
+      )
       setTapped({ snap, sketch: next })
       return next
     })
@@ -106,13 +127,22 @@ export const usePlacing = (
     isLocating,
     isAiming,
     reveal,
-    snap: aimed ?? (tapped?.sketch === sketch && !isAiming ? tapped.snap : null),
+    snap:
+      aimed ?? (tapped?.sketch === sketch && !isAiming ? tapped.snap : null),
     atCrosshair: () => placeSnapped(centre()),
     atGps: () => setLocating(!isLocating),
     atTyped: () =>
-      void ask<LonLat | null>(onAnswer => <CoordinatesDialog onAnswer={onAnswer} />).then(lonLat => {
+      void ask<LonLat | null>(onAnswer => (
+        <CoordinatesDialog onAnswer={onAnswer} />
+      )).then(lonLat => {
         if (!lonLat) return
-        step(now => placePosition(context, now, layerPosition(context.layer.table, lonLat).slice(0, 2)))
+        step(now =>
+          placePosition(
+            context,
+            now,
+            layerPosition(context.layer.table, lonLat).slice(0, 2)
+          )
+        )
         reveal(lonLat)
       })
   }

@@ -7,5 +7,8 @@ import { type ScreenView, screenView } from '/geo/geometry/screenView'
 export const useScreenView = ({ live = false } = {}): ScreenView | null => {
   const camera = useViewport({ live })?.camera
   const { width, height } = useMapSize()
-  return useMemo(() => (camera && height > 0 ? screenView(camera, width, height) : null), [camera, width, height])
+  return useMemo(
+    () => (camera && height > 0 ? screenView(camera, width, height) : null),
+    [camera, width, height]
+  )
 }

@@ -1,7 +1,11 @@
 import { useEffect, useMemo, useState } from 'react'
 import { AppState } from 'react-native'
 
-import type { EditSession, Sketch, Timeline } from '/app/domain/editing/models/Sketch'
+import type {
+  EditSession,
+  Sketch,
+  Timeline
+} from '/app/domain/editing/models/Sketch'
 import { createDraftKeeper } from '/app/domain/editing/services/draftKeeper'
 import { currentSketch, record } from '/app/domain/editing/services/timeline'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
@@ -24,18 +28,33 @@ export interface SessionControls {
   fail: (failure: unknown) => void
 }
 
-export const useSession = ({ id, projectId }: LayerRef, opened: EditSession): SessionState & SessionControls => {
-  const [state] = useState(() => createSignal<SessionState>({ session: opened, failure: null, isEnding: false }))
+export const useSession = (
+  { id, projectId }: LayerRef,
+  opened: EditSession
+): SessionState & SessionControls => {
+  const [state] = useState(() =>
+    createSignal<SessionState>({
+      session: opened,
+      failure: null,
+      isEnding: false
+    })
+  )
 
   const { keeper, ...controls } = useMemo(() => {
-    const update = (values: Partial<SessionState>): void => state.set({ ...state.get(), ...values })
-    const fail = (failure: unknown): void => update({ failure, isEnding: false })
+    const update = (values: Partial<SessionState>): void =>
+      state.set({ ...state.get(), ...values })
+    const fail = (failure: unknown): void =>
+      update({ failure, isEnding: false })
     const keeper = createDraftKeeper({ id, projectId }, fail)
     const queue = createQueue()
     const inTurn = (work: (session: EditSession) => Promise<void>): void =>
-      void queue(async () => (state.get().isEnding ? undefined : work(state.get().session).catch(fail)))
+      void queue(async () =>
+        state.get().isEnding ? undefined : work(state.get().session).catch(fail)
+      )
 
-    const advance = (next: (timeline: Timeline) => Timeline | Promise<Timeline>): void =>
+    const advance = (
+      next: (timeline: Timeline) => Timeline | Promise<Timeline>
+    ): void =>
       inTurn(async before => {
         const session = { ...before, timeline: await next(before.timeline) }
         update({ session, failure: null })
@@ -45,7 +64,10 @@ export const useSession = ({ id, projectId }: LayerRef, opened: EditSession): Se
     const controls: SessionControls = {
       fail,
       travel: advance,
-      step: change => advance(async timeline => record(timeline, await change(currentSketch(timeline)))),
+      step: change =>
+        advance(async timeline =>
+          record(timeline, await change(currentSketch(timeline)))
+        ),
       end: work =>
         inTurn(async session => {
           update({ isEnding: true, failure: null })

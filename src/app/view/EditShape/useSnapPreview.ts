@@ -5,9 +5,14 @@ import type { Placement } from '/app/domain/editing/services/snapper'
 type Snap = Placement['snap']
 
 /** Where `find` would snap. One search runs at a time, and only the latest request follows it. */
-export const useSnapPreview = (find: (() => Promise<Placement>) | null): Snap => {
+export const useSnapPreview = (
+  find: (() => Promise<Placement>) | null
+): Snap => {
   const [snap, setSnap] = useState<Snap>(null)
-  const search = useRef<{ wanted: typeof find; isRunning: boolean }>({ wanted: null, isRunning: false })
+  const search = useRef<{ wanted: typeof find; isRunning: boolean }>({
+    wanted: null,
+    isRunning: false
+  })
 
   useEffect(() => {
     const state = search.current

@@ -22,8 +22,19 @@ interface ChangeSheetProps {
   onRestored: () => void
 }
 
-export const ChangeSheet = ({ layer, entry, detail, onBack, onRestored }: ChangeSheetProps): ReactElement => {
-  const { rows, sides, error, isRestoring, restore, zoom } = useChange(layer, entry.revision, detail, onRestored)
+export const ChangeSheet = ({
+  layer,
+  entry,
+  detail,
+  onBack,
+  onRestored
+}: ChangeSheetProps): ReactElement => {
+  const { rows, sides, error, isRestoring, restore, zoom } = useChange(
+    layer,
+    entry.revision,
+    detail,
+    onRestored
+  )
   const hasBoth = sides.length > 1
 
   return (
@@ -31,7 +42,15 @@ export const ChangeSheet = ({ layer, entry, detail, onBack, onRestored }: Change
       title={detail.title}
       subtitle={`${t(`editing.history.actions.${detail.change.action}`)} · ${entrySubtitle({ ...entry, featureCount: 1 })}`}
       onBack={onBack}
-      actions={zoom && <IconButton icon={Scan} label={t('editing.history.zoom')} onPress={zoom} />}
+      actions={
+        zoom && (
+          <IconButton
+            icon={Scan}
+            label={t('editing.history.zoom')}
+            onPress={zoom}
+          />
+        )
+      }
       footer={
         layer.editable &&
         sides.map((side, index) => (
@@ -39,7 +58,11 @@ export const ChangeSheet = ({ layer, entry, detail, onBack, onRestored }: Change
             key={side}
             grow
             variant={index === 0 ? 'primary' : 'secondary'}
-            label={t(hasBoth ? `editing.history.restoreSide.${side}` : 'editing.history.restore')}
+            label={t(
+              hasBoth
+                ? `editing.history.restoreSide.${side}`
+                : 'editing.history.restore'
+            )}
             disabled={isRestoring}
             onPress={() => restore(side)}
           />
@@ -56,7 +79,13 @@ export const ChangeSheet = ({ layer, entry, detail, onBack, onRestored }: Change
               key={index}
               title={row.name}
               subtitle={sides
-                .map(side => (hasBoth ? t(`editing.history.side.${side}`, { value: row[side] || t('editing.history.blank') }) : row[side]))
+                .map(side =>
+                  hasBoth
+                    ? t(`editing.history.side.${side}`, {
+                        value: row[side] || t('editing.history.blank')
+                      })
+                    : row[side]
+                )
                 .join('\n')}
             />
           ))}

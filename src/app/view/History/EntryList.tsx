@@ -27,21 +27,37 @@ interface EntryListProps {
   onOpen: (entry: HistoryEntry) => void
 }
 
-const LayerUndo = ({ layer }: { layer: FeatureLayer }): ReactElement => <UndoButtons {...useSavedUndo(layer)} />
+const LayerUndo = ({ layer }: { layer: FeatureLayer }): ReactElement => (
+  <UndoButtons {...useSavedUndo(layer)} />
+)
 
-export const EntryList = ({ layer, featureId, onOpen }: EntryListProps): ReactElement => {
-  const pages = usePages(layer, ['history', featureId], limit => listHistory(layer, { featureId, limit }))
+export const EntryList = ({
+  layer,
+  featureId,
+  onOpen
+}: EntryListProps): ReactElement => {
+  const pages = usePages(layer, ['history', featureId], limit =>
+    listHistory(layer, { featureId, limit })
+  )
   const isOfLayer = featureId === undefined
 
   return (
     <Sheet
       title={t('editing.history.title')}
-      subtitle={isOfLayer ? layer.name : `${layer.name} · ${t('editing.history.feature', { id: featureId })}`}
+      subtitle={
+        isOfLayer
+          ? layer.name
+          : `${layer.name} · ${t('editing.history.feature', { id: featureId })}`
+      }
       // Undo acts on the layer's last edit, which may be another feature's.
       actions={isOfLayer && <LayerUndo layer={layer} />}
     >
       {pages.items?.length === 0 ? (
-        <EmptyState icon={History} title={t('editing.history.empty')} message={t('editing.history.emptyHint')} />
+        <EmptyState
+          icon={History}
+          title={t('editing.history.empty')}
+          message={t('editing.history.emptyHint')}
+        />
       ) : (
         <PagedList
           pages={pages}

@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react'
 
 import type { HistoryEntry } from '/app/domain/changes/models/Edit'
-import { type ChangeDetail, readChangeDetails } from '/app/domain/editing/services/changeDetails'
+import {
+  type ChangeDetail,
+  readChangeDetails
+} from '/app/domain/editing/services/changeDetails'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { t } from '/locales/translate'
 import { ListItem } from '/ui/List'
@@ -20,7 +23,12 @@ interface EntrySheetProps {
 }
 
 /** The features of one edit. An edit of a single feature leads straight to it. */
-export const EntrySheet = ({ layer, entry, featureId, onBack }: EntrySheetProps): ReactElement => {
+export const EntrySheet = ({
+  layer,
+  entry,
+  featureId,
+  onBack
+}: EntrySheetProps): ReactElement => {
   const pages = usePages(layer, ['changes', entry.revision, featureId], limit =>
     readChangeDetails(layer, entry.revision, { featureId, limit })
   )
@@ -28,10 +36,22 @@ export const EntrySheet = ({ layer, entry, featureId, onBack }: EntrySheetProps)
   const detail = chosen ?? (pages.items?.length === 1 ? pages.items[0] : null)
 
   if (detail) {
-    return <ChangeSheet layer={layer} entry={entry} detail={detail} onBack={chosen ? () => setChosen(null) : onBack} onRestored={onBack} />
+    return (
+      <ChangeSheet
+        layer={layer}
+        entry={entry}
+        detail={detail}
+        onBack={chosen ? () => setChosen(null) : onBack}
+        onRestored={onBack}
+      />
+    )
   }
   return (
-    <Sheet title={entryTitle(entry)} subtitle={entrySubtitle(entry)} onBack={onBack}>
+    <Sheet
+      title={entryTitle(entry)}
+      subtitle={entrySubtitle(entry)}
+      onBack={onBack}
+    >
       <PagedList
         pages={pages}
         renderItem={item => (

@@ -13,13 +13,22 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement
 }
 
-export const PagedList = <Item,>({ pages: { items, error, showMore }, renderItem }: PagedListProps<Item>): ReactElement => {
+export const PagedList = <Item,>({
+  pages: { items, error, showMore },
+  renderItem
+}: PagedListProps<Item>): ReactElement => {
   if (error) return <Notice tone="error" message={error} />
   if (!items) return <Progress />
   return (
     <>
       <List>{items.map(renderItem)}</List>
-      {showMore && <Button variant="text" label={t('editing.history.more')} onPress={showMore} />}
+      {showMore && (
+        <Button
+          variant="text"
+          label={t('editing.history.more')}
+          onPress={showMore}
+        />
+      )}
     </>
   )
 }

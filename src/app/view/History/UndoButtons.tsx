@@ -13,7 +13,17 @@ export interface UndoActions {
 
 export const UndoButtons = ({ undo, redo }: UndoActions): ReactElement => (
   <>
-    <IconButton icon={Undo} label={t('common.undo')} disabled={!undo} onPress={() => undo?.()} />
-    <IconButton icon={Redo} label={t('common.redo')} disabled={!redo} onPress={() => redo?.()} />
+    <IconButton
+      icon={Undo}
+      label={t('common.undo')}
+      disabled={!undo}
+      onPress={() => undo?.()}
+    />
+    <IconButton
+      icon={Redo}
+      label={t('common.redo')}
+      disabled={!redo}
+      onPress={() => redo?.()}
+    />
   </>
 )

@@ -3,9 +3,16 @@ import { formatValue } from '/app/domain/collecting/services/formatValue'
 import { messageText, t } from '/locales/translate'
 
 export const entryTitle = ({ kind, label }: HistoryEntry): string =>
-  kind === 'undo' || kind === 'redo' ? t(`editing.history.kinds.${kind}`, { edit: messageText(label) }) : messageText(label)
+  kind === 'undo' || kind === 'redo'
+    ? t(`editing.history.kinds.${kind}`, { edit: messageText(label) })
+    : messageText(label)
 
-export const entrySubtitle = ({ time, author, isLocal, featureCount }: HistoryEntry): string =>
+export const entrySubtitle = ({
+  time,
+  author,
+  isLocal,
+  featureCount
+}: HistoryEntry): string =>
   [
     formatValue('datetime', time),
     author,

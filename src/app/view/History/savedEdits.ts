@@ -8,9 +8,16 @@ import { toast, toastError } from '/ui/Toast'
 const STEPS = { undo, redo }
 
 /** Undoes or redoes a layer's last saved edit, and says which that was. */
-export const stepSavedEdit = (layer: LayerRef, direction: keyof typeof STEPS): void =>
+export const stepSavedEdit = (
+  layer: LayerRef,
+  direction: keyof typeof STEPS
+): void =>
   void STEPS[direction](layer).then(
-    label => label && toast(t(`editing.history.kinds.${direction}`, { edit: messageText(label) })),
+    label =>
+      label &&
+      toast(
+        t(`editing.history.kinds.${direction}`, { edit: messageText(label) })
+      ),
     toastError
   )
 
@@ -18,12 +25,23 @@ const revisionOf = async ({ projectId, id }: LayerRef): Promise<number> =>
   (await readFeatureLayer(projectId, id)).table.revision
 
 /** Saves, then offers to take that back, which is why no question comes before it. */
-export const saveWithUndo = async <Result>(layer: LayerRef, message: string, save: () => Promise<Result>): Promise<Result> => {
+export const saveWithUndo = async <Result>(
+  layer: LayerRef,
+  message: string,
+  save: () => Promise<Result>
+): Promise<Result> => {
   const before = await revisionOf(layer)
   const result = await save()
   // A save that changed nothing is not logged, and Undo would take back the edit before it.
-  if ((await revisionOf(layer)) === before) toast(t('editing.unchanged'), { tone: 'info' })
-  else toast(message, { action: { label: t('common.undo'), onPress: () => stepSavedEdit(layer, 'undo') } })
+  if ((await revisionOf(layer)) === before)
+    toast(t('editing.unchanged'), { tone: 'info' })
+  else
+    toast(message, {
+      action: {
+        label: t('common.undo'),
+        onPress: () => stepSavedEdit(layer, 'undo')
+      }
+    })
   return result
 }
 

@@ -1,7 +1,12 @@
 import { useMemo } from 'react'
 
 import { restoreVersion } from '/app/domain/changes/services'
-import { type ChangeDetail, type ChangeRow, changeRows, type Side } from '/app/domain/editing/services/changeDetails'
+import {
+  type ChangeDetail,
+  type ChangeRow,
+  changeRows,
+  type Side
+} from '/app/domain/editing/services/changeDetails'
 import { displayShape } from '/app/domain/editing/services/displayShape'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings, useTask } from '/app/view/data'
@@ -23,34 +28,56 @@ interface ChangeState {
 }
 
 /** Draws the shape before and after on the map, and restores either version. */
-export const useChange = (layer: FeatureLayer, revision: number, detail: ChangeDetail, onRestored: () => void): ChangeState => {
+export const useChange = (
+  layer: FeatureLayer,
+  revision: number,
+  detail: ChangeDetail,
+  onRestored: () => void
+): ChangeState => {
   const map = useMap()
   const { units } = useSettings()
   const task = useTask()
   const { crs } = layer.table
-  const sides = useMemo(() => (['before', 'after'] as const).filter(side => detail[side]), [detail])
+  const sides = useMemo(
+    () => (['before', 'after'] as const).filter(side => detail[side]),
+    [detail]
+  )
 
   const shapes = useMemo(
     () =>
       sides.flatMap(side => {
         const geometry = detail[side]?.geometry
-        return geometry ? displayShape(geometry, crs, side === sides.at(-1) ? 'active' : 'passive') : []
+        return geometry
+          ? displayShape(
+              geometry,
+              crs,
+              side === sides.at(-1) ? 'active' : 'passive'
+            )
+          : []
       }),
     [sides, detail, crs]
   )
   useSketchSource(shapes)
-  const extent = useMemo(() => combineExtents(shapes.map(({ geometry }) => wgs84Extent(geometry))), [shapes])
+  const extent = useMemo(
+    () => combineExtents(shapes.map(({ geometry }) => wgs84Extent(geometry))),
+    [shapes]
+  )
 
   return {
     sides,
-    rows: useMemo(() => changeRows(layer, detail, units), [layer, detail, units]),
+    rows: useMemo(
+      () => changeRows(layer, detail, units),
+      [layer, detail, units]
+    ),
     error: task.error,
     isRestoring: task.running,
     zoom: extent ? () => map.fitBounds(extent) : undefined,
     restore: side =>
       void task.run(async () => {
         const { featureId } = detail.change
-        await saveWithUndo(layer, t('editing.history.restored'), () => restoreVersion(layer, { featureId, revision, side }))
+        await saveWithUndo(layer, t('editing.history.restored'), () =>
+          restoreVersion(layer, { featureId, revision, side })
+        )
         onRestored()
       })
   }

@@ -14,12 +14,19 @@ export interface Pages<Item> {
 }
 
 /** A list from a layer that grows a page at a time, and is read again after every edit. */
-export const usePages = <Item>(layer: FeatureLayer, key: unknown[], read: (limit: number) => Promise<Item[]>): Pages<Item> => {
+export const usePages = <Item>(
+  layer: FeatureLayer,
+  key: unknown[],
+  read: (limit: number) => Promise<Item[]>
+): Pages<Item> => {
   const [shown, setShown] = useState(PAGE)
-  const { data, error } = useLayerQuery(layer, [...key, shown], () => read(shown + 1))
+  const { data, error } = useLayerQuery(layer, [...key, shown], () =>
+    read(shown + 1)
+  )
   return {
     items: data?.slice(0, shown),
     error: error && errorText(error),
-    showMore: data && data.length > shown ? () => setShown(shown + PAGE) : undefined
+    showMore:
+      data && data.length > shown ? () => setShown(shown + PAGE) : undefined
   }
 }

@@ -10,7 +10,13 @@ export const useSavedUndo = (layer: FeatureLayer): UndoActions => {
   const { data } = useLayerQuery(layer, ['undoState'], () => undoState(layer))
   useSavedEditKeys(layer.editable ? layer : null)
   return {
-    undo: layer.editable && data?.undo ? () => stepSavedEdit(layer, 'undo') : undefined,
-    redo: layer.editable && data?.redo ? () => stepSavedEdit(layer, 'redo') : undefined
+    undo:
+      layer.editable && data?.undo
+        ? () => stepSavedEdit(layer, 'undo')
+        : undefined,
+    redo:
+      layer.editable && data?.redo
+        ? () => stepSavedEdit(layer, 'redo')
+        : undefined
   }
 }

@@ -22,8 +22,14 @@ interface SetFieldDialogProps {
   onAnswer: (setting: FieldSetting | null) => void
 }
 
-export const SetFieldDialog = ({ table, count, onAnswer }: SetFieldDialogProps): ReactElement => {
-  const choices = formFields(table).filter(({ question }) => question.widget !== 'readOnly')
+export const SetFieldDialog = ({
+  table,
+  count,
+  onAnswer
+}: SetFieldDialogProps): ReactElement => {
+  const choices = formFields(table).filter(
+    ({ question }) => question.widget !== 'readOnly'
+  )
   const [fieldId, setFieldId] = useState(choices[0]?.field.id ?? null)
   const [entry, setEntry] = useState<Entry>(null)
   const [error, setError] = useState<string | null>(null)
@@ -45,19 +51,41 @@ export const SetFieldDialog = ({ table, count, onAnswer }: SetFieldDialogProps):
       title={t('editing.select.setField')}
       onClose={() => onAnswer(null)}
       actions={
-        <Button grow label={t(entry === null || entry === '' ? 'editing.select.clearOn' : 'editing.select.setOn', { count })} disabled={!formField} onPress={submit} />
+        <Button
+          grow
+          label={t(
+            entry === null || entry === ''
+              ? 'editing.select.clearOn'
+              : 'editing.select.setOn',
+            { count }
+          )}
+          disabled={!formField}
+          onPress={submit}
+        />
       }
     >
       <Select
         label={t('editing.select.field')}
-        options={choices.map(choice => ({ value: choice.field.id, label: labelOf(choice) }))}
+        options={choices.map(choice => ({
+          value: choice.field.id,
+          label: labelOf(choice)
+        }))}
         value={fieldId}
         onChange={id => {
           setFieldId(id)
           enter(null)
         }}
       />
-      {formField && <FieldInput key={fieldId} formField={formField} entry={entry} error={error} onChange={enter} onSubmit={submit} />}
+      {formField && (
+        <FieldInput
+          key={fieldId}
+          formField={formField}
+          entry={entry}
+          error={error}
+          onChange={enter}
+          onSubmit={submit}
+        />
+      )}
     </Dialog>
   )
 }

@@ -28,10 +28,22 @@ const SelectionBar = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   const savedUndo = useSavedUndo(layer)
   const { count, isBusy } = selection
   const tools = [
-    { icon: Scan, label: t('editing.select.inView'), onPress: selection.selectInView },
+    {
+      icon: Scan,
+      label: t('editing.select.inView'),
+      onPress: selection.selectInView
+    },
     { icon: SquareDashed, label: t('common.clear'), onPress: selection.clear },
-    { icon: TextCursorInput, label: t('editing.select.setField'), onPress: selection.setField },
-    { icon: Combine, label: t('editing.select.merge'), onPress: selection.merge },
+    {
+      icon: TextCursorInput,
+      label: t('editing.select.setField'),
+      onPress: selection.setField
+    },
+    {
+      icon: Combine,
+      label: t('editing.select.merge'),
+      onPress: selection.merge
+    },
     { icon: Trash, label: t('common.delete'), onPress: selection.remove }
   ]
 
@@ -40,7 +52,11 @@ const SelectionBar = ({ layer }: { layer: FeatureLayer }): ReactElement => {
       {selection.error && <Notice tone="error" message={selection.error} />}
       <BarHeading
         title={`${t('editing.select.title')} · ${layer.name}`}
-        status={count > 0 ? t('editing.select.count', { count }) : t('editing.select.hint')}
+        status={
+          count > 0
+            ? t('editing.select.count', { count })
+            : t('editing.select.hint')
+        }
         onClose={selection.close}
       >
         <UndoButtons {...savedUndo} />
@@ -54,7 +70,13 @@ const SelectionBar = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   )
 }
 
-export const SelectFeaturesPanel = ({ layerId }: EditingPanels['selectFeatures']): ReactElement => {
+export const SelectFeaturesPanel = ({
+  layerId
+}: EditingPanels['selectFeatures']): ReactElement => {
   const layer = useFeatureLayer(layerId)
-  return layer ? <SelectionBar layer={layer} /> : <LayerGone title={t('editing.select.title')} />
+  return layer ? (
+    <SelectionBar layer={layer} />
+  ) : (
+    <LayerGone title={t('editing.select.title')} />
+  )
 }

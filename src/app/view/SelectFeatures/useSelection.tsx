@@ -1,14 +1,27 @@
 import { useMemo, useState } from 'react'
 
 import { findFeaturesAt } from '/app/domain/drawing/services/findFeaturesAt'
-import { readSelected, readSelectedWithin, type Selected } from '/app/domain/editing/services/selection'
-import { deleteFeatures, mergeFeatures, setFieldOf } from '/app/domain/editing/services/selectionEdits'
+import {
+  readSelected,
+  readSelectedWithin,
+  type Selected
+} from '/app/domain/editing/services/selection'
+import {
+  deleteFeatures,
+  mergeFeatures,
+  setFieldOf
+} from '/app/domain/editing/services/selectionEdits'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useTask } from '/app/view/data'
 import { useScreenView } from '/app/view/EditShape/useScreenView'
 import { useSketchSource } from '/app/view/EditShape/useSketchSource'
 import { saveWithUndo } from '/app/view/History/savedEdits'
-import { useMap, useMapInsets, useMapPress, usePanels } from '/app/view/Map/stage'
+import {
+  useMap,
+  useMapInsets,
+  useMapPress,
+  usePanels
+} from '/app/view/Map/stage'
 import { UserError } from '/errors/UserError'
 import type { MapPress } from '/libs/map/types'
 import { useShortcuts } from '/libs/shortcuts'
@@ -44,23 +57,38 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
   const toggleAt = async (press: MapPress): Promise<void> => {
     const found = await findFeaturesAt(map, [layer], press)
     if ('cluster' in found) return map.moveTo(found.cluster)
-    const tapped = found.hits[0] && (await readSelected(layer, found.hits[0].featureId))
+    const tapped =
+      found.hits[0] && (await readSelected(layer, found.hits[0].featureId))
     if (!tapped) return
     task.clearError()
-    setSelected(now => (now.some(({ id }) => id === tapped.id) ? now.filter(({ id }) => id !== tapped.id) : [...now, tapped]))
+    setSelected(now =>
+      now.some(({ id }) => id === tapped.id)
+        ? now.filter(({ id }) => id !== tapped.id)
+        : [...now, tapped]
+    )
   }
   useMapPress(press => void toggleAt(press).catch(toastError))
 
   const selectInView = (): void =>
     void task.run(async () => {
       if (!view) return
-      const inView = await readSelectedWithin(layer, view, [left, top, view.width - right, view.height - bottom])
+      const inView = await readSelectedWithin(layer, view, [
+        left,
+        top,
+        view.width - right,
+        view.height - bottom
+      ])
       if (inView.length === 0) throw new UserError('editing.select.noneInView')
-      setSelected(now => [...new Map([...now, ...inView].map(each => [each.id, each])).values()])
+      setSelected(now => [
+        ...new Map([...now, ...inView].map(each => [each.id, each])).values()
+      ])
     })
 
   /** `prepare` asks the user what it needs, and gives the save, or null to do nothing. */
-  const edit = (message: string, prepare: () => Promise<(() => Promise<void>) | null>): void =>
+  const edit = (
+    message: string,
+    prepare: () => Promise<(() => Promise<void>) | null>
+  ): void =>
     void task.run(async () => {
       if (!layer.editable) throw new UserError('editing.refused.locked')
       if (count === 0) throw new UserError('editing.select.selectFirst')
@@ -72,12 +100,26 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
 
   const remove = (): void =>
     edit(t('editing.deleted', { count }), async () => {
-      const question = { title: t('editing.select.confirmDelete', { count }), message: t('editing.select.restorable') }
-      return (await confirm({ ...question, action: t('common.delete'), danger: true })) ? () => deleteFeatures(layer, ids) : null
+      const question = {
+        title: t('editing.select.confirmDelete', { count }),
+        message: t('editing.select.restorable')
+      }
+      return (await confirm({
+        ...question,
+        action: t('common.delete'),
+        danger: true
+      }))
+        ? () => deleteFeatures(layer, ids)
+        : null
     })
 
   const clear = (): void => setSelected([])
-  useShortcuts({ 'mod+a': selectInView, delete: remove, backspace: remove, escape: count > 0 ? clear : close })
+  useShortcuts({
+    'mod+a': selectInView,
+    delete: remove,
+    backspace: remove,
+    escape: count > 0 ? clear : close
+  })
 
   return {
     count,
@@ -90,14 +132,32 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
     merge: () =>
       edit(t('editing.select.merged', { count }), async () => {
         if (count < 2) throw new UserError('editing.refused.mergeNeedsTwo')
-        const question = { title: t('editing.select.confirmMerge', { count }), message: t('editing.select.firstWins') }
-        return (await confirm({ ...question, action: t('editing.select.merge') })) ? () => mergeFeatures(layer, ids) : null
+        const question = {
+          title: t('editing.select.confirmMerge', { count }),
+          message: t('editing.select.firstWins')
+        }
+        return (await confirm({
+          ...question,
+          action: t('editing.select.merge')
+        }))
+          ? () => mergeFeatures(layer, ids)
+          : null
       }),
     setField: () =>
       edit(t('editing.saved'), async () => {
-        if (layer.table.fields.length === 0) throw new UserError('editing.select.noFields')
-        const setting = await ask<FieldSetting | null>(onAnswer => <SetFieldDialog table={layer.table} count={count} onAnswer={onAnswer} />)
-        return setting && (() => setFieldOf(layer, ids, setting.field, setting.value))
+        if (layer.table.fields.length === 0)
+          throw new UserError('editing.select.noFields')
+        const setting = await ask<FieldSetting | null>(onAnswer => (
+          <SetFieldDialog
+            table={layer.table}
+            count={count}
+            onAnswer={onAnswer}
+          />
+        ))
+        return (
+          setting &&
+          (() => setFieldOf(layer, ids, setting.field, setting.value))
+        )
       })
   }
 }

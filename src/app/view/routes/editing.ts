@@ -5,7 +5,12 @@ import type { Routes } from './types'
 
 export interface EditingPanels {
   /** Draws a new feature, changes a feature's shape, or goes on from a draft. */
-  editShape: { layerId?: string; featureId?: number; draftId?: string; kind?: ShapeKind }
+  editShape: {
+    layerId?: string
+    featureId?: number
+    draftId?: string
+    kind?: ShapeKind
+  }
   selectFeatures: { layerId: string }
   history: { layerId: string; featureId?: number }
 }
@@ -15,8 +20,13 @@ export type EditingScreens = Record<never, never>
 export const editingRoutes: Routes<EditingPanels, EditingScreens> = {
   panels: {
     editShape: lazyView(() => import('/app/view/EditShape'), 'EditShapePanel'),
- selectFeatures: lazyView(() => import('/app/view/SelectFeatures'), 'SelectFeaturesPanel'),
- history: lazyView(() => import('/app/view/History'), 'HistoryPanel')
+    selectFeatures: lazyView(
+      () => import('/app/view/SelectFeatures'),
+      'SelectFeaturesPanel'
+    ),
+    history: lazyView(() => import('/app/view/History'), 'HistoryPanel')
   },
-  mapCompanions: [lazyView(() => import('/app/view/EditShape/Companion'), 'EditingCompanion')]
+  mapCompanions: [
+    lazyView(() => import('/app/view/EditShape/Companion'), 'EditingCompanion')
+  ]
 }

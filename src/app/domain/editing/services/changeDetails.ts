@@ -31,32 +31,62 @@ export const readChangeDetails = async (
     (await listFeatureChanges(layer, revision, options)).map(async change => {
       const { featureId, action } = change
       const isNew = action === 'create' || action === 'restore'
-      const before = isNew ? null : await readVersion(layer, { featureId, revision, side: 'before' })
-      const after = action === 'delete' ? null : await readVersion(layer, { featureId, revision, side: 'after' })
-      const summary = summarizeProps(layer.table, (after ?? before)?.props ?? {})
-      return { change, before, after, title: summary || t('editing.history.feature', { id: featureId }) }
+      const before = isNew
+        ? null
+        : await readVersion(layer, { featureId, revision, side: 'before' })
+      const after =
+        action === 'delete'
+          ? null
+          : await readVersion(layer, { featureId, revision, side: 'after' })
+      const summary = summarizeProps(
+        layer.table,
+        (after ?? before)?.props ?? {}
+      )
+      return {
+        change,
+        before,
+        after,
+        title: summary || t('editing.history.feature', { id: featureId })
+      }
     })
   )
 
 /** The values that differ between the two sides, as text. */
-export const changeRows = ({ table }: FeatureLayer, { change, before, after }: ChangeDetail, units: UnitSystem): ChangeRow[] => {
-  const row = (name: string, text: (feature: Feature) => string): ChangeRow => ({
+export const changeRows = (
+  { table }: FeatureLayer,
+  { change, before, after }: ChangeDetail,
+  units: UnitSystem
+): ChangeRow[] => {
+  const row = (
+    name: string,
+    text: (feature: Feature) => string
+  ): ChangeRow => ({
     name,
     before: before ? text(before) : '',
     after: after ? text(after) : ''
   })
   const differs = ({ before, after }: ChangeRow): boolean => before !== after
 
-  const shape = row(t('editing.history.shape'), ({ geometry }) => (geometry ? describeShape(geometry, table.crs, units) : ''))
-  const photos = row(t('editing.history.photos'), feature => String(feature.photos.length || ''))
+  const shape = row(t('editing.history.shape'), ({ geometry }) =>
+    geometry ? describeShape(geometry, table.crs, units) : ''
+  )
+  const photos = row(t('editing.history.photos'), feature =>
+    String(feature.photos.length || '')
+  )
   const fields = formFields(table).map(formField =>
-    row(labelOf(formField), ({ props }) => formatValue(formField.field.type, props[formField.field.id] ?? null))
+    row(labelOf(formField), ({ props }) =>
+      formatValue(formField.field.type, props[formField.field.id] ?? null)
+    )
   )
   // A moved shape measures the same as before, and a replaced photo counts the same.
   const isUpdate = change.action === 'update'
   return [
-    ...(differs(shape) || (isUpdate && 'geometry' in change.after) ? [shape] : []),
+    ...(differs(shape) || (isUpdate && 'geometry' in change.after)
+      ? [shape]
+      : []),
     ...fields.filter(differs),
-    ...(differs(photos) || (isUpdate && 'photos' in change.after) ? [photos] : [])
+    ...(differs(photos) || (isUpdate && 'photos' in change.after)
+      ? [photos]
+      : [])
   ]
 }

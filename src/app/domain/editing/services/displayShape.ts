@@ -7,7 +7,11 @@ import type { Crs, Geometry } from '/geo/types'
 export type ShapeRole = 'active' | 'passive'
 
 /** A stored shape as the editor's map layers draw it. */
-export const displayShape = (geometry: Geometry, crs: Crs, role: ShapeRole): Feature => {
+export const displayShape = (
+  geometry: Geometry,
+  crs: Crs,
+  role: ShapeRole
+): Feature => {
   const { toWgs84 } = transformFor(crs)
   return {
     type: 'Feature',

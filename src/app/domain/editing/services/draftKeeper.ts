@@ -1,5 +1,8 @@
 import { discardDraft, saveDraft } from '/app/domain/drafts/services'
-import { SHAPE_DRAFT, type ShapeDraft } from '/app/domain/editing/models/ShapeDraft'
+import {
+  SHAPE_DRAFT,
+  type ShapeDraft
+} from '/app/domain/editing/models/ShapeDraft'
 import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { countPositions } from '/geo/geometry/paths'
@@ -12,7 +15,11 @@ const POSITION_BUDGET = 5000
 const PAUSE_MS = 1000
 
 const sizeOf = ({ geometry, trace, pieces, neighbours }: Sketch): number =>
-  [...(geometry ? [geometry] : []), ...pieces, ...neighbours.map(neighbour => neighbour.geometry)].reduce(
+  [
+    ...(geometry ? [geometry] : []),
+    ...pieces,
+    ...neighbours.map(neighbour => neighbour.geometry)
+  ].reduce(
     (sum, shape) => sum + countPositions(shape),
     trace?.vertices.length ?? 0
   )
@@ -31,12 +38,23 @@ const draftOf = ({ featureId, timeline }: EditSession): ShapeDraft => {
 /** Whether closing the editor would lose anything. */
 export const hasWork = ({ timeline }: EditSession): boolean => {
   const { geometry, trace, isCopy } = currentSketch(timeline)
-  return isCopy || geometry !== timeline.steps[0]?.geometry || (trace?.vertices.length ?? 0) > (trace?.from ? 1 : 0)
+  return (
+    isCopy ||
+    geometry !== timeline.steps[0]?.geometry ||
+    (trace?.vertices.length ?? 0) > (trace?.from ? 1 : 0)
+  )
 }
 
-export const storeDraft = (layer: LayerRef, session: EditSession): Promise<void> =>
+export const storeDraft = (
+  layer: LayerRef,
+  session: EditSession
+): Promise<void> =>
   hasWork(session)
-    ? saveDraft(layer, { id: session.draftId, kind: SHAPE_DRAFT, content: draftOf(session) })
+    ? saveDraft(layer, {
+        id: session.draftId,
+        kind: SHAPE_DRAFT,
+        content: draftOf(session)
+      })
     : discardDraft(layer, session.draftId)
 
 export interface DraftKeeper {
@@ -47,7 +65,10 @@ export interface DraftKeeper {
   forget: () => void
 }
 
-export const createDraftKeeper = (layer: LayerRef, onError: (error: unknown) => void): DraftKeeper => {
+export const createDraftKeeper = (
+  layer: LayerRef,
+  onError: (error: unknown) => void
+): DraftKeeper => {
   let waiting: EditSession | null = null
   let timer: ReturnType<typeof setTimeout> | undefined
 

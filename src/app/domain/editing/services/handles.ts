@@ -1,6 +1,10 @@
 import type { Transform } from '/geo/crs/transform'
 import type { VertexRef } from '/geo/edits/parts'
-import { distanceOffScreen, type Pixel, type ScreenView } from '/geo/geometry/screenView'
+import {
+  distanceOffScreen,
+  type Pixel,
+  type ScreenView
+} from '/geo/geometry/screenView'
 import { distanceBetween, interpolate } from '/geo/geometry/segments'
 import type { Position } from '/geo/types'
 
@@ -38,8 +42,12 @@ const pathHandles = (
   { view, transform, selected, midpoints }: HandleOptions
 ): Handle[] => {
   const count = isRing ? pixels.length - 1 : pixels.length
-  const chosen = selected?.part === place.part && selected.path === place.path ? selected.index : -1
-  const divided = midpoints === 'none' ? 0 : isRing && midpoints === 'all' ? count : count - 1
+  const chosen =
+    selected?.part === place.part && selected.path === place.path
+      ? selected.index
+      : -1
+  const divided =
+    midpoints === 'none' ? 0 : isRing && midpoints === 'all' ? count : count - 1
   const handles: Handle[] = []
   let [x, y] = [Infinity, Infinity]
 
@@ -62,9 +70,17 @@ const pathHandles = (
     }
 
     if (!next || index >= divided) continue
-    if (Math.abs(next[0] - pixel[0]) + Math.abs(next[1] - pixel[1]) < SHORTEST_DIVIDED_EDGE) continue
+    if (
+      Math.abs(next[0] - pixel[0]) + Math.abs(next[1] - pixel[1]) <
+      SHORTEST_DIVIDED_EDGE
+    )
+      continue
     if (distanceOffScreen(view, interpolate(pixel, next, 0.5)) > 0) continue
-    const middle = interpolate(stored[index] as Position, stored[index + 1] as Position, 0.5)
+    const middle = interpolate(
+      stored[index] as Position,
+      stored[index + 1] as Position,
+      0.5
+    )
     const lonLat = transform.toWgs84(middle)
     handles.push({
       role: 'midpoint',
@@ -80,21 +96,33 @@ const pathHandles = (
 }
 
 /** The handles in view that a finger can tell apart, the most important first. */
-export const layOutHandles = (parts: ScreenPart[], options: HandleOptions): Handle[] => {
+export const layOutHandles = (
+  parts: ScreenPart[],
+  options: HandleOptions
+): Handle[] => {
   const centre = [options.view.width / 2, options.view.height / 2]
   const rank = ({ isSelected, role, pixel }: Handle): number =>
-    isSelected ? -1 : distanceBetween(pixel, centre) + (role === 'midpoint' ? 200 : 0)
+    isSelected
+      ? -1
+      : distanceBetween(pixel, centre) + (role === 'midpoint' ? 200 : 0)
 
   const candidates = parts
     .flatMap(({ kind, paths }, part) =>
-      paths.flatMap((path, index) => pathHandles(path, kind === 'polygon', { part, path: index }, options))
+      paths.flatMap((path, index) =>
+        pathHandles(path, kind === 'polygon', { part, path: index }, options)
+      )
     )
     .sort((a, b) => rank(a) - rank(b))
 
   const handles: Handle[] = []
   for (const candidate of candidates) {
     if (handles.length === MOST_HANDLES) break
-    if (handles.every(({ pixel }) => distanceBetween(pixel, candidate.pixel) >= SPACING)) handles.push(candidate)
+    if (
+      handles.every(
+        ({ pixel }) => distanceBetween(pixel, candidate.pixel) >= SPACING
+      )
+    )
+      handles.push(candidate)
   }
   return handles
 }

@@ -2,7 +2,11 @@ import { v4 as uuid } from 'uuid'
 
 import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
 import { readFeature } from '/app/domain/features/services'
-import { type FeatureLayer, isFeatureLayer, type Layer } from '/app/domain/layers/models/Layer'
+import {
+  type FeatureLayer,
+  isFeatureLayer,
+  type Layer
+} from '/app/domain/layers/models/Layer'
 import { UserError } from '/errors/UserError'
 import { countPositions, type ShapeKind } from '/geo/geometry/paths'
 
@@ -19,11 +23,15 @@ export interface EditRequest {
 
 const kindsOf = ({ table: { geometryFamily } }: FeatureLayer): ShapeKind[] => {
   if (geometryFamily === 'none') return []
-  return geometryFamily === 'mixed' ? ['point', 'line', 'polygon'] : [geometryFamily]
+  return geometryFamily === 'mixed'
+    ? ['point', 'line', 'polygon']
+    : [geometryFamily]
 }
 
 /** The topmost first. A layer of mixed shapes comes once for each kind. */
-export const drawableLayers = (layers: Layer[]): { layer: FeatureLayer; kind: ShapeKind }[] =>
+export const drawableLayers = (
+  layers: Layer[]
+): { layer: FeatureLayer; kind: ShapeKind }[] =>
   layers
     .filter(isFeatureLayer)
     .reverse()
@@ -33,17 +41,24 @@ export const drawableLayers = (layers: Layer[]): { layer: FeatureLayer; kind: Sh
  * Starts on a feature or a new shape, or goes on from a draft: the one asked for, or the feature's
  * own. The draft of a feature that has since been deleted becomes a new shape.
  */
-export const openSession = async (layer: FeatureLayer, request: EditRequest): Promise<EditSession> => {
+export const openSession = async (
+  layer: FeatureLayer,
+  request: EditRequest
+): Promise<EditSession> => {
   const [usualKind] = kindsOf(layer)
   if (!usualKind) throw new UserError('editing.refused.noShapes')
   if (!layer.editable) throw new UserError('editing.refused.locked')
 
   const stored = (await listShapeDrafts(layer)).find(({ id, draft }) =>
-    request.draftId ? id === request.draftId : draft && draft.featureId === request.featureId
+    request.draftId
+      ? id === request.draftId
+      : draft && draft.featureId === request.featureId
   )
   const wantedId = stored?.draft?.featureId ?? request.featureId
-  const feature = wantedId === undefined ? null : await readFeature(layer, wantedId)
-  if (!feature && request.featureId !== undefined) throw new UserError('storage.featureGone')
+  const feature =
+    wantedId === undefined ? null : await readFeature(layer, wantedId)
+  if (!feature && request.featureId !== undefined)
+    throw new UserError('storage.featureGone')
 
   const drafted = stored?.draft?.steps ?? []
   const kind = drafted[0] ? kindOf(drafted[0]) : (request.kind ?? usualKind)

@@ -8,7 +8,11 @@ import type { Geometry } from '/geo/types'
 import type { ShapeRole } from './displayShape'
 import { type Handle, layOutHandles } from './handles'
 import { centreOf, FIRST_VERTEX } from './placing'
-import { createShapeProjector, outlineOf, type ScreenPart } from './shapeOnScreen'
+import {
+  createShapeProjector,
+  outlineOf,
+  type ScreenPart
+} from './shapeOnScreen'
 import { activeShape } from './vertexSteps'
 
 export type SceneRole = ShapeRole | 'selected' | Handle['role']
@@ -25,15 +29,33 @@ export interface Scene {
   features: Feature[]
 }
 
-const drawn = (role: SceneRole, geometry: Geometry): Feature => ({ type: 'Feature', properties: { role }, geometry })
+const drawn = (role: SceneRole, geometry: Geometry): Feature => ({
+  type: 'Feature',
+  properties: { role },
+  geometry
+})
 
-const centreHandle = (shape: Geometry, { toWgs84 }: Transform, view: ScreenView): Handle => {
+const centreHandle = (
+  shape: Geometry,
+  { toWgs84 }: Transform,
+  view: ScreenView
+): Handle => {
   const stored = centreOf(shape)
   const lonLat = toWgs84(stored)
-  return { role: 'shape', ref: FIRST_VERTEX, isSelected: false, stored, lonLat, pixel: view.toScreen(lonLat), tethers: [] }
+  return {
+    role: 'shape',
+    ref: FIRST_VERTEX,
+    isSelected: false,
+    stored,
+    lonLat,
+    pixel: view.toScreen(lonLat),
+    tethers: []
+  }
 }
 
-export const createSceneBuilder = (transform: Transform): ((sketch: Sketch, view: ScreenView) => Scene) => {
+export const createSceneBuilder = (
+  transform: Transform
+): ((sketch: Sketch, view: ScreenView) => Scene) => {
   const [projectShape, projectTrace, projectOthers] = [
     createShapeProjector(transform),
     createShapeProjector(transform),
@@ -45,12 +67,20 @@ export const createSceneBuilder = (transform: Transform): ((sketch: Sketch, view
     const active = activeShape(sketch)
     const own = projectShape(geometry, view)
     const parts = trace ? projectTrace(active, view) : own
-    const geometries = [...pieces, ...neighbours.map(neighbour => neighbour.geometry)]
-    const passive = [...projectOthers({ type: 'GeometryCollection', geometries }, view), ...(trace ? own : [])]
+    const geometries = [
+      ...pieces,
+      ...neighbours.map(neighbour => neighbour.geometry)
+    ]
+    const passive = [
+      ...projectOthers({ type: 'GeometryCollection', geometries }, view),
+      ...(trace ? own : [])
+    ]
 
     const isLonePoint = active?.type === 'Point'
     const handles = [
-      ...(active && isMoving && !isLonePoint ? [centreHandle(active, transform, view)] : []),
+      ...(active && isMoving && !isLonePoint
+        ? [centreHandle(active, transform, view)]
+        : []),
       ...layOutHandles(parts, {
         view,
         transform,
@@ -58,16 +88,23 @@ export const createSceneBuilder = (transform: Transform): ((sketch: Sketch, view
         midpoints: isMoving ? 'none' : trace ? 'open' : 'all'
       })
       // The end that a line goes on from belongs to the line, not to the trace.
-    ].filter(({ role, ref }) => !(trace?.from && role === 'vertex' && ref.index === 0))
+    ].filter(
+      ({ role, ref }) => !(trace?.from && role === 'vertex' && ref.index === 0)
+    )
 
     const features = [
       ...outlineOf(passive, view).map(shape => drawn('passive', shape)),
       ...outlineOf(parts, view).map(shape => drawn('active', shape)),
       ...handles.map(({ role, isSelected, lonLat }) =>
-        drawn(isSelected ? 'selected' : role, { type: 'Point', coordinates: lonLat.slice(0, 2) })
+        drawn(isSelected ? 'selected' : role, {
+          type: 'Point',
+          coordinates: lonLat.slice(0, 2)
+        })
       )
     ]
-    const isOutOfView = handles.every(({ pixel }) => distanceOffScreen(view, pixel) > 0)
+    const isOutOfView = handles.every(
+      ({ pixel }) => distanceOffScreen(view, pixel) > 0
+    )
     return { view, parts, handles, isOutOfView, features }
   }
 }

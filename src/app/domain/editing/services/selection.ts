@@ -17,25 +17,40 @@ export interface Selected {
   shape: MapFeature
 }
 
-export const readSelected = async (layer: FeatureLayer, id: number): Promise<Selected | null> => {
+export const readSelected = async (
+  layer: FeatureLayer,
+  id: number
+): Promise<Selected | null> => {
   const geometry = (await readFeature(layer, id))?.geometry
-  return geometry ? { id, shape: displayShape(geometry, layer.table.crs, 'active') } : null
+  return geometry
+    ? { id, shape: displayShape(geometry, layer.table.crs, 'active') }
+    : null
 }
 
 /** The features that lie wholly inside a box of the screen, so that nothing unseen is selected. */
-export const readSelectedWithin = async (layer: FeatureLayer, view: ScreenView, box: Box): Promise<Selected[]> => {
+export const readSelectedWithin = async (
+  layer: FeatureLayer,
+  view: ScreenView,
+  box: Box
+): Promise<Selected[]> => {
   const found = await readFeaturesInBox(layer, groundBox(view, box), {
     limit: MOST_SELECTED + 1,
     fieldIds: [],
     whereSql: layer.table.filter?.sql
   })
-  if (found.length > MOST_SELECTED) throw new UserError('editing.select.tooMany', { max: MOST_SELECTED })
+  if (found.length > MOST_SELECTED)
+    throw new UserError('editing.select.tooMany', { max: MOST_SELECTED })
 
   const isInside = (lonLat: number[]): boolean => {
     const [x, y] = view.toScreen(lonLat)
     return x >= box[0] && y >= box[1] && x <= box[2] && y <= box[3]
   }
   return found
-    .map(({ id, geometry }) => ({ id, shape: displayShape(geometry, layer.table.crs, 'active') }))
-    .filter(({ shape }) => pathsOf(shape.geometry).every(path => path.every(isInside)))
+    .map(({ id, geometry }) => ({
+      id,
+      shape: displayShape(geometry, layer.table.crs, 'active')
+    }))
+    .filter(({ shape }) =>
+      pathsOf(shape.geometry).every(path => path.every(isInside))
+    )
 }

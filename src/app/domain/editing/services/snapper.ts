@@ -3,8 +3,18 @@ import { readFeaturesInBox } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerPosition } from '/app/domain/position/services/layerPosition'
 import { transformFor } from '/geo/crs/transform'
-import { edgesInBox, findSnap, type Snap, type SnapEdge, touchesPlace } from '/geo/edits/snapping'
-import { groundBox, type Pixel, type ScreenView } from '/geo/geometry/screenView'
+import {
+  edgesInBox,
+  findSnap,
+  type Snap,
+  type SnapEdge,
+  touchesPlace
+} from '/geo/edits/snapping'
+import {
+  groundBox,
+  type Pixel,
+  type ScreenView
+} from '/geo/geometry/screenView'
 import { distanceBetween } from '/geo/geometry/segments'
 import type { Box, Geometry, LonLat, Position } from '/geo/types'
 
@@ -43,51 +53,105 @@ const withUnsaved = (
   stored: { id: number; geometry: Geometry }[],
   { featureId, sketch }: SnapScene
 ): Geometry[] => {
-  const replaced = [sketch.isCopy ? null : featureId, ...sketch.neighbours.map(({ id }) => id)]
-  return [...stored.filter(({ id }) => !replaced.includes(id)), ...sketch.neighbours]
+  const replaced = [
+    sketch.isCopy ? null : featureId,
+    ...sketch.neighbours.map(({ id }) => id)
+  ]
+  return [
+    ...stored.filter(({ id }) => !replaced.includes(id)),
+    ...sketch.neighbours
+  ]
     .map(({ geometry }) => geometry)
-    .concat(sketch.pieces, sketch.trace && sketch.geometry ? [sketch.geometry] : [])
+    .concat(
+      sketch.pieces,
+      sketch.trace && sketch.geometry ? [sketch.geometry] : []
+    )
 }
 
-const edgesOf = (shapes: Geometry[], target: FeatureLayer, view: ScreenView, square: Box): Patch['edges'] => {
+const edgesOf = (
+  shapes: Geometry[],
+  target: FeatureLayer,
+  view: ScreenView,
+  square: Box
+): Patch['edges'] => {
   const { isIdentity, toWgs84, fromWgs84 } = transformFor(target.table.crs)
   const box = groundBox(view, square, fromWgs84)
   // Stored longitudes may run past 180.
   const turn = box[0] > 0 ? -360 : 360
-  const boxes: Box[] = isIdentity ? [box, [box[0] + turn, box[1], box[2] + turn, box[3]]] : [box]
+  const boxes: Box[] = isIdentity
+    ? [box, [box[0] + turn, box[1], box[2] + turn, box[3]]]
+    : [box]
   return shapes.flatMap(shape =>
-    boxes.flatMap(each => edgesInBox(shape, each, target, position => view.toScreen(toWgs84(position))))
+    boxes.flatMap(each =>
+      edgesInBox(shape, each, target, position =>
+        view.toScreen(toWgs84(position))
+      )
+    )
   )
 }
 
-const readPatch = async (scene: SnapScene, target: FeatureLayer, centre: Pixel, reaches: number[]): Promise<Patch> => {
+const readPatch = async (
+  scene: SnapScene,
+  target: FeatureLayer,
+  centre: Pixel,
+  reaches: number[]
+): Promise<Patch> => {
   const [reach = SNAP_RADIUS, ...narrower] = reaches
-  const square: Box = [centre[0] - reach, centre[1] - reach, centre[0] + reach, centre[1] + reach]
-  const stored = await readFeaturesInBox(target, groundBox(scene.view, square), {
-    limit: MOST_FEATURES,
-    fieldIds: [],
-    whereSql: target.table.filter?.sql
-  })
-  if (stored.length === MOST_FEATURES && narrower.length > 0) return readPatch(scene, target, centre, narrower)
+  const square: Box = [
+    centre[0] - reach,
+    centre[1] - reach,
+    centre[0] + reach,
+    centre[1] + reach
+  ]
+  const stored = await readFeaturesInBox(
+    target,
+    groundBox(scene.view, square),
+    {
+      limit: MOST_FEATURES,
+      fieldIds: [],
+      whereSql: target.table.filter?.sql
+    }
+  )
+  if (stored.length === MOST_FEATURES && narrower.length > 0)
+    return readPatch(scene, target, centre, narrower)
 
-  const shapes = target.id === scene.layer.id ? withUnsaved(stored, scene) : stored.map(({ geometry }) => geometry)
+  const shapes =
+    target.id === scene.layer.id
+      ? withUnsaved(stored, scene)
+      : stored.map(({ geometry }) => geometry)
   return { centre, reach, edges: edgesOf(shapes, target, scene.view, square) }
 }
 
-const placementOf = ({ table }: FeatureLayer, { to, origin, position }: Snap<FeatureLayer>): Placement => {
+const placementOf = (
+  { table }: FeatureLayer,
+  { to, origin, position }: Snap<FeatureLayer>
+): Placement => {
   const lonLat = transformFor(origin.table.crs).toWgs84(position.slice(0, 2))
-  const flat = origin.table.crs.proj === table.crs.proj ? position : layerPosition(table, lonLat as LonLat)
+  const flat =
+    origin.table.crs.proj === table.crs.proj
+      ? position
+      : layerPosition(table, lonLat as LonLat)
   const height = table.hasZ && origin.table.hasZ ? position.slice(2, 3) : []
-  return { position: [...flat.slice(0, 2), ...height], snap: { to, lonLat, layerName: origin.name } }
+  return {
+    position: [...flat.slice(0, 2), ...height],
+    snap: { to, lonLat, layerName: origin.name }
+  }
 }
 
 /** Snaps to coordinates read from the layers' files, never to what the map has drawn. */
 export const createSnapper = (scene: SnapScene): Snapper => {
   const patches = new Map<FeatureLayer, Patch>()
 
-  const edgesNear = async (target: FeatureLayer, pixel: Pixel): Promise<Patch['edges']> => {
+  const edgesNear = async (
+    target: FeatureLayer,
+    pixel: Pixel
+  ): Promise<Patch['edges']> => {
     const known = patches.get(target)
-    if (known && distanceBetween(known.centre, pixel) + SNAP_RADIUS <= known.reach) return known.edges
+    if (
+      known &&
+      distanceBetween(known.centre, pixel) + SNAP_RADIUS <= known.reach
+    )
+      return known.edges
     const patch = await readPatch(scene, target, pixel, REACHES)
     patches.set(target, patch)
     return patch.edges
@@ -98,12 +162,17 @@ export const createSnapper = (scene: SnapScene): Snapper => {
     const near = await Promise.all(
       scene.targets.map(async target => {
         const edges = await edgesNear(target, pixel)
-        return leaving && target.id === scene.layer.id ? edges.filter(edge => !touchesPlace(edge, leaving)) : edges
+        return leaving && target.id === scene.layer.id
+          ? edges.filter(edge => !touchesPlace(edge, leaving))
+          : edges
       })
     )
     const snap = findSnap(near.flat(), pixel, SNAP_RADIUS)
     return snap
       ? placementOf(scene.layer, snap)
-      : { position: layerPosition(scene.layer.table, lonLat).slice(0, 2), snap: null }
+      : {
+          position: layerPosition(scene.layer.table, lonLat).slice(0, 2),
+          snap: null
+        }
   }
 }
