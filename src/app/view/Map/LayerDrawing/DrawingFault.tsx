@@ -13,7 +13,7 @@ export const DrawingFault = ({ layer }: { layer: Layer }): ReactElement | null =
 
   return (
     <Notice tone="error" title={t('drawing.failedTitle', { name: layer.name })} message={errorText(status.error)}>
-      <Button variant="secondary" label={t('drawing.retry')} onPress={status.retry} />
+      <Button variant="secondary" label={t('common.retry')} onPress={status.retry} />
     </Notice>
   )
 }
