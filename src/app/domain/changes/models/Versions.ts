@@ -21,3 +21,12 @@ export const nextVersion = (versions: Versions, replica: string): Versions => ({
   ...versions,
   [replica]: (versions[replica] ?? 0) + 1
 })
+
+/** What both have seen. */
+export const commonVersions = (mine: Versions, theirs: Versions): Versions =>
+  Object.fromEntries(
+    Object.entries(mine).map(([replica, seq]) => [
+      replica,
+      Math.min(seq, theirs[replica] ?? 0)
+    ])
+  )

@@ -3,7 +3,10 @@ import { EXISTS_SLOT } from '/app/domain/changes/models/slots'
 import type { Feature } from '/app/domain/features/models/Feature'
 import { exactSql, integerSql } from '/app/domain/features/services/fieldValues'
 import { selectFeatures } from '/app/domain/features/services/selectFeatures'
-import { valuesOfSlots } from '/app/domain/features/services/slotValues'
+import {
+  valuesOfSlots,
+  withValues
+} from '/app/domain/features/services/slotValues'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { layerDatabase } from '/app/domain/layers/services/layerFile'
 import { readLayerState } from '/app/domain/layers/services/layerState'
@@ -49,7 +52,7 @@ export const readVersion = async (
     state,
     rows.map(row => [row.slot, row.value])
   )
-  return { ...feature, ...values, props: { ...feature.props, ...values.props } }
+  return withValues(feature, values)
 }
 
 /** Gives a feature the values of an earlier version, and brings it back if it is deleted. */

@@ -32,12 +32,12 @@ const checkAlive = async (tx: Queryable, ids: number[]): Promise<void> => {
 }
 
 export const insertKeys = (
-  rows: [fid: number, key: string, createdAt: string][]
+  rows: [fid: number, key: string, createdAt: string | null][]
 ): Statement[] =>
   inChunks(rows, 1000).map(chunk => {
     const { sql, params } = valuesList(chunk)
     return {
-      sql: `INSERT INTO ${RECORDS_TABLE} (fid, key, created_at) ${sql}`,
+      sql: `INSERT OR IGNORE INTO ${RECORDS_TABLE} (fid, key, created_at) ${sql}`,
       params
     }
   })

@@ -5,7 +5,10 @@ import {
   MAX_PHOTOS,
   observationSchema
 } from '/app/domain/collecting/models/Observation'
-import type { FeatureValues } from '/app/domain/features/models/Feature'
+import type {
+  Feature,
+  FeatureValues
+} from '/app/domain/features/models/Feature'
 import type { LayerState } from '/app/domain/layers/models/LayerState'
 import { PHOTO_NAME } from '/app/domain/photos/services/photoFiles'
 import { UserError } from '/errors/UserError'
@@ -98,3 +101,12 @@ export const valuesOfSlots = (
   }
   return values
 }
+
+export const withValues = (
+  feature: Feature,
+  values: FeatureValues
+): Feature => ({
+  ...feature,
+  ...values,
+  props: { ...feature.props, ...values.props }
+})

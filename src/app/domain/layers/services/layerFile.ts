@@ -6,11 +6,12 @@ import { queryRow } from '/app/domain/storage/services/sql'
 import { inLayerTurn } from '/app/domain/storage/services/turns'
 import type { JobFile } from '/engine/jobs/types'
 import { UserError } from '/errors/UserError'
-import { STATE_TABLE } from '/geo/gpkg/logLayout'
+import { DRAFTS_TABLE, STATE_TABLE } from '/geo/gpkg/logLayout'
 import { databases } from '/libs/database'
 import type { Database, Queryable } from '/libs/database/types'
 
 import { readRecord } from './layerRecords'
+import { readLayerState, writeSummary } from './layerState'
 import { LAYER_FORMAT } from './layerTables'
 
 /** Spares each save a read of `project.sqlite`. By connection, so that it ends with the project. */
@@ -63,4 +64,19 @@ export const layerJobFile = async (
     databaseStamp: `${path}@${revision}`,
     revision
   }
+}
+
+/** Makes a copy of a layer file sign its edits as another replica, and drops the original's drafts. */
+export const claimLayerFile = async (
+  path: string,
+  replica: string
+): Promise<void> => {
+  const db = await openLayerFile(path)
+  await db.transaction(async tx => {
+    const { summary } = await readLayerState(tx)
+    await tx.batch([
+      writeSummary({ ...summary, replica }),
+      { sql: `DELETE FROM ${DRAFTS_TABLE}` }
+    ])
+  })
 }

@@ -36,14 +36,20 @@ export const LAYER_FORMAT: Format = {
     tx.query(`UPDATE ${STATE_TABLE} SET format = ?`, [version])
 }
 
-const SCHEMA = [
+/** The change log. With nothing else, it is a changes-only file of a package. */
+export const LOG_SCHEMA = [
+  `CREATE TABLE ${RECORDS_TABLE} (fid INTEGER PRIMARY KEY, key TEXT UNIQUE, created_at TEXT, observation TEXT, photos TEXT, parent TEXT)`,
+  `CREATE TABLE ${EDITS_TABLE} (revision INTEGER PRIMARY KEY, replica TEXT NOT NULL, seq INTEGER NOT NULL, kind TEXT NOT NULL, label TEXT NOT NULL, time TEXT NOT NULL, author TEXT NOT NULL, feature_count INTEGER NOT NULL, is_local INTEGER NOT NULL, UNIQUE (replica, seq))`,
+  `CREATE TABLE ${CHANGES_TABLE} (revision INTEGER NOT NULL, slot TEXT NOT NULL, fid INTEGER NOT NULL, old_value BLOB, new_value BLOB, UNIQUE (revision, slot, fid))`
+]
+
+/** A package's files are checked against this very text. */
+export const APP_SCHEMA = [
+  ...LOG_SCHEMA,
   `CREATE TABLE ${STATE_TABLE} (format INTEGER NOT NULL, sent_revision INTEGER NOT NULL, summary TEXT NOT NULL)`,
   `CREATE TABLE ${VALUES_TABLE} (slot TEXT PRIMARY KEY NOT NULL, value TEXT)`,
-  `CREATE TABLE ${RECORDS_TABLE} (fid INTEGER PRIMARY KEY, key TEXT UNIQUE, created_at TEXT, observation TEXT, photos TEXT, parent TEXT)`,
   `CREATE INDEX ${RECORDS_TABLE}_parent ON ${RECORDS_TABLE} (parent) WHERE parent IS NOT NULL`,
   `CREATE INDEX ${RECORDS_TABLE}_created ON ${RECORDS_TABLE} (created_at) WHERE created_at IS NOT NULL`,
-  `CREATE TABLE ${EDITS_TABLE} (revision INTEGER PRIMARY KEY, replica TEXT NOT NULL, seq INTEGER NOT NULL, kind TEXT NOT NULL, label TEXT NOT NULL, time TEXT NOT NULL, author TEXT NOT NULL, feature_count INTEGER NOT NULL, is_local INTEGER NOT NULL, UNIQUE (replica, seq))`,
-  `CREATE TABLE ${CHANGES_TABLE} (revision INTEGER NOT NULL, slot TEXT NOT NULL, fid INTEGER NOT NULL, old_value BLOB, new_value BLOB, UNIQUE (revision, slot, fid))`,
   `CREATE INDEX ${CHANGES_TABLE}_fid ON ${CHANGES_TABLE} (fid, revision)`,
   `CREATE TABLE ${UNDO_TABLE} (revision INTEGER PRIMARY KEY, is_undone INTEGER NOT NULL)`,
   `CREATE INDEX ${UNDO_TABLE}_order ON ${UNDO_TABLE} (is_undone, revision)`,
@@ -69,7 +75,7 @@ export const layerTables = (
   fields: FieldDefinition[],
   form: Form | null
 ): Statement[] => [
-  ...statementsOf(SCHEMA),
+  ...statementsOf(APP_SCHEMA),
   {
     sql: `CREATE TABLE ${DELETED_TABLE} (fid INTEGER PRIMARY KEY, geom BLOB${fields.map(({ id }) => `, ${id} BLOB`).join('')})`
   },

@@ -1,12 +1,8 @@
 import { v4 as uuid } from 'uuid'
 
 import { announceChange } from '/app/domain/changes/services/changeEvents'
-import { openLayerFile } from '/app/domain/layers/services/layerFile'
+import { claimLayerFile } from '/app/domain/layers/services/layerFile'
 import { readRecords } from '/app/domain/layers/services/layerRecords'
-import {
-  readLayerState,
-  writeSummary
-} from '/app/domain/layers/services/layerState'
 import {
   MAX_NAME_LENGTH,
   type Project
@@ -20,7 +16,6 @@ import {
 } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
-import { DRAFTS_TABLE } from '/geo/gpkg/logLayout'
 import { databases } from '/libs/database'
 import { files } from '/libs/files'
 import { t } from '/locales/translate'
@@ -37,14 +32,7 @@ const copyLayerFile = async (
   replica: string
 ): Promise<void> => {
   await databases.copy(path, toPath)
-  const db = await openLayerFile(toPath)
-  await db.transaction(async tx => {
-    const { summary } = await readLayerState(tx)
-    await tx.batch([
-      writeSummary({ ...summary, replica }),
-      { sql: `DELETE FROM ${DRAFTS_TABLE}` }
-    ])
-  })
+  await claimLayerFile(toPath, replica)
 }
 
 const copyProject = async (

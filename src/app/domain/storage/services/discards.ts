@@ -41,6 +41,18 @@ export const finishDiscards = async (
   }
 }
 
+/** Deletes those of `paths` that are still listed. A commit may have put some to use, and still failed. */
+export const finishUnused = async (
+  db: Database,
+  paths: string[]
+): Promise<void> => {
+  const listed = await listDiscards(db).catch((): string[] => [])
+  await finishDiscards(
+    db,
+    paths.filter(path => listed.includes(path))
+  )
+}
+
 /** `write` makes the paths and ends with the commit that unmarks them. If it fails, they are deleted. */
 export const writeOrDiscard = async <Result>(
   db: Database,
@@ -51,12 +63,7 @@ export const writeOrDiscard = async <Result>(
   try {
     return await write()
   } catch (error) {
-    // A commit can reach the disk and still report a failure. Only the list knows.
-    const listed = await listDiscards(db).catch((): string[] => [])
-    await finishDiscards(
-      db,
-      paths.filter(path => listed.includes(path))
-    )
+    await finishUnused(db, paths)
     throw error
   }
 }

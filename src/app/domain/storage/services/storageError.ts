@@ -1,14 +1,27 @@
 import { UserError } from '/errors/UserError'
 
-const FULL = /SQLITE_FULL|disk is full|ENOSPC|No space left|QuotaExceeded/i
-const DAMAGED = /SQLITE_CORRUPT|SQLITE_NOTADB|malformed|is not a database/i
-const FAILED = /SQLITE_IOERR|disk I\/O error|\bEIO\b/i
+const FULL =
+  /diskFull|SQLITE_FULL|disk is full|ENOSPC|No space left|QuotaExceeded/i
+const FAILED = /writeFailed|SQLITE_IOERR|disk I\/O error|\bEIO\b/i
+const DAMAGED =
+  /SQLITE_CORRUPT|SQLITE_NOTADB|image is malformed|is not a database/i
 
-/** Says what to do about a failure of the disk. Any other error passes through. */
+/** A `UserError`'s values may hold any text of the user's, so only its key counts. */
+const textOf = (error: unknown): string =>
+  error instanceof UserError ? error.key : String(error)
+
+/** What to tell the user if the disk is at fault, and null if it is not. */
+export const diskFault = (error: unknown): UserError | null => {
+  if (FULL.test(textOf(error))) return new UserError('storage.diskFull')
+  return FAILED.test(textOf(error))
+    ? new UserError('storage.writeFailed')
+    : null
+}
+
+/** Says what to do about a failure of storage. Any other error passes through. */
 export const explainStorageError = (error: unknown): never => {
-  const text = error instanceof UserError ? '' : String(error)
-  if (FULL.test(text)) throw new UserError('storage.diskFull')
-  if (DAMAGED.test(text)) throw new UserError('storage.damaged')
-  if (FAILED.test(text)) throw new UserError('storage.writeFailed')
-  throw error
+  throw (
+    diskFault(error) ??
+    (DAMAGED.test(textOf(error)) ? new UserError('storage.damaged') : error)
+  )
 }

@@ -24,3 +24,17 @@ export const inProjectTurn = <Result>(
   projectId: string,
   work: () => Promise<Result>
 ): Promise<Result> => inTurn(projectId, work)
+
+/** Holds the project and these layers still, for a switch to other files. */
+export const inTurnOfAll = <Result>(
+  projectId: string,
+  layerIds: string[],
+  work: () => Promise<Result>
+): Promise<Result> =>
+  inProjectTurn(
+    projectId,
+    [...new Set(layerIds)].reduce(
+      (inner, id) => () => inLayerTurn({ projectId, id }, inner),
+      work
+    )
+  )

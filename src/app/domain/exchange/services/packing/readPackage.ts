@@ -1,0 +1,135 @@
+import { strFromU8 } from 'fflate'
+
+import { hasSeen } from '/app/domain/changes/models/Versions'
+import {
+  contentFolder,
+  type Manifest,
+  manifestSchema,
+  MAX_MANIFEST_BYTES,
+  PACKAGE_FORMAT,
+  type PackedLayer,
+  type ReceivedPackage,
+  receivedPath
+} from '/app/domain/exchange/models/Manifest'
+import { MANIFEST_NAME } from '/app/domain/exchange/models/packageNames'
+import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
+import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
+import { packedPhotoPath } from '/app/domain/exchange/services/photoFolder'
+import {
+  clearStaging,
+  newStagingPath
+} from '/app/domain/exchange/services/staging'
+import { readVersions } from '/app/domain/layers/services/layerState'
+import { isPhotoWhole } from '/app/domain/photos/services/photoFiles'
+import { isNewerFormat } from '/app/domain/storage/services/migrate'
+import { diskFault } from '/app/domain/storage/services/storageError'
+import { Cancelled, UserError } from '/errors/UserError'
+import { databases } from '/libs/database'
+import { files } from '/libs/files'
+import type { NamedFile } from '/libs/files/types'
+import { zip } from '/libs/zip'
+
+import { checkChangesFile, checkLayerFile } from './checkDatabase'
+
+/** Whatever fails inside `check`, short of the disk, is the package's fault. */
+export const blaming = <Result>(
+  part: string,
+  check: () => Promise<Result>
+): Promise<Result> =>
+  check().catch((cause: unknown) => {
+    if (cause instanceof Cancelled || isNewerFormat(cause)) throw cause
+    if (cause instanceof UserError && cause.key.startsWith('exchange.'))
+      throw cause
+    throw (
+      diskFault(cause) ??
+      Object.assign(new UserError('exchange.errors.damaged', { part }), {
+        cause
+      })
+    )
+  })
+
+const readManifest = async (path: string): Promise<Manifest> => {
+  const size = await files.size(path)
+  if (size === null) throw new UserError('exchange.errors.notPackage')
+
+  return blaming(MANIFEST_NAME, async () => {
+    if (size > MAX_MANIFEST_BYTES) throw new Error('size')
+    const json = JSON.parse(strFromU8(await files.read(path))) as {
+      format?: unknown
+    }
+    if (Number(json.format) > PACKAGE_FORMAT)
+      throw new UserError('storage.newerFormat')
+    return manifestSchema.parse(json)
+  })
+}
+
+const checkLayer = async (
+  received: ReceivedPackage,
+  { record, data }: PackedLayer
+): Promise<void> => {
+  if (!data?.file) {
+    if (data && !hasSeen(data.since, data.versions)) throw new Error('versions')
+    return
+  }
+  const plainPath = `${contentFolder(received)}/${data.file.path}`
+  if ((await files.hash(plainPath)) !== data.file.sha256) {
+    throw new UserError('exchange.errors.altered', { name: record.name })
+  }
+  await databases.importFile(plainPath, receivedPath(received, record.id))
+  await files.remove(plainPath)
+
+  const db = await databases.open(receivedPath(received, record.id))
+  await (data.kind === 'whole' ? checkLayerFile(db) : checkChangesFile(db))
+  const logged = { ...data.since, ...(await readVersions(db)) }
+  if (!hasSeen(logged, data.versions) || !hasSeen(data.versions, logged))
+    throw new Error('versions')
+}
+
+const checkContent = async (
+  received: ReceivedPackage,
+  options: WorkOptions
+): Promise<void> => {
+  const { layers, photos, files: largeFiles } = received.manifest
+  const folder = contentFolder(received)
+  await eachInTurn(layers, partOf(options, 0, 0.6), layer =>
+    blaming(layer.record.name, () => checkLayer(received, layer))
+  )
+  await eachInTurn(photos, partOf(options, 0.6, 1), async name => {
+    if (!(await isPhotoWhole(packedPhotoPath(folder, name), name)))
+      throw new UserError('exchange.errors.photoDamaged')
+  })
+  for (const part of largeFiles) {
+    if ((await files.size(`${folder}/${part}`)) === null)
+      throw new UserError('exchange.errors.damaged', { part })
+  }
+}
+
+export const discardPackage = ({
+  folder
+}: Pick<ReceivedPackage, 'folder'>): Promise<void> => clearStaging(folder)
+
+/** Unpacks a package into staging and checks all of it. No project is touched. */
+export const readPackage = async (
+  file: Pick<NamedFile, 'path'>,
+  options: WorkOptions = {}
+): Promise<ReceivedPackage> => {
+  const folder = newStagingPath()
+  try {
+    await zip.unpack(
+      file.path,
+      contentFolder({ folder }),
+      partOf(options, 0, 0.4)
+    )
+    const received = {
+      folder,
+      manifest: await readManifest(
+        `${contentFolder({ folder })}/${MANIFEST_NAME}`
+      )
+    }
+    await checkContent(received, partOf(options, 0.4, 1))
+    return received
+  } catch (error) {
+    await discardPackage({ folder })
+    throw error
+  }
+}
