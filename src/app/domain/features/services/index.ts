@@ -17,6 +17,7 @@ export {
 } from './readFeatures'
 export {
   type FeatureShape,
+  idsInBoxSql,
   inBoxSql,
   readFeaturesInBox
 } from './readFeaturesInBox'

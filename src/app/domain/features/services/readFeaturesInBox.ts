@@ -76,7 +76,7 @@ const layerBoxes = ({ table, extent }: FeatureLayer, wgs84Box: Box): Box[] => {
   })
 }
 
-const idsInBoxSql = (layer: FeatureLayer, wgs84Box: Box): string =>
+export const idsInBoxSql = (layer: FeatureLayer, wgs84Box: Box): string =>
   layerBoxes(layer, wgs84Box)
     .map(
       ([minX, minY, maxX, maxY]) =>

@@ -73,12 +73,12 @@ const withManifest = (
 
 const inDatabase = <Result>(
   bytes: Uint8Array,
-  use: (db: BetterSqlite.Database) => Result
+  work: (db: BetterSqlite.Database) => Result
 ): [Result, Uint8Array] => {
   const file = path.join(phone.folder('desk'), uuid())
   writeFileSync(file, bytes)
   const db = new BetterSqlite(file)
-  const result = use(db)
+  const result = work(db)
   db.close()
   return [result, readFileSync(file)]
 }
