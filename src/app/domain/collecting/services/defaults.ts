@@ -5,7 +5,7 @@ import {
   type FormSource
 } from '/app/domain/collecting/services/layerForm'
 import type { Props } from '/app/domain/features/models/Feature'
-import type { FieldValue } from '/geo/fields'
+import type { FieldDefinition, FieldValue } from '/geo/fields'
 
 export interface DefaultContext {
   now: Date
@@ -26,6 +26,9 @@ export const nextNumber = (highest: FieldValue): FieldValue => {
   )
 }
 
+const momentValue = ({ type }: FieldDefinition, now: Date): string =>
+  type === 'date' ? localDay(now) : now.toISOString()
+
 const defaultOf = (
   { field, question }: FormField,
   { now, collectorName, last, highest }: DefaultContext
@@ -34,7 +37,7 @@ const defaultOf = (
     case 'value':
       return question.defaultValue
     case 'now':
-      return field.type === 'date' ? localDay(now) : now.toISOString()
+      return momentValue(field, now)
     case 'last':
       return last[field.id] ?? null
     case 'next':
@@ -52,4 +55,12 @@ export const defaultEntries = (
 ): Entries =>
   Object.fromEntries(
     formFields(source).map(one => [one.field.id, defaultOf(one, context)])
+  )
+
+/** The "now" defaults alone. */
+export const momentEntries = (source: FormSource, now: Date): Entries =>
+  Object.fromEntries(
+    formFields(source)
+      .filter(({ question }) => question.defaultKind === 'now')
+      .map(({ field }) => [field.id, momentValue(field, now)])
   )

@@ -1,0 +1,45 @@
+import type { Entries } from '/app/domain/collecting/models/Answer'
+import { defaultEntries } from '/app/domain/collecting/services/defaults'
+import { formFields } from '/app/domain/collecting/services/layerForm'
+import {
+  decodeValue,
+  exactSql,
+  listObservations
+} from '/app/domain/features/services'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { layerDatabase } from '/app/domain/layers/services'
+import { readSettings } from '/app/domain/settings/services/settings'
+import type { FieldDefinition, FieldValue } from '/geo/fields'
+import { FEATURE_TABLE, ID_COLUMN } from '/geo/gpkg/layout'
+
+/** Codes such as `T-009` have no reliable order, so text counts on from the latest one. */
+const readHighest = async (
+  layer: FeatureLayer,
+  field: FieldDefinition
+): Promise<[string, FieldValue]> => {
+  const db = await layerDatabase(layer)
+  const { id } = field
+  const [row] = await db.scan(
+    field.type === 'string'
+      ? `SELECT ${id} AS value FROM ${FEATURE_TABLE} WHERE ${id} <> '' ORDER BY ${ID_COLUMN} DESC LIMIT 1`
+      : `SELECT ${exactSql(`max(${id})`)} AS value FROM ${FEATURE_TABLE}`
+  )
+  return [id, decodeValue(field, row?.value)]
+}
+
+/** What a new form of this layer starts with. */
+export const readDefaults = async (layer: FeatureLayer): Promise<Entries> => {
+  const counted = formFields(layer.table).filter(
+    ({ question }) => question.defaultKind === 'next'
+  )
+  const [[latest], highest] = await Promise.all([
+    listObservations(layer, { limit: 1 }),
+    Promise.all(counted.map(({ field }) => readHighest(layer, field)))
+  ])
+  return defaultEntries(layer.table, {
+    now: new Date(),
+    collectorName: readSettings().collectorName,
+    last: latest?.props ?? {},
+    highest: Object.fromEntries(highest)
+  })
+}

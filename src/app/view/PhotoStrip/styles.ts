@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native'
+
+import { type Colors, radius } from '/app/theme'
+
+export const makeStyles = (colors: Colors) =>
+  StyleSheet.create({
+    frame: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      borderRadius: radius.list,
+      backgroundColor: colors.muted
+    },
+    image: { width: '100%', height: '100%' },
+    viewer: { margin: 0 },
+    stage: { flex: 1, backgroundColor: colors.ground }
+  })
