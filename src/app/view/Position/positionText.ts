@@ -1,10 +1,12 @@
 import { formatDistanceStrict } from 'date-fns'
 
 import type { Observation } from '/app/domain/collecting/models/Observation'
+import { entryText } from '/app/domain/collecting/services/formatValue'
 import { meetsLimit } from '/app/domain/position/services/freshness'
 import { formatLength, type UnitSystem } from '/geo/measure'
 import { t } from '/locales/translate'
 
+import { SHORT_UNITS } from './LengthField'
 import type { Gps } from './useGps'
 
 /** Rounded up, so that it never looks better than it is. Below a metre it keeps centimetres. */
@@ -54,15 +56,12 @@ export const methodText = (
   return accuracyM === null ? how : `${how} ${accuracyText(accuracyM, units)}`
 }
 
-const FOOT_M = 0.3048
-
 export const altitudeText = (
   { altitudeM, altitudeDatum = 'unknown' }: Observation,
   units: UnitSystem
 ): string | null => {
   if (altitudeM === undefined) return null
-  const height = t(`collecting.heights.${units}`, {
-    value: Number((altitudeM / (units === 'metric' ? 1 : FOOT_M)).toFixed(2))
-  })
+  const { symbol, metres } = SHORT_UNITS[units]
+  const height = `${entryText(Number((altitudeM / metres).toFixed(2)))} ${symbol}`
   return t(`collecting.datums.${altitudeDatum}`, { height })
 }

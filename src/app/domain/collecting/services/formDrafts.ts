@@ -5,7 +5,7 @@ import {
   type FormState
 } from '/app/domain/collecting/models/FormState'
 import { listDrafts, saveDraft } from '/app/domain/drafts/services'
-import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 
 export interface LeftForm {
   id: string
@@ -15,7 +15,7 @@ export interface LeftForm {
 }
 
 export const storeFormDraft = (
-  layer: FeatureLayer,
+  layer: LayerRef,
   { draftId, stored, positioning, parentKey, shape, entries, photos }: FormState
 ): Promise<void> => {
   const content: FormDraft = {
@@ -30,7 +30,7 @@ export const storeFormDraft = (
   return saveDraft(layer, { id: draftId, kind: FORM_DRAFT, content })
 }
 
-export const listFormDrafts = async (layer: FeatureLayer): Promise<LeftForm[]> =>
+export const listFormDrafts = async (layer: LayerRef): Promise<LeftForm[]> =>
   (await listDrafts(layer, FORM_DRAFT)).map(({ id, updatedAt, content }) => ({
     id,
     updatedAt,

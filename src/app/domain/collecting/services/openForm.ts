@@ -10,6 +10,7 @@ import {
   listFormDrafts,
   storeFormDraft
 } from '/app/domain/collecting/services/formDrafts'
+import type { FormSource } from '/app/domain/collecting/services/layerForm'
 import { readDefaults } from '/app/domain/collecting/services/readDefaults'
 import type { Feature } from '/app/domain/features/models/Feature'
 import { readFeature } from '/app/domain/features/services'
@@ -82,7 +83,7 @@ export const openForm = async (
 }
 
 /** The first touch fixes the place and time of a form that was waiting for the next thing. */
-export const beginForm = (layer: FeatureLayer, state: FormState): FormState => {
+export const beginForm = (source: FormSource, state: FormState): FormState => {
   if (state.isChanged) return state
   const { positioning, entries } = state
   return {
@@ -91,7 +92,7 @@ export const beginForm = (layer: FeatureLayer, state: FormState): FormState => {
     positioning: positioning && holdPosition(positioning),
     entries:
       positioning?.mode === 'following'
-        ? { ...entries, ...momentEntries(layer.table, new Date()) }
+        ? { ...entries, ...momentEntries(source, new Date()) }
         : entries
   }
 }

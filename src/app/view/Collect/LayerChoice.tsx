@@ -1,0 +1,61 @@
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { FAMILY_ICONS } from '/app/view/Observations/familyIcons'
+import { t } from '/locales/translate'
+import { Button } from '/ui/Button'
+import { EmptyState } from '/ui/EmptyState'
+import { List, ListItem } from '/ui/List'
+import { Sheet } from '/ui/Sheet'
+
+interface LayerChoiceProps {
+  title: string
+  emptyTitle: string
+  layers: FeatureLayer[]
+  onChoose: (layer: FeatureLayer) => void
+  onNewLayer: () => void
+}
+
+export const LayerChoice = ({
+  title,
+  emptyTitle,
+  layers,
+  onChoose,
+  onNewLayer
+}: LayerChoiceProps): ReactElement => (
+  <Sheet
+    title={title}
+    subtitle={layers.length > 0 ? t('collecting.collect.choose') : undefined}
+    footer={
+      <Button
+        grow
+        variant={layers.length > 0 ? 'secondary' : 'primary'}
+        icon={Plus}
+        label={t('collecting.newLayer.title')}
+        onPress={onNewLayer}
+      />
+    }
+  >
+    {layers.length === 0 ? (
+      <EmptyState
+        icon={MapPinPlus}
+        title={emptyTitle}
+        message={t('collecting.collect.emptyMessage')}
+      />
+    ) : (
+      <List>
+        {layers.map(layer => (
+          <ListItem
+            key={layer.id}
+            icon={FAMILY_ICONS[layer.table.geometryFamily]}
+            title={layer.name}
+            subtitle={t('collecting.collect.features', { count: layer.table.featureCount })}
+            onPress={() => onChoose(layer)}
+          />
+        ))}
+      </List>
+    )}
+  </Sheet>
+)
