@@ -23,7 +23,7 @@ export const CollectPanel = ({
         emptyTitle={t('collecting.collect.emptyTitle')}
         layers={layers}
         onChoose={choose}
-        onNewLayer={() => panels.replace('newLayer', { then: 'collect' })}
+        onNewLayer={() => panels.replace('newLayer', { next: 'collect' })}
       />
     )
   }

@@ -10,7 +10,7 @@ import {
   startPositioning
 } from '/app/domain/position/services/positioning'
 import { useSettings } from '/app/view/data'
-import { useMapSources } from '/app/view/Map/stage'
+import { useMapInsets, useMapSources } from '/app/view/Map/stage'
 import { markerSource } from '/app/view/Position/markerSource'
 import { useCloseUp } from '/app/view/Position/useCloseUp'
 import { type Gps, useGps } from '/app/view/Position/useGps'
@@ -56,7 +56,8 @@ export const usePosition = (
   const showCapture = useEffectEvent(() => {
     if (capture && !isPlacing) closeUp(capture.lonLat)
   })
-  useEffect(() => showCapture(), [capture])
+  const { bottom, left } = useMapInsets()
+  useEffect(() => showCapture(), [capture, bottom, left])
 
   useMapSources(
     'tools',

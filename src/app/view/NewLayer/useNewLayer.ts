@@ -41,11 +41,11 @@ const confirmLoss = (): Promise<boolean> =>
     danger: true
   })
 
-export const useNewLayer = ({ then }: CollectingPanels['newLayer']): NewLayer => {
+export const useNewLayer = ({ next }: CollectingPanels['newLayer']): NewLayer => {
   const { project } = useOpenProject()
   const panels = usePanels()
   const task = useTask()
-  const first = then === 'recordTrack' ? 'paths' : 'notes'
+  const first = next === 'recordTrack' ? 'paths' : 'notes'
   const [template, setTemplate] = useState<TemplateName>(first)
   const [changes, setChanges] = useState<Partial<LayerPlan>>({})
   const [space, setSpace] = useState({ crs: WGS84, hasZ: false })
@@ -61,20 +61,20 @@ export const useNewLayer = ({ then }: CollectingPanels['newLayer']): NewLayer =>
     // The next panel looks for the layer at once.
     await queryClient.refetchQueries({ queryKey: ['layers', project.id] })
     toast(t('collecting.newLayer.created', { name }), {
-      action: then
+      action: next
         ? undefined
         : {
             label: t('collecting.designer.open'),
             onPress: () => openScreen('formDesigner', { projectId: project.id, layerId })
           }
     })
-    if (then) panels.replace(then, { layerId })
+    if (next) panels.replace(next, { layerId })
     else panels.close()
   }
 
-  const chooseTemplate = async (next: TemplateName): Promise<void> => {
+  const chooseTemplate = async (chosen: TemplateName): Promise<void> => {
     if (changes.fields && !(await confirmLoss())) return
-    setTemplate(next)
+    setTemplate(chosen)
     setChanges(changes.name ? { name: changes.name } : {})
   }
 
@@ -84,7 +84,7 @@ export const useNewLayer = ({ then }: CollectingPanels['newLayer']): NewLayer =>
     space,
     nameError: wasTried && !hasName ? t('collecting.errors.required') : null,
     task,
-    chooseTemplate: next => void chooseTemplate(next),
+    chooseTemplate: chosen => void chooseTemplate(chosen),
     change: more => setChanges({ ...changes, ...more }),
     setSpace,
     create: () => void task.run(create)

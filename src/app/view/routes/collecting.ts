@@ -1,5 +1,6 @@
 import type { Geometry, LonLat } from '/geo/types'
 
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface CollectingPanels {
@@ -13,14 +14,22 @@ export interface CollectingPanels {
     parentKey?: string
     draftId?: string
   }
-  newLayer: Record<never, never>
+  /** `next` opens with the new layer. */
+  newLayer: { next?: 'collect' | 'recordTrack' }
   observations: Record<never, never>
   recordTrack: { layerId?: string }
-  goTo: { target: LonLat; name?: string }
+  /** Without a target, it asks for coordinates. */
+  goTo: { target?: LonLat; name?: string }
 }
 
 export interface CollectingScreens {
   formDesigner: { projectId: string; layerId: string }
+  formItem: { projectId: string; layerId: string; id: string }
 }
 
-export const collectingRoutes: Routes<CollectingPanels, CollectingScreens> = {}
+export const collectingRoutes: Routes<CollectingPanels, CollectingScreens> = {
+panels: {collect: lazyView(() => import('/app/view/Collect'), 'CollectPanel'), featureForm: lazyView(() => import('/app/view/FeatureForm'), 'FeatureFormPanel'), newLayer: lazyView(() => import('/app/view/NewLayer'), 'NewLayerPanel'), observations: lazyView(() => import('/app/view/Observations'), 'ObservationsPanel'), recordTrack: lazyView(() => import('/app/view/Track'), 'RecordTrackPanel'), goTo: lazyView(() => import('/app/view/GoTo'), 'GoToPanel')},
+screens: {formDesigner: lazyView(() => import('/app/view/FormDesigner'), 'FormDesignerScreen'), formItem: lazyView(() => import('/app/view/FormItem'), 'FormItemScreen')},
+mapCompanions: [lazyView(() => import('/app/view/Track/TrackCompanion'), 'TrackCompanion'), lazyView(() => import('/app/view/DraftOffer'), 'DraftOffer')],
+settingsSections: [lazyView(() => import('/app/view/Position/AntennaSettings'), 'AntennaSettings')]
+}

@@ -1,4 +1,4 @@
-import { listObservations } from '/app/domain/features/services'
+import { newestObservations } from '/app/domain/collecting/services/projectObservations'
 import {
   type FeatureLayer,
   isFeatureLayer,
@@ -39,10 +39,6 @@ export const usualLayerId = async (
       : layers.find(({ projectId, id }) => chosenLayers.get(projectId) === id)
   if (known) return known.id
 
-  const [latest] = (
-    await Promise.all(layers.map(one => listObservations(one, { limit: 1 })))
-  )
-    .flat()
-    .sort((a, b) => String(b.createdAt).localeCompare(String(a.createdAt)))
-  return latest?.layerId ?? null
+  const [latest] = await newestObservations(layers, 1)
+  return latest?.layer.id ?? null
 }

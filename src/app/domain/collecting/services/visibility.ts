@@ -4,7 +4,8 @@ import { splitChoices } from '/app/domain/collecting/services/choices'
 import {
   formFields,
   formOf,
-  type FormSource
+  type FormSource,
+  itemId
 } from '/app/domain/collecting/services/layerForm'
 import { parseValue } from '/app/domain/collecting/services/parseValue'
 import type { FieldValue } from '/geo/fields'
@@ -21,7 +22,7 @@ const holds = (
   if (operator === 'is' || operator === 'isNot') {
     const matches =
       question.widget === 'multiChoice'
-        ? splitChoices(value).includes(String(wanted))
+        ? splitChoices(wanted).some(one => splitChoices(value).includes(one))
         : value === wanted
     return matches === (operator === 'is')
   }
@@ -52,4 +53,13 @@ export const visibleItems = (
     if (!shown) hidden.add(item.fieldId)
     return shown
   })
+}
+
+/** The fields that an item may depend on: those above it, so that no two can hide each other. */
+export const conditionFields = (source: FormSource, item: FormItem): FormField[] => {
+  const ids = formOf(source).items.map(itemId)
+  const above = ids.slice(0, ids.indexOf(itemId(item)))
+  return formFields(source).filter(
+    ({ field }) => above.includes(field.id) || field.id === item.showIf?.fieldId
+  )
 }

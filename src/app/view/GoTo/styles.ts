@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native'
+
+import { type Colors, radius } from '/app/theme'
+
+export const makeStyles = (colors: Colors) =>
+  StyleSheet.create({
+    dial: {
+      width: 72,
+      height: 72,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.pill,
+      backgroundColor: colors.primarySoft
+    },
+    arrived: { backgroundColor: colors.successSoft }
+  })
