@@ -51,7 +51,9 @@ export const LayerChoice = ({
             key={layer.id}
             icon={FAMILY_ICONS[layer.table.geometryFamily]}
             title={layer.name}
-            subtitle={t('collecting.collect.features', { count: layer.table.featureCount })}
+            subtitle={t('collecting.collect.features', {
+              count: layer.table.featureCount
+            })}
             onPress={() => onChoose(layer)}
           />
         ))}

@@ -33,6 +33,10 @@ export const CollectPanel = ({
   return geometryFamily === 'line' || geometryFamily === 'polygon' ? (
     <ShapeChoice layer={layer} onChangeLayer={changeLayer} />
   ) : (
-    <FeatureFormPanel key={layer.id} layerId={layer.id} onChangeLayer={changeLayer} />
+    <FeatureFormPanel
+      key={layer.id}
+      layerId={layer.id}
+      onChangeLayer={changeLayer}
+    />
   )
 }

@@ -25,7 +25,11 @@ export const DraftList = (): ReactElement | null => {
             subtitle={workDetail(work)}
             onPress={canResume(work) ? () => resume(work) : undefined}
             trailing={
-              <IconButton icon={Trash} label={t('common.discard')} onPress={() => discard(work)} />
+              <IconButton
+                icon={Trash}
+                label={t('common.discard')}
+                onPress={() => discard(work)}
+              />
             }
           />
         ))}

@@ -24,13 +24,21 @@ const Offer = (): ReactElement | null => {
           onPress={() => panels.open('observations', {})}
         />
       )}
-      <Button variant="text" label={t('common.discard')} onPress={() => discard(work)} />
+      <Button
+        variant="text"
+        label={t('common.discard')}
+        onPress={() => discard(work)}
+      />
       {canResume(work) && (
-        <Button label={t('collecting.drafts.resume')} onPress={() => resume(work)} />
+        <Button
+          label={t('collecting.drafts.resume')}
+          onPress={() => resume(work)}
+        />
       )}
     </Notice>
   )
 }
 
 /** Offers back the newest unsaved work, whenever the map has nothing else open. */
-export const DraftOffer = (): ReactElement | null => (useHasPanel() ? null : <Offer />)
+export const DraftOffer = (): ReactElement | null =>
+  useHasPanel() ? null : <Offer />

@@ -19,10 +19,14 @@ interface LeftWorkView {
 }
 
 export const workTitle = ({ track, layer }: LeftWork): string =>
-  t(track ? 'collecting.drafts.track' : 'collecting.drafts.form', { name: layer.name })
+  t(track ? 'collecting.drafts.track' : 'collecting.drafts.form', {
+    name: layer.name
+  })
 
 export const workDetail = ({ state, updatedAt }: LeftWork): string =>
-  t(`collecting.drafts.states.${state}`, { time: formatValue('datetime', updatedAt) })
+  t(`collecting.drafts.states.${state}`, {
+    time: formatValue('datetime', updatedAt)
+  })
 
 const discard = async (work: LeftWork): Promise<void> => {
   const agreed = await confirm({
@@ -38,14 +42,18 @@ export const useLeftWork = (): LeftWorkView => {
   const panels = usePanels()
   const { id: projectId } = useOpenProject().project
   const recordingId = useRecording()?.track.id
-  const { data = [] } = useProjectQuery('drafts', projectId, ['left', recordingId], () =>
-    listLeftWork(projectId, recordingId !== undefined)
+  const { data = [] } = useProjectQuery(
+    'drafts',
+    projectId,
+    ['left', recordingId],
+    () => listLeftWork(projectId, recordingId !== undefined)
   )
 
   return {
     items: data,
     resume: ({ id, layer, track }) => {
-      if (!track) return panels.open('featureForm', { layerId: layer.id, draftId: id })
+      if (!track)
+        return panels.open('featureForm', { layerId: layer.id, draftId: id })
       loadRecording(track)
       panels.open('recordTrack', {})
     },

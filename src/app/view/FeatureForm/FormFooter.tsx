@@ -37,7 +37,11 @@ export const FormFooter = ({
       {error && (
         <Notice
           tone="error"
-          title={t(saving.error ? 'collecting.form.failed' : 'collecting.form.draftFailed')}
+          title={t(
+            saving.error
+              ? 'collecting.form.failed'
+              : 'collecting.form.draftFailed'
+          )}
           message={error}
         />
       )}

@@ -34,7 +34,9 @@ export const FormSheet = ({
   return (
     <Sheet
       title={
-        state.stored ? t('collecting.form.editTitle', { name: layer.name }) : layer.name
+        state.stored
+          ? t('collecting.form.editTitle', { name: layer.name })
+          : layer.name
       }
       scrollRef={scroll.scrollRef}
       actions={
@@ -56,7 +58,11 @@ export const FormSheet = ({
         />
       }
     >
-      <View ref={scroll.contentRef} collapsable={false} style={{ gap: space.m }}>
+      <View
+        ref={scroll.contentRef}
+        collapsable={false}
+        style={{ gap: space.m }}
+      >
         {state.positioning && (
           <PositionCard
             position={position}

@@ -57,7 +57,9 @@ export const OffsetDialog = ({
       <NumberField
         label={t('collecting.offset.bearing')}
         hint={t('collecting.offset.bearingHint')}
-        error={wasTried && !isBearing ? t('collecting.offset.bearingHint') : null}
+        error={
+          wasTried && !isBearing ? t('collecting.offset.bearingHint') : null
+        }
         min={0}
         value={bearing}
         onChange={setBearing}

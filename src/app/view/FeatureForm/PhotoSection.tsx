@@ -25,7 +25,10 @@ export const PhotoSection = ({
     <Row>
       <Stack grow gap="none">
         <Text variant="label">
-          {t('collecting.photos.count', { taken: names.length, max: MAX_PHOTOS })}
+          {t('collecting.photos.count', {
+            taken: names.length,
+            max: MAX_PHOTOS
+          })}
         </Text>
         {!hasCamera && (
           <Text variant="small" color="textSecondary">
@@ -43,7 +46,11 @@ export const PhotoSection = ({
     <PhotoStrip projectId={projectId} names={names} onRemove={remove} />
     {isBusy && <Progress label={t('collecting.photos.adding')} />}
     {error && (
-      <Notice tone="error" title={t('collecting.photos.failed')} message={error} />
+      <Notice
+        tone="error"
+        title={t('collecting.photos.failed')}
+        message={error}
+      />
     )}
   </Stack>
 )

@@ -2,7 +2,12 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react'
 
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
 import { Crosshair } from '/app/view/EditShape/Crosshair'
-import { useMap, useMapOverlay, useMapPress, useViewport } from '/app/view/Map/stage'
+import {
+  useMap,
+  useMapOverlay,
+  useMapPress,
+  useViewport
+} from '/app/view/Map/stage'
 import { useCloseUp } from '/app/view/Position/useCloseUp'
 import { formatCoordinates } from '/geo/coordinates'
 import { wrapLongitude } from '/geo/geometry/longitude'
@@ -20,12 +25,19 @@ const CROSSHAIR = <Crosshair />
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
 
 /** The map moves under a crosshair, so that no finger hides the spot. */
-export const PlaceBar = ({ position }: { position: Position }): ReactElement => {
+export const PlaceBar = ({
+  position
+}: {
+  position: Position
+}): ReactElement => {
   const map = useMap()
   const closeUp = useCloseUp()
   const format = useCoordinateFormat()
   const camera = useViewport({ live: true })?.camera
-  const centre: LonLat | undefined = camera && [wrapLongitude(camera.lon), camera.lat]
+  const centre: LonLat | undefined = camera && [
+    wrapLongitude(camera.lon),
+    camera.lat
+  ]
 
   useMapOverlay(CROSSHAIR)
   useMapPress(({ lonLat: [lon, lat] }) =>

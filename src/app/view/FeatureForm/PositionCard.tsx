@@ -46,7 +46,11 @@ export const PositionCard = ({
     <View
       role="group"
       aria-label={t('collecting.position.title')}
-      style={[styles.card, !capture && styles.waiting, isMissing && styles.missing]}
+      style={[
+        styles.card,
+        !capture && styles.waiting,
+        isMissing && styles.missing
+      ]}
     >
       <Touchable
         aria-expanded={isOpen || !capture}
@@ -61,7 +65,9 @@ export const PositionCard = ({
         <Stack grow gap="none">
           <Text variant="strong">{positionTitle(position, units)}</Text>
           {capture && (
-            <Text variant="small">{formatCoordinates(capture.lonLat, format)}</Text>
+            <Text variant="small">
+              {formatCoordinates(capture.lonLat, format)}
+            </Text>
           )}
           {altitude && <Text variant="small">{altitude}</Text>}
           <Text variant="small" color="textSecondary">

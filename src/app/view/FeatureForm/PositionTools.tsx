@@ -28,7 +28,10 @@ export const PositionTools = ({
     return (
       <>
         <Progress
-          label={t('collecting.position.averaging', { taken, total: AVERAGE_FIXES })}
+          label={t('collecting.position.averaging', {
+            taken,
+            total: AVERAGE_FIXES
+          })}
           fraction={taken / AVERAGE_FIXES}
         />
         <Chip

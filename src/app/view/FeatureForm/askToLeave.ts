@@ -13,6 +13,11 @@ export const askToLeave = async (): Promise<Leaving> =>
     options: [
       { value: 'stay', icon: Pencil, title: t('collecting.leave.stay') },
       { value: 'keep', icon: Archive, title: t('collecting.leave.keep') },
-      { value: 'discard', icon: Trash, title: t('common.discard'), danger: true }
+      {
+        value: 'discard',
+        icon: Trash,
+        title: t('common.discard'),
+        danger: true
+      }
     ]
   })) ?? 'stay'

@@ -15,12 +15,13 @@ import { FormSheet, type FormSheetProps } from './FormSheet'
 export const FeatureFormPanel = ({
   layerId,
   geometry,
+  observation = unmeasured('manual'),
   onChangeLayer,
   ...request
 }: CollectingPanels['featureForm'] &
   Pick<FormSheetProps, 'onChangeLayer'>): ReactElement => {
   const layer = useFeatureLayer(layerId)
-  const shape = geometry && { geometry, observation: unmeasured('manual') }
+  const shape = geometry && { geometry, observation }
   // Read once: from then on the form's own state leads.
   const { data: opened, error } = useQuery({
     queryKey: ['form', useId(), layerId],
@@ -28,11 +29,17 @@ export const FeatureFormPanel = ({
   })
 
   if (layer && opened) {
-    return <FormSheet layer={layer} opened={opened} onChangeLayer={onChangeLayer} />
+    return (
+      <FormSheet layer={layer} opened={opened} onChangeLayer={onChangeLayer} />
+    )
   }
   return (
     <Sheet title={layer?.name ?? t('collecting.collect.title')}>
-      {error ? <Notice tone="error" message={errorText(error)} /> : <Progress />}
+      {error ? (
+        <Notice tone="error" message={errorText(error)} />
+      ) : (
+        <Progress />
+      )}
     </Sheet>
   )
 }

@@ -9,7 +9,11 @@ export const positionTitle = (
   units: UnitSystem
 ): string => {
   if (!capture) {
-    return t(gps.fault === 'denied' ? 'collecting.methods.none' : 'collecting.position.waiting')
+    return t(
+      gps.fault === 'denied'
+        ? 'collecting.methods.none'
+        : 'collecting.position.waiting'
+    )
   }
   const method = methodText(capture.observation, units)
   return positioning?.mode === 'following'

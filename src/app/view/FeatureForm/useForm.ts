@@ -39,14 +39,17 @@ export const useForm = (layer: FeatureLayer, opened: FormState): FormView => {
   useMapSources(
     'tools',
     useMemo(() => {
-      const shape = geometry && mapPositions(geometry, transformFor(crs).toWgs84)
+      const shape =
+        geometry && mapPositions(geometry, transformFor(crs).toWgs84)
       return shape ? [markerSource('form-shape', [shape])] : []
     }, [geometry, crs])
   )
 
   const setEntry = useCallback<FormView['setEntry']>(
     (fieldId, entry) =>
-      void edit(({ entries }) => ({ entries: { ...entries, [fieldId]: entry } })),
+      void edit(({ entries }) => ({
+        entries: { ...entries, [fieldId]: entry }
+      })),
     [edit]
   )
 

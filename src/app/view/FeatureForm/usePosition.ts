@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 
 import type { Capture, Offset } from '/app/domain/position/models/Capture'
-import { captureByHand, captureFix } from '/app/domain/position/services/capture'
+import {
+  captureByHand,
+  captureFix
+} from '/app/domain/position/services/capture'
 import { meetsLimit } from '/app/domain/position/services/freshness'
 import {
   followFix,
@@ -64,7 +67,11 @@ export const usePosition = (
     useMemo(
       () =>
         capture
-          ? [markerSource('capture', [{ type: 'Point', coordinates: capture.lonLat }])]
+          ? [
+              markerSource('capture', [
+                { type: 'Point', coordinates: capture.lonLat }
+              ])
+            ]
           : [],
       [capture]
     )
@@ -86,12 +93,20 @@ export const usePosition = (
     takeFix: () =>
       change(before =>
         fix
-          ? startPositioning('held', captureFix(fix, antennaHeightM), before.offset)
+          ? startPositioning(
+              'held',
+              captureFix(fix, antennaHeightM),
+              before.offset
+            )
           : before
       ),
     average: () =>
       change(before =>
-        followFix({ ...before, mode: 'averaging', samples: [] }, fix, antennaHeightM)
+        followFix(
+          { ...before, mode: 'averaging', samples: [] },
+          fix,
+          antennaHeightM
+        )
       ),
     stopAveraging: () => change(before => ({ ...before, mode: 'held' })),
     place: lonLat => {

@@ -68,7 +68,11 @@ export const useSaving = (
   }
 
   const isComplete = (): boolean => {
-    const { errors } = checkForm(layer.table, state.entries, state.stored?.props)
+    const { errors } = checkForm(
+      layer.table,
+      state.entries,
+      state.stored?.props
+    )
     const [first] = Object.keys(errors)
     if (first) scroll.showItem(first)
     return !first

@@ -7,10 +7,19 @@ import { FormItems } from '/app/view/FeatureForm/FormItems'
 import { t } from '/locales/translate'
 import { Notice } from '/ui/Notice'
 
-export const FormPreview = ({ source }: { source: FormSource }): ReactElement => {
+export const FormPreview = ({
+  source
+}: {
+  source: FormSource
+}): ReactElement => {
   const { collectorName } = useSettings()
   const [entries, setEntries] = useState(() =>
-    defaultEntries(source, { now: new Date(), collectorName, last: {}, highest: {} })
+    defaultEntries(source, {
+      now: new Date(),
+      collectorName,
+      last: {},
+      highest: {}
+    })
   )
   return (
     <>
@@ -19,7 +28,9 @@ export const FormPreview = ({ source }: { source: FormSource }): ReactElement =>
         source={source}
         entries={entries}
         showsAllErrors={false}
-        onChange={(fieldId, entry) => setEntries({ ...entries, [fieldId]: entry })}
+        onChange={(fieldId, entry) =>
+          setEntries({ ...entries, [fieldId]: entry })
+        }
       />
     </>
   )

@@ -27,11 +27,15 @@ export const ItemList = ({ layer }: { layer: FeatureLayer }): ReactElement => {
     <List>
       {items.map((item, index) => {
         const id = itemId(item)
-        const name = item.label || layer.table.fields.find(field => field.id === id)?.name
+        const name =
+          item.label || layer.table.fields.find(field => field.id === id)?.name
         const mover = (step: 1 | -1): ReactElement => (
           <IconButton
             icon={step < 0 ? ArrowUp : ArrowDown}
-            label={t(step < 0 ? 'collecting.designer.up' : 'collecting.designer.down', { name })}
+            label={t(
+              step < 0 ? 'collecting.designer.up' : 'collecting.designer.down',
+              { name }
+            )}
             disabled={!items[index + step]}
             onPress={() => void moveItem(layer, id, step).catch(toastError)}
           />
@@ -43,7 +47,11 @@ export const ItemList = ({ layer }: { layer: FeatureLayer }): ReactElement => {
             title={name ?? ''}
             subtitle={itemSummary(item)}
             onPress={() =>
-              openScreen('formItem', { projectId: layer.projectId, layerId: layer.id, id })
+              openScreen('formItem', {
+                projectId: layer.projectId,
+                layerId: layer.id,
+                id
+              })
             }
             trailing={
               <Row gap="none">

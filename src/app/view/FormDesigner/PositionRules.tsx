@@ -10,7 +10,11 @@ import { Section } from '/ui/Section'
 import { Switch } from '/ui/Switch'
 import { toastError } from '/ui/Toast'
 
-export const PositionRules = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+export const PositionRules = ({
+  layer
+}: {
+  layer: FeatureLayer
+}): ReactElement => {
   const { form } = layer.table
   const [limitM, setLimitM] = useState(form?.accuracyLimitM ?? null)
   const change = (rules: Partial<Form>): void =>

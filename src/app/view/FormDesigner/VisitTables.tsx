@@ -27,7 +27,11 @@ const addTable = async (parent: FeatureLayer): Promise<void> => {
   if (name) design(await createChildTable(parent, visitsPlan(name)))
 }
 
-export const VisitTables = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+export const VisitTables = ({
+  layer
+}: {
+  layer: FeatureLayer
+}): ReactElement => {
   const { data: layers = [] } = useLayers(layer.projectId)
   return (
     <Section title={t('collecting.visits.title')}>

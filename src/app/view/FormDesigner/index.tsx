@@ -1,7 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { type ReactElement, useState } from 'react'
 
-import { addPlannedField, addSection } from '/app/domain/collecting/services/designForm'
+import {
+  addPlannedField,
+  addSection
+} from '/app/domain/collecting/services/designForm'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useLayer } from '/app/view/data'
 import { goBack } from '/app/view/navigation'
@@ -68,7 +71,10 @@ export const FormDesignerScreen = ({
       <Segmented
         tabs
         label={t('collecting.designer.title')}
-        options={TABS.map(value => ({ value, label: t(`collecting.designer.tabs.${value}`) }))}
+        options={TABS.map(value => ({
+          value,
+          label: t(`collecting.designer.tabs.${value}`)
+        }))}
         value={tab}
         onChange={setTab}
       />
@@ -77,12 +83,16 @@ export const FormDesignerScreen = ({
       {designed && (
         <>
           <ItemList layer={designed} />
-          {designed.table.geometryFamily !== 'none' && <PositionRules layer={designed} />}
+          {designed.table.geometryFamily !== 'none' && (
+            <PositionRules layer={designed} />
+          )}
           {!designed.table.parentLayerId && <VisitTables layer={designed} />}
           {isAdding && (
             <NewFieldDialog
               others={designed.table.fields}
-              onAdd={plan => void addPlannedField(designed, plan).catch(toastError)}
+              onAdd={plan =>
+                void addPlannedField(designed, plan).catch(toastError)
+              }
               onClose={() => setAdding(false)}
             />
           )}

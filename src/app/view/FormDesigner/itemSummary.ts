@@ -9,7 +9,8 @@ export const itemSummary = (item: FormItem): string =>
       : [
           t(`collecting.widgetNames.${item.widget}`),
           item.required && t('collecting.designer.required'),
-          item.defaultKind !== 'none' && t(`collecting.defaults.${item.defaultKind}`)
+          item.defaultKind !== 'none' &&
+            t(`collecting.defaults.${item.defaultKind}`)
         ]),
     item.showIf && t('collecting.designer.conditional')
   ]

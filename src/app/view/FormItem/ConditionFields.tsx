@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react'
 
-import { type Condition, type FormItem, OPERATORS } from '/app/domain/collecting/models/Form'
+import {
+  type Condition,
+  type FormItem,
+  OPERATORS
+} from '/app/domain/collecting/models/Form'
 import { conditionFields } from '/app/domain/collecting/services/visibility'
-import { type FormSource, labelOf } from '/app/domain/collecting/services/layerForm'
+import {
+  type FormSource,
+  labelOf
+} from '/app/domain/collecting/services/layerForm'
 import { parseValue } from '/app/domain/collecting/services/parseValue'
 import { ChipGroup } from '/app/view/FieldInput/ChipGroup'
 import { messageText, t } from '/locales/translate'
@@ -28,7 +35,8 @@ export const ConditionFields = ({
   const candidates = conditionFields(source, item)
   const other = candidates.find(({ field }) => field.id === showIf?.fieldId)
   const isOrdered = ORDERED_TYPES.includes(other?.field.type ?? '')
-  const error = other && parseValue(other.field.type, showIf?.value ?? null).error
+  const error =
+    other && parseValue(other.field.type, showIf?.value ?? null).error
 
   return (
     <>
@@ -37,16 +45,22 @@ export const ConditionFields = ({
         hint={showIf ? undefined : t('collecting.designer.showIfHint')}
         options={[
           { value: '', label: t('collecting.designer.always') },
-          ...candidates.map(one => ({ value: one.field.id, label: labelOf(one) }))
+          ...candidates.map(one => ({
+            value: one.field.id,
+            label: labelOf(one)
+          }))
         ]}
         value={showIf?.fieldId ?? ''}
-        onChange={fieldId => onChange(fieldId ? { fieldId, operator: 'is', value: null } : null)}
+        onChange={fieldId =>
+          onChange(fieldId ? { fieldId, operator: 'is', value: null } : null)
+        }
       />
       {showIf && other && (
         <>
           <ChipGroup role="radiogroup" label={labelOf(other)}>
             {OPERATORS.filter(
-              operator => isOrdered || (operator !== 'above' && operator !== 'below')
+              operator =>
+                isOrdered || (operator !== 'above' && operator !== 'below')
             ).map(operator => (
               <Chip
                 key={operator}

@@ -37,7 +37,8 @@ export const QuestionFields = ({
   const { collectorName } = useSettings()
   const [choiceText, setChoiceText] = useState(question.choices.join('\n'))
   const { widget, defaultKind } = question
-  const change = (changes: Partial<Question>): void => onChange({ ...question, ...changes })
+  const change = (changes: Partial<Question>): void =>
+    onChange({ ...question, ...changes })
   const errorOf = (key: keyof QuestionProblems): string | undefined =>
     problems[key] && messageText(problems[key])
   const lacksName = defaultKind === 'collector' && !collectorName

@@ -26,7 +26,10 @@ interface EditorProps {
 }
 
 const Editor = ({ layer, stored }: EditorProps): ReactElement => {
-  const { item, field, problems, task, setItem, save, remove } = useFormItem(layer, stored)
+  const { item, field, problems, task, setItem, save, remove } = useFormItem(
+    layer,
+    stored
+  )
   const problem = Object.values(problems).find(Boolean)
   const error = task.error ?? (problem && t('collecting.designer.fixFirst'))
 
@@ -38,7 +41,11 @@ const Editor = ({ layer, stored }: EditorProps): ReactElement => {
       actions={
         <IconButton
           icon={Trash}
-          label={t(field ? 'collecting.designer.deleteField' : 'collecting.designer.removeSection')}
+          label={t(
+            field
+              ? 'collecting.designer.deleteField'
+              : 'collecting.designer.removeSection'
+          )}
           onPress={remove}
         />
       }
@@ -50,13 +57,22 @@ const Editor = ({ layer, stored }: EditorProps): ReactElement => {
       }
     >
       <TextField
-        label={t(field ? 'collecting.designer.label' : 'collecting.designer.sectionTitle')}
+        label={t(
+          field
+            ? 'collecting.designer.label'
+            : 'collecting.designer.sectionTitle'
+        )}
         placeholder={field?.name}
         value={item.label}
         onChangeText={label => setItem({ ...item, label })}
       />
       {field && item.kind === 'field' && (
-        <QuestionFields field={field} question={item} problems={problems} onChange={setItem} />
+        <QuestionFields
+          field={field}
+          question={item}
+          problems={problems}
+          onChange={setItem}
+        />
       )}
       <ConditionFields
         source={layer.table}
@@ -76,7 +92,9 @@ export const FormItemScreen = ({
   const layer = useLayer(projectId, layerId)
   // As it was on opening: the editor outlives its deletion.
   const [stored, setStored] = useState<FormItem>()
-  const found = stored ?? (layer && formOf(layer.table).items.find(item => itemId(item) === id))
+  const found =
+    stored ??
+    (layer && formOf(layer.table).items.find(item => itemId(item) === id))
   if (found !== stored) setStored(found)
 
   return layer && stored ? (

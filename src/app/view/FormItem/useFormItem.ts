@@ -6,7 +6,10 @@ import {
   type QuestionProblems,
   questionProblems
 } from '/app/domain/collecting/services/checkQuestion'
-import { removeSection, saveItem } from '/app/domain/collecting/services/designForm'
+import {
+  removeSection,
+  saveItem
+} from '/app/domain/collecting/services/designForm'
 import { itemId } from '/app/domain/collecting/services/layerForm'
 import { deleteField } from '/app/domain/features/services'
 import type { FeatureLayer, Field } from '/app/domain/layers/models/Layer'
@@ -26,15 +29,22 @@ interface FormItemEditor {
   remove: () => void
 }
 
-export const useFormItem = (layer: FeatureLayer, stored: FormItem): FormItemEditor => {
+export const useFormItem = (
+  layer: FeatureLayer,
+  stored: FormItem
+): FormItemEditor => {
   const navigation = useNavigation()
   const task = useTask()
   const [item, setItem] = useState(stored)
-  const [field] = useState(layer.table.fields.find(({ id }) => id === itemId(stored)))
+  const [field] = useState(
+    layer.table.fields.find(({ id }) => id === itemId(stored))
+  )
   const [wasTried, setTried] = useState(false)
   const [isDone, setDone] = useState(false)
   const problems =
-    field && item.kind === 'field' ? questionProblems({ field, question: item }) : {}
+    field && item.kind === 'field'
+      ? questionProblems({ field, question: item })
+      : {}
 
   usePreventRemove(item !== stored && !isDone, ({ data }) => {
     void confirm({

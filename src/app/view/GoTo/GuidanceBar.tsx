@@ -27,7 +27,10 @@ interface GuidanceBarProps {
   name: string
 }
 
-export const GuidanceBar = ({ target, name }: GuidanceBarProps): ReactElement => {
+export const GuidanceBar = ({
+  target,
+  name
+}: GuidanceBarProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const panels = usePanels()
   const { units } = useSettings()
@@ -38,7 +41,11 @@ export const GuidanceBar = ({ target, name }: GuidanceBarProps): ReactElement =>
     <Bar label={t('collecting.goTo.title')}>
       <Row gap="m">
         <View
-          style={[styles.dial, way?.isThere && styles.arrived, { transform: [{ rotate: `${turn}deg` }] }]}
+          style={[
+            styles.dial,
+            way?.isThere && styles.arrived,
+            { transform: [{ rotate: `${turn}deg` }] }
+          ]}
         >
           <Icon
             glyph={way ? (way.isThere ? Check : Navigation) : MapPinOff}
@@ -58,7 +65,10 @@ export const GuidanceBar = ({ target, name }: GuidanceBarProps): ReactElement =>
           {way && (
             <Text variant={way.isThere ? 'strong' : 'title'}>
               {t('collecting.goTo.way', {
-                distance: formatLength(Math.round(way.distanceM * 10) / 10, units),
+                distance: formatLength(
+                  Math.round(way.distanceM * 10) / 10,
+                  units
+                ),
                 bearing: Math.round(way.bearing) % 360,
                 point: t(`collecting.goTo.points.${compassPoint(way.bearing)}`)
               })}

@@ -13,12 +13,20 @@ import { Text } from '/ui/Text'
 
 import { GuidanceBar } from './GuidanceBar'
 
-export const GoToPanel = ({ target, name }: CollectingPanels['goTo']): ReactElement => {
+export const GoToPanel = ({
+  target,
+  name
+}: CollectingPanels['goTo']): ReactElement => {
   const panels = usePanels()
   const format = useCoordinateFormat()
   const [typed, setTyped] = useState<LonLat | null>(null)
   if (target) {
-    return <GuidanceBar target={target} name={name ?? formatCoordinates(target, format)} />
+    return (
+      <GuidanceBar
+        target={target}
+        name={name ?? formatCoordinates(target, format)}
+      />
+    )
   }
 
   const start = (): void => {
@@ -27,7 +35,14 @@ export const GoToPanel = ({ target, name }: CollectingPanels['goTo']): ReactElem
   return (
     <Sheet
       title={t('collecting.goTo.title')}
-      footer={<Button grow label={t('collecting.goTo.start')} disabled={!typed} onPress={start} />}
+      footer={
+        <Button
+          grow
+          label={t('collecting.goTo.start')}
+          disabled={!typed}
+          onPress={start}
+        />
+      }
     >
       <Text color="textSecondary">{t('collecting.goTo.message')}</Text>
       <CoordinateField autoFocus onChange={setTyped} onSubmit={start} />

@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 
 import { hasArrived } from '/app/domain/position/services/arrival'
-import { useMap, useMapInsets, useMapSources, useViewport } from '/app/view/Map/stage'
+import {
+  useMap,
+  useMapInsets,
+  useMapSources,
+  useViewport
+} from '/app/view/Map/stage'
 import { markerSource } from '/app/view/Position/markerSource'
 import { useCloseUp } from '/app/view/Position/useCloseUp'
 import { type Gps, useGps } from '/app/view/Position/useGps'
@@ -45,7 +50,9 @@ export const useGuidance = (target: LonLat): Guidance => {
 
   const way = fix && distanceAndBearing(fix.lonLat, target)
   const frame = useEffectEvent(() => {
-    const box = fix && wgs84Extent({ type: 'MultiPoint', coordinates: [fix.lonLat, target] })
+    const box =
+      fix &&
+      wgs84Extent({ type: 'MultiPoint', coordinates: [fix.lonLat, target] })
     if (box) map.fitBounds(box, { maxZoom: 19 })
     else closeUp(target)
   })

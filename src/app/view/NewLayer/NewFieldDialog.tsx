@@ -4,7 +4,10 @@ import { type Widget, WIDGETS } from '/app/domain/collecting/models/Form'
 import type { FieldPlan } from '/app/domain/collecting/models/Template'
 import { choicesProblem } from '/app/domain/collecting/services/checkQuestion'
 import { parseChoiceList } from '/app/domain/collecting/services/choices'
-import { hasChoices, TYPE_BY_WIDGET } from '/app/domain/collecting/services/widgets'
+import {
+  hasChoices,
+  TYPE_BY_WIDGET
+} from '/app/domain/collecting/services/widgets'
 import { checkFieldName } from '/app/domain/features/services'
 import { ChoicesField } from '/app/view/FormDesigner/ChoicesField'
 import { WidgetChips } from '/app/view/FormDesigner/WidgetChips'
@@ -37,7 +40,12 @@ export const NewFieldDialog = ({
     const choices = hasChoices(widget) ? parseChoiceList(choiceText) : []
     const problem = choicesProblem(TYPE_BY_WIDGET[widget], { widget, choices })
     try {
-      const plan = { name: checkFieldName(name, others), widget, choices, required }
+      const plan = {
+        name: checkFieldName(name, others),
+        widget,
+        choices,
+        required
+      }
       if (problem) return setErrors({ choices: messageText(problem) })
       onAdd(plan)
       onClose()
@@ -61,7 +69,11 @@ export const NewFieldDialog = ({
       />
       <WidgetChips widgets={NEW_WIDGETS} value={widget} onChange={setWidget} />
       {hasChoices(widget) && (
-        <ChoicesField text={choiceText} error={errors.choices} onChange={setChoiceText} />
+        <ChoicesField
+          text={choiceText}
+          error={errors.choices}
+          onChange={setChoiceText}
+        />
       )}
       <Switch
         label={t('collecting.designer.required')}

@@ -22,7 +22,10 @@ export const PlannedFields = ({
   onChange
 }: PlannedFieldsProps): ReactElement => {
   const [isAdding, setAdding] = useState(false)
-  const removeButton = (name: string, changes: Partial<LayerPlan>): ReactElement => (
+  const removeButton = (
+    name: string,
+    changes: Partial<LayerPlan>
+  ): ReactElement => (
     <IconButton
       icon={X}
       label={t('collecting.newLayer.remove', { name })}

@@ -21,7 +21,9 @@ import { useNewLayer } from './useNewLayer'
 
 const FAMILIES = ['point', 'line', 'polygon'] as const
 
-export const NewLayerPanel = (props: CollectingPanels['newLayer']): ReactElement => {
+export const NewLayerPanel = (
+  props: CollectingPanels['newLayer']
+): ReactElement => {
   const { template, plan, space, nameError, task, ...act } = useNewLayer(props)
   const camera = useViewport()?.camera
 
@@ -32,7 +34,11 @@ export const NewLayerPanel = (props: CollectingPanels['newLayer']): ReactElement
       footer={
         <Stack grow gap="s">
           {task.error && <Notice tone="error" message={task.error} />}
-          <Button label={t('common.create')} busy={task.running} onPress={act.create} />
+          <Button
+            label={t('common.create')}
+            busy={task.running}
+            onPress={act.create}
+          />
         </Stack>
       }
     >

@@ -41,7 +41,9 @@ const confirmLoss = (): Promise<boolean> =>
     danger: true
   })
 
-export const useNewLayer = ({ next }: CollectingPanels['newLayer']): NewLayer => {
+export const useNewLayer = ({
+  next
+}: CollectingPanels['newLayer']): NewLayer => {
   const { project } = useOpenProject()
   const panels = usePanels()
   const task = useTask()
@@ -57,7 +59,11 @@ export const useNewLayer = ({ next }: CollectingPanels['newLayer']): NewLayer =>
   const create = async (): Promise<void> => {
     setTried(true)
     if (!hasName) return
-    const { id: layerId, name } = await createPlannedLayer(project.id, plan, space)
+    const { id: layerId, name } = await createPlannedLayer(
+      project.id,
+      plan,
+      space
+    )
     // The next panel looks for the layer at once.
     await queryClient.refetchQueries({ queryKey: ['layers', project.id] })
     toast(t('collecting.newLayer.created', { name }), {
@@ -65,7 +71,8 @@ export const useNewLayer = ({ next }: CollectingPanels['newLayer']): NewLayer =>
         ? undefined
         : {
             label: t('collecting.designer.open'),
-            onPress: () => openScreen('formDesigner', { projectId: project.id, layerId })
+            onPress: () =>
+              openScreen('formDesigner', { projectId: project.id, layerId })
           }
     })
     if (next) panels.replace(next, { layerId })

@@ -49,7 +49,12 @@ export const ObservationsPanel = (): ReactElement => {
       {data && data.length > 0 && (
         <List>
           {data.slice(0, limit).map(({ layer, feature }) => (
-            <RecordRow key={`${layer.id}/${feature.id}`} detailed layer={layer} feature={feature} />
+            <RecordRow
+              key={`${layer.id}/${feature.id}`}
+              detailed
+              layer={layer}
+              feature={feature}
+            />
           ))}
           {data.length > limit && (
             <ListItem

@@ -32,7 +32,10 @@ export const Photo = ({ projectId, name, size }: PhotoProps): ReactElement => {
 
   return (
     <View
-      style={[styles.frame, size ? { width: size, height: size } : styles.stage]}
+      style={[
+        styles.frame,
+        size ? { width: size, height: size } : styles.stage
+      ]}
     >
       {isBroken && <Icon glyph={ImageOff} color="textSecondary" />}
       {isBroken && !size && <Text>{t('collecting.photos.broken')}</Text>}

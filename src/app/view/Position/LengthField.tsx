@@ -6,7 +6,10 @@ import type { FieldProps } from '/ui/FieldFrame'
 import { NumberField } from '/ui/NumberField'
 import { Text } from '/ui/Text'
 
-export const SHORT_UNITS: Record<UnitSystem, { symbol: string; metres: number }> = {
+export const SHORT_UNITS: Record<
+  UnitSystem,
+  { symbol: string; metres: number }
+> = {
   metric: { symbol: 'm', metres: 1 },
   imperial: { symbol: 'ft', metres: 0.3048 }
 }

@@ -7,7 +7,10 @@ const NEAR_ZOOM = 14
 const FIELD_ZOOM = 17
 
 /** Brings a place to the middle of the uncovered map, near enough to work on. */
-export const useCloseUp = (): ((lonLat: LonLat, insets?: MapInsets) => void) => {
+export const useCloseUp = (): ((
+  lonLat: LonLat,
+  insets?: MapInsets
+) => void) => {
   const { map, settled } = useStage()
   return ([lon, lat], insets) => {
     const zoom = settled.get()?.camera.zoom ?? 0

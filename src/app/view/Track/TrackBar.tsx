@@ -23,7 +23,11 @@ import { Text } from '/ui/Text'
 import { recordingText } from './recordingText'
 import { useTrackBar } from './useTrackBar'
 
-export const TrackBar = ({ recording }: { recording: Recording }): ReactElement => {
+export const TrackBar = ({
+  recording
+}: {
+  recording: Recording
+}): ReactElement => {
   const { units } = useSettings()
   const { gps, isBusy, error, finish, discard, hide } = useTrackBar(recording)
   const { track, isPaused } = recording
@@ -39,8 +43,16 @@ export const TrackBar = ({ recording }: { recording: Recording }): ReactElement 
             {gpsText(gps, track.filters.accuracyLimitM, units)}
           </Text>
         </Stack>
-        <IconButton icon={Trash} label={t('collecting.track.discard')} onPress={discard} />
-        <IconButton icon={ChevronDown} label={t('collecting.track.hide')} onPress={hide} />
+        <IconButton
+          icon={Trash}
+          label={t('collecting.track.discard')}
+          onPress={discard}
+        />
+        <IconButton
+          icon={ChevronDown}
+          label={t('collecting.track.hide')}
+          onPress={hide}
+        />
       </Row>
       {error && <Notice tone="error" message={error} />}
       {!location.worksInBackground && !isPaused && (
@@ -51,11 +63,18 @@ export const TrackBar = ({ recording }: { recording: Recording }): ReactElement 
           grow
           variant="secondary"
           icon={isPaused ? Play : Pause}
-          label={t(isPaused ? 'collecting.track.resume' : 'collecting.track.pause')}
+          label={t(
+            isPaused ? 'collecting.track.resume' : 'collecting.track.pause'
+          )}
           disabled={isBusy}
           onPress={isPaused ? resumeRecording : pauseRecording}
         />
-        <Button grow label={t('collecting.track.finish')} busy={isBusy} onPress={finish} />
+        <Button
+          grow
+          label={t('collecting.track.finish')}
+          busy={isBusy}
+          onPress={finish}
+        />
       </Row>
     </Bar>
   )

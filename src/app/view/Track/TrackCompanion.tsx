@@ -25,7 +25,9 @@ export const TrackCompanion = (): ReactElement | null => {
     useMemo(() => {
       const tip = points?.at(-1)
       if (!points || !tip) return []
-      const coordinates = walkedParts(points).map(part => part.map(point => point.lonLat))
+      const coordinates = walkedParts(points).map(part =>
+        part.map(point => point.lonLat)
+      )
       return [
         markerSource('track', [
           { type: 'MultiLineString', coordinates },

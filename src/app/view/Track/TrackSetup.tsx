@@ -4,7 +4,10 @@ import { v4 as uuid } from 'uuid'
 
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { DEFAULT_TRACK_FILTERS } from '/app/domain/position/models/Track'
-import { loadRecording, resumeRecording } from '/app/domain/position/services/recorder'
+import {
+  loadRecording,
+  resumeRecording
+} from '/app/domain/position/services/recorder'
 import { useSettings } from '/app/view/data'
 import { LengthField } from '/app/view/Position/LengthField'
 import { gpsText } from '/app/view/Position/positionText'
@@ -16,16 +19,28 @@ import { Notice } from '/ui/Notice'
 import { NumberField } from '/ui/NumberField'
 import { Sheet } from '/ui/Sheet'
 
-export const TrackSetup = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+export const TrackSetup = ({
+  layer
+}: {
+  layer: FeatureLayer
+}): ReactElement => {
   const { units } = useSettings()
   const gps = useGps()
   const { form, geometryFamily } = layer.table
-  const usualLimitM = form?.accuracyLimitM ?? DEFAULT_TRACK_FILTERS.accuracyLimitM
-  const [distanceM, setDistanceM] = useState<number | null>(DEFAULT_TRACK_FILTERS.minDistanceM)
-  const [intervalS, setIntervalS] = useState<number | null>(DEFAULT_TRACK_FILTERS.minIntervalS)
+  const usualLimitM =
+    form?.accuracyLimitM ?? DEFAULT_TRACK_FILTERS.accuracyLimitM
+  const [distanceM, setDistanceM] = useState<number | null>(
+    DEFAULT_TRACK_FILTERS.minDistanceM
+  )
+  const [intervalS, setIntervalS] = useState<number | null>(
+    DEFAULT_TRACK_FILTERS.minIntervalS
+  )
   const [limitM, setLimitM] = useState<number | null>(usualLimitM)
   // The layer's own limit can be tightened here, and not loosened.
-  const accuracyLimitM = Math.min(limitM || usualLimitM, form?.accuracyLimitM ?? Infinity)
+  const accuracyLimitM = Math.min(
+    limitM || usualLimitM,
+    form?.accuracyLimitM ?? Infinity
+  )
   const isDenied = gps.fault === 'denied'
   const isGood = gps.fix && gps.fix.accuracyM <= accuracyLimitM
 
@@ -34,7 +49,11 @@ export const TrackSetup = ({ layer }: { layer: FeatureLayer }): ReactElement => 
       id: uuid(),
       layer: { id: layer.id, projectId: layer.projectId },
       shape: geometryFamily === 'polygon' ? 'polygon' : 'line',
-      filters: { minDistanceM: distanceM ?? 0, minIntervalS: intervalS ?? 0, accuracyLimitM },
+      filters: {
+        minDistanceM: distanceM ?? 0,
+        minIntervalS: intervalS ?? 0,
+        accuracyLimitM
+      },
       points: [],
       chunkCount: 0
     })

@@ -2,7 +2,10 @@ import { openForm } from '/app/domain/collecting/services/openForm'
 import { readFeatureLayer } from '/app/domain/layers/services'
 import type { Track } from '/app/domain/position/models/Track'
 import { discardTrack } from '/app/domain/position/services/trackDrafts'
-import { trackGeometry, trackObservation } from '/app/domain/position/services/trackShape'
+import {
+  trackGeometry,
+  trackObservation
+} from '/app/domain/position/services/trackShape'
 import { untangleRing } from '/app/domain/position/services/untangleRing'
 import { validateGeometry } from '/geo/geometry/validateGeometry'
 import type { Geometry } from '/geo/types'
@@ -20,8 +23,13 @@ const agreedShape = async (
 
   const gaps = points.filter(point => point.afterGap).length
   const changes = [
-    shape === 'polygon' && gaps > 0 && t('collecting.track.gaps', { count: gaps }),
-    untangled && t('collecting.track.crossing', { percent: Math.floor(untangled.share * 100) })
+    shape === 'polygon' &&
+      gaps > 0 &&
+      t('collecting.track.gaps', { count: gaps }),
+    untangled &&
+      t('collecting.track.crossing', {
+        percent: Math.floor(untangled.share * 100)
+      })
   ].filter(Boolean)
   const agreed =
     changes.length === 0 ||

@@ -33,7 +33,9 @@ export const RecordTrackPanel = ({
         <Notice message={t('collecting.track.elsewhere')} />
         <Button
           label={t('collecting.track.show')}
-          onPress={() => showOnMap(projectId, { name: 'recordTrack', props: {} })}
+          onPress={() =>
+            showOnMap(projectId, { name: 'recordTrack', props: {} })
+          }
         />
       </Sheet>
     )

@@ -38,7 +38,10 @@ export const useTrackBar = ({ track, error }: Recording): TrackBar => {
   const finish = async (): Promise<void> => {
     pauseRecording()
     if (!(await finishTrack(track))) return
-    panels.replace('featureForm', { layerId: track.layer.id, draftId: track.id })
+    panels.replace('featureForm', {
+      layerId: track.layer.id,
+      draftId: track.id
+    })
     endRecording()
   }
 

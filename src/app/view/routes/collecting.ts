@@ -1,3 +1,4 @@
+import type { Observation } from '/app/domain/collecting/models/Observation'
 import type { Geometry, LonLat } from '/geo/types'
 
 import { lazyView } from './lazyView'
@@ -11,6 +12,8 @@ export interface CollectingPanels {
     layerId: string
     featureId?: number
     geometry?: Geometry
+    /** How the geometry was obtained, if not by hand. */
+    observation?: Observation
     parentKey?: string
     draftId?: string
   }
@@ -28,8 +31,35 @@ export interface CollectingScreens {
 }
 
 export const collectingRoutes: Routes<CollectingPanels, CollectingScreens> = {
-panels: {collect: lazyView(() => import('/app/view/Collect'), 'CollectPanel'), featureForm: lazyView(() => import('/app/view/FeatureForm'), 'FeatureFormPanel'), newLayer: lazyView(() => import('/app/view/NewLayer'), 'NewLayerPanel'), observations: lazyView(() => import('/app/view/Observations'), 'ObservationsPanel'), recordTrack: lazyView(() => import('/app/view/Track'), 'RecordTrackPanel'), goTo: lazyView(() => import('/app/view/GoTo'), 'GoToPanel')},
-screens: {formDesigner: lazyView(() => import('/app/view/FormDesigner'), 'FormDesignerScreen'), formItem: lazyView(() => import('/app/view/FormItem'), 'FormItemScreen')},
-mapCompanions: [lazyView(() => import('/app/view/Track/TrackCompanion'), 'TrackCompanion'), lazyView(() => import('/app/view/DraftOffer'), 'DraftOffer')],
-settingsSections: [lazyView(() => import('/app/view/Position/AntennaSettings'), 'AntennaSettings')]
+  panels: {
+    collect: lazyView(() => import('/app/view/Collect'), 'CollectPanel'),
+    featureForm: lazyView(
+      () => import('/app/view/FeatureForm'),
+      'FeatureFormPanel'
+    ),
+    newLayer: lazyView(() => import('/app/view/NewLayer'), 'NewLayerPanel'),
+    observations: lazyView(
+      () => import('/app/view/Observations'),
+      'ObservationsPanel'
+    ),
+    recordTrack: lazyView(() => import('/app/view/Track'), 'RecordTrackPanel'),
+    goTo: lazyView(() => import('/app/view/GoTo'), 'GoToPanel')
+  },
+  screens: {
+    formDesigner: lazyView(
+      () => import('/app/view/FormDesigner'),
+      'FormDesignerScreen'
+    ),
+    formItem: lazyView(() => import('/app/view/FormItem'), 'FormItemScreen')
+  },
+  mapCompanions: [
+    lazyView(() => import('/app/view/Track/TrackCompanion'), 'TrackCompanion'),
+    lazyView(() => import('/app/view/DraftOffer'), 'DraftOffer')
+  ],
+  settingsSections: [
+    lazyView(
+      () => import('/app/view/Position/AntennaSettings'),
+      'AntennaSettings'
+    )
+  ]
 }

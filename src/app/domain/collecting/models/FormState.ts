@@ -1,7 +1,10 @@
 import { z } from 'zod'
 
 import type { Feature } from '/app/domain/features/models/Feature'
-import { captureSchema, offsetSchema } from '/app/domain/position/models/Capture'
+import {
+  captureSchema,
+  offsetSchema
+} from '/app/domain/position/models/Capture'
 import type { Positioning } from '/app/domain/position/services/positioning'
 import type { Geometry } from '/geo/types'
 

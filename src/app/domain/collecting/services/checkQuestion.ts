@@ -30,7 +30,10 @@ export type QuestionProblems = Partial<
 >
 
 /** What would make a question impossible to answer. */
-export const questionProblems = ({ field, question }: FormField): QuestionProblems => {
+export const questionProblems = ({
+  field,
+  question
+}: FormField): QuestionProblems => {
   const { widget, min, max, pattern, defaultKind, defaultValue } = question
   const problems: QuestionProblems = {
     choices: choicesProblem(field.type, question)

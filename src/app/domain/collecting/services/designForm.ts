@@ -1,6 +1,10 @@
 import { v4 as uuid } from 'uuid'
 
-import { type Form, type FormItem, questionSchema } from '/app/domain/collecting/models/Form'
+import {
+  type Form,
+  type FormItem,
+  questionSchema
+} from '/app/domain/collecting/models/Form'
 import type { FieldPlan } from '/app/domain/collecting/models/Template'
 import { formOf, itemId } from '/app/domain/collecting/services/layerForm'
 import { TYPE_BY_WIDGET } from '/app/domain/collecting/services/widgets'
@@ -31,7 +35,10 @@ const replaceItem = (layer: LayerRef, item: FormItem): Promise<void> =>
   }))
 
 /** Typed values are stored as values, so that the form means the same in every language. */
-export const saveItem = (layer: FeatureLayer, item: FormItem): Promise<void> => {
+export const saveItem = (
+  layer: FeatureLayer,
+  item: FormItem
+): Promise<void> => {
   const read = (fieldId: string, entry: Entry): Entry => {
     const field = layer.table.fields.find(({ id }) => id === fieldId)
     return (field && parseValue(field.type, entry).value) ?? null
@@ -39,16 +46,23 @@ export const saveItem = (layer: FeatureLayer, item: FormItem): Promise<void> => 
   const { showIf } = item
   return replaceItem(layer, {
     ...item,
-    ...(item.kind === 'field' && { defaultValue: read(item.fieldId, item.defaultValue) }),
+    ...(item.kind === 'field' && {
+      defaultValue: read(item.fieldId, item.defaultValue)
+    }),
     showIf: showIf && { ...showIf, value: read(showIf.fieldId, showIf.value) }
   })
 }
 
-export const moveItem = (layer: LayerRef, id: string, step: 1 | -1): Promise<void> =>
+export const moveItem = (
+  layer: LayerRef,
+  id: string,
+  step: 1 | -1
+): Promise<void> =>
   changeForm(layer, form => {
     const items = [...form.items]
     const from = items.findIndex(item => itemId(item) === id)
-    if (from >= 0 && items[from + step]) items.splice(from + step, 0, ...items.splice(from, 1))
+    if (from >= 0 && items[from + step])
+      items.splice(from + step, 0, ...items.splice(from, 1))
     return { items }
   })
 
@@ -62,7 +76,13 @@ export const removeSection = (layer: LayerRef, id: string): Promise<void> =>
     items: items.filter(item => itemId(item) !== id)
   }))
 
-export const addPlannedField = async (layer: LayerRef, plan: FieldPlan): Promise<void> => {
-  const fieldId = await addField(layer, { name: plan.name, type: TYPE_BY_WIDGET[plan.widget] })
+export const addPlannedField = async (
+  layer: LayerRef,
+  plan: FieldPlan
+): Promise<void> => {
+  const fieldId = await addField(layer, {
+    name: plan.name,
+    type: TYPE_BY_WIDGET[plan.widget]
+  })
   await replaceItem(layer, questionSchema.parse({ ...plan, fieldId }))
 }

@@ -34,7 +34,10 @@ export interface FormRequest {
 export const takesPoints = ({ table }: FeatureLayer): boolean =>
   table.geometryFamily === 'point' || table.geometryFamily === 'mixed'
 
-const readStored = async (layer: FeatureLayer, id: number): Promise<Feature> => {
+const readStored = async (
+  layer: FeatureLayer,
+  id: number
+): Promise<Feature> => {
   const feature = await readFeature(layer, id)
   if (!feature) throw new UserError('storage.featureGone')
   return feature

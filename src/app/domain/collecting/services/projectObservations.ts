@@ -14,10 +14,14 @@ export const newestObservations = async (
 ): Promise<LayerFeature[]> => {
   const found = await Promise.all(
     layers.map(async layer =>
-      (await listObservations(layer, { limit })).map(feature => ({ layer, feature }))
+      (await listObservations(layer, { limit })).map(feature => ({
+        layer,
+        feature
+      }))
     )
   )
-  const timeOf = ({ feature }: LayerFeature): number => Date.parse(feature.createdAt ?? '')
+  const timeOf = ({ feature }: LayerFeature): number =>
+    Date.parse(feature.createdAt ?? '')
   return found
     .flat()
     .sort((a, b) => timeOf(b) - timeOf(a))

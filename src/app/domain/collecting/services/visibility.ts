@@ -56,7 +56,10 @@ export const visibleItems = (
 }
 
 /** The fields that an item may depend on: those above it, so that no two can hide each other. */
-export const conditionFields = (source: FormSource, item: FormItem): FormField[] => {
+export const conditionFields = (
+  source: FormSource,
+  item: FormItem
+): FormField[] => {
   const ids = formOf(source).items.map(itemId)
   const above = ids.slice(0, ids.indexOf(itemId(item)))
   return formFields(source).filter(

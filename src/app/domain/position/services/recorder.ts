@@ -2,8 +2,14 @@ import type { Track } from '/app/domain/position/models/Track'
 import { watchReadings } from '/app/domain/position/services/freshFix'
 import { isFresh, type Reading } from '/app/domain/position/services/freshness'
 import { storeChunk } from '/app/domain/position/services/trackDrafts'
-import { advanceTrack, tipAfter } from '/app/domain/position/services/trackFilter'
-import { stepLength, walkedLength } from '/app/domain/position/services/trackShape'
+import {
+  advanceTrack,
+  tipAfter
+} from '/app/domain/position/services/trackFilter'
+import {
+  stepLength,
+  walkedLength
+} from '/app/domain/position/services/trackShape'
 import { readSettings } from '/app/domain/settings/services/settings'
 import { keepAwake } from '/libs/keepAwake'
 import { location } from '/libs/location'
@@ -96,7 +102,12 @@ export const pauseRecording = (): void => {
 export const loadRecording = (track: Track): void => {
   pauseRecording()
   open = { index: track.chunkCount, start: track.points.length }
-  publish({ track, lengthM: walkedLength(track.points), isPaused: true, error: null })
+  publish({
+    track,
+    lengthM: walkedLength(track.points),
+    isPaused: true,
+    error: null
+  })
 }
 
 export const endRecording = (): void => {

@@ -1,4 +1,8 @@
-import { discardDraft, listDrafts, saveDraft } from '/app/domain/drafts/services'
+import {
+  discardDraft,
+  listDrafts,
+  saveDraft
+} from '/app/domain/drafts/services'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import {
   DEFAULT_TRACK_FILTERS,
@@ -21,7 +25,11 @@ export const storeChunk = (
   points: TrackPoint[]
 ): Promise<void> => {
   const content: TrackChunk = { shape, filters, points }
-  return saveDraft(layer, { id: chunkId(id, index), kind: TRACK_DRAFT, content })
+  return saveDraft(layer, {
+    id: chunkId(id, index),
+    kind: TRACK_DRAFT,
+    content
+  })
 }
 
 /** It spares a form's draft that has taken over the track's id. */
@@ -59,7 +67,7 @@ export const listTracks = async (layer: LayerRef): Promise<LeftTrack[]> => {
       const left = { track, updatedAt, isDamaged: false }
       let followsDamage = false
 
-      for (let draft; (draft = byId.get(chunkId(id, track.chunkCount))); ) {
+      for (let draft; (draft = byId.get(chunkId(id, track.chunkCount)));) {
         const chunk = trackChunkSchema.safeParse(draft.content).data
         if (chunk) {
           const [first] = chunk.points

@@ -2,7 +2,10 @@ import { median } from 'simple-statistics'
 
 import type { Observation } from '/app/domain/collecting/models/Observation'
 import type { TrackChunk, TrackPoint } from '/app/domain/position/models/Track'
-import { layerPosition, type LayerSpace } from '/app/domain/position/services/layerPosition'
+import {
+  layerPosition,
+  type LayerSpace
+} from '/app/domain/position/services/layerPosition'
 import { UserError } from '/errors/UserError'
 import { distanceAndBearing } from '/geo/measure'
 import type { Geometry, Position } from '/geo/types'
@@ -11,11 +14,16 @@ export const stepLength = (
   from: TrackPoint | null | undefined,
   to: TrackPoint
 ): number =>
-  !from || to.afterGap ? 0 : distanceAndBearing(from.lonLat, to.lonLat).distanceM
+  !from || to.afterGap
+    ? 0
+    : distanceAndBearing(from.lonLat, to.lonLat).distanceM
 
 /** In metres, without the gaps. */
 export const walkedLength = (points: TrackPoint[]): number =>
-  points.reduce((sum, point, index) => sum + stepLength(points[index - 1], point), 0)
+  points.reduce(
+    (sum, point, index) => sum + stepLength(points[index - 1], point),
+    0
+  )
 
 /** The stretches between gaps. A lone point between two gaps is no line. */
 export const walkedParts = (points: TrackPoint[]): TrackPoint[][] => {
@@ -37,7 +45,10 @@ export const trackGeometry = (
 
   if (shape === 'polygon') {
     if (points.length < 3) throw new UserError('collecting.track.tooShort')
-    return { type: 'Polygon', coordinates: [[...points, ...points.slice(0, 1)].map(place)] }
+    return {
+      type: 'Polygon',
+      coordinates: [[...points, ...points.slice(0, 1)].map(place)]
+    }
   }
   const [first, ...others] = walkedParts(points).map(part => part.map(place))
   if (!first) throw new UserError('collecting.track.tooShort')

@@ -13,14 +13,22 @@ import type { Geometry } from '/geo/types'
 export const untangleRing = (
   polygon: Geometry
 ): { geometry: Geometry; share: number } | null => {
-  const outline = toJsts({ type: 'MultiLineString', coordinates: pathsOf(polygon) })
+  const outline = toJsts({
+    type: 'MultiLineString',
+    coordinates: pathsOf(polygon)
+  })
   const polygonizer = new Polygonizer()
   polygonizer.add(Overlay.union(outline, outline))
-  const faces = (polygonizer.getPolygons() as { toArray: () => JstsGeometry[] }).toArray()
+  const faces = (
+    polygonizer.getPolygons() as { toArray: () => JstsGeometry[] }
+  ).toArray()
   const [largest] = faces.sort((a, b) => b.getArea() - a.getArea())
   if (!largest) return null
 
-  const flat: Geometry = { type: 'Polygon', coordinates: pathsOf(fromJsts(largest)).slice(0, 1) }
+  const flat: Geometry = {
+    type: 'Polygon',
+    coordinates: pathsOf(fromJsts(largest)).slice(0, 1)
+  }
   const total = faces.reduce((sum, face) => sum + face.getArea(), 0)
   return {
     geometry: restoreOrdinates(flat, [polygon]),
