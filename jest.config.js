@@ -13,11 +13,7 @@ module.exports = {
   },
   resolver: '<rootDir>/scripts/jest/resolver.cjs',
   transform: {
-    '/node_modules/(?!.*react-n(ative|avigation)).*\\.m?js$':
-      '<rootDir>/scripts/jest/libraryTransformer.cjs',
-    '/node_modules/lucide-react-native/.*\\.m?js$':
-      '<rootDir>/scripts/jest/libraryTransformer.cjs',
-    '\\.(m?js|tsx?)$': '<rootDir>/scripts/jest/babelTransformer.cjs',
+    '\\.(m?js|tsx?)$': '<rootDir>/scripts/jest/transformer.cjs',
     '\\.(png|jpg|ttf)$':
       require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
   },

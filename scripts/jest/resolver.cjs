@@ -1,15 +1,4 @@
-const reactNativeResolver = require('@react-native/jest-preset/jest/resolver.js')
-const reanimatedResolver = require('react-native-reanimated/jest/resolver.js')
-
-const resolve = (request, options) =>
-  reanimatedResolver(request, {
-    ...options,
-    defaultResolver: (name, given) =>
-      reactNativeResolver(name, {
-        ...given,
-        defaultResolver: options.defaultResolver
-      })
-  })
+const resolve = require('@react-native/jest-preset/jest/resolver.js')
 
 module.exports = (request, options) => {
   try {

@@ -11,6 +11,7 @@ import {
 import { resetDevice } from './device'
 import { nativeMap } from './nativeMap'
 import { phone } from './phone'
+import { tieTimersToPower } from './timers'
 
 /** They hold no state of the app's, and the test's own imports must stay the ones that render. */
 const KEPT_OVER_RESTART = [
@@ -29,12 +30,18 @@ export const PATIENCE = { timeout: 30_000 }
 
 let isRunning = false
 
+tieTimersToPower()
+
 /** A module of the running app. After a restart, one imported at the top belongs to the killed app. */
 export const fromApp = <Module = any,>(name: string): Module => require(name)
 
 /** Starts the real app on the phone's disk as it is, and waits for Projects. */
 export const renderApp = async (): Promise<void> => {
   nativeMap.bundleAssets()
+  // React Navigation reads it, and React Native warns of that at each start.
+  Object.defineProperty(fromApp('react-native'), 'InteractionManager', {
+    value: fromApp('react-native/Libraries/Interaction/InteractionManager').default
+  })
   const { App } = fromApp('/app/view/App')
   isRunning = true
   render(<App />)
@@ -48,6 +55,8 @@ const killApp = async (): Promise<void> => {
   isRunning = false
   await phone.powerOff()
   cleanup()
+  await new Promise(setImmediate)
+  await phone.powerOff()
   for (const name of KEPT_OVER_RESTART) {
     const kept = require(name)
     jest.doMock(name, () => kept)

@@ -1,5 +1,3 @@
-import 'react-native-get-random-values'
-
 import * as fs from '@dr.pogodin/react-native-fs'
 import StaticServer from '@dr.pogodin/react-native-static-server'
 import { Platform } from 'react-native'
