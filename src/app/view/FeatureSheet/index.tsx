@@ -14,9 +14,12 @@ import {
   featureTitle
 } from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { ChildRecords } from '/app/view/ChildRecords'
 import { useLayerQuery } from '/app/view/data'
 import { useFeatureLayer, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
+import { PhotoStrip } from '/app/view/PhotoStrip'
+import { ObservationSummary } from '/app/view/Position/ObservationSummary'
 import type { PanelProps } from '/app/view/routes'
 import { errorText, t } from '/locales/translate'
 import { Button } from '/ui/Button'
@@ -90,8 +93,13 @@ const FeatureView = ({
         </>
       }
     >
+      <PhotoStrip projectId={projectId} names={feature.photos} />
       {attributes.length > 0 && <Facts facts={attributes} />}
+      <ChildRecords layer={layer} feature={feature} />
       {measures.length > 0 && <Facts facts={measures} />}
+      {feature.observation && (
+        <ObservationSummary observation={feature.observation} />
+      )}
       <Tiles
         tiles={[
           {

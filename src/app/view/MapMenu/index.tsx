@@ -50,7 +50,7 @@ export const MapMenu = (): ReactElement => {
           {
             icon: Navigation,
             label: t('map.goTo'),
-            onPress: () => replace('goTo', {} as never)
+            onPress: () => replace('goTo', {})
           },
           {
             icon: CloudOff,
