@@ -15,6 +15,9 @@ import {
 
 export const SAMPLES = path.resolve(__dirname, '../../../shared/samples')
 
+/** What we keep and the listed answers leave out. */
+const EXTRA_FIELDS = ['_feature_id', 'timestamp', 'start_time', 'end_time']
+
 export interface ExpectedLayer {
   name: string
   count: number
@@ -98,6 +101,9 @@ const expectLayer = (
 ): void => {
   const geometries = layer.features.map(({ geometry }) => geometry)
   const drawn = geometries.filter(geometry => positionsOf(geometry).length > 0)
+  const isExtra = (name: string): boolean =>
+    EXTRA_FIELDS.includes(name) &&
+    wanted.fields.every(field => field.name !== name)
   const kinds = (types: string[]): Set<string> =>
     new Set(types.map(type => type.replace('Multi', '')))
   expect(layer.featureCount).toBe(wanted.count)
@@ -107,7 +113,7 @@ const expectLayer = (
   )
   expect(
     layer.fields
-      .filter(({ name }) => name !== '_feature_id')
+      .filter(({ name }) => !isExtra(name))
       .map(({ name, type }) => ({ name, type }))
   ).toEqual(wanted.fields)
 

@@ -1,3 +1,3 @@
 import { describeSamples } from '/tests/vectorSamples'
 
-describe.each(['geojson', 'shapefile', 'geopackage'])('%s', describeSamples)
+describe.each(['geojson', 'shapefile', 'geopackage', 'kml', 'gpx', 'csv', 'flatgeobuf', 'geoparquet'])('%s', describeSamples)
