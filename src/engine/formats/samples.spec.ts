@@ -1,3 +1,12 @@
 import { describeSamples } from '/tests/vectorSamples'
 
-describe.each(['geojson', 'shapefile', 'geopackage', 'kml', 'gpx', 'csv', 'flatgeobuf', 'geoparquet'])('%s', describeSamples)
+describe.each([
+  'geojson',
+  'shapefile',
+  'geopackage',
+  'kml',
+  'gpx',
+  'csv',
+  'flatgeobuf',
+  'geoparquet'
+])('%s', describeSamples)

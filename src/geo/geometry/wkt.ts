@@ -32,13 +32,16 @@ const parse = (tokens: string[]): Geometry => {
   }
   const bare = (): Position => {
     const position: Position = []
-    while (Number.isFinite(Number(tokens[at]))) position.push(Number(tokens[at++]))
+    while (Number.isFinite(Number(tokens[at])))
+      position.push(Number(tokens[at++]))
     if (position.length < 2 || position.length > 4) throw new SyntaxError()
     return position
   }
   // The members of a MULTIPOINT are written with and without brackets.
   const position = (): Position =>
-    tokens[at] === '(' || tokens[at] === 'EMPTY' ? (list(bare)[0] ?? []) : bare()
+    tokens[at] === '(' || tokens[at] === 'EMPTY'
+      ? (list(bare)[0] ?? [])
+      : bare()
   const nested = (depth: number): Nested =>
     depth === 0 ? position() : list(() => nested(depth - 1))
 
@@ -58,7 +61,9 @@ const parse = (tokens: string[]): Geometry => {
 }
 
 /** Reads WKT and PostGIS's EWKT. Null for any other text. */
-export const readWkt = (text: string): { geometry: Geometry; thirdIsM: boolean } | null => {
+export const readWkt = (
+  text: string
+): { geometry: Geometry; thirdIsM: boolean } | null => {
   const start = WKT_START.exec(text)
   if (!start) return null
   const body = text.slice(text.indexOf(';') + 1).toUpperCase()
@@ -72,7 +77,8 @@ export const readWkt = (text: string): { geometry: Geometry; thirdIsM: boolean }
   }
 }
 
-const brackets = (items: string[]): string => (items.length > 0 ? `(${items.join(', ')})` : 'EMPTY')
+const brackets = (items: string[]): string =>
+  items.length > 0 ? `(${items.join(', ')})` : 'EMPTY'
 
 const writeNested = (nested: Nested, depth: number): string =>
   depth === 0
@@ -83,12 +89,20 @@ const writePoint = (position: Position): string =>
   brackets(position.length > 0 ? [position.join(' ')] : [])
 
 /** Every digit is kept. */
-export const writeWkt = (geometry: Geometry, dimensions: Dimensions): string => {
+export const writeWkt = (
+  geometry: Geometry,
+  dimensions: Dimensions
+): string => {
   const suffix = `${dimensions.hasZ ? 'Z' : ''}${dimensions.hasM ? 'M' : ''}`
   const head = `${geometry.type.toUpperCase()} ${suffix && `${suffix} `}`
   switch (geometry.type) {
     case 'GeometryCollection':
-      return head + brackets(geometry.geometries.map(member => writeWkt(member, dimensions)))
+      return (
+        head +
+        brackets(
+          geometry.geometries.map(member => writeWkt(member, dimensions))
+        )
+      )
     case 'Point':
       return head + writePoint(geometry.coordinates)
     case 'MultiPoint':

@@ -8,7 +8,7 @@ type Reading = (text: string) => SourceValue
 const MISSING = /^(NA|N\/A|#N\/A|NaN|NULL|null)$/
 const ZONED_TIME = /\d:\d\d(\.\d+)? ?(Z|[+-]\d\d(:?\d\d)?)$/
 const LOCAL_DAY = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4})$/
-const SPACES = ' \u00a0\u202f\''
+const SPACES = " \u00a0\u202f'"
 
 // A leading zero or plus sign marks a code or a telephone number.
 const readInteger: Reading = text => {
@@ -44,7 +44,8 @@ const localDay =
 const DAY_FIRST = localDay(true)
 const readMonthFirst = localDay(false)
 // Nobody who writes dates with points puts the month first.
-const MONTH_FIRST: Reading = text => (text.includes('.') ? undefined : readMonthFirst(text))
+const MONTH_FIRST: Reading = text =>
+  text.includes('.') ? undefined : readMonthFirst(text)
 
 const readIsoDay: Reading = text => {
   const iso = text.replace(/^(\d{4})\/(\d\d)\/(\d\d)$/, '$1-$2-$3')
@@ -55,19 +56,26 @@ const readIsoDay: Reading = text => {
 const readingsFor = (mark: string): [FieldType, Reading][] => {
   const otherMark = mark === '.' ? ',' : '.'
   return [
-    ['boolean', text => (/^(true|false)$/i.test(text) ? text.length === 4 : undefined)],
+    [
+      'boolean',
+      text => (/^(true|false)$/i.test(text) ? text.length === 4 : undefined)
+    ],
     ['integer', readInteger],
     ['number', numberReading(mark, SPACES + otherMark)],
     ['number', numberReading(otherMark, '')],
     ['date', readIsoDay],
     ['date', DAY_FIRST],
     ['date', MONTH_FIRST],
-    ['datetime', text => (ZONED_TIME.test(text) && toInstant(text)) || undefined]
+    [
+      'datetime',
+      text => (ZONED_TIME.test(text) && toInstant(text)) || undefined
+    ]
   ]
 }
 
 /** An export puts an apostrophe before text that a spreadsheet would run as a formula. */
-const asText: Reading = text => (/^'+\s*[=+\-@\t\r]/.test(text) ? text.slice(1) : text)
+const asText: Reading = text =>
+  /^'+\s*[=+\-@\t\r]/.test(text) ? text.slice(1) : text
 
 export interface ColumnReading {
   type: FieldType
@@ -90,15 +98,23 @@ export class ColumnProfile {
     if (text === '' || MISSING.test(text)) return
     this.hasValues = true
     if (this.readings.some(([, read]) => read(text) === undefined)) {
-      this.readings = this.readings.filter(([, read]) => read(text) !== undefined)
+      this.readings = this.readings.filter(
+        ([, read]) => read(text) !== undefined
+      )
     }
-    if (!this.twoWayDate && this.allows(MONTH_FIRST) && DAY_FIRST(text) !== MONTH_FIRST(text)) {
+    if (
+      !this.twoWayDate &&
+      this.allows(MONTH_FIRST) &&
+      DAY_FIRST(text) !== MONTH_FIRST(text)
+    ) {
       this.twoWayDate = text
     }
   }
 
   get ambiguousDate(): string | null {
-    return this.allows(DAY_FIRST) && this.allows(MONTH_FIRST) ? this.twoWayDate : null
+    return this.allows(DAY_FIRST) && this.allows(MONTH_FIRST)
+      ? this.twoWayDate
+      : null
   }
 
   /** The order that this column's dates prove, if they do. */
@@ -109,8 +125,16 @@ export class ColumnProfile {
 
   settle(dayFirst: boolean | undefined): ColumnReading {
     const [type, first] = this.readings[0] ?? []
-    if (!type || !first || !this.hasValues || (this.ambiguousDate && dayFirst === undefined)) {
-      return { type: 'string', read: cell => (cell === '' ? null : asText(cell)) }
+    if (
+      !type ||
+      !first ||
+      !this.hasValues ||
+      (this.ambiguousDate && dayFirst === undefined)
+    ) {
+      return {
+        type: 'string',
+        read: cell => (cell === '' ? null : asText(cell))
+      }
     }
     const read = this.ambiguousDate && !dayFirst ? MONTH_FIRST : first
     return { type, read: cell => read(cell.trim()) }

@@ -1,4 +1,7 @@
-import { ColumnProfile, type ColumnReading } from '/engine/formats/csv/ColumnProfile'
+import {
+  ColumnProfile,
+  type ColumnReading
+} from '/engine/formats/csv/ColumnProfile'
 import { MAX_FIELDS } from '/engine/formats/limits'
 import { UserError } from '/errors/UserError'
 
@@ -20,18 +23,23 @@ export class TableProfile {
   note(cells: string[]): void {
     if (cells.length > this.columns.length) this.widenTo(cells)
     const count = Math.min(cells.length, this.columns.length)
-    for (let index = 0; index < count; index++) this.columns[index]!.note(cells[index]!)
+    for (let index = 0; index < count; index++)
+      this.columns[index]!.note(cells[index]!)
   }
 
   /** Null when no column is in doubt, or another column proves the order. */
   get ambiguousDate(): string | null {
     if (this.provenOrder !== undefined) return null
-    return this.columns.find(column => column.ambiguousDate)?.ambiguousDate ?? null
+    return (
+      this.columns.find(column => column.ambiguousDate)?.ambiguousDate ?? null
+    )
   }
 
   settle(dayFirst = this.provenOrder): SettledColumn[] {
     return this.columns.map((column, index) => ({
-      name: this.header[index]?.trim().replace(/^'(?='*[=+\-@])/, '') || `field_${index + 1}`,
+      name:
+        this.header[index]?.trim().replace(/^'(?='*[=+\-@])/, '') ||
+        `field_${index + 1}`,
       ...column.settle(dayFirst)
     }))
   }
@@ -43,7 +51,9 @@ export class TableProfile {
   /** Spreadsheets pad rows with empty cells, which make no column. */
   private widenTo(cells: string[]): void {
     const width = cells.findLastIndex(cell => cell.trim() !== '') + 1
-    if (width > MAX_FIELDS) throw new UserError('importing.tooManyFields', { limit: MAX_FIELDS })
-    while (this.columns.length < width) this.columns.push(new ColumnProfile(this.decimalMark))
+    if (width > MAX_FIELDS)
+      throw new UserError('importing.tooManyFields', { limit: MAX_FIELDS })
+    while (this.columns.length < width)
+      this.columns.push(new ColumnProfile(this.decimalMark))
   }
 }

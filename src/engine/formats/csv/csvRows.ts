@@ -16,7 +16,11 @@ export const parseText = (
   { delimiter, newline, isQuoted }: Dialect,
   isLast: boolean
 ): Papa.ParseResult<string[]> => {
-  const parser = new Papa.Parser({ delimiter, newline, fastMode: isQuoted ? undefined : true })
+  const parser = new Papa.Parser({
+    delimiter,
+    newline,
+    fastMode: isQuoted ? undefined : true
+  })
   return parser.parse(text, 0, !isLast) as Papa.ParseResult<string[]>
 }
 
@@ -45,7 +49,10 @@ export const forEachRow = (
     if (!isLast && pending.length < unfinished * 2) continue
     const { data, errors, meta } = parseText(pending, dialect, isLast)
     const fault = errors.find(({ row = 0 }) => row < data.length)
-    if (fault) throw new UserError('files.csv.badQuote', { row: line + (fault.row ?? 0) })
+    if (fault)
+      throw new UserError('files.csv.badQuote', {
+        row: line + (fault.row ?? 0)
+      })
 
     for (const cells of tidyRows(data)) if (skipped-- <= 0) visit(cells)
     line += data.length

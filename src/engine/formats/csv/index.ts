@@ -5,7 +5,11 @@ import { TableProfile } from '/engine/formats/csv/TableProfile'
 import { layerNameOf } from '/engine/formats/fileNames'
 import { sourceCrsOf } from '/engine/formats/sourceCrs'
 import { textChunks } from '/engine/formats/text/textChunks'
-import type { FeatureSink, SourceCrs, VectorFormat } from '/engine/formats/types'
+import type {
+  FeatureSink,
+  SourceCrs,
+  VectorFormat
+} from '/engine/formats/types'
 import type { InputFile } from '/engine/host/types'
 import { WGS84 } from '/geo/crs/wgs84'
 import { boundingBox } from '/geo/geometry/positions'
@@ -20,14 +24,19 @@ const crsOf = async ({ header, rows, preview }: Table): Promise<SourceCrs> => {
   if (geometry.kind === 'none') return WGS84
   const srid =
     geometry.kind === 'shape' &&
-    rows.map(cells => WKT_START.exec(cells[geometry.column] ?? '')?.[1]).find(Boolean)
+    rows
+      .map(cells => WKT_START.exec(cells[geometry.column] ?? '')?.[1])
+      .find(Boolean)
   if (srid) return sourceCrsOf(srid)
 
   const unit =
-    geometry.kind === 'point' && namedAxes([header[geometry.x] ?? '', header[geometry.y] ?? ''])?.unit
+    geometry.kind === 'point' &&
+    namedAxes([header[geometry.x] ?? '', header[geometry.y] ?? ''])?.unit
   const isPastDegrees = rows.slice(0, 20).some(cells => {
     const shape = readShape(cells, geometry)
-    return shape && boundingBox(shape.geometry)?.some(edge => Math.abs(edge) > 360)
+    return (
+      shape && boundingBox(shape.geometry)?.some(edge => Math.abs(edge) > 360)
+    )
   })
   if (unit === 'grid' || isPastDegrees) return { unknown: null }
   return unit === 'degrees' ? WGS84 : 'missing'
@@ -40,9 +49,17 @@ const readTable = (
   dayFirst: boolean | undefined,
   sink: FeatureSink
 ): void => {
-  const pass = (visit: (cells: string[]) => void, from: number, share: number): void =>
-    forEachRow(textChunks(file, encoding), dialect, layout.headerRow, visit, fraction =>
-      sink.progress(from + share * fraction)
+  const pass = (
+    visit: (cells: string[]) => void,
+    from: number,
+    share: number
+  ): void =>
+    forEachRow(
+      textChunks(file, encoding),
+      dialect,
+      layout.headerRow,
+      visit,
+      fraction => sink.progress(from + share * fraction)
     )
 
   const profile = new TableProfile(header, layout.decimalMark)
@@ -50,7 +67,10 @@ const readTable = (
   const columns = profile.settle(dayFirst)
   for (const { name, type } of columns) sink.addField(name, type)
   if (profile.ambiguousDate && dayFirst === undefined) {
-    sink.warn({ key: 'files.csv.datesKeptAsText', values: { date: profile.ambiguousDate } })
+    sink.warn({
+      key: 'files.csv.datesKeptAsText',
+      values: { date: profile.ambiguousDate }
+    })
   }
 
   let unplaced = 0
@@ -61,7 +81,8 @@ const readTable = (
     sink.add(shape?.geometry ?? null, values, shape?.thirdIsM)
   }
   pass(addRow, PROFILING, 1 - PROFILING)
-  if (unplaced > 0) sink.warn({ key: 'files.csv.unplaced', values: { count: unplaced } })
+  if (unplaced > 0)
+    sink.warn({ key: 'files.csv.unplaced', values: { count: unplaced } })
 }
 
 export const csv: VectorFormat = {

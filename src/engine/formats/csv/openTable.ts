@@ -1,6 +1,10 @@
 import type { Dialect } from '/engine/formats/csv/csvRows'
 import { guessGeometry } from '/engine/formats/csv/geometryColumns'
-import { guessDecimalMark, guessHeaderRow, sampleRows } from '/engine/formats/csv/guessLayout'
+import {
+  guessDecimalMark,
+  guessHeaderRow,
+  sampleRows
+} from '/engine/formats/csv/guessLayout'
 import { TableProfile } from '/engine/formats/csv/TableProfile'
 import { detectEncoding } from '/engine/formats/text/detectEncoding'
 import { textChunks } from '/engine/formats/text/textChunks'
@@ -24,12 +28,17 @@ export interface Table {
 }
 
 /** One chunk, or more where a single row is longer than that. */
-const readStart = (file: InputFile, encoding: string): [text: string, isWhole: boolean] => {
+const readStart = (
+  file: InputFile,
+  encoding: string
+): [text: string, isWhole: boolean] => {
   let start = ''
   for (const { text, isLast } of textChunks(file, encoding)) {
     start += text
-    const hasLines = start.split(/[\r\n]+/, MIN_SAMPLE_LINES + 1).length > MIN_SAMPLE_LINES
-    if (isLast || hasLines || start.length > MAX_SAMPLE_LENGTH) return [start, isLast]
+    const hasLines =
+      start.split(/[\r\n]+/, MIN_SAMPLE_LINES + 1).length > MIN_SAMPLE_LINES
+    if (isLast || hasLines || start.length > MAX_SAMPLE_LENGTH)
+      return [start, isLast]
   }
   return [start, true]
 }
@@ -48,24 +57,41 @@ export const openTable = (file: InputFile, options: ReadOptions): Table => {
   const headerRow = chosen.headerRow ?? guessHeaderRow(all)
   const header = all[headerRow - 1] ?? []
   const rows = all.slice(headerRow, headerRow + SAMPLE_ROWS)
-  const decimalMark = chosen.decimalMark ?? guessDecimalMark(rows, dialect.delimiter)
+  const decimalMark =
+    chosen.decimalMark ?? guessDecimalMark(rows, dialect.delimiter)
 
   const profile = new TableProfile(header, decimalMark)
   for (const cells of rows) profile.note(cells)
-  const columns = profile.settle(chosen.dayFirst).map(({ name, type }) => ({ name, type }))
-  const geometry = chosen.geometry ?? guessGeometry(columns.map(({ name }) => name), rows)
+  const columns = profile
+    .settle(chosen.dayFirst)
+    .map(({ name, type }) => ({ name, type }))
+  const geometry =
+    chosen.geometry ??
+    guessGeometry(
+      columns.map(({ name }) => name),
+      rows
+    )
 
   return {
     dialect,
     header,
     rows,
     preview: {
-      layout: { delimiter: dialect.delimiter, headerRow, geometry, decimalMark },
+      layout: {
+        delimiter: dialect.delimiter,
+        headerRow,
+        geometry,
+        decimalMark
+      },
       encoding,
       columns,
       rows: rows
         .slice(0, PREVIEW_ROWS)
-        .map(cells => cells.slice(0, columns.length).map(cell => cell.slice(0, PREVIEW_CELL_LENGTH))),
+        .map(cells =>
+          cells
+            .slice(0, columns.length)
+            .map(cell => cell.slice(0, PREVIEW_CELL_LENGTH))
+        ),
       ambiguousDate: profile.ambiguousDate
     }
   }

@@ -28,10 +28,20 @@ function* placements(insert: Entity, block: Entity): Generator<Move> {
   const toWorld = fromOwnPlane(insert)
   const columns = Math.max(1, insert.number(70))
   for (let copy = 0; copy < columns * Math.max(1, insert.number(71)); copy++) {
-    const shift = [(copy % columns) * insert.number(44), Math.floor(copy / columns) * insert.number(45), 0]
+    const shift = [
+      (copy % columns) * insert.number(44),
+      Math.floor(copy / columns) * insert.number(45),
+      0
+    ]
     yield position => {
-      const [x, y, z] = position.map((value, axis) => (value - base[axis]!) * scale[axis]! + shift[axis]!) as [number, number, number]
-      return toWorld([origin[0]! + x * cos - y * sin, origin[1]! + x * sin + y * cos, origin[2]! + z])
+      const [x, y, z] = position.map(
+        (value, axis) => (value - base[axis]!) * scale[axis]! + shift[axis]!
+      ) as [number, number, number]
+      return toWorld([
+        origin[0]! + x * cos - y * sin,
+        origin[1]! + x * sin + y * cos,
+        origin[2]! + z
+      ])
     }
   }
 }
@@ -48,31 +58,51 @@ export class Drawing {
     this.expansion = 0
     const pieces = this.expand(entity, position => position, 0)
     if (pieces.length < 2) return pieces
-    const drawn = pieces.filter(({ text }) => text === undefined).map(({ geometry }) => geometry)
+    const drawn = pieces
+      .filter(({ text }) => text === undefined)
+      .map(({ geometry }) => geometry)
     const merged = ['line', 'polygon', 'point'].flatMap(
-      kind => combineGeometries(drawn.filter(shape => partsOf(shape)[0]?.kind === kind)) ?? []
+      kind =>
+        combineGeometries(
+          drawn.filter(shape => partsOf(shape)[0]?.kind === kind)
+        ) ?? []
     )
-    return [...merged.map(geometry => ({ geometry })), ...pieces.filter(({ text }) => text !== undefined)]
+    return [
+      ...merged.map(geometry => ({ geometry })),
+      ...pieces.filter(({ text }) => text !== undefined)
+    ]
   }
 
   private expand(entity: Entity, move: Move, depth: number): Piece[] {
     this.count(depth)
-    if (entity.type === 'INSERT' || entity.type === 'DIMENSION') return this.expandBlock(entity, move, depth)
+    if (entity.type === 'INSERT' || entity.type === 'DIMENSION')
+      return this.expandBlock(entity, move, depth)
     const shape = shapeOf(entity)
     if (!shape && !SILENT.includes(entity.type)) this.skipped.add(entity.type)
-    return shape ? [{ geometry: mapPositions(shape, move), text: textOf(entity) }] : []
+    return shape
+      ? [{ geometry: mapPositions(shape, move), text: textOf(entity) }]
+      : []
   }
 
   private expandBlock(entity: Entity, move: Move, depth: number): Piece[] {
     const block = this.blocks.get(entity.text(2)?.toUpperCase() ?? '')
     // Attributes, and the block that draws a dimension, are in place already.
-    const inPlace = [...entity.members, ...(entity.type === 'DIMENSION' ? (block?.members ?? []) : [])]
-    const pieces = [inPlace.flatMap(member => this.expand(member, move, depth + 1))]
+    const inPlace = [
+      ...entity.members,
+      ...(entity.type === 'DIMENSION' ? (block?.members ?? []) : [])
+    ]
+    const pieces = [
+      inPlace.flatMap(member => this.expand(member, move, depth + 1))
+    ]
     if (!block) this.skipped.add(entity.type)
     else if (entity.type === 'INSERT') {
       for (const place of placements(entity, block)) {
         this.count(depth)
-        pieces.push(block.members.flatMap(member => this.expand(member, position => move(place(position)), depth + 1)))
+        pieces.push(
+          block.members.flatMap(member =>
+            this.expand(member, position => move(place(position)), depth + 1)
+          )
+        )
       }
     }
     return pieces.flat()
@@ -80,7 +110,10 @@ export class Drawing {
 
   private count(depth: number): void {
     if (depth > MAX_BLOCK_DEPTH || ++this.expansion > MAX_EXPANSION) {
-      throw new UserError('files.dxf.blocksTooLarge', { depth: MAX_BLOCK_DEPTH, limit: MAX_EXPANSION })
+      throw new UserError('files.dxf.blocksTooLarge', {
+        depth: MAX_BLOCK_DEPTH,
+        limit: MAX_EXPANSION
+      })
     }
   }
 }

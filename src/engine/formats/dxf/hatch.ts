@@ -1,4 +1,11 @@
-import { arcPath, ellipsePath, polylinePath, radians, splinePath, sweepBetween } from '/engine/formats/dxf/curves'
+import {
+  arcPath,
+  ellipsePath,
+  polylinePath,
+  radians,
+  splinePath,
+  sweepBetween
+} from '/engine/formats/dxf/curves'
 import type { Entity } from '/engine/formats/dxf/Entity'
 import { isSamePlace } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
@@ -11,7 +18,12 @@ const edgePath = (edge: Entity): Position[] => {
   const kind = edge.number(72)
   if (kind === LINE) return [edge.point(), edge.point(11)]
   if (kind !== ARC && kind !== ELLIPSE) {
-    return splinePath(edge.number(94), edge.points(), edge.numbers(40), edge.numbers(42))
+    return splinePath(
+      edge.number(94),
+      edge.points(),
+      edge.numbers(40),
+      edge.numbers(42)
+    )
   }
   // The angles of a clockwise edge are counted clockwise too.
   const sense = edge.number(73, 1) === 1 ? 1 : -1
@@ -21,9 +33,16 @@ const edgePath = (edge: Entity): Position[] => {
     return Math.atan2(Math.sin(angle) / ratio, Math.cos(angle))
   }) as [number, number]
   const sweep = sense * sweepBetween(start, end)
-  if (kind === ARC) return arcPath(edge.point(), edge.number(40), sense * start, sweep)
+  if (kind === ARC)
+    return arcPath(edge.point(), edge.number(40), sense * start, sweep)
   const [x, y] = edge.point(11) as [number, number]
-  return ellipsePath(edge.point(), [x, y], [-y * ratio, x * ratio], sense * start, sweep)
+  return ellipsePath(
+    edge.point(),
+    [x, y],
+    [-y * ratio, x * ratio],
+    sense * start,
+    sweep
+  )
 }
 
 const loopPath = (loop: Entity): Position[] =>
@@ -34,7 +53,8 @@ const loopPath = (loop: Entity): Position[] =>
 const encloses = (ring: Position[], [x, y]: Position): boolean =>
   ring.reduce((isInside, [ax, ay], index) => {
     const [bx, by] = ring.at(index - 1) as [number, number]
-    const crosses = ay! > y! !== by > y! && x! < ax! + ((bx - ax!) * (y! - ay!)) / (by - ay!)
+    const crosses =
+      ay! > y! !== by > y! && x! < ax! + ((bx - ax!) * (y! - ay!)) / (by - ay!)
     return isInside !== crosses
   }, false)
 
@@ -42,12 +62,16 @@ const encloses = (ring: Position[], [x, y]: Position): boolean =>
 const polygonsOf = (rings: Position[][]): Position[][][] => {
   if (rings.length > MAX_SORTED_RINGS) return rings.map(ring => [ring])
   const around = rings.map(ring =>
-    rings.flatMap((other, index) => (other !== ring && encloses(other, ring[0]!) ? [index] : []))
+    rings.flatMap((other, index) =>
+      other !== ring && encloses(other, ring[0]!) ? [index] : []
+    )
   )
   const polygons = rings.map(ring => [ring])
   return polygons.filter((polygon, index) => {
     const depth = around[index]!.length
-    const parent = around[index]!.find(other => around[other]!.length === depth - 1)
+    const parent = around[index]!.find(
+      other => around[other]!.length === depth - 1
+    )
     if (depth % 2 === 0 || parent === undefined) return true
     polygons[parent]!.push(polygon[0]!)
     return false
@@ -63,10 +87,15 @@ export const hatchGeometry = (hatch: Entity): Geometry | null => {
     .map(loop =>
       loopPath(loop)
         .map(([x, y]) => [x!, y!, elevation])
-        .filter((point, index, path) => index === 0 || !isSamePlace(point, path[index - 1]!))
+        .filter(
+          (point, index, path) =>
+            index === 0 || !isSamePlace(point, path[index - 1]!)
+        )
     )
     .filter(ring => ring.length >= 3)
-    .map(ring => (isSamePlace(ring[0]!, ring.at(-1)!) ? ring : [...ring, ring[0]!]))
+    .map(ring =>
+      isSamePlace(ring[0]!, ring.at(-1)!) ? ring : [...ring, ring[0]!]
+    )
     .filter(ring => ring.length >= 4)
   const [first, ...others] = polygonsOf(rings)
   if (!first) return null

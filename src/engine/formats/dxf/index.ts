@@ -28,7 +28,10 @@ const readDrawing = (file: InputFile, sink: FeatureSink): void => {
     }
   }
   if (drawing.skipped.size > 0) {
-    sink.warn({ key: 'files.dxf.skipped', values: { types: [...drawing.skipped].slice(0, 10).join(', ') } })
+    sink.warn({
+      key: 'files.dxf.skipped',
+      values: { types: [...drawing.skipped].slice(0, 10).join(', ') }
+    })
   }
 }
 
@@ -37,12 +40,23 @@ export const dxf: VectorFormat = {
   extensions: ['dxf'],
   mimeTypes: ['image/vnd.dxf'],
   recognises: ({ text }) =>
-    text.startsWith(BINARY_MARK) || /^(999\r?\n.*\r?\n *)*0 *\r?\nSECTION\b/.test(text),
+    text.startsWith(BINARY_MARK) ||
+    /^(999\r?\n.*\r?\n *)*0 *\r?\nSECTION\b/.test(text),
   streams: true,
   open: file => {
-    if (new TextDecoder().decode(file.read(0, BINARY_MARK.length)) === BINARY_MARK) {
+    if (
+      new TextDecoder().decode(file.read(0, BINARY_MARK.length)) === BINARY_MARK
+    ) {
       throw new UserError('files.dxf.binary')
     }
-    return { layers: [{ name: 'entities', crs: { unknown: null }, read: sink => readDrawing(file, sink) }] }
+    return {
+      layers: [
+        {
+          name: 'entities',
+          crs: { unknown: null },
+          read: sink => readDrawing(file, sink)
+        }
+      ]
+    }
   }
 }

@@ -5,15 +5,25 @@ import { textChunks } from '/engine/formats/text/textChunks'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 
-const ASIAN_PAGES: Record<string, string> = { 932: 'shift_jis', 936: 'gbk', 949: 'euc-kr', 950: 'big5' }
+const ASIAN_PAGES: Record<string, string> = {
+  932: 'shift_jis',
+  936: 'gbk',
+  949: 'euc-kr',
+  950: 'big5'
+}
 
 /** Drawings from before 2007 name their code page; later ones are UTF-8 whatever they name. */
 const encodingOf = (file: InputFile): string => {
-  const page = /ANSI_(\d+)/i.exec(new TextDecoder().decode(file.read(0, 4096)))?.[1]
+  const page = /ANSI_(\d+)/i.exec(
+    new TextDecoder().decode(file.read(0, 4096))
+  )?.[1]
   return detectEncoding(file, page && (ASIAN_PAGES[page] ?? `windows-${page}`))
 }
 
-function* records(file: InputFile, progress: (fraction: number) => void): Generator<Entity> {
+function* records(
+  file: InputFile,
+  progress: (fraction: number) => void
+): Generator<Entity> {
   let record = new Entity('')
   let code: number | null = null
   let rest = ''
@@ -22,14 +32,17 @@ function* records(file: InputFile, progress: (fraction: number) => void): Genera
     const lines = (rest + text).split(/\r?\n/)
     rest = isLast ? '' : lines.pop()!
     if (rest.length > 1 << 20 || record.tags.length > MAX_FEATURE_MB << 15) {
-      throw new UserError('importing.featureTooLarge', { limit: MAX_FEATURE_MB })
+      throw new UserError('importing.featureTooLarge', {
+        limit: MAX_FEATURE_MB
+      })
     }
     for (const line of lines) {
       lineNumber++
       if (code === null) {
         if (line.trim() === '') continue
         code = Number(line)
-        if (!Number.isInteger(code)) throw new UserError('files.dxf.badCode', { line: lineNumber })
+        if (!Number.isInteger(code))
+          throw new UserError('files.dxf.badCode', { line: lineNumber })
         continue
       }
       if (code === 0) {
@@ -62,7 +75,8 @@ export function* readEntities(
     last = undefined
     if (type === 'SECTION') section = record.text(2)?.trim()
     else if (type === 'ENDSEC' && section === 'ENTITIES') return
-    else if (type === 'BLOCK') blocks.set(record.text(2)?.toUpperCase() ?? '', (block = record))
+    else if (type === 'BLOCK')
+      blocks.set(record.text(2)?.toUpperCase() ?? '', (block = record))
     else if (type === 'ENDBLK' || type === 'ENDSEC') block = undefined
     else block?.members.push(record)
     if (!['SECTION', 'BLOCK', 'ENDBLK', 'ENDSEC'].includes(type)) last = record

@@ -1,4 +1,12 @@
-import { arcPath, ellipsePath, polylinePath, radians, splinePath, sweepBetween, TURN } from '/engine/formats/dxf/curves'
+import {
+  arcPath,
+  ellipsePath,
+  polylinePath,
+  radians,
+  splinePath,
+  sweepBetween,
+  TURN
+} from '/engine/formats/dxf/curves'
 import type { Entity } from '/engine/formats/dxf/Entity'
 import { hatchGeometry } from '/engine/formats/dxf/hatch'
 import { mapPositions } from '/geo/geometry/positions'
@@ -12,8 +20,11 @@ const MESHES = 16 | 64
 const SPLINE_FRAME_VERTEX = 16
 
 const cross = (a: Position, b: Position): Position =>
-  [0, 1, 2].map(i => a[(i + 1) % 3]! * b[(i + 2) % 3]! - a[(i + 2) % 3]! * b[(i + 1) % 3]!)
-const unit = (vector: Position): Position => vector.map(value => value / Math.hypot(...vector))
+  [0, 1, 2].map(
+    i => a[(i + 1) % 3]! * b[(i + 2) % 3]! - a[(i + 2) % 3]! * b[(i + 1) % 3]!
+  )
+const unit = (vector: Position): Position =>
+  vector.map(value => value / Math.hypot(...vector))
 const normalOf = (entity: Entity): Position =>
   unit([entity.number(210), entity.number(220), entity.number(230, 1)])
 
@@ -27,41 +38,73 @@ export const fromOwnPlane = (entity: Entity): Move => {
   return ([a, b, c]) => [0, 1, 2].map(i => a! * x[i]! + b! * y[i]! + c! * z[i]!)
 }
 
-const point = (coordinates: Position): Geometry => ({ type: 'Point', coordinates })
+const point = (coordinates: Position): Geometry => ({
+  type: 'Point',
+  coordinates
+})
 const line = (coordinates: Position[]): Geometry | null =>
   coordinates.length > 1 ? { type: 'LineString', coordinates } : null
 
 /** A triangle repeats its last corner. */
 const face = (entity: Entity, codes: number[]): Geometry | null => {
-  const corners = codes.filter(code => entity.text(code)).map(code => entity.point(code))
-  const distinct = [...new Map(corners.map(corner => [corner.join(), corner])).values()]
-  return distinct.length < 3 ? line(distinct) : { type: 'Polygon', coordinates: [[...distinct, distinct[0]!]] }
+  const corners = codes
+    .filter(code => entity.text(code))
+    .map(code => entity.point(code))
+  const distinct = [
+    ...new Map(corners.map(corner => [corner.join(), corner])).values()
+  ]
+  return distinct.length < 3
+    ? line(distinct)
+    : { type: 'Polygon', coordinates: [[...distinct, distinct[0]!]] }
 }
 
 const polyline = (entity: Entity): Geometry | null => {
   const flags = entity.number(70)
   if (flags & MESHES) return null
-  const vertices = entity.members.filter(vertex => !(vertex.number(70) & SPLINE_FRAME_VERTEX))
-  const shape = line(polylinePath(vertices, !!(flags & CLOSED), entity.number(30) || undefined))
-  return shape && !(flags & IN_3D) ? mapPositions(shape, fromOwnPlane(entity)) : shape
+  const vertices = entity.members.filter(
+    vertex => !(vertex.number(70) & SPLINE_FRAME_VERTEX)
+  )
+  const shape = line(
+    polylinePath(vertices, !!(flags & CLOSED), entity.number(30) || undefined)
+  )
+  return shape && !(flags & IN_3D)
+    ? mapPositions(shape, fromOwnPlane(entity))
+    : shape
 }
 
 const arc = (entity: Entity): Geometry | null => {
   const [start, end] = [radians(entity.number(50)), radians(entity.number(51))]
-  return line(arcPath(entity.point(), entity.number(40), start, sweepBetween(start, end)))
+  return line(
+    arcPath(entity.point(), entity.number(40), start, sweepBetween(start, end))
+  )
 }
 
 const ellipse = (entity: Entity): Geometry | null => {
   const major = entity.point(11)
-  const minor = cross(normalOf(entity), major).map(value => value * entity.number(40))
+  const minor = cross(normalOf(entity), major).map(
+    value => value * entity.number(40)
+  )
   const start = entity.number(41)
-  return line(ellipsePath(entity.point(), major, minor, start, sweepBetween(start, entity.number(42, TURN))))
+  return line(
+    ellipsePath(
+      entity.point(),
+      major,
+      minor,
+      start,
+      sweepBetween(start, entity.number(42, TURN))
+    )
+  )
 }
 
 const spline = (entity: Entity): Geometry | null =>
   line(
     entity.text(10)
-      ? splinePath(entity.number(71), entity.points(), entity.numbers(40), entity.numbers(41))
+      ? splinePath(
+          entity.number(71),
+          entity.points(),
+          entity.numbers(40),
+          entity.numbers(41)
+        )
       : entity.points(11)
   )
 
@@ -82,7 +125,14 @@ const IN_WORLD: Shapes = {
 const IN_OWN_PLANE: Shapes = {
   TEXT: entity => point(entity.point()),
   ATTRIB: entity => point(entity.point()),
-  LWPOLYLINE: entity => line(polylinePath(entity.split(10), !!(entity.number(70) & CLOSED), entity.number(38))),
+  LWPOLYLINE: entity =>
+    line(
+      polylinePath(
+        entity.split(10),
+        !!(entity.number(70) & CLOSED),
+        entity.number(38)
+      )
+    ),
   SOLID: entity => face(entity, [10, 11, 13, 12]),
   TRACE: entity => face(entity, [10, 11, 13, 12]),
   CIRCLE: arc,
@@ -92,7 +142,10 @@ const IN_OWN_PLANE: Shapes = {
 
 /** Null for an entity that has no shape that we can draw. */
 export const shapeOf = (entity: Entity): Geometry | null => {
-  if (Object.hasOwn(IN_WORLD, entity.type)) return IN_WORLD[entity.type]!(entity)
-  const flat = Object.hasOwn(IN_OWN_PLANE, entity.type) && IN_OWN_PLANE[entity.type]!(entity)
+  if (Object.hasOwn(IN_WORLD, entity.type))
+    return IN_WORLD[entity.type]!(entity)
+  const flat =
+    Object.hasOwn(IN_OWN_PLANE, entity.type) &&
+    IN_OWN_PLANE[entity.type]!(entity)
   return flat ? mapPositions(flat, fromOwnPlane(entity)) : null
 }

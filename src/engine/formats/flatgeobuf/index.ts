@@ -1,16 +1,26 @@
 import { ByteBuffer } from 'flatbuffers'
 import { Feature } from 'flatgeobuf/lib/mjs/flat-geobuf/feature.js'
 import { Header } from 'flatgeobuf/lib/mjs/flat-geobuf/header.js'
-import { fromByteBuffer, type HeaderMeta } from 'flatgeobuf/lib/mjs/header-meta.js'
+import {
+  fromByteBuffer,
+  type HeaderMeta
+} from 'flatgeobuf/lib/mjs/header-meta.js'
 import { calcTreeSize } from 'flatgeobuf/lib/mjs/packedrtree.js'
 
 import { layerNameOf } from '/engine/formats/fileNames'
-import { fieldTypeOf, readProperties } from '/engine/formats/flatgeobuf/readProperties'
+import {
+  fieldTypeOf,
+  readProperties
+} from '/engine/formats/flatgeobuf/readProperties'
 import { writeGeometry } from '/engine/formats/flatgeobuf/writeGeometry'
 import { MAX_FEATURE_MB, MAX_FIELDS } from '/engine/formats/limits'
 import { FileWindow } from '/engine/formats/shapefile/FileWindow'
 import { sourceCrsOf } from '/engine/formats/sourceCrs'
-import type { FeatureSink, SourceCrs, VectorFormat } from '/engine/formats/types'
+import type {
+  FeatureSink,
+  SourceCrs,
+  VectorFormat
+} from '/engine/formats/types'
 import { UserError } from '/errors/UserError'
 import { findCrs } from '/geo/crs/resolve'
 import type { Dimensions } from '/geo/gpkg/wkbTypes'
@@ -21,7 +31,8 @@ const MAGIC_BYTES = 8
 class CheckedBuffer extends ByteBuffer {
   override __vector_len(offset: number): number {
     const length = super.__vector_len(offset)
-    if (length < 0 || length > this.capacity()) throw new RangeError('a list runs past its record')
+    if (length < 0 || length > this.capacity())
+      throw new RangeError('a list runs past its record')
     return length
   }
 }
@@ -58,13 +69,22 @@ const readFeatures = (
     const record = readRecord(window, offset)
     const feature = Feature.getSizePrefixedRootAsFeature(record)
     const geometry = feature.geometry()
-    if (geometry) writeGeometry(sink.wkb, geometry, meta.geometryType, meta, record.capacity())
+    if (geometry)
+      writeGeometry(
+        sink.wkb,
+        geometry,
+        meta.geometryType,
+        meta,
+        record.capacity()
+      )
     sink.add(null, readProperties(feature.propertiesArray(), columns))
     offset += record.capacity()
     sink.progress(offset / window.file.size)
   }
   if (count < meta.featuresCount) {
-    throw new UserError('importing.shapefileDamaged', { part: window.file.name })
+    throw new UserError('importing.shapefileDamaged', {
+      part: window.file.name
+    })
   }
 }
 
@@ -77,13 +97,22 @@ export const flatGeobuf: VectorFormat = {
   open: async file => {
     const window = new FileWindow(file)
     const record = readRecord(window, MAGIC_BYTES)
-    const header = Header.getSizePrefixedRootAsHeader(new CheckedBuffer(record.bytes()))
+    const header = Header.getSizePrefixedRootAsHeader(
+      new CheckedBuffer(record.bytes())
+    )
     if (header.columnsLength() > MAX_FIELDS) {
       throw new UserError('importing.tooManyFields', { limit: MAX_FIELDS })
     }
-    const meta = { ...fromByteBuffer(record), hasZ: header.hasZ(), hasM: header.hasM() }
+    const meta = {
+      ...fromByteBuffer(record),
+      hasZ: header.hasZ(),
+      hasM: header.hasM()
+    }
     const { featuresCount, indexNodeSize, hasZ, hasM } = meta
-    const indexBytes = indexNodeSize > 0 && featuresCount > 0 ? calcTreeSize(featuresCount, indexNodeSize) : 0
+    const indexBytes =
+      indexNodeSize > 0 && featuresCount > 0
+        ? calcTreeSize(featuresCount, indexNodeSize)
+        : 0
     const start = MAGIC_BYTES + record.capacity() + indexBytes
 
     return {

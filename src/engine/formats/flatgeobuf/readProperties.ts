@@ -5,7 +5,11 @@ import { decodeUtf8 } from '/engine/formats/codePages'
 import type { SourceValue } from '/engine/formats/types'
 import type { FieldType } from '/geo/fields'
 
-type Fixed = [type: FieldType, bytes: number, read: (view: DataView, at: number) => SourceValue]
+type Fixed = [
+  type: FieldType,
+  bytes: number,
+  read: (view: DataView, at: number) => SourceValue
+]
 
 const FIXED: Partial<Record<ColumnType, Fixed>> = {
   [ColumnType.Bool]: ['boolean', 1, (view, at) => view.getUint8(at) !== 0],
@@ -27,14 +31,18 @@ const SIZED: Partial<Record<ColumnType, FieldType>> = {
   [ColumnType.Binary]: 'binary'
 }
 
-export const fieldTypeOf = ({ type }: ColumnMeta): FieldType => FIXED[type]?.[0] ?? SIZED[type] ?? 'string'
+export const fieldTypeOf = ({ type }: ColumnMeta): FieldType =>
+  FIXED[type]?.[0] ?? SIZED[type] ?? 'string'
 
 /** The library's own reader rounds 64-bit integers. */
-export const readProperties = (bytes: Uint8Array | null, columns: ColumnMeta[]): SourceValue[] => {
+export const readProperties = (
+  bytes: Uint8Array | null,
+  columns: ColumnMeta[]
+): SourceValue[] => {
   const values: SourceValue[] = []
   if (!bytes) return values
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
-  for (let at = 0; at + 2 < bytes.length; ) {
+  for (let at = 0; at + 2 < bytes.length;) {
     const index = view.getUint16(at, true)
     const type = columns[index]?.type
     if (type === undefined) throw new RangeError(`no column ${index}`)
@@ -45,7 +53,8 @@ export const readProperties = (bytes: Uint8Array | null, columns: ColumnMeta[]):
     } else {
       const start = at + 6
       at = start + view.getUint32(at + 2, true)
-      if (at > bytes.length) throw new RangeError('a value runs past its feature')
+      if (at > bytes.length)
+        throw new RangeError('a value runs past its feature')
       const value = bytes.subarray(start, at)
       values[index] = type === ColumnType.Binary ? value : decodeUtf8(value)
     }

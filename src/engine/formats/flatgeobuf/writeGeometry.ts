@@ -5,7 +5,17 @@ import type { ByteWriter } from '/engine/formats/ByteWriter'
 import { MAX_NESTING } from '/engine/formats/limits'
 import type { Dimensions } from '/geo/gpkg/wkbTypes'
 
-const { Point, LineString, Polygon, MultiPoint, MultiLineString, MultiPolygon, CircularString, TIN, Triangle } = GeometryType
+const {
+  Point,
+  LineString,
+  Polygon,
+  MultiPoint,
+  MultiLineString,
+  MultiPolygon,
+  CircularString,
+  TIN,
+  Triangle
+} = GeometryType
 
 /** The types whose members are runs of their own coordinates, and the type of those members. */
 const MEMBERS: Partial<Record<GeometryType, GeometryType>> = {
@@ -24,18 +34,31 @@ export const writeGeometry = (
   // Parts that point at each other could otherwise unfold without end.
   const limit = wkb.length + featureBytes * 4
   const begin = (type: GeometryType): void => {
-    if (wkb.length > limit) throw new RangeError('a geometry is larger than its feature')
+    if (wkb.length > limit)
+      throw new RangeError('a geometry is larger than its feature')
     wkb.uint8(1)
     wkb.uint32(type + (hasZ ? 1000 : 0) + (hasM ? 2000 : 0))
   }
 
-  const write = (geometry: Geometry, type: GeometryType, depth: number): void => {
-    if (depth > MAX_NESTING) throw new RangeError('a geometry is nested too deep')
+  const write = (
+    geometry: Geometry,
+    type: GeometryType,
+    depth: number
+  ): void => {
+    if (depth > MAX_NESTING)
+      throw new RangeError('a geometry is nested too deep')
     const xy = geometry.xyArray() ?? []
     const [z, m] = [geometry.zArray(), geometry.mArray()]
     const count = xy.length >> 1
-    const ends = geometry.endsLength() > 0 ? [...geometry.endsArray()!] : count > 0 ? [count] : []
-    if (ends.some((end, index) => end > count || end < (ends[index - 1] ?? 0))) {
+    const ends =
+      geometry.endsLength() > 0
+        ? [...geometry.endsArray()!]
+        : count > 0
+          ? [count]
+          : []
+    if (
+      ends.some((end, index) => end > count || end < (ends[index - 1] ?? 0))
+    ) {
       throw new RangeError('a ring runs past its coordinates')
     }
     const position = (at: number): void => {

@@ -9,7 +9,11 @@ interface GeoMetadata {
   primary_column?: string
   columns?: Record<
     string,
-    { encoding?: string; crs?: object | string | null; covering?: { bbox?: { xmin?: string[] } } }
+    {
+      encoding?: string
+      crs?: object | string | null
+      covering?: { bbox?: { xmin?: string[] } }
+    }
   >
 }
 
@@ -26,27 +30,47 @@ const valueOf = (metadata: FileMetaData, name: string): string | undefined =>
   metadata.key_value_metadata?.find(({ key }) => key === name)?.value
 
 /** By the `geo` metadata, or else by Parquet's own geometry type. Null for a plain table. */
-export const findGeoColumn = async (metadata: FileMetaData, schema: SchemaTree): Promise<GeoColumn | null> => {
+export const findGeoColumn = async (
+  metadata: FileMetaData,
+  schema: SchemaTree
+): Promise<GeoColumn | null> => {
   const geo = JSON.parse(valueOf(metadata, 'geo') ?? '{}') as GeoMetadata
-  const typed = schema.children.find(({ element }) => /^GEO/.test(element.logical_type?.type ?? ''))?.element
+  const typed = schema.children.find(({ element }) =>
+    /^GEO/.test(element.logical_type?.type ?? '')
+  )?.element
   const name = geo.primary_column ?? typed?.name
   if (!name) return null
 
   const column = geo.columns?.[name]
   const typedCrs = (typed?.logical_type as { crs?: string } | undefined)?.crs
     ?.replace(/^srid:/, '')
-    .replace(/^projjson:(.*)/, (_, key: string) => valueOf(metadata, key) ?? key)
+    .replace(
+      /^projjson:(.*)/,
+      (_, key: string) => valueOf(metadata, key) ?? key
+    )
   const crs = column ? column.crs : typedCrs
   return {
     name,
     encoding: column?.encoding ?? 'WKB',
     // No `crs` member means WGS 84, and a null one that nobody knows.
-    crs: crs === undefined ? WGS84 : crs === null ? 'missing' : await sourceCrsOf(crs),
+    crs:
+      crs === undefined
+        ? WGS84
+        : crs === null
+          ? 'missing'
+          : await sourceCrsOf(crs),
     covering: column?.covering?.bbox?.xmin?.[0]
   }
 }
 
-const ARROW_TYPES = ['Point', 'LineString', 'Polygon', 'MultiPoint', 'MultiLineString', 'MultiPolygon']
+const ARROW_TYPES = [
+  'Point',
+  'LineString',
+  'Polygon',
+  'MultiPoint',
+  'MultiLineString',
+  'MultiPolygon'
+]
 
 type Nested = Position | Nested[]
 
@@ -58,7 +82,9 @@ const coordinatesOf = (value: unknown): Nested => {
 
 /** GeoArrow keeps positions as structs in nested lists. */
 export const arrowGeometry = (value: unknown, encoding: string): Geometry => {
-  const type = ARROW_TYPES.find(name => name.toLowerCase() === encoding.toLowerCase())
+  const type = ARROW_TYPES.find(
+    name => name.toLowerCase() === encoding.toLowerCase()
+  )
   if (!type) throw new TypeError(`unknown geometry encoding ${encoding}`)
   return { type, coordinates: coordinatesOf(value) } as Geometry
 }

@@ -3,9 +3,17 @@ import type { AsyncBuffer, FileMetaData, ParquetParsers } from 'hyparquet'
 import { decodeUtf8, isUtf8 } from '/engine/formats/codePages'
 import { layerNameOf } from '/engine/formats/fileNames'
 import { type Column, columnsOf } from '/engine/formats/geoparquet/columns'
-import { arrowGeometry, findGeoColumn, type GeoColumn } from '/engine/formats/geoparquet/geoColumn'
+import {
+  arrowGeometry,
+  findGeoColumn,
+  type GeoColumn
+} from '/engine/formats/geoparquet/geoColumn'
 import { MAX_FEATURES } from '/engine/formats/limits'
-import type { FeatureSink, SourceValue, VectorFormat } from '/engine/formats/types'
+import type {
+  FeatureSink,
+  SourceValue,
+  VectorFormat
+} from '/engine/formats/types'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 import { WGS84 } from '/geo/crs/wgs84'
@@ -22,17 +30,22 @@ const PARSERS: Partial<ParquetParsers> = {
 const bufferOf = (file: InputFile): AsyncBuffer => ({
   byteLength: file.size,
   slice: (start, end = file.size) => {
-    if (start < 0 || end > file.size) throw new RangeError('a part lies outside the file')
+    if (start < 0 || end > file.size)
+      throw new RangeError('a part lies outside the file')
     return file.read(start, end - start).slice().buffer
   }
 })
 
 const valueAt = (row: object, { path, type }: Column): SourceValue => {
-  const value = path.reduce<unknown>((parent, key) => (parent as Record<string, unknown> | null)?.[key], row)
+  const value = path.reduce<unknown>(
+    (parent, key) => (parent as Record<string, unknown> | null)?.[key],
+    row
+  )
   // Older writers do not mark their text as text.
   const isText =
     value instanceof Uint8Array &&
-    (type === 'string' || (!value.includes(0) && isUtf8(value, 0, value.length)))
+    (type === 'string' ||
+      (!value.includes(0) && isUtf8(value, 0, value.length)))
   return isText ? decodeUtf8(value) : (value as SourceValue)
 }
 
@@ -51,13 +64,26 @@ const readRows = async (
   let rowStart = 0
   for (const group of metadata.row_groups) {
     const rowEnd = rowStart + Number(group.num_rows)
-    if (rowEnd > metadata.num_rows) throw new RangeError('it has more rows than it declares')
-    const options = { metadata, compressors, rowStart, rowEnd, parsers: PARSERS, utf8: false }
-    for (const row of await parquetReadObjects({ file: bufferOf(file), ...options })) {
+    if (rowEnd > metadata.num_rows)
+      throw new RangeError('it has more rows than it declares')
+    const options = {
+      metadata,
+      compressors,
+      rowStart,
+      rowEnd,
+      parsers: PARSERS,
+      utf8: false
+    }
+    for (const row of await parquetReadObjects({
+      file: bufferOf(file),
+      ...options
+    })) {
       const shape: unknown = geo && row[geo.name]
       if (shape instanceof Uint8Array) sink.wkb.append(shape)
       sink.add(
-        geo && shape && !(shape instanceof Uint8Array) ? arrowGeometry(shape, geo.encoding) : null,
+        geo && shape && !(shape instanceof Uint8Array)
+          ? arrowGeometry(shape, geo.encoding)
+          : null,
         columns.map(column => valueAt(row, column))
       )
     }
@@ -75,14 +101,20 @@ export const geoParquet: VectorFormat = {
   streams: false,
   open: async file => {
     const { parquetMetadataAsync, parquetSchema } = await import('hyparquet')
-    const metadata = await parquetMetadataAsync(bufferOf(file), { parsers: PARSERS, geoparquet: false })
+    const metadata = await parquetMetadataAsync(bufferOf(file), {
+      parsers: PARSERS,
+      geoparquet: false
+    })
     if (metadata.num_rows > MAX_FEATURES) {
       throw new UserError('importing.tooManyFeatures', { limit: MAX_FEATURES })
     }
     const schema = parquetSchema(metadata)
     const geo = await findGeoColumn(metadata, schema)
     const columns = schema.children
-      .filter(({ element }) => element.name !== geo?.name && element.name !== geo?.covering)
+      .filter(
+        ({ element }) =>
+          element.name !== geo?.name && element.name !== geo?.covering
+      )
       .flatMap(columnsOf)
 
     return {

@@ -1,8 +1,20 @@
 import { layerNameOf } from '/engine/formats/fileNames'
 import { geometriesIn } from '/engine/formats/kml/kmlGeometry'
 import type { VectorFormat } from '/engine/formats/types'
-import { type NamedValue, recordLayers, type Scan, typedValue } from '/engine/formats/xml/recordLayers'
-import { child, children, childText, hasRoot, streamElements, type XmlElement } from '/engine/formats/xml/streamElements'
+import {
+  type NamedValue,
+  recordLayers,
+  type Scan,
+  typedValue
+} from '/engine/formats/xml/recordLayers'
+import {
+  child,
+  children,
+  childText,
+  hasRoot,
+  streamElements,
+  type XmlElement
+} from '/engine/formats/xml/streamElements'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 import type { FieldType } from '/geo/fields'
@@ -17,22 +29,29 @@ const schemaType = (type = ''): FieldType => {
 }
 
 /** `types` is by schema id, then `#`, then field name. */
-const extendedValues = (placemark: XmlElement, types: Map<string, FieldType>): NamedValue[] =>
-  (child(placemark, 'ExtendedData')?.children ?? []).flatMap((element): NamedValue[] => {
-    const { name, attributes, text } = element
-    if (name === 'Data') {
-      const label = attributes.name ?? childText(element, 'displayName') ?? name
-      return [[label, 'string', child(element, 'value')?.text.trim() || null]]
-    }
-    if (name !== 'SchemaData') return [[name, 'string', text.trim() || undefined]]
+const extendedValues = (
+  placemark: XmlElement,
+  types: Map<string, FieldType>
+): NamedValue[] =>
+  (child(placemark, 'ExtendedData')?.children ?? []).flatMap(
+    (element): NamedValue[] => {
+      const { name, attributes, text } = element
+      if (name === 'Data') {
+        const label =
+          attributes.name ?? childText(element, 'displayName') ?? name
+        return [[label, 'string', child(element, 'value')?.text.trim() || null]]
+      }
+      if (name !== 'SchemaData')
+        return [[name, 'string', text.trim() || undefined]]
 
-    const schema = attributes.schemaUrl?.split('#').at(-1)
-    return children(element, 'SimpleData').map(data => {
-      const field = data.attributes.name ?? data.name
-      const type = types.get(`${schema}#${field}`) ?? 'string'
-      return [field, type, typedValue(data.text.trim(), type)]
-    })
-  })
+      const schema = attributes.schemaUrl?.split('#').at(-1)
+      return children(element, 'SimpleData').map(data => {
+        const field = data.attributes.name ?? data.name
+        const type = types.get(`${schema}#${field}`) ?? 'string'
+        return [field, type, typedValue(data.text.trim(), type)]
+      })
+    }
+  )
 
 /** A year or a month alone, which KML allows, widens the field to text. */
 const timeValue = (name: string, text: string | undefined): NamedValue => [
@@ -41,7 +60,10 @@ const timeValue = (name: string, text: string | undefined): NamedValue => [
   text
 ]
 
-const valuesOf = (placemark: XmlElement, types: Map<string, FieldType>): NamedValue[] => {
+const valuesOf = (
+  placemark: XmlElement,
+  types: Map<string, FieldType>
+): NamedValue[] => {
   const span = child(placemark, 'TimeSpan')
   const own: NamedValue[] = [
     ['name', 'string', childText(placemark, 'name')],
@@ -52,23 +74,29 @@ const valuesOf = (placemark: XmlElement, types: Map<string, FieldType>): NamedVa
     timeValue('end', childText(span, 'end'))
   ]
   // Extended data may reuse a name, and then both values are kept if they differ.
-  const extended = extendedValues(placemark, types).flatMap(([name, type, value]): NamedValue[] => {
-    const taken = own.find(entry => entry[0] === name)?.[2]
-    if (taken === undefined) return [[name, type, value]]
-    return value === taken || !value ? [] : [[`${name}_2`, type, value]]
-  })
+  const extended = extendedValues(placemark, types).flatMap(
+    ([name, type, value]): NamedValue[] => {
+      const taken = own.find(entry => entry[0] === name)?.[2]
+      if (taken === undefined) return [[name, type, value]]
+      return value === taken || !value ? [] : [[`${name}_2`, type, value]]
+    }
+  )
   return [...own, ...extended]
 }
 
 /** A KMZ's document is called `doc.kml`, so the archive's name says more. */
-const fallbackName = ({ name }: InputFile): string => layerNameOf(name.replace(/\/doc\.kml$/i, ''))
+const fallbackName = ({ name }: InputFile): string =>
+  layerNameOf(name.replace(/\/doc\.kml$/i, ''))
 
 /** Each document or folder that holds placemarks itself is a layer. */
 const scanKml =
   (file: InputFile, onUnread: () => void): Scan =>
   (emit, progress) => {
     const types = new Map<string, FieldType>()
-    const containers = new Map<XmlElement | undefined, [key: number, name: string]>()
+    const containers = new Map<
+      XmlElement | undefined,
+      [key: number, name: string]
+    >()
 
     const visit = (element: XmlElement, ancestors: XmlElement[]): void => {
       if (UNREAD.includes(element.name)) return onUnread()
@@ -82,14 +110,20 @@ const scanKml =
       }
       const container = ancestors.at(-1)
       if (!containers.has(container)) {
-        containers.set(container, [containers.size, childText(container, 'name') ?? fallbackName(file)])
+        containers.set(container, [
+          containers.size,
+          childText(container, 'name') ?? fallbackName(file)
+        ])
       }
       const [layerKey, layerName] = containers.get(container)!
       const geometries = geometriesIn(element)
       emit({
         layerKey,
         layerName,
-        geometry: geometries.length === 1 ? geometries[0]! : combineGeometries(geometries),
+        geometry:
+          geometries.length === 1
+            ? geometries[0]!
+            : combineGeometries(geometries),
         values: valuesOf(element, types)
       })
     }
@@ -106,7 +140,11 @@ export const kml: VectorFormat = {
     let hasUnread = false
     const scan = scanKml(file, () => (hasUnread = true))
     const layers = recordLayers(file, scan, ['name', 'description'])
-    if (hasUnread && layers.length === 0) throw new UserError('files.kml.onlyLinks')
-    return { layers, warnings: hasUnread ? [{ key: 'files.kml.linksSkipped' }] : [] }
+    if (hasUnread && layers.length === 0)
+      throw new UserError('files.kml.onlyLinks')
+    return {
+      layers,
+      warnings: hasUnread ? [{ key: 'files.kml.linksSkipped' }] : []
+    }
   }
 }

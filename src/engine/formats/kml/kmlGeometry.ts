@@ -1,5 +1,9 @@
-import { child, children, type XmlElement } from '/engine/formats/xml/streamElements'
 import { positionOf } from '/engine/formats/xml/positionOf'
+import {
+  child,
+  children,
+  type XmlElement
+} from '/engine/formats/xml/streamElements'
 import { combineGeometries } from '/geo/geometry/combine'
 import { isSamePlace } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
@@ -14,8 +18,9 @@ const coordinatesOf = (element: XmlElement | undefined): Position[] =>
     .flatMap(tuple => {
       const ordinates = tuple.split(',').filter(Boolean)
       const isRun = ordinates.length > 3 && ordinates.length % 3 === 0
-      return Array.from({ length: isRun ? ordinates.length / 3 : 1 }, (_, index) =>
-        positionOf(ordinates.slice(index * 3, index * 3 + 3))
+      return Array.from(
+        { length: isRun ? ordinates.length / 3 : 1 },
+        (_, index) => positionOf(ordinates.slice(index * 3, index * 3 + 3))
       )
     })
 
@@ -23,13 +28,17 @@ const ringsOf = (polygon: XmlElement, boundary: string): Position[][] =>
   children(polygon, boundary)
     .flatMap(element => children(element, 'LinearRing').map(coordinatesOf))
     .filter(ring => ring.length > 0)
-    .map(ring => (isSamePlace(ring[0]!, ring.at(-1)!) ? ring : [...ring, ring[0]!]))
+    .map(ring =>
+      isSamePlace(ring[0]!, ring.at(-1)!) ? ring : [...ring, ring[0]!]
+    )
 
 const point = ([coordinates]: Position[]): Geometry | null =>
   coordinates ? { type: 'Point', coordinates } : null
 
 const line = (coordinates: Position[]): Geometry | null =>
-  coordinates.length > 1 ? { type: 'LineString', coordinates } : point(coordinates)
+  coordinates.length > 1
+    ? { type: 'LineString', coordinates }
+    : point(coordinates)
 
 const geometryOf = (element: XmlElement): Geometry | null => {
   switch (element.name) {
@@ -51,7 +60,9 @@ const geometryOf = (element: XmlElement): Geometry | null => {
       )
     case 'Model': {
       const location = child(element, 'Location')
-      const ordinates = ['longitude', 'latitude'].map(name => child(location, name)?.text)
+      const ordinates = ['longitude', 'latitude'].map(
+        name => child(location, name)?.text
+      )
       return location ? point([positionOf(ordinates)]) : null
     }
     case 'MultiGeometry':

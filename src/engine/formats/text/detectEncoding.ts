@@ -9,8 +9,24 @@ const SAMPLE_BYTES = 1 << 16
 
 /** The accented letters of each language, under the code page that Windows saves it in. */
 const ALPHABETS: Record<string, string[]> = {
-  [WESTERN]: ['àâæçéèêëîïôœùûüÿ', 'äöüßé', 'áéíñóúü', 'àáâãçéêíóôõú', 'àèéìíòóùú', 'æøåäöé', 'áðéíóúýþæö', 'äöšžõü'],
-  'windows-1250': ['áčďéěíňóřšťúůýž', 'áäčďéíĺľňóôŕšťúýž', 'ąćęłńóśźż', 'áéíóöőúüű', 'čćđšž', 'ăâîşţ'],
+  [WESTERN]: [
+    'àâæçéèêëîïôœùûüÿ',
+    'äöüßé',
+    'áéíñóúü',
+    'àáâãçéêíóôõú',
+    'àèéìíòóùú',
+    'æøåäöé',
+    'áðéíóúýþæö',
+    'äöšžõü'
+  ],
+  'windows-1250': [
+    'áčďéěíňóřšťúůýž',
+    'áäčďéíĺľňóôŕšťúýž',
+    'ąćęłńóśźż',
+    'áéíóöőúüű',
+    'čćđšž',
+    'ăâîşţ'
+  ],
   'windows-1254': ['âçğıi̇îöşûü'],
   'windows-1257': ['āčēģīķļņšūž', 'ąčęėįšųūž']
 }
@@ -25,7 +41,8 @@ const foreignWords = (bytes: Uint8Array): Uint8Array => {
     const byte = bytes[at] ?? 0
     isForeign ||= byte > 0x7f
     if (byte >= 0x40) continue
-    if (isForeign) kept.push(...bytes.subarray(start, Math.min(at, start + 256)), 0x20)
+    if (isForeign)
+      kept.push(...bytes.subarray(start, Math.min(at, start + 256)), 0x20)
     start = at + 1
     isForeign = false
   }
@@ -40,7 +57,8 @@ export const guessCodePage = (bytes: Uint8Array): string => {
     const letters = [...decoderFor(page)!(high).toLowerCase()]
     return ALPHABETS[page]!.some(
       alphabet =>
-        letters.filter(letter => (alphabet + SIGNS).includes(letter)).length >= letters.length * 0.98
+        letters.filter(letter => (alphabet + SIGNS).includes(letter)).length >=
+        letters.length * 0.98
     )
   })
   if (fitting || high.length < words.length / 2) return fitting ?? WESTERN
@@ -53,14 +71,17 @@ const wideEncoding = (head: Uint8Array): string | null => {
   const zeros = (parity: number): number =>
     head.filter((byte, at) => byte === 0 && at % 2 === parity).length
   if (zeros(1) > head.length / 4 && zeros(0) < zeros(1) / 4) return 'utf-16le'
-  return zeros(0) > head.length / 4 && zeros(1) < zeros(0) / 4 ? 'utf-16be' : null
+  return zeros(0) > head.length / 4 && zeros(1) < zeros(0) / 4
+    ? 'utf-16be'
+    : null
 }
 
 /** Reads the whole file if need be, since the first accent may be in the last row. */
 export const detectEncoding = (file: InputFile, declared?: string): string => {
   const head = file.read(0, 512)
   const marked = unicodeEncoding(head)
-  if (marked !== 'utf-8' || (head[0] === 0xef && head[1] === 0xbb)) return marked
+  if (marked !== 'utf-8' || (head[0] === 0xef && head[1] === 0xbb))
+    return marked
   const wide = wideEncoding(head)
   if (wide) return wide
 
@@ -70,7 +91,8 @@ export const detectEncoding = (file: InputFile, declared?: string): string => {
     try {
       strict.decode(bytes, { stream: offset + CHUNK_BYTES < file.size })
     } catch {
-      const isUsable = declared && isKnownEncoding(declared) && !/^utf/i.test(declared)
+      const isUsable =
+        declared && isKnownEncoding(declared) && !/^utf/i.test(declared)
       return isUsable ? declared : guessCodePage(bytes)
     }
   }

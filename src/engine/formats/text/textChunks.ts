@@ -10,11 +10,16 @@ export interface TextChunk {
 }
 
 /** The file's text a piece at a time, without its byte-order mark. */
-export function* textChunks(file: InputFile, encoding: string): Generator<TextChunk> {
+export function* textChunks(
+  file: InputFile,
+  encoding: string
+): Generator<TextChunk> {
   const decoder = new TextDecoder(encoding)
   for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
     const isLast = offset + CHUNK_BYTES >= file.size
-    const text = decoder.decode(file.read(offset, CHUNK_BYTES), { stream: true })
+    const text = decoder.decode(file.read(offset, CHUNK_BYTES), {
+      stream: true
+    })
     yield {
       text: isLast ? text + decoder.decode() : text,
       fraction: Math.min(1, (offset + CHUNK_BYTES) / file.size),

@@ -1,4 +1,8 @@
-import type { FeatureSink, SourceLayer, SourceValue } from '/engine/formats/types'
+import type {
+  FeatureSink,
+  SourceLayer,
+  SourceValue
+} from '/engine/formats/types'
 import type { InputFile } from '/engine/host/types'
 import { WGS84 } from '/geo/crs/wgs84'
 import type { FieldType } from '/geo/fields'
@@ -24,7 +28,10 @@ export type Scan = (
 /** A smaller file is scanned once for all its layers, and a larger one again for each. */
 const HELD_FILE_BYTES = 32 << 20
 
-const writerTo = (sink: FeatureSink, leading: string[]): [add: (record: FeatureRecord) => void, end: () => void] => {
+const writerTo = (
+  sink: FeatureSink,
+  leading: string[]
+): [add: (record: FeatureRecord) => void, end: () => void] => {
   const fields = new Map<string, number>()
   const add = ({ geometry, values }: FeatureRecord): void => {
     const row: SourceValue[] = []
@@ -35,16 +42,30 @@ const writerTo = (sink: FeatureSink, leading: string[]): [add: (record: FeatureR
     }
     sink.add(geometry, row)
   }
-  return [add, () => sink.orderFields(leading.flatMap(name => fields.get(name) ?? []))]
+  return [
+    add,
+    () => sink.orderFields(leading.flatMap(name => fields.get(name) ?? []))
+  ]
 }
 
 /** The layers of a WGS 84 file whose features may come in any order. `leading` fields go first. */
-export const recordLayers = (file: InputFile, scan: Scan, leading: string[]): SourceLayer[] => {
+export const recordLayers = (
+  file: InputFile,
+  scan: Scan,
+  leading: string[]
+): SourceLayer[] => {
   const isHeld = file.size <= HELD_FILE_BYTES
-  const found = new Map<string | number, { name: string; count: number; held: FeatureRecord[] }>()
+  const found = new Map<
+    string | number,
+    { name: string; count: number; held: FeatureRecord[] }
+  >()
   scan(
     record => {
-      const layer = found.get(record.layerKey) ?? { name: record.layerName, count: 0, held: [] }
+      const layer = found.get(record.layerKey) ?? {
+        name: record.layerName,
+        count: 0,
+        held: []
+      }
       found.set(record.layerKey, layer)
       layer.count++
       if (isHeld) layer.held.push(record)
@@ -67,9 +88,14 @@ export const recordLayers = (file: InputFile, scan: Scan, leading: string[]): So
 }
 
 /** Text that is not the number it should be is kept, and widens its field. */
-export const typedValue = (text: string | undefined, type: FieldType): SourceValue => {
-  if (text === undefined || (type !== 'string' && text.trim() === '')) return text && null
-  if (type === 'boolean' && /^(1|0|true|false)$/i.test(text)) return /1|true/i.test(text)
+export const typedValue = (
+  text: string | undefined,
+  type: FieldType
+): SourceValue => {
+  if (text === undefined || (type !== 'string' && text.trim() === ''))
+    return text && null
+  if (type === 'boolean' && /^(1|0|true|false)$/i.test(text))
+    return /1|true/i.test(text)
   if (type === 'integer' && /^\s*-?\d+\s*$/.test(text)) return BigInt(text)
   const isNumeric = type === 'integer' || type === 'number'
   return isNumeric && Number.isFinite(Number(text)) ? Number(text) : text

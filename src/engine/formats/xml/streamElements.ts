@@ -14,15 +14,23 @@ export interface XmlElement {
   text: string
 }
 
-export const child = (element: XmlElement | undefined, name: string): XmlElement | undefined =>
+export const child = (
+  element: XmlElement | undefined,
+  name: string
+): XmlElement | undefined =>
   element?.children.find(candidate => candidate.name === name)
 
-export const children = (element: XmlElement | undefined, name: string): XmlElement[] =>
+export const children = (
+  element: XmlElement | undefined,
+  name: string
+): XmlElement[] =>
   element?.children.filter(candidate => candidate.name === name) ?? []
 
 /** Undefined for a missing or blank child. */
-export const childText = (element: XmlElement | undefined, name: string): string | undefined =>
-  child(element, name)?.text.trim() || undefined
+export const childText = (
+  element: XmlElement | undefined,
+  name: string
+): string | undefined => child(element, name)?.text.trim() || undefined
 
 /** Whether the document's first element has this name, whatever comes before it. */
 export const hasRoot = (text: string, name: string): boolean =>
@@ -60,7 +68,9 @@ export const streamElements = (
           return
         }
         const name = tag.slice(tag.indexOf(':') + 1)
-        if (open.push({ name, attributes, children: [], text: '' }) > MAX_NESTING) {
+        if (
+          open.push({ name, attributes, children: [], text: '' }) > MAX_NESTING
+        ) {
           throw new UserError('files.xml.tooDeep', { limit: MAX_NESTING })
         }
         if (wanted.includes(name)) wantedDepth++
@@ -87,10 +97,13 @@ export const streamElements = (
   for (const { text, fraction } of textChunks(file, encoding)) {
     heldLength += text.length
     if (heldLength > MAX_FEATURE_MB << 20) {
-      throw new UserError('importing.featureTooLarge', { limit: MAX_FEATURE_MB })
+      throw new UserError('importing.featureTooLarge', {
+        limit: MAX_FEATURE_MB
+      })
     }
     parser.write(text)
     progress(fraction)
   }
-  if (open.length > 0) throw new UserError('files.xml.endsEarly', { name: open.at(-1)!.name })
+  if (open.length > 0)
+    throw new UserError('files.xml.endsEarly', { name: open.at(-1)!.name })
 }
