@@ -10,7 +10,7 @@ export default defineConfig({
     Number(process.env.E2E_WORKERS) ||
     Math.max(2, Math.floor(os.availableParallelism() * 0.75)),
   timeout: 240_000,
-  expect: { timeout: 30_000 },
+  expect: { timeout: 20_000 },
   forbidOnly: !!process.env.CI,
   reporter: 'list'
 })

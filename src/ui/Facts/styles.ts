@@ -11,6 +11,6 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: space.s
   },
-  label: { flex: 2 },
-  value: { flex: 3 }
+  label: { flex: 1 },
+  value: { flex: 2 }
 })

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
 import type { Feature } from '/app/domain/features/models/Feature'
-import { commitEdits } from '/app/domain/features/services'
+import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
 import { shapeFacts } from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
@@ -19,7 +19,7 @@ import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
 import { mapPositions } from '/geo/geometry/positions'
 import type { Box, LonLat } from '/geo/types'
 import { t } from '/locales/translate'
-import { confirm } from '/ui/Dialog/prompts'
+import { saveWithUndo } from '/app/view/History/savedEdits'
 import type { Fact } from '/ui/Facts'
 import { toastError } from '/ui/Toast'
 
@@ -78,16 +78,9 @@ export const useFeatureSheet = (
   useEffect(() => void bringIntoView(), [id, insets.bottom, insets.left])
 
   const remove = async (): Promise<void> => {
-    const agreed = await confirm({
-      title: t('layers.deleteFeature'),
-      message: t('layers.deleteFeatureMessage'),
-      action: t('common.delete'),
-      danger: true
-    })
-    if (!agreed) return
-    await commitEdits(layer, [{ action: 'delete', id }], {
-      label: { key: 'layers.deletedFeature' }
-    })
+    await saveWithUndo(layer, t('editing.deleted', { count: 1 }), () =>
+      deleteFeatures(layer, [id])
+    )
     panels.closeAll()
   }
 

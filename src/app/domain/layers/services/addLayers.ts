@@ -25,7 +25,8 @@ import { layerFilePath } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { queryRow } from '/app/domain/storage/services/sql'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
-import { type Style, styleSchema } from '/app/domain/styling/models/Style'
+import type { Style } from '/app/domain/styling/models/Style'
+import { styleForNewLayer } from '/app/domain/styling/services/styleForNewLayer'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { WGS84 } from '/geo/crs/wgs84'
 import type { FieldDefinition } from '/geo/fields'
@@ -69,7 +70,10 @@ type Description = Omit<
 /** Puts a layer on top. `writeFile` makes its file first, which a failure or a crash removes again. */
 const addLayer = (
   projectId: string,
-  values: NewSourceLayer & Partial<LayerRecord>,
+  {
+    table,
+    ...values
+  }: NewSourceLayer & Partial<LayerRecord> & { table?: Description },
   writeFile?: (path: string, replica: string) => Promise<void>
 ): Promise<string> =>
   inProjectTurn(projectId, async () => {
@@ -82,7 +86,8 @@ const addLayer = (
     await writeOrDiscard(db, paths, async () => {
       for (const path of paths) await writeFile?.(path, replicaId)
       await db.transaction(async tx => {
-        const top = (await readRecords(tx)).at(-1)
+        const others = await readRecords(tx)
+        const top = others.at(-1)
         const record: LayerRecord = {
           visible: true,
           editable: Boolean(writeFile),
@@ -92,7 +97,13 @@ const addLayer = (
           id,
           name,
           opacity: values.opacity ?? 1,
-          style: values.style ?? styleSchema.parse({}),
+          style:
+            values.style ??
+            styleForNewLayer(
+              table?.geometryFamily ?? 'mixed',
+              others,
+              table?.fields
+            ),
           order: (top?.order ?? -1) + 1,
           fileId: writeFile ? id : null,
           presence: 1,
@@ -182,7 +193,8 @@ export const createFeatureLayer = async (
       source: fileSource('', 'GeoPackage'),
       extent: null,
       style,
-      parentLayerId
+      parentLayerId,
+      table: description
     },
     async (path, replica) => {
       const db = await databases.open(path, { create: true })
@@ -212,7 +224,8 @@ export const addImportedLayer = async (
       kind: 'vector',
       source,
       extent: null,
-      style
+      style,
+      table: description
     },
     async (path, replica) => {
       await databases.adopt(database.path, path)

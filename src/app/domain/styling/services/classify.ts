@@ -8,7 +8,10 @@ import {
 } from '/app/domain/styling/models/Style'
 import type { StyleField } from '/app/domain/styling/services/activeStyle'
 import { rampColors, rampNamed } from '/app/domain/styling/services/ramps'
-import { PLAIN_FILL_OPACITY } from '/app/domain/styling/services/styleForNewLayer'
+import {
+  outlineFor,
+  PLAIN_FILL_OPACITY
+} from '/app/domain/styling/services/styleForNewLayer'
 import { classBreaks } from '/geo/classify/breaks'
 import type { Distribution } from '/geo/classify/distribution'
 import { t } from '/locales/translate'
@@ -23,9 +26,17 @@ const STARTING_RAMPS: Partial<Record<Renderer, string>> = {
   heatmap: 'heat'
 }
 
+/** Pale classes need a dark edge to show on a pale map. An outline that the user chose stays. */
+const outlineForClasses = ({ color, outlineColor }: Style): Partial<Style> =>
+  ['#ffffff', outlineFor(color)].includes(outlineColor)
+    ? { outlineColor: '#3a3f4a', outlineWidth: 0.5 }
+    : {}
+
 /** A fresh start with another renderer; what it shares with the last one is kept. */
 export const withRenderer = (style: Style, renderer: Renderer): Style => ({
   ...style,
+  ...((renderer === 'categorized' || renderer === 'graduated') &&
+    outlineForClasses(style)),
   renderer,
   rampName: STARTING_RAMPS[renderer] ?? style.rampName,
   rampReversed: false,

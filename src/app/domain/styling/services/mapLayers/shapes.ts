@@ -145,6 +145,16 @@ const DOT_COLOR = {
   none: 'fill'
 } as const
 
+const byDensity = (lone: number, densest: number): Expression => [
+  'interpolate',
+  ['linear'],
+  ['to-number', ['coalesce', ['get', 'density'], 0.5]],
+  0,
+  lone,
+  1,
+  densest
+]
+
 /** Features too small or too crowded for their symbol. The denser the place, the stronger the dot. */
 export const dotLayer = (plan: DrawingPlan): MapLayer => {
   const { opacity, table } = plan.layer
@@ -153,16 +163,9 @@ export const dotLayer = (plan: DrawingPlan): MapLayer => {
     type: 'circle',
     paint: {
       'circle-color': symbolColor(plan, DOT_COLOR[table.geometryFamily]),
-      'circle-radius': 1,
-      'circle-opacity': [
-        'interpolate',
-        ['linear'],
-        ['to-number', ['coalesce', ['get', 'density'], 0.5]],
-        0,
-        0.45 * opacity,
-        1,
-        opacity
-      ]
+      // The map blurs a whole pixel of the edge, so a smaller dot would hardly show.
+      'circle-radius': byDensity(1.5, 2.4),
+      'circle-opacity': byDensity(0.7 * opacity, opacity)
     }
   }
 }
