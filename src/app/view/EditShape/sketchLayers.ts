@@ -1,10 +1,10 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec'
 
-import type { SceneRole } from '/app/domain/editing/services/scene'
+import type { SketchRole } from '/app/domain/editing/services/displayShape'
 import type { Colors } from '/app/theme'
 import type { MapLayer } from '/libs/map/types'
 
-const hasRole = (role: SceneRole): ExpressionSpecification => [
+const hasRole = (role: SketchRole): ExpressionSpecification => [
   '==',
   ['get', 'role'],
   role
@@ -16,7 +16,7 @@ const isType = (type: string): ExpressionSpecification => [
 ]
 
 const dots = (
-  role: SceneRole,
+  role: SketchRole,
   radius: number,
   fill: string,
   stroke: string,
@@ -38,13 +38,14 @@ const stroke = (
   name: string,
   filter: ExpressionSpecification,
   color: string,
-  width: number
+  width: number,
+  dashes?: number[]
 ): MapLayer => ({
   id: `sketch-${name}`,
   type: 'line',
-  filter: ['all', filter, ['!', isType('Point')]],
+  filter: ['all', filter, isType('LineString')],
   layout: { 'line-join': 'round', 'line-cap': 'round' },
-  paint: { 'line-color': color, 'line-width': width }
+  paint: { 'line-color': color, 'line-width': width, ...(dashes && { 'line-dasharray': dashes }) }
 })
 
 /** Every line has a casing, so that it shows on any layer or imagery. */
@@ -56,7 +57,7 @@ export const sketchLayers = ({ primary, paper, text }: Colors): MapLayer[] => [
     paint: { 'fill-color': primary, 'fill-opacity': 0.18 }
   },
   stroke('passive-casing', hasRole('passive'), paper, 4),
-  stroke('passive', hasRole('passive'), text, 1.5),
+  stroke('passive', hasRole('passive'), text, 2, [2, 2]),
   stroke('active-casing', hasRole('active'), paper, 6),
   stroke('active', hasRole('active'), primary, 3),
   dots('passive', 5, text, paper, 2),

@@ -14,6 +14,7 @@ import {
   insertVertexStep,
   toggleVertex
 } from '/app/domain/editing/services/vertexSteps'
+import { useHideFeature } from '/app/view/Map/LayerDrawing/hiddenFeatures'
 import { useMapOverlay } from '/app/view/Map/stage'
 import { transformFor } from '/geo/crs/transform'
 import { GeometryProblem } from '/geo/geometry/validateGeometry'
@@ -30,6 +31,12 @@ interface OverlayState extends Pick<SessionControls, 'step'> {
   scene: (Scene & { snapper: Snapper }) | null
   placing: Placing
   failure: unknown
+}
+
+/** Takes a feature off the map for as long as the sketch draws it. */
+const StoredSelf = ({ layerId, featureId }: { layerId: string; featureId: number | null }): null => {
+  useHideFeature(layerId, featureId)
+  return null
 }
 
 const tapHandle = (sketch: Sketch, { role, ref }: Handle): Sketch => {
@@ -94,6 +101,9 @@ export const useEditorOverlay = ({
   useMapOverlay(
     scene && (
       <>
+        {[sketch.isCopy ? null : context.featureId, ...sketch.neighbours.map(({ id }) => id)].map(id => (
+          <StoredSelf key={id} layerId={context.layer.id} featureId={id} />
+        ))}
         <Marks
           hasCrosshair={target !== null}
           aimsFrom={last && placing.isAiming ? toWgs84(last) : null}

@@ -7,7 +7,7 @@ import {
   changeRows,
   type Side
 } from '/app/domain/editing/services/changeDetails'
-import { displayShape } from '/app/domain/editing/services/displayShape'
+import { displayGeometry, sketchFeatures } from '/app/domain/editing/services/displayShape'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings, useTask } from '/app/view/data'
 import { useSketchSource } from '/app/view/EditShape/useSketchSource'
@@ -48,9 +48,7 @@ export const useChange = (
       sides.flatMap(side => {
         const geometry = detail[side]?.geometry
         return geometry
-          ? displayShape(
-              geometry,
-              crs,
+          ? sketchFeatures([displayGeometry(geometry, crs)],
               side === sides.at(-1) ? 'active' : 'passive'
             )
           : []

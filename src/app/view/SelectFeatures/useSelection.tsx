@@ -14,12 +14,12 @@ import {
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useTask } from '/app/view/data'
 import { useScreenView } from '/app/view/EditShape/useScreenView'
-import { useSketchSource } from '/app/view/EditShape/useSketchSource'
+import { highlightSource } from '/app/view/FeatureSheet/highlight'
 import { saveWithUndo } from '/app/view/History/savedEdits'
 import {
   useMap,
   useMapInsets,
-  useMapPress,
+  useMapPress, useMapSources,
   usePanels
 } from '/app/view/Map/stage'
 import { UserError } from '/errors/UserError'
@@ -52,7 +52,7 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
   const [selected, setSelected] = useState<Selected[]>([])
   const ids = selected.map(({ id }) => id)
   const count = ids.length
-  useSketchSource(useMemo(() => selected.map(({ shape }) => shape), [selected]))
+  useMapSources('highlight', useMemo(() => [highlightSource({ type: 'GeometryCollection', geometries: selected.map(({ shape }) => shape) })], [selected]))
 
   const toggleAt = async (press: MapPress): Promise<void> => {
     const found = await findFeaturesAt(map, [layer], press)

@@ -5,7 +5,7 @@ import type { Transform } from '/geo/crs/transform'
 import { distanceOffScreen, type ScreenView } from '/geo/geometry/screenView'
 import type { Geometry } from '/geo/types'
 
-import type { ShapeRole } from './displayShape'
+import { sketchFeatures } from './displayShape'
 import { type Handle, layOutHandles } from './handles'
 import { centreOf, FIRST_VERTEX } from './placing'
 import {
@@ -14,8 +14,6 @@ import {
   type ScreenPart
 } from './shapeOnScreen'
 import { activeShape } from './vertexSteps'
-
-export type SceneRole = ShapeRole | 'selected' | Handle['role']
 
 /** A sketch as it shows in one view of the map. */
 export interface Scene {
@@ -28,12 +26,6 @@ export interface Scene {
   /** In WGS 84, each with its `role`. */
   features: Feature[]
 }
-
-const drawn = (role: SceneRole, geometry: Geometry): Feature => ({
-  type: 'Feature',
-  properties: { role },
-  geometry
-})
 
 const centreHandle = (
   shape: Geometry,
@@ -93,13 +85,10 @@ export const createSceneBuilder = (
     )
 
     const features = [
-      ...outlineOf(passive, view).map(shape => drawn('passive', shape)),
-      ...outlineOf(parts, view).map(shape => drawn('active', shape)),
-      ...handles.map(({ role, isSelected, lonLat }) =>
-        drawn(isSelected ? 'selected' : role, {
-          type: 'Point',
-          coordinates: lonLat.slice(0, 2)
-        })
+      ...sketchFeatures(outlineOf(passive, view), 'passive'),
+      ...sketchFeatures(outlineOf(parts, view), 'active'),
+      ...handles.flatMap(({ role, isSelected, lonLat }) =>
+        sketchFeatures([{ type: 'Point', coordinates: lonLat.slice(0, 2) }], isSelected ? 'selected' : role)
       )
     ]
     const isOutOfView = handles.every(

@@ -1,20 +1,18 @@
-import type { Feature as MapFeature } from 'geojson'
-
 import { readFeature, readFeaturesInBox } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { UserError } from '/errors/UserError'
 import { pathsOf } from '/geo/geometry/paths'
 import { groundBox, type ScreenView } from '/geo/geometry/screenView'
-import type { Box } from '/geo/types'
+import type { Box, Geometry } from '/geo/types'
 
-import { displayShape } from './displayShape'
+import { displayGeometry } from './displayShape'
 
 const MOST_SELECTED = 2000
 
 export interface Selected {
   id: number
   /** In WGS 84. */
-  shape: MapFeature
+  shape: Geometry
 }
 
 export const readSelected = async (
@@ -23,7 +21,7 @@ export const readSelected = async (
 ): Promise<Selected | null> => {
   const geometry = (await readFeature(layer, id))?.geometry
   return geometry
-    ? { id, shape: displayShape(geometry, layer.table.crs, 'active') }
+    ? { id, shape: displayGeometry(geometry, layer.table.crs) }
     : null
 }
 
@@ -48,9 +46,9 @@ export const readSelectedWithin = async (
   return found
     .map(({ id, geometry }) => ({
       id,
-      shape: displayShape(geometry, layer.table.crs, 'active')
+      shape: displayGeometry(geometry, layer.table.crs)
     }))
     .filter(({ shape }) =>
-      pathsOf(shape.geometry).every(path => path.every(isInside))
+      pathsOf(shape).every(path => path.every(isInside))
     )
 }

@@ -80,6 +80,6 @@ export const outlineOf = (parts: ScreenPart[], view: ScreenView): Geometry[] =>
   parts.map(({ kind, paths }) =>
     singleShape({
       kind,
-      paths: paths.map(path => visibleIndexes(path, view).map(index => path.lonLats[index] as Position))
+      paths: paths.map(path => visibleIndexes(path, view).map(index => (path.lonLats[index] as Position).slice(0, 2)))
     })
   )
