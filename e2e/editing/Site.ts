@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test'
 
-import { button, createProject, expect, geojsonFile, openLayer, pickFiles, tap, touchDrag } from '../support'
+import {
+  button,
+  createProject,
+  expect,
+  geojsonFile,
+  openLayer,
+  pickFiles,
+  tap,
+  touchDrag
+} from '../support'
 
 type Place = number[]
 
@@ -9,7 +18,11 @@ const LIFT = 56
 const [LON_STEP, LAT_STEP] = [1.556e-5, 1e-5]
 
 /** Tests work on a site of 100 by 100 steps of about a metre, which fills the phone's width. */
-export const at = ([x, y, ...rest]: Place) => [10 + x * LON_STEP, 50 + y * LAT_STEP, ...rest]
+export const at = ([x, y, ...rest]: Place) => [
+  10 + x * LON_STEP,
+  50 + y * LAT_STEP,
+  ...rest
+]
 
 /** Matches a position within half a step, which is under two points on screen. */
 export const near = ([x, y, ...rest]: Place) => {
@@ -18,9 +31,18 @@ export const near = ([x, y, ...rest]: Place) => {
 }
 
 export const square = (x: number, y: number, side: number) =>
-  [[x, y], [x + side, y], [x + side, y + side], [x, y + side], [x, y]].map(at)
+  [
+    [x, y],
+    [x + side, y],
+    [x + side, y + side],
+    [x, y + side],
+    [x, y]
+  ].map(at)
 
-export const named = (name: string, type: string, coordinates: unknown) => ({ properties: { name }, geometry: { type, coordinates } })
+export const named = (name: string, type: string, coordinates: unknown) => ({
+  properties: { name },
+  geometry: { type, coordinates }
+})
 
 /** Works the editor with one finger, in the site's coordinates. */
 export class Site {
@@ -45,7 +67,10 @@ export class Site {
   }
 
   async drawn() {
-    await expect(this.page.getByTestId('map')).toHaveAttribute('aria-busy', 'false')
+    await expect(this.page.getByTestId('map')).toHaveAttribute(
+      'aria-busy',
+      'false'
+    )
   }
 
   /** Learns where the site is on screen, from two typed vertices of a shape that is then discarded. */
@@ -53,7 +78,10 @@ export class Site {
     await this.draw(layer)
     await this.type([30, 60])
     await this.type([70, 60])
-    const [[left], [right]] = [await this.handle('Vertex 1'), await this.handle('Vertex 2')]
+    const [[left], [right]] = [
+      await this.handle('Vertex 1'),
+      await this.handle('Vertex 2')
+    ]
     this.scale = (right - left) / 40
     await this.anchor('Vertex 1', [30, 60])
     await tap(this.page, 'Close')
@@ -73,21 +101,29 @@ export class Site {
   }
 
   async handle(name: string) {
-    const { x, y, width, height } = (await button(this.page, name).boundingBox())!
+    const { x, y, width, height } = (await button(
+      this.page,
+      name
+    ).boundingBox())!
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44)
     return [x + width / 2, y + height / 2]
   }
 
   async draw(layer: string) {
     await tap(this.page, 'Draw')
-    await this.page.getByRole('region', { name: 'Draw' }).getByText(layer, { exact: true }).tap()
+    await this.page
+      .getByRole('region', { name: 'Draw' })
+      .getByText(layer, { exact: true })
+      .tap()
     await expect(this.editor).toBeVisible()
   }
 
   async type(place: Place) {
     const [lon, lat] = at(place)
     await tap(this.page, 'Type')
-    await this.page.getByRole('textbox').fill(`${lat.toFixed(8)}, ${lon.toFixed(8)}`)
+    await this.page
+      .getByRole('textbox')
+      .fill(`${lat.toFixed(8)}, ${lon.toFixed(8)}`)
     await tap(this.page, 'Place')
     await expect(this.page.getByRole('textbox')).toBeHidden()
   }
@@ -110,7 +146,12 @@ export class Site {
   /** Drags a handle so that its vertex lands on a place. */
   async drag(name: string, to: Place) {
     const [x, y] = this.pixel(to)
-    await touchDrag(this.page, await this.handle(name), [x, y + (name === 'Whole shape' ? 0 : LIFT)], 4)
+    await touchDrag(
+      this.page,
+      await this.handle(name),
+      [x, y + (name === 'Whole shape' ? 0 : LIFT)],
+      4
+    )
   }
 
   async tool(name: string, ...places: Place[]) {
@@ -139,7 +180,9 @@ export class Site {
   }
 
   /** The layer as an export has it, which is as it is stored. */
-  async stored(layer: string): Promise<{ name: string; type: string; coordinates: any }[]> {
+  async stored(
+    layer: string
+  ): Promise<{ name: string; type: string; coordinates: any }[]> {
     await openLayer(this.page, layer, 'Export')
     return []
   }

@@ -45,7 +45,11 @@ const stroke = (
   type: 'line',
   filter: ['all', filter, isType('LineString')],
   layout: { 'line-join': 'round', 'line-cap': 'round' },
-  paint: { 'line-color': color, 'line-width': width, ...(dashes && { 'line-dasharray': dashes }) }
+  paint: {
+    'line-color': color,
+    'line-width': width,
+    ...(dashes && { 'line-dasharray': dashes })
+  }
 })
 
 /** Every line has a casing, so that it shows on any layer or imagery. */

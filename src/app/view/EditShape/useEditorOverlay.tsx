@@ -34,7 +34,13 @@ interface OverlayState extends Pick<SessionControls, 'step'> {
 }
 
 /** Takes a feature off the map for as long as the sketch draws it. */
-const StoredSelf = ({ layerId, featureId }: { layerId: string; featureId: number | null }): null => {
+const StoredSelf = ({
+  layerId,
+  featureId
+}: {
+  layerId: string
+  featureId: number | null
+}): null => {
   useHideFeature(layerId, featureId)
   return null
 }
@@ -101,7 +107,10 @@ export const useEditorOverlay = ({
   useMapOverlay(
     scene && (
       <>
-        {[sketch.isCopy ? null : context.featureId, ...sketch.neighbours.map(({ id }) => id)].map(id => (
+        {[
+          sketch.isCopy ? null : context.featureId,
+          ...sketch.neighbours.map(({ id }) => id)
+        ].map(id => (
           <StoredSelf key={id} layerId={context.layer.id} featureId={id} />
         ))}
         <Marks

@@ -7,7 +7,10 @@ import {
   changeRows,
   type Side
 } from '/app/domain/editing/services/changeDetails'
-import { displayGeometry, sketchFeatures } from '/app/domain/editing/services/displayShape'
+import {
+  displayGeometry,
+  sketchFeatures
+} from '/app/domain/editing/services/displayShape'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings, useTask } from '/app/view/data'
 import { useSketchSource } from '/app/view/EditShape/useSketchSource'
@@ -48,7 +51,8 @@ export const useChange = (
       sides.flatMap(side => {
         const geometry = detail[side]?.geometry
         return geometry
-          ? sketchFeatures([displayGeometry(geometry, crs)],
+          ? sketchFeatures(
+              [displayGeometry(geometry, crs)],
               side === sides.at(-1) ? 'active' : 'passive'
             )
           : []

@@ -19,7 +19,8 @@ import { saveWithUndo } from '/app/view/History/savedEdits'
 import {
   useMap,
   useMapInsets,
-  useMapPress, useMapSources,
+  useMapPress,
+  useMapSources,
   usePanels
 } from '/app/view/Map/stage'
 import { UserError } from '/errors/UserError'
@@ -52,7 +53,18 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
   const [selected, setSelected] = useState<Selected[]>([])
   const ids = selected.map(({ id }) => id)
   const count = ids.length
-  useMapSources('highlight', useMemo(() => [highlightSource({ type: 'GeometryCollection', geometries: selected.map(({ shape }) => shape) })], [selected]))
+  useMapSources(
+    'highlight',
+    useMemo(
+      () => [
+        highlightSource({
+          type: 'GeometryCollection',
+          geometries: selected.map(({ shape }) => shape)
+        })
+      ],
+      [selected]
+    )
+  )
 
   const toggleAt = async (press: MapPress): Promise<void> => {
     const found = await findFeaturesAt(map, [layer], press)

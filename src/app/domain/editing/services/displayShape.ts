@@ -6,7 +6,8 @@ import { type Part, partsOf } from '/geo/geometry/paths'
 import { mapPositions } from '/geo/geometry/positions'
 import type { Crs, Geometry } from '/geo/types'
 
-export type SketchRole = 'active' | 'passive' | 'selected' | 'vertex' | 'midpoint' | 'shape'
+export type SketchRole =
+  'active' | 'passive' | 'selected' | 'vertex' | 'midpoint' | 'shape'
 
 /** In WGS 84, with x and y alone. */
 export const displayGeometry = (geometry: Geometry, crs: Crs): Geometry => {
@@ -17,14 +18,22 @@ export const displayGeometry = (geometry: Geometry, crs: Crs): Geometry => {
 /** A polygon's rings also come as lines, since the map drops a ring whose halves cancel out. */
 const piecesOf = (part: Part): Geometry[] =>
   part.kind === 'polygon'
-    ? [singleShape(part), ...part.paths.map(path => singleShape({ kind: 'line', paths: [path] }))]
+    ? [
+        singleShape(part),
+        ...part.paths.map(path => singleShape({ kind: 'line', paths: [path] }))
+      ]
     : [singleShape(part)]
 
 /** WGS 84 shapes as the editor's map layers draw them. */
-export const sketchFeatures = (shapes: Geometry[], role: SketchRole): Feature[] =>
+export const sketchFeatures = (
+  shapes: Geometry[],
+  role: SketchRole
+): Feature[] =>
   shapes
     .flatMap(partsOf)
     // A line of one vertex is not valid GeoJSON.
-    .filter(({ kind, paths }) => (paths[0]?.length ?? 0) > (kind === 'point' ? 0 : 1))
+    .filter(
+      ({ kind, paths }) => (paths[0]?.length ?? 0) > (kind === 'point' ? 0 : 1)
+    )
     .flatMap(piecesOf)
     .map(geometry => ({ type: 'Feature', properties: { role }, geometry }))

@@ -88,7 +88,10 @@ export const createSceneBuilder = (
       ...sketchFeatures(outlineOf(passive, view), 'passive'),
       ...sketchFeatures(outlineOf(parts, view), 'active'),
       ...handles.flatMap(({ role, isSelected, lonLat }) =>
-        sketchFeatures([{ type: 'Point', coordinates: lonLat.slice(0, 2) }], isSelected ? 'selected' : role)
+        sketchFeatures(
+          [{ type: 'Point', coordinates: lonLat.slice(0, 2) }],
+          isSelected ? 'selected' : role
+        )
       )
     ]
     const isOutOfView = handles.every(

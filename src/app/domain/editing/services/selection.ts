@@ -48,7 +48,5 @@ export const readSelectedWithin = async (
       id,
       shape: displayGeometry(geometry, layer.table.crs)
     }))
-    .filter(({ shape }) =>
-      pathsOf(shape).every(path => path.every(isInside))
-    )
+    .filter(({ shape }) => pathsOf(shape).every(path => path.every(isInside)))
 }
