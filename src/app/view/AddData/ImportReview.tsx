@@ -21,10 +21,12 @@ export const ImportReview = ({
   setPlan,
   preview,
   pick,
-  add
-}: FileImport & { plan: ImportPlan }): ReactElement => (
+  add,
+  onClose
+}: FileImport & { plan: ImportPlan; onClose: () => void }): ReactElement => (
   <Sheet
     size="full"
+    onClose={onClose}
     title={t('files.addData.title')}
     footer={
       <>

@@ -1,24 +1,63 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 
+import { UrlTab } from '/app/view/AddUrl/UrlTab'
+import { useOpenProject } from '/app/view/Map/stage'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
+import { Segmented } from '/ui/Segmented'
 import { Sheet } from '/ui/Sheet'
 import { Text } from '/ui/Text'
 
 import { ImportErrors } from './ImportErrors'
 import type { FileImport } from './useFileImport'
+import { useShowAdded } from './useShowAdded'
 
-export const SourceTabs = ({ task, plan, pick }: FileImport): ReactElement => (
-  <Sheet title={t('files.addData.title')}>
-    <ImportErrors error={task.error} plan={plan} />
-    <Button
-      icon={FolderOpen}
-      label={t('files.addData.choose')}
-      onPress={pick}
-    />
-    <Text variant="small" color="textSecondary">
-      {t('files.addData.formats')}
-    </Text>
-  </Sheet>
-)
+const TABS = ['file', 'url'] as const
+
+export const SourceTabs = ({
+  task,
+  plan,
+  pick,
+  onClose
+}: FileImport & { onClose: () => void }): ReactElement => {
+  const { project } = useOpenProject()
+  const { zoomTo, leaveFor } = useShowAdded()
+  const [tab, setTab] = useState<(typeof TABS)[number]>('file')
+
+  return (
+    <Sheet size="full" title={t('files.addData.title')} onClose={onClose}>
+      <Segmented
+        tabs
+        label={t('files.addData.source')}
+        options={TABS.map(value => ({
+          value,
+          label: t(`files.addData.tab.${value}`)
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'url' ? (
+        <UrlTab
+          projectId={project.id}
+          onAdded={layer => {
+            zoomTo([layer])
+            leaveFor([layer])
+          }}
+        />
+      ) : (
+        <>
+          <ImportErrors error={task.error} plan={plan} />
+          <Button
+            icon={FolderOpen}
+            label={t('files.addData.choose')}
+            onPress={pick}
+          />
+          <Text variant="small" color="textSecondary">
+            {t('files.addData.formats')}
+          </Text>
+        </>
+      )}
+    </Sheet>
+  )
+}

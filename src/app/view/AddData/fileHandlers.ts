@@ -1,5 +1,11 @@
+import { isPackage } from '/app/domain/exchange/services/isPackage'
 import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import type { Layer } from '/app/domain/layers/models/Layer'
+import {
+  importTileArchive,
+  isTileArchive
+} from '/app/domain/sources/services/importTileArchive'
+import { openScreen } from '/app/view/navigation'
 import type { NamedFile } from '/libs/files/types'
 
 interface LayerHandler {
@@ -18,10 +24,14 @@ interface ProjectHandler {
 }
 
 /** Files that become a layer without the vector readers. They are offered after unzipping. */
-export const layerHandlers: LayerHandler[] = []
+export const layerHandlers: LayerHandler[] = [
+  { accepts: isTileArchive, add: importTileArchive }
+]
 
 /** Files that are a whole project. They are offered first, as they were picked. */
-export const projectHandlers: ProjectHandler[] = []
+export const projectHandlers: ProjectHandler[] = [
+  { accepts: isPackage, open: file => openScreen('openPackage', { file }) }
+]
 
 /** Hands each file to the first handler that accepts it, and gives the files that none did. */
 export const offerFiles = async <Handler extends Pick<LayerHandler, 'accepts'>>(

@@ -11,12 +11,15 @@ import { Sheet } from '/ui/Sheet'
 import { ImportReview } from './ImportReview'
 import { SourceTabs } from './SourceTabs'
 import { useFileImport } from './useFileImport'
+import { useMadeProject } from './useMadeProject'
 import { addedText } from './useShowAdded'
 
 export const AddDataPanel = ({
-  picked
+  picked,
+  madeProject = false
 }: FilesPanels['addData']): ReactElement => {
   const fileImport = useFileImport(picked)
+  const onClose = useMadeProject(madeProject)
   const { task, isCopying, plan, outcome, finish } = fileImport
 
   // A bar leaves the map in view for the first picture of a large file.
@@ -46,8 +49,8 @@ export const AddDataPanel = ({
     )
   }
   return plan?.sources.some(({ error }) => !error) ? (
-    <ImportReview {...fileImport} plan={plan} />
+    <ImportReview {...fileImport} plan={plan} onClose={onClose} />
   ) : (
-    <SourceTabs {...fileImport} />
+    <SourceTabs {...fileImport} onClose={onClose} />
   )
 }

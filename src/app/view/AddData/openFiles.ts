@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '/app/domain/projects/models/Project'
 import { createProject } from '/app/domain/projects/services'
 import { readSettings } from '/app/domain/settings/services/settings'
 import { showOnMap } from '/app/view/navigation'
@@ -5,13 +6,8 @@ import type { NamedFile } from '/libs/files/types'
 
 import { openProjectFiles } from './fileHandlers'
 
-const MAX_PROJECT_NAME_LENGTH = 80
-
 const projectNameOf = ({ name }: NamedFile): string =>
-  (name.replace(/\.[^.]+$/, '').trim() || name).slice(
-    0,
-    MAX_PROJECT_NAME_LENGTH
-  )
+  (name.replace(/\.[^.]+$/, '').trim() || name).slice(0, MAX_NAME_LENGTH)
 
 /** Shows files from outside on a project's map. Without `projectId`, the project is a new one. */
 export const openFiles = async (
@@ -23,5 +19,5 @@ export const openFiles = async (
   const id =
     projectId ??
     (await createProject(projectNameOf(picked[0]), readSettings().basemap)).id
-  showOnMap(id, { name: 'addData', props: { picked } })
+  showOnMap(id, { name: 'addData', props: { picked, madeProject: !projectId } })
 }

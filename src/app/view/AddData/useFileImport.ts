@@ -55,7 +55,7 @@ const askToStop = (): Promise<boolean> =>
 
 export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
   const projectId = useOpenProject().project.id
-  const showAdded = useShowAdded()
+  const { zoomTo, leaveFor } = useShowAdded()
   const task = useTask()
   const previewTask = useTask()
   const [isCopying, setIsCopying] = useState(false)
@@ -64,11 +64,12 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
   const staged = useRef<NamedFile[]>([])
   const handled = useRef<Layer[]>([])
 
-  const conclude = ({ layers, warnings }: ImportOutcome): void => {
+  const conclude = ({ layers, warnings, isInView }: ImportOutcome): void => {
     const all = [...handled.current, ...layers]
     setPlan(null)
+    if (!isInView) zoomTo(all)
     if (warnings.length > 0) setOutcome({ layers: all, warnings })
-    else showAdded(all)
+    else leaveFor(all)
   }
 
   const importPlan = async (
@@ -137,6 +138,6 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
     add: () => {
       if (plan) void task.run(controls => importPlan(plan, controls))
     },
-    finish: () => showAdded(outcome?.layers ?? [])
+    finish: () => leaveFor(outcome?.layers ?? [])
   }
 }

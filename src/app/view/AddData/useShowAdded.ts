@@ -1,27 +1,39 @@
 import type { Layer } from '/app/domain/layers/models/Layer'
-import { useMap, usePanels } from '/app/view/Map/stage'
+import { useStage } from '/app/view/Map/stage/contexts'
 import { openScreen } from '/app/view/navigation'
 import { combineExtents } from '/geo/geometry/extent'
 import { t } from '/locales/translate'
 import { toast } from '/ui/Toast'
 
+/** The sheet is about to close, and only the toolbar will then cover the map. */
+const TOOLBAR_HEIGHT = 96
+
+interface ShowAdded {
+  zoomTo: (layers: Layer[]) => void
+  /** Closes Add Data. If no layer has shapes, the first one's table opens. */
+  leaveFor: (layers: Layer[]) => void
+}
+
 export const addedText = (layers: Layer[]): string =>
   t('files.addData.added', { count: layers.length, name: layers[0]?.name })
 
-/** Leaves Add Data for the new layers: on the map, or in the table if none has a shape. */
-export const useShowAdded = (): ((layers: Layer[]) => void) => {
-  const map = useMap()
-  const panels = usePanels()
+export const useShowAdded = (): ShowAdded => {
+  const { map, panels, insets } = useStage()
 
-  return layers => {
-    const [first] = layers
-    panels.closeAll()
-    if (!first) return
-    toast(addedText(layers))
-    const extent = combineExtents(layers.map(layer => layer.extent))
-    if (extent) map.fitBounds(extent, { durationMs: 0 })
-    if (layers.every(({ table }) => table?.geometryFamily === 'none')) {
-      openScreen('table', { projectId: first.projectId, layerId: first.id })
+  return {
+    zoomTo: layers => {
+      const extent = combineExtents(layers.map(layer => layer.extent))
+      const uncovered = { ...insets.get(), left: 0, bottom: TOOLBAR_HEIGHT }
+      if (extent) map.fitBounds(extent, { durationMs: 0, insets: uncovered })
+    },
+    leaveFor: layers => {
+      const [first] = layers
+      panels.closeAll()
+      if (!first) return
+      toast(addedText(layers))
+      if (layers.every(({ table }) => table?.geometryFamily === 'none')) {
+        openScreen('table', { projectId: first.projectId, layerId: first.id })
+      }
     }
   }
 }

@@ -2,10 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
 
 import { onChange } from '/app/domain/changes/services/changeEvents'
-import {
-  MAX_NAME_LENGTH,
-  type ProjectSummary
-} from '/app/domain/projects/models/Project'
+import type { ProjectSummary } from '/app/domain/projects/models/Project'
 import { createProject, listProjects } from '/app/domain/projects/services'
 import { readSettings } from '/app/domain/settings/services/settings'
 import { type Task, useTask } from '/app/view/data/useTask'
@@ -55,14 +52,8 @@ export const useProjects = (): ProjectsState => {
     const picked = await filePicker.pick()
     if (picked.length === 0) return
     await task.run(async () => {
-      const name =
-        picked[0]?.name
-          .replace(/(.)\.[^.]*$/, '$1')
-          .slice(0, MAX_NAME_LENGTH) ?? ''
-      showOnMap((await createProject(name, readSettings().basemap)).id, {
-        name: 'addData',
-        props: { picked }
-      })
+      const { openFiles } = await import('/app/view/AddData/openFiles')
+      await openFiles(picked)
     })
   }
 

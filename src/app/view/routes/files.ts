@@ -5,7 +5,8 @@ import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface FilesPanels {
-  addData: { picked?: NamedFile[] }
+  /** With `madeProject`, the project exists only for these files, and goes if they add nothing. */
+  addData: { picked?: NamedFile[]; madeProject?: boolean }
 }
 
 export interface FilesScreens {

@@ -1,10 +1,20 @@
+import {
+  dropImportPictures,
+  keepImportPicture,
+  showImportPicture
+} from '/app/domain/drawing/services/importPictures'
 import type {
   ImportPlan,
   WorkControls
 } from '/app/domain/importing/models/ImportPlan'
 import { chosenSources } from '/app/domain/importing/services/questions'
 import type { Layer } from '/app/domain/layers/models/Layer'
-import { addImportedLayer, removeLayer } from '/app/domain/layers/services'
+import {
+  addImportedLayer,
+  listLayers,
+  removeLayer
+} from '/app/domain/layers/services'
+import { styleForNewLayer } from '/app/domain/styling/services'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { Cancelled, type Message } from '/errors/UserError'
 import { engine } from '/libs/engine'
@@ -12,13 +22,27 @@ import { engine } from '/libs/engine'
 export interface ImportOutcome {
   layers: Layer[]
   warnings: Message[]
+  /** The map has shown it since early in the import, and the user may be exploring it. */
+  isInView?: boolean
 }
 
-const addLayer = (
+const addLayer = async (
   projectId: string,
   imported: ImportedLayer,
   sourceName: string
-): Promise<Layer> => addImportedLayer(projectId, imported, sourceName)
+): Promise<Layer> => {
+  const style = styleForNewLayer(
+    imported.geometryFamily,
+    await listLayers(projectId),
+    imported.fields
+  )
+  const { overview, ...described } = imported
+  const layer = await addImportedLayer(projectId, described, sourceName, {
+    style
+  })
+  await keepImportPicture(layer, overview)
+  return layer
+}
 
 /** Adds every chosen layer, or none. */
 export const runImport = async (
@@ -41,7 +65,10 @@ export const runImport = async (
       'importLayers',
       plan.files,
       { requests },
-      controls
+      {
+        ...controls,
+        onEvent: ({ picture }) => showImportPicture(projectId, picture)
+      }
     )
     for (const [index, imported] of layers.entries()) {
       if (controls.signal?.aborted) throw new Cancelled()
@@ -51,10 +78,13 @@ export const runImport = async (
     }
     return {
       layers: added,
+      isInView: layers.every(({ overview }) => overview),
       warnings: [...sources, ...layers].flatMap(({ warnings }) => warnings)
     }
   } catch (error) {
     for (const layer of added) await removeLayer(layer)
     throw error
+  } finally {
+    dropImportPictures(projectId)
   }
 }
