@@ -39,22 +39,21 @@ export const settleType = (
   return fitting.find(type => type === declared) ?? fitting[0] ?? 'string'
 }
 
-/** Names that differ only in case are one name to SQL, and so to a GeoPackage export. */
+/** Numbers the repeats, as in a Shapefile whose long names were cut to the same ten letters. */
 export const uniqueNames = (names: string[]): string[] => {
-  const given = new Set(names.map(name => name.toLowerCase()))
+  const given = new Set(names)
   const taken = new Set<string>()
   return names.map((name, index) => {
     const base = name || `field_${index + 1}`
     let unique = base
     for (
       let copy = 2;
-      taken.has(unique.toLowerCase()) ||
-      (unique !== name && given.has(unique.toLowerCase()));
+      taken.has(unique) || (unique !== name && given.has(unique));
       copy++
     ) {
       unique = `${base}_${copy}`
     }
-    taken.add(unique.toLowerCase())
+    taken.add(unique)
     return unique
   })
 }

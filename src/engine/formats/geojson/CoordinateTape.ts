@@ -72,8 +72,9 @@ export class CoordinateTape {
     let count = 0
     do {
       cursor.peek()
-      let value = cursor.number()
-      if (Number.isNaN(value)) value = this.oddOrdinate()
+      const value = cursor.takesNumber()
+        ? cursor.decimal.value
+        : this.oddOrdinate()
       if (count < MAX_ORDINATES) numbers[head + ++count] = value
     } while (cursor.next(CLOSE_ARRAY))
 

@@ -40,6 +40,11 @@ export class JsonCursor extends ByteWindow {
 
   /** The first byte of the next token. */
   peek(): number {
+    const byte = this.bytes[this.at]!
+    return byte > 0x20 && this.at < this.safeEnd ? byte : this.skipSpace()
+  }
+
+  private skipSpace(): number {
     for (;;) {
       if (this.at >= this.safeEnd) this.refill()
       const byte = this.bytes[this.at]!
@@ -89,12 +94,12 @@ export class JsonCursor extends ByteWindow {
     return true
   }
 
-  /** Call it after `peek`. Gives `NaN`, and stays put, where there is no number. */
-  number(): number {
+  /** Call it after `peek`. Passes a number, if there is one, and leaves it in `decimal`. */
+  takesNumber(): boolean {
     const { decimal } = this
-    const value = decimal.read(this.bytes, this.at, this.end)
-    if (!Number.isNaN(value)) this.at = decimal.end
-    return value
+    if (!decimal.read(this.bytes, this.at, this.end)) return false
+    this.at = decimal.end
+    return true
   }
 
   word(): boolean | null {
@@ -175,7 +180,7 @@ export class JsonCursor extends ByteWindow {
         }
         this.skipValue(depth + 1)
       }
-    } else if (Number.isNaN(this.number())) this.word()
+    } else if (!this.takesNumber()) this.word()
   }
 
   /** The next value as compact JSON, with every digit of its numbers. */

@@ -23,9 +23,9 @@ export const readValue = (
     sink.setJson(field, cursor.valueText())
   } else {
     const start = cursor.at
-    const value = cursor.number()
-    if (Number.isNaN(value)) sink.setValue(field, cursor.word())
-    else if (!cursor.decimal.isInteger) sink.setFloat(field, value)
+    if (!cursor.takesNumber()) return sink.setValue(field, cursor.word())
+    const { value, isInteger } = cursor.decimal
+    if (!isInteger) sink.setFloat(field, value)
     else if (Number.isSafeInteger(value)) sink.setValue(field, value)
     else sink.setValue(field, BigInt(asciiText(cursor.bytes, start, cursor.at)))
   }

@@ -67,6 +67,7 @@ export class DbfReader {
         end -= 4
       while (end > start && (bytes[end - 1]! & ~SPACE) === 0) end--
       if (start === end) continue
+      while (end - start > 4 && view.getInt32(start) === FOUR_SPACES) start += 4
       while (bytes[start] === SPACE) start++
 
       if (type === 'string') this.readText(field, start, end, record)
@@ -99,8 +100,8 @@ export class DbfReader {
   private readNumber(field: number, start: number, end: number): void {
     const { sink, decimal } = this
     const { bytes } = this.window
-    const value = decimal.read(bytes, start, end)
-    const isPlain = decimal.end === end && !Number.isNaN(value)
+    const isPlain = decimal.read(bytes, start, end) && decimal.end === end
+    const { value } = decimal
     if (isPlain && this.header.fields[field]!.type === 'number') {
       sink.setFloat(field, value)
     } else if (isPlain && (!decimal.isInteger || Number.isSafeInteger(value))) {
