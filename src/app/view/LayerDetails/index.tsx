@@ -17,6 +17,7 @@ import { layerSummary } from '/app/view/Layers/layerSummary'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
 import type { PanelProps } from '/app/view/routes'
+import { TileLayerStatus } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
 import { Facts } from '/ui/Facts'
 import { Notice } from '/ui/Notice'
@@ -39,6 +40,7 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
   return (
     <Sheet title={layer.name} subtitle={layerSummary(layer)}>
       {error !== null && <Notice tone="error" message={error} />}
+      <TileLayerStatus layer={layer} />
       {task.running && <Progress label={t('projects.working')} />}
       <Tiles
         columns={4}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 
 import { space, useIsWide } from '/app/theme'
 import {
@@ -29,11 +29,19 @@ interface Framing {
   fillScreen: () => void
 }
 
+/** The keyboard shrinks the map about its centre, which must not shrink the area. */
+const useSizeWithoutKeyboard = (): ReturnType<typeof useMapSize> => {
+  const size = useMapSize()
+  const [full, setFull] = useState(size)
+  if (size.width !== full.width || size.height > full.height) setFull(size)
+  return full
+}
+
 /** Shows a frame on the map, which starts around all that was on screen. */
 export const useFrame = (): Framing => {
   const map = useMap()
   const viewport = useViewport()
-  const { width, height } = useMapSize()
+  const { width, height } = useSizeWithoutKeyboard()
   const insets = useMapInsets()
   const top = insets.top + space.m
   const left = insets.left + space.m

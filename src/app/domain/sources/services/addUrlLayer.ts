@@ -10,6 +10,7 @@ import type {
 import { UserError } from '/errors/UserError'
 import { vectorLayersOf } from '/geo/tiles/tileBytes'
 import type { TileSet } from '/geo/tiles/TileSet'
+import { t } from '/locales/translate'
 
 import { hostOf } from './address'
 import { addTileLayer } from './addTileLayer'
@@ -73,7 +74,7 @@ export const addUrlLayer = async (
     id,
     type,
     uri: address,
-    format: tiles.content,
+    format: t(`offline.url.types.${type}`),
     headers: secret ? [secret.name] : [],
     cachedPath: null,
     tiles
