@@ -11,3 +11,4 @@ export {
   writePackage,
   type WrittenPackage
 } from './packing/writePackage'
+export { largeFilesSize } from './packing/largeFiles'

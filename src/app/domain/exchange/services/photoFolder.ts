@@ -39,3 +39,15 @@ export const unpackPhotos = async (
     await files.move(packedPhotoPath(folder, name), path)
   })
 }
+
+/** During a merge's preview, the sender's photos are still in the package. */
+export const findPhoto = async (
+  projectId: string,
+  folder: string,
+  name: string
+): Promise<string> => {
+  const path = photoPath(projectId, name)
+  return (await files.size(path)) === null
+    ? packedPhotoPath(folder, name)
+    : path
+}

@@ -1,5 +1,5 @@
 export { duplicateProject } from './duplicateProject'
-export { listProjects, readProject } from './readProjects'
+export { listProjects, readProject, readProjectSummary } from './readProjects'
 export {
   createProject,
   deleteProject,

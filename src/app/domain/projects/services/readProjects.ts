@@ -18,7 +18,9 @@ export const readProject = async (id: string): Promise<Project> => {
 }
 
 /** A save touches only its layer's file, so the time and the count are gathered from those. */
-const summarize = async (id: string): Promise<ProjectSummary> => {
+export const readProjectSummary = async (
+  id: string
+): Promise<ProjectSummary> => {
   const { name, updatedAt, layerIds } = await readProject(id)
   const summary = {
     id,
@@ -53,7 +55,7 @@ const unreadable = (id: string, error: unknown): ProjectSummary => ({
 export const listProjects = async (): Promise<ProjectSummary[]> => {
   const summaries = await Promise.all(
     (await listProjectIds()).map(id =>
-      summarize(id).catch((error: unknown) => unreadable(id, error))
+      readProjectSummary(id).catch((error: unknown) => unreadable(id, error))
     )
   )
   return summaries.sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))

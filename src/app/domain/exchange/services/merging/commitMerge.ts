@@ -33,8 +33,6 @@ import type { Queryable } from '/libs/database/types'
 import {
   carryDrafts,
   carrySentRevision,
-  type LastMerge,
-  readLastMerge,
   type Switch,
   switchLayers
 } from './lastMerge'
@@ -79,7 +77,7 @@ const planSwitch = async (
   { received, layers }: PreparedMerge,
   choices: Choices,
   revisions: number[]
-): Promise<Switch & { lastMerge: LastMerge }> => {
+): Promise<Switch> => {
   const stored = await readAllRecords(tx)
   const { replicaId } = await readProjectRecord(tx)
   const top = Math.max(-1, ...stored.map(({ order }) => order))
@@ -134,6 +132,7 @@ export const commitMerge = async (
   try {
     // No record names these yet, so saves need not wait for them.
     await inTurnOfAll(projectId, [], () => unpackFiles(projectId, received, {}))
+    if (!layers.some(hasNews)) return
     await inTurnOfAll(
       projectId,
       layers.map(layer => layer.layerId),
@@ -141,14 +140,9 @@ export const commitMerge = async (
         const revisions: number[] = []
         for (const layer of layers)
           revisions.push(await finishFile(projectId, layer, choices))
-        // A merge that brings nothing new leaves the last real one to be undone.
-        const kept = layers.some(hasNews)
-          ? undefined
-          : { lastMerge: await readLastMerge(projectId) }
-        await switchLayers(projectId, async tx => ({
-          ...(await planSwitch(tx, merge, choices, revisions)),
-          ...kept
-        }))
+        await switchLayers(projectId, tx =>
+          planSwitch(tx, merge, choices, revisions)
+        )
       }
     )
   } finally {

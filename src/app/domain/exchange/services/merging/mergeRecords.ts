@@ -34,6 +34,12 @@ const compare = (
   return iSaw ? 'mine' : 'theirs'
 }
 
+/** An earlier package left the layer's file out, and this one has it. */
+export const gainsFile = (mine: LayerRecord, arrived: LayerRecord): boolean =>
+  mine.source.status === 'error' &&
+  !mine.source.cachedPath &&
+  arrived.source.cachedPath !== null
+
 export const previewRecord = (
   mine: LayerRecord,
   theirs: LayerRecord
@@ -113,6 +119,7 @@ export const mergedRecord = (
   if (isPresent(mine) && isPresent(theirs)) {
     return {
       ...withShared(mine, theirs, choices, replica),
+      source: gainsFile(mine, arrived) ? arrived.source : mine.source,
       fileId: fileId ?? mine.fileId,
       presence: presenceAfter(mine, theirs, true)
     }

@@ -16,6 +16,7 @@ import {
   type LayerMerge
 } from '/app/domain/exchange/models/Merge'
 import type { WorkOptions } from '/app/domain/exchange/models/Work'
+import { arrivedRecord } from '/app/domain/exchange/services/packing/arrivals'
 import { blaming } from '/app/domain/exchange/services/packing/readPackage'
 import {
   isPresent,
@@ -40,7 +41,7 @@ import { databases } from '/libs/database'
 import type { Queryable } from '/libs/database/types'
 
 import { mergeLog } from './mergeLog'
-import { presenceConflict, previewRecord } from './mergeRecords'
+import { gainsFile, presenceConflict, previewRecord } from './mergeRecords'
 import { previewNewLayer } from './previewChanges'
 
 export interface Preparation {
@@ -174,6 +175,8 @@ const planPresent = async (
     }
   }
   const own = previewRecord(mine, record)
+  if (gainsFile(mine, arrivedRecord(preparation.received, record, null)))
+    own.notes.push({ key: 'exchange.notes.file' })
   const edits =
     data && mine.fileId
       ? await prepareEdits(preparation, layer, data, options)

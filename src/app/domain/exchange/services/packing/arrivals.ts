@@ -13,7 +13,7 @@ import { t } from '/locales/translate'
 
 /**
  * A package's layer as this device stores it. Its source gets a new id, so that it cannot borrow a
- * secret that is stored here for another address. A filter is SQL, and no foreign SQL is run.
+ * secret that is stored here for another address.
  */
 export const arrivedRecord = (
   { manifest }: ReceivedPackage,
@@ -29,7 +29,6 @@ export const arrivedRecord = (
   return {
     ...record,
     fileId,
-    filter: null,
     source: {
       ...record.source,
       id: uuid(),

@@ -19,12 +19,19 @@ import {
   clearStaging,
   newStagingPath
 } from '/app/domain/exchange/services/staging'
-import { readVersions } from '/app/domain/layers/services/layerState'
+import type { LayerRecord } from '/app/domain/layers/models/LayerRecord'
+import {
+  liveFields,
+  readLayerState,
+  readVersions
+} from '/app/domain/layers/services/layerState'
 import { isPhotoWhole } from '/app/domain/photos/services/photoFiles'
 import { isNewerFormat } from '/app/domain/storage/services/migrate'
 import { diskFault } from '/app/domain/storage/services/storageError'
+import { compileFilter } from '/app/domain/table/services/expression/compile'
 import { Cancelled, UserError } from '/errors/UserError'
 import { databases } from '/libs/database'
+import type { Queryable } from '/libs/database/types'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
 import { zip } from '/libs/zip'
@@ -63,10 +70,25 @@ const readManifest = async (path: string): Promise<Manifest> => {
   })
 }
 
+/** No SQL from a package is ever run: a filter is compiled again from its text, or dropped. */
+const ownFilter = async (
+  db: Queryable,
+  text: string
+): Promise<LayerRecord['filter']> => {
+  const fields = liveFields(await readLayerState(db))
+  try {
+    return compileFilter(text, fields)
+  } catch {
+    return null
+  }
+}
+
 const checkLayer = async (
   received: ReceivedPackage,
   { record, data }: PackedLayer
 ): Promise<void> => {
+  const filterText = record.filter?.text ?? ''
+  record.filter = null
   if (!data?.file) {
     if (data && !hasSeen(data.since, data.versions)) throw new Error('versions')
     return
@@ -80,6 +102,7 @@ const checkLayer = async (
 
   const db = await databases.open(receivedPath(received, record.id))
   await (data.kind === 'whole' ? checkLayerFile(db) : checkChangesFile(db))
+  if (data.kind === 'whole') record.filter = await ownFilter(db, filterText)
   const logged = { ...data.since, ...(await readVersions(db)) }
   if (!hasSeen(logged, data.versions) || !hasSeen(data.versions, logged))
     throw new Error('versions')

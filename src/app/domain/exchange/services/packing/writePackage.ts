@@ -3,7 +3,6 @@ import { strToU8 } from 'fflate'
 
 import { editAuthor } from '/app/domain/changes/services/editAuthor'
 import {
-  FILE_PATH,
   type Manifest,
   MAX_PACKAGE_LAYERS,
   PACKAGE_FORMAT,
@@ -27,10 +26,9 @@ import {
 import { markSent, readLayer } from '/app/domain/layers/services'
 import { readAllRecords } from '/app/domain/layers/services/layerRecords'
 import { readProjectRecord } from '/app/domain/projects/services/projectRecord'
-import { listFileTree } from '/app/domain/storage/services/fileTree'
-import { projectFolder } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
+import { currentText } from '/app/domain/table/services/expression/compile'
 import { type Message, UserError } from '/errors/UserError'
 import { freeName } from '/geo/gpkg/freeName'
 import { files } from '/libs/files'
@@ -39,6 +37,7 @@ import { safeFileName } from '/libs/share/safeFileName'
 import { zip } from '/libs/zip'
 import { t } from '/locales/translate'
 
+import { packLargeFiles } from './largeFiles'
 import { addMilestone, type Milestone } from './milestones'
 import { type PackedData, packLayerChanges, packWholeLayer } from './packLayer'
 import { hasSecrets, withoutSecrets } from './withoutSecrets'
@@ -70,11 +69,6 @@ interface Packing {
 /** A layer's name may be 80 letters of four bytes each, and a file's at most 255 bytes. */
 const MAX_FILE_LETTERS = 50
 
-export const listLargeFiles = async (projectId: string): Promise<string[]> =>
-  (await listFileTree(`${projectFolder(projectId)}/files`))
-    .map(path => `files/${path}`)
-    .filter(path => FILE_PATH.test(path))
-
 const packData = (
   packing: Packing,
   { id, name }: LayerRecord,
@@ -105,10 +99,21 @@ const packLayer = async (
   if (hasSecrets(own.source)) warn('exchange.warnings.secret')
   if (!own.fileId) return [{ record, data: null }]
 
-  if ((await readLayer(packing.projectId, own.id)).table)
-    return [{ record, ...(await packData(packing, own, options)) }]
-  warn('exchange.warnings.damagedLayer')
-  return []
+  const { table } = await readLayer(packing.projectId, own.id)
+  if (!table) {
+    warn('exchange.warnings.damagedLayer')
+    return []
+  }
+  const filter = own.filter && {
+    text: currentText(own.filter, table.fields),
+    sql: ''
+  }
+  return [
+    {
+      record: { ...record, filter },
+      ...(await packData(packing, own, options))
+    }
+  ]
 }
 
 const fillFolder = async (
@@ -141,13 +146,10 @@ const fillFolder = async (
       values: { count: wanted.length - photos.length }
     })
   }
-  const largeFiles =
-    content.kind === 'project' && content.withFiles
-      ? await listLargeFiles(projectId)
-      : []
-  await eachInTurn(largeFiles, partOf(options, 0.8, 1), path =>
-    files.copy(`${projectFolder(projectId)}/${path}`, `${folder}/${path}`)
-  )
+  const withFiles = content.kind === 'project' && content.withFiles
+  const largeFiles = withFiles
+    ? await packLargeFiles(projectId, folder, partOf(options, 0.8, 1))
+    : []
 
   const manifest: Manifest = {
     format: PACKAGE_FORMAT,
