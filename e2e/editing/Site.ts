@@ -100,6 +100,10 @@ export class Site {
     return [this.origin[0] + x * this.scale, this.origin[1] - y * this.scale]
   }
 
+  place([left, top]: number[]) {
+    return [(left - this.origin[0]) / this.scale, (this.origin[1] - top) / this.scale]
+  }
+
   async handle(name: string) {
     const { x, y, width, height } = (await button(
       this.page,

@@ -4,14 +4,14 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { onChange } from '/app/domain/changes/services/changeEvents'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { useSavedEditKeys } from '/app/view/History/savedEdits'
-import { useOpenProject, useStage } from '/app/view/Map/stage/contexts'
-import { useSignal } from '/ui/signal'
+import { useOpenProject } from '/app/view/Map/stage'
+import { useHasPanel } from '/app/view/Position/useHasPanel'
 
-import { DraftOffer } from './DraftOffer'
+import { ShapeOffer } from './ShapeOffer'
 
 /** While the map has no panel: offers drafts back, and lets the keyboard undo the latest layer's edits. */
 export const EditingCompanion = (): ReactElement | null => {
-  const isIdle = useSignal(useStage().panels.entries).length === 0
+  const isIdle = !useHasPanel()
   const { project } = useOpenProject()
   const isFocused = useIsFocused()
   const [edited, setEdited] = useState<LayerRef | null>(null)
@@ -25,5 +25,5 @@ export const EditingCompanion = (): ReactElement | null => {
   )
   useSavedEditKeys(isIdle && isFocused ? edited : null)
 
-  return isIdle ? <DraftOffer /> : null
+  return isIdle ? <ShapeOffer /> : null
 }

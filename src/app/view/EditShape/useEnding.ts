@@ -2,7 +2,7 @@ import { discardDraft } from '/app/domain/drafts/services'
 import type { EditSession } from '/app/domain/editing/models/Sketch'
 import { hasWork, storeDraft } from '/app/domain/editing/services/draftKeeper'
 import {
-  finishNewShape,
+  finishNewShape, fixObservation,
   saveShape
 } from '/app/domain/editing/services/saveSketch'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
@@ -10,7 +10,7 @@ import { currentSketch } from '/app/domain/editing/services/timeline'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings } from '/app/view/data'
 import { saveWithUndo } from '/app/view/History/savedEdits'
-import { usePanels } from '/app/view/Map/stage'
+import { useLeaveGuard, usePanels } from '/app/view/Map/stage'
 import { t } from '/locales/translate'
 import { confirm } from '/ui/Dialog/prompts'
 
@@ -22,15 +22,20 @@ interface Ending {
   deleteFeature: () => void
 }
 
+const stay = (): boolean => false
+
 /** The ways out of the editor. Any other way out keeps the draft, which the map then offers back. */
 export const useEnding = (
   layer: FeatureLayer,
   session: EditSession,
-  { end }: SessionControls
+  { end, isEnding }: SessionControls & { isEnding: boolean }
 ): Ending => {
   const panels = usePanels()
   const { trimOverlaps } = useSettings()
   const { draftId, featureId } = session
+
+  // A save ends by closing the top panel, which must still be this one.
+  useLeaveGuard(isEnding ? stay : null)
 
   const leave = async (): Promise<void> => {
     await discardDraft(layer, draftId)
@@ -40,20 +45,22 @@ export const useEnding = (
   return {
     save: () =>
       end(async now => {
+        const sketch = currentSketch(now.timeline)
         if (featureId === null) {
           const geometry = await finishNewShape(
             layer,
-            currentSketch(now.timeline),
+            sketch,
             trimOverlaps
           )
           await storeDraft(layer, now)
           return panels.replace('featureForm', {
             layerId: layer.id,
             geometry,
+            observation: fixObservation(sketch, geometry),
             draftId
           })
         }
-        if (!hasWork(now) && currentSketch(now.timeline).geometry)
+        if (!hasWork(now) && sketch.geometry)
           return leave()
         const savedId = await saveWithUndo(layer, t('editing.saved'), () =>
           saveShape(layer, featureId, now)

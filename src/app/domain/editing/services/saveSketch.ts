@@ -34,10 +34,15 @@ export const finishNewShape = async (layer: FeatureLayer, sketch: Sketch, trims:
   return trimmed
 }
 
+/** How a point was measured, if it lies on the sketch's last fix. */
+export const fixObservation = ({ fix }: Sketch, geometry: Geometry): Observation | undefined =>
+  geometry.type === 'Point' && fix && isSamePlace(fix.position, geometry.coordinates) ? fix.observation : undefined
+
 /** A point that was moved by hand no longer has the accuracy of the fix that first placed it. */
-const observationFor = (feature: Feature, { fix }: Sketch, geometry: Geometry): Observation | null => {
+const observationFor = (feature: Feature, sketch: Sketch, geometry: Geometry): Observation | null => {
   if (geometry.type !== 'Point') return feature.observation
-  if (fix && isSamePlace(fix.position, geometry.coordinates)) return fix.observation
+  const measured = fixObservation(sketch, geometry)
+  if (measured) return measured
   const { observation } = feature
   const isUnmoved = feature.geometry?.type === 'Point' && isSamePlace(feature.geometry.coordinates, geometry.coordinates)
   return observation && !isUnmoved ? { method: 'manual', capturedAt: observation.capturedAt, accuracyM: null } : observation

@@ -12,7 +12,7 @@ import { Notice } from '/ui/Notice'
 import { toastError } from '/ui/Toast'
 
 /** Offers back a shape that was left unfinished, one at a time. */
-export const DraftOffer = (): ReactElement | null => {
+export const ShapeOffer = (): ReactElement | null => {
   const panels = usePanels()
   const { project, layers } = useOpenProject()
   const featureLayers = layers.filter(isFeatureLayer)
@@ -36,7 +36,7 @@ export const DraftOffer = (): ReactElement | null => {
 
   return (
     <Notice
-      tone={draft ? 'info' : 'warning'}
+      tone="warning"
       message={t(draft ? 'editing.draft.offer' : 'editing.draft.damaged', {
         layer: layer.name
       })}
@@ -48,7 +48,6 @@ export const DraftOffer = (): ReactElement | null => {
       />
       {draft && (
         <Button
-          variant="text"
           label={t('editing.draft.resume')}
           onPress={() =>
             panels.open('editShape', { layerId: layer.id, draftId: id })
