@@ -7,7 +7,7 @@ import type { Shapes } from './Shapes'
 export interface Drawable {
   shapes: Shapes
   needs: DrawingNeeds
-  values: { fieldId: string; column: FieldValue[] }[]
+  values: { fieldId: string; valueAt: (feature: number) => FieldValue }[]
   weights: number[] | null
   labelOf: ((feature: number) => string | null) | null
 }

@@ -72,7 +72,7 @@ export interface Cut {
   zooms: [least: number, most: number]
   deepestZoom: number
   archives: ArchiveWriter[]
-  onLevel?: () => void
+  onLevel?: (zoom: number) => void
 }
 
 /** Every feature is in every level: as its shape, or counted in exactly one point. */
@@ -111,6 +111,6 @@ export const cutLevels = (drawable: Drawable, cut: Cut): void => {
         archive.add(zoom, tile.column, tile.row, bytes)
     }
     finer = points
-    cut.onLevel?.()
+    cut.onLevel?.(zoom)
   }
 }

@@ -48,7 +48,7 @@ const cut = async (
 ) => {
   const needs = { ...PLAIN_NEEDS, ...wanted }
   const early: StagedOverview[] = []
-  const overview = await runJobInNode(
+  const { complete: overview, spare } = await runJobInNode(
     'cutOverview',
     [{ name: 'layer.gpkg', path: layer.database.path }],
     {
@@ -58,6 +58,7 @@ const cut = async (
       filterSql: null,
       featureCount: layer.featureCount,
       firstZoom: null,
+      spareFields: [],
       ...request
     },
     { folder: testFolder, onEvent: first => early.push(first) }
@@ -67,6 +68,7 @@ const cut = async (
   return {
     ...overview,
     early,
+    spare,
     zooms,
     at: (zoom: number) => featuresAtZoom(bytes, zoom)
   }
@@ -152,11 +154,11 @@ describe('many points', () => {
     const { early, maxZoom, exactZoom, isComplete } = await cut(
       layer,
       {},
-      { firstZoom: 9 }
+      { firstZoom: 12 }
     )
-    expect(early).toMatchObject([{ maxZoom: 9, isComplete: false, exactZoom }])
+    expect(early).toMatchObject([{ maxZoom: 12, isComplete: false, exactZoom }])
     expect(
-      countOf(await featuresAtZoom(fs.readFileSync(early[0]!.file.path), 9))
+      countOf(await featuresAtZoom(fs.readFileSync(early[0]!.file.path), 12))
     ).toBe(15_000)
     expect([maxZoom, isComplete]).toEqual([exactZoom - 2, true])
   })

@@ -1,68 +1,57 @@
 import type { Job } from '/engine/jobs/jobList'
+import type { StagedOverview } from '/engine/jobs/types/drawing'
+import { PLAIN_NEEDS } from '/geo/drawing/drawnFeature'
 
 import { ArchiveWriter } from './ArchiveWriter'
 import { cutLevels } from './cutLevels'
 import { readDrawable } from './readDrawable'
+import { withSpareValues } from './spareValues'
 import { surveyShapes } from './survey'
 
-const READING_SHARE = 0.3
+const READING_SHARE = 0.2
 /** A row that the filter turns away costs this much of one that is drawn. */
 const FILTERED_LOAD = 0.05
 
-export const cutOverview: Job<'cutOverview'> = async (
-  [file],
-  request,
-  host
-) => {
-  const { featureCount, firstZoom } = request
+export const cutOverview: Job<'cutOverview'> = async ([file], request, host) => {
+  const { featureCount, firstZoom, spareFields } = request
   const { db } = await file!.openDatabase()
   const drawable = readDrawable(host.sqlite, db, request, rows =>
     host.progress((READING_SHARE * rows) / featureCount)
   )
-  const loadFactor = Math.max(
-    1,
-    (FILTERED_LOAD * featureCount) / (drawable.shapes.featureCount || 1)
-  )
-  const { wholeZoom, deepestZoom, ...survey } = surveyShapes(
-    drawable.shapes,
-    loadFactor
-  )
-  const complete = new ArchiveWriter(await host.createFile())
-
-  // With no early archive the passes meet at the first picture's zoom, so that it stays as it was.
-  const maxZoom = Math.min(deepestZoom, firstZoom ?? wholeZoom)
-  const first =
-    firstZoom !== null && maxZoom < deepestZoom
-      ? new ArchiveWriter(await host.createFile())
-      : null
-  cutLevels(drawable, {
-    zooms: [0, maxZoom],
-    deepestZoom,
-    archives: first ? [first, complete] : [complete]
+  const { shapes } = drawable
+  const loadFactor = Math.max(1, (FILTERED_LOAD * featureCount) / (shapes.featureCount || 1))
+  const { wholeZoom, deepestZoom, ...survey } = surveyShapes(shapes, loadFactor)
+  const newArchive = async (): Promise<ArchiveWriter> => new ArchiveWriter(await host.createFile())
+  const finish = async (archive: ArchiveWriter, maxZoom: number): Promise<StagedOverview> => ({
+    ...survey,
+    file: await archive.finish(maxZoom),
+    maxZoom,
+    isComplete: maxZoom === deepestZoom
   })
-  if (first) {
-    host.emit({
-      ...survey,
-      file: await first.finish(maxZoom),
-      maxZoom,
-      isComplete: false
-    })
-  }
 
-  let done = 0
+  // Far out, every archive starts from the same zoom, so that dots stay put as one replaces another.
+  const middle = Math.min(deepestZoom, Math.max(wholeZoom, firstZoom ?? 0))
+  const complete = await newArchive()
+  const first = firstZoom !== null && middle < deepestZoom ? await newArchive() : null
+  cutLevels(drawable, { zooms: [0, middle], deepestZoom, archives: first ? [first, complete] : [complete] })
+  if (first) host.emit(await finish(first, middle))
+
   cutLevels(drawable, {
-    zooms: [maxZoom + 1, deepestZoom],
+    zooms: [middle + 1, deepestZoom],
     deepestZoom,
     archives: [complete],
-    onLevel: () =>
-      host.progress(
-        READING_SHARE + ((1 - READING_SHARE) * ++done) / (deepestZoom - maxZoom)
-      )
+    onLevel: zoom => host.progress(1 - ((1 - READING_SHARE) * (zoom - middle)) / (deepestZoom - middle + 1))
   })
-  return {
-    ...survey,
-    file: await complete.finish(deepestZoom),
-    maxZoom: deepestZoom,
-    isComplete: true
-  }
+  const result = { complete: await finish(complete, deepestZoom), spare: null }
+  if (spareFields.length === 0) return result
+
+  const spare = await newArchive()
+  const fieldIds = withSpareValues(host.sqlite, db, { shapes, candidates: spareFields }, values => {
+    cutLevels(
+      { shapes, needs: PLAIN_NEEDS, values, weights: null, labelOf: null },
+      { zooms: [0, wholeZoom], deepestZoom, archives: [spare] }
+    )
+    return values.map(({ fieldId }) => fieldId)
+  })
+  return { ...result, spare: { overview: await finish(spare, wholeZoom), fieldIds } }
 }

@@ -37,8 +37,8 @@ const valueTags = (
 ): number[] => {
   const tags: number[] = []
   const feature = shapes.features.values[shape]!
-  for (const { fieldId, column } of values)
-    encoder.tag(tags, fieldId, column[feature]!)
+  for (const { fieldId, valueAt } of values)
+    encoder.tag(tags, fieldId, valueAt(feature))
   return tags
 }
 
@@ -91,7 +91,7 @@ const canGroup = ({ values, weights }: Drawable): boolean => values.length <= 1 
 const addPoints = (drawable: Drawable, look: LevelLook, indexes: number[], encoder: TileEncoder): void => {
   const { x, y, count, member } = look.points
   const features = drawable.shapes.features.values
-  const column = drawable.values[0]?.column
+  const valueAt = drawable.values[0]?.valueAt
   const isGrouped = indexes.length > GROUPED_FROM && canGroup(drawable)
   const groups = new Map<FieldValue | undefined, Map<number, Group>>()
   const add = ({ first, path }: Group): void => {
@@ -105,7 +105,7 @@ const addPoints = (drawable: Drawable, look: LevelLook, indexes: number[], encod
       add({ first: index, path: [x[index]!, y[index]!] })
       continue
     }
-    const value = column?.[features[member[index]!]!]
+    const value = valueAt?.(features[member[index]!]!)
     let byCount = groups.get(value)
     if (!byCount) groups.set(value, (byCount = new Map()))
     let group = byCount.get(count[index]!)

@@ -29,13 +29,21 @@ export interface OverviewRequest {
   featureCount: number
   /** A first archive up to this zoom is emitted early. Null asks for the complete one alone. */
   firstZoom: number | null
+  /** Asks for one more archive, of the zooms that show the whole layer, with the values of these. */
+  spareFields: FieldDefinition[]
+}
+
+export interface CutOverviews {
+  complete: StagedOverview
+  /** It leaves out fields that hold long texts. */
+  spare: { overview: StagedOverview; fieldIds: string[] } | null
 }
 
 export interface DrawingJobs {
   /** Takes one layer file. */
   cutOverview: {
     params: OverviewRequest
-    result: StagedOverview
+    result: CutOverviews
     event: StagedOverview
   }
 }

@@ -11,6 +11,10 @@ export const overviewSchema = z.object({
   serial: z.int(),
   size: z.int(),
   recipe: recipeSchema,
+  /** Leaves out hidden classes, so that no dot that holds a shown feature takes a hidden one's value. */
+  classSql: z.string().nullable(),
+  /** A coarse one with the values of many fields, so that a change of field shows at once. */
+  isSpare: z.boolean(),
   /** The position of the layer's change log when it was cut. */
   revision: z.int(),
   maxZoom: z.int(),

@@ -6,10 +6,12 @@ import { isSmallLayer } from '/geo/drawing/limits'
 import { boxHolds, padBox } from '/geo/drawing/viewBoxes'
 import type { MapData, Viewport } from '/libs/map/types'
 
+import { chooseOverview, fulfils, reaches } from './chooseOverview'
 import { ExactSource } from './ExactSource'
 import { OverviewKeeper } from './OverviewKeeper'
 import { OverviewPatch, PATCH_LIMIT } from './OverviewPatch'
 import { recipeOf, serves } from './recipes'
+import { shownClassesSql } from './shownClasses'
 
 /** As shares of the view: how far around it features are read, and how near the edge it may come. */
 const READ_MARGIN = 0.4
@@ -115,21 +117,17 @@ export class LayerPainter {
     }
 
     await this.keeper.open(layer)
-    const overview = this.keeper.bestFor(recipe)
+    const plan = { recipe, classSql: shownClassesSql(layer) }
+    const overview = chooseOverview(this.keeper.overviews, plan, zoom)
     const changed = overview && (await this.patch.changedIds(layer, overview))
     if (this.isClosed) return
-    const isCloseUp =
-      zoom >=
-      (overview ?? this.keeper.overviews[0] ?? { exactZoom: 0 }).exactZoom
-    const cut = (): void =>
-      this.keeper.cut({
-        layer,
-        recipe,
-        firstZoom: changed ? null : Math.floor(zoom)
-      })
-    this.isBehind = !overview?.isComplete || !changed
+    const isCloseUp = zoom >= ((overview ?? this.keeper.overviews[0])?.exactZoom ?? 0)
+    const isRight = !!overview && !!changed && fulfils(overview, plan)
+    const firstZoom = isRight && (isCloseUp || reaches(overview, zoom)) ? null : isCloseUp ? 0 : Math.floor(zoom)
+    const cut = (): void => this.keeper.cut({ ...plan, layer, firstZoom })
+    this.isBehind = !isRight || !overview.isComplete
     if (this.isBehind) cut()
-    else this.keeper.settle(recipe)
+    else this.keeper.settle(plan)
 
     const { box } = this.exact
     const isCovered = box !== null && boxHolds(box, viewport.bounds)

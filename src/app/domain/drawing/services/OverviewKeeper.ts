@@ -1,27 +1,29 @@
 import type { Overview } from '/app/domain/drawing/models/Overview'
 import type { Recipe } from '/app/domain/drawing/models/Recipe'
-import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { FeatureLayer, Field } from '/app/domain/layers/models/Layer'
 import { layerJobFile } from '/app/domain/layers/services'
 import type { StagedOverview } from '/engine/jobs/types/drawing'
+import { UserError } from '/errors/UserError'
+import { PLAIN_NEEDS } from '/geo/drawing/drawnFeature'
 import { neededFields } from '/geo/drawing/drawnValues'
 import { throwIfCancelled } from '/libs/async/cancellable'
 import { delay } from '/libs/async/delay'
 import { createQueue } from '/libs/async/queue'
 import { engine } from '/libs/engine'
 
+import { fulfils, type OverviewPlan } from './chooseOverview'
 import { importPictureSettled } from './importPictures'
 import { listOverviews, pruneOverviews, storeOverview } from './overviewFiles'
-import { serves } from './recipes'
 
 /** While a slider is dragged, only the value at which it rests is cut. */
 const RESTART_MS = 200
+const MOST_SPARE_FIELDS = 24
 
 /** One layer is cut at a time, so that a project of many stays within a phone's memory. */
 const inTurn = createQueue()
 
-export interface CutRequest {
+export interface CutRequest extends OverviewPlan {
   layer: FeatureLayer
-  recipe: Recipe
   /** Asks for an early archive up to this zoom, when the map has nothing right to show. */
   firstZoom: number | null
 }
@@ -57,25 +59,11 @@ export class OverviewKeeper {
     })())
   }
 
-  bestFor(recipe: Recipe): Overview | null {
-    const fitting = this.overviews.filter(overview =>
-      serves(overview.recipe, recipe)
-    )
-    const revision = Math.max(...fitting.map(overview => overview.revision))
-    const latest = fitting.filter(overview => overview.revision === revision)
-    return latest.find(({ isComplete }) => isComplete) ?? latest[0] ?? null
-  }
-
   /** Lets a cut that will serve run on, and ends one that will not. */
   cut(request: CutRequest): void {
     const { cutting, failure } = this
-    const { layer, recipe } = request
-    if (cutting && serves(cutting.recipe, recipe)) return
-    if (
-      failure?.layer.table.revision === layer.table.revision &&
-      serves(failure.recipe, recipe)
-    )
-      return
+    const hasFailed = failure?.layer.table.revision === request.layer.table.revision && fulfils(failure, request)
+    if (hasFailed || (cutting && fulfils(cutting, request))) return
 
     this.stop()
     const next: Cutting = {
@@ -87,6 +75,11 @@ export class OverviewKeeper {
     this.failure = null
     void (cutting ? delay(RESTART_MS) : Promise.resolve())
       .then(() => inTurn(() => this.run(next)))
+      // The system ends the engine when memory is short, as while the camera is open.
+      .catch((error: unknown) => {
+        if (!(error instanceof UserError) || error.key !== 'platform.engineStopped') throw error
+        return inTurn(() => this.run(next))
+      })
       .catch((error: unknown) => {
         if (!next.abort.signal.aborted) this.failure = { ...request, error }
       })
@@ -97,8 +90,8 @@ export class OverviewKeeper {
   }
 
   /** Ends a cut for a style that has been undone. */
-  settle(recipe: Recipe): void {
-    if (this.cutting && !serves(this.cutting.recipe, recipe)) this.stop()
+  settle(plan: OverviewPlan): void {
+    if (this.cutting && !fulfils(this.cutting, plan)) this.stop()
   }
 
   stop(): void {
@@ -107,43 +100,59 @@ export class OverviewKeeper {
   }
 
   private async run(cutting: Cutting): Promise<void> {
-    const { layer, recipe, firstZoom } = cutting
+    const { layer, recipe, classSql, firstZoom } = cutting
     const { signal } = cutting.abort
     throwIfCancelled(signal)
     const { revision, ...file } = await layerJobFile(layer)
-    const keep = (staged: StagedOverview): Promise<void> =>
+    const keep = (staged: StagedOverview, spareRecipe?: Recipe): Promise<void> =>
       this.storing(async () => {
         throwIfCancelled(signal)
         const serial = (this.overviews[0]?.serial ?? 0) + 1
-        const overview = await storeOverview(
-          layer,
-          staged,
-          { recipe, revision, serial },
-          'move'
-        )
-        const shown = this.shown
+        const origin = { recipe: spareRecipe ?? recipe, classSql, isSpare: !!spareRecipe, revision, serial }
+        const overview = await storeOverview(layer, staged, origin, 'move')
+        const { shown } = this
         this.overviews = [overview, ...this.overviews]
         this.listeners.onChange()
         this.overviews = await pruneOverviews(layer, this.overviews, shown)
       })
 
     const { crs, fields, featureCount } = layer.table
-    const params = {
-      ...recipe,
-      crs,
-      featureCount,
-      firstZoom,
-      fields: neededFields(recipe.needs, fields)
-    }
-    const complete = await engine.run('cutOverview', [file], params, {
-      signal,
-      // If the early archive cannot be stored, nor can the complete one, which reports why.
-      onEvent: first => void keep(first).catch(() => undefined),
-      onProgress: progress => {
-        cutting.progress = progress
-        this.listeners.onProgress()
+    const conditions = [recipe.filterSql, classSql].filter(sql => sql !== null)
+    const { complete, spare } = await engine.run(
+      'cutOverview',
+      [file],
+      {
+        crs,
+        featureCount,
+        firstZoom,
+        needs: recipe.needs,
+        fields: neededFields(recipe.needs, fields),
+        filterSql: conditions.map(sql => `(${sql}\n)`).join(' AND ') || null,
+        spareFields: this.spareFields(cutting, revision)
+      },
+      {
+        signal,
+        // If the early archive cannot be stored, nor can the complete one, which reports why.
+        onEvent: first => void keep(first).catch(() => undefined),
+        onProgress: progress => {
+          cutting.progress = progress
+          this.listeners.onProgress()
+        }
       }
-    })
+    )
     await keep(complete)
+    if (spare) {
+      await keep(spare.overview, { ...recipe, needs: { ...PLAIN_NEEDS, fieldIds: spare.fieldIds } })
+    }
+  }
+
+  /** None when the layer has a spare overview that is up to date, or this cut leaves classes out. */
+  private spareFields({ layer, recipe, classSql }: CutRequest, revision: number): Field[] {
+    const hasSpare = this.overviews.some(
+      own => own.isSpare && own.revision === revision && own.recipe.filterSql === recipe.filterSql
+    )
+    return hasSpare || classSql !== null
+      ? []
+      : layer.table.fields.filter(({ type }) => type !== 'json' && type !== 'binary').slice(0, MOST_SPARE_FIELDS)
   }
 }

@@ -40,6 +40,8 @@ export const keepImportPicture = async (
   if (!overview) return
   const origin = {
     recipe: { needs: PLAIN_NEEDS, filterSql: null },
+    classSql: null,
+    isSpare: false,
     revision: 0,
     serial: 0
   }

@@ -10,10 +10,7 @@ import { overviewFolder } from '/app/domain/layers/services'
 import type { StagedOverview } from '/engine/jobs/types/drawing'
 import { files } from '/libs/files'
 
-import { serves } from './recipes'
-
-/** Enough to undo a change of style without cutting again. */
-const KEPT = 2
+import { usefulOverviews } from './chooseOverview'
 
 const pathOf = (layer: LayerRef, name: string): string =>
   `${overviewFolder(layer.projectId, layer.id)}/${name}`
@@ -58,13 +55,7 @@ export const pruneOverviews = async (
   overviews: Overview[],
   shown: Overview | null
 ): Promise<Overview[]> => {
-  const isReplaced = (overview: Overview, index: number): boolean =>
-    overviews
-      .slice(0, index)
-      .some(newer => newer.isComplete && serves(newer.recipe, overview.recipe))
-  const useful = overviews
-    .filter((overview, index) => !isReplaced(overview, index))
-    .slice(0, KEPT)
+  const useful = usefulOverviews(overviews)
   const kept = overviews.filter(
     overview => useful.includes(overview) || overview === shown
   )
@@ -80,7 +71,7 @@ export const pruneOverviews = async (
 export const storeOverview = async (
   layer: LayerRef,
   { file, maxZoom, exactZoom, isComplete }: StagedOverview,
-  origin: Pick<Overview, 'recipe' | 'revision' | 'serial'>,
+  origin: Pick<Overview, 'recipe' | 'classSql' | 'isSpare' | 'revision' | 'serial'>,
   transfer: 'move' | 'copy'
 ): Promise<Overview> => {
   const stored = {
