@@ -1,4 +1,8 @@
-import type { Database, PreparedStatement, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
+import type {
+  Database,
+  PreparedStatement,
+  Sqlite3Static
+} from '@sqlite.org/sqlite-wasm'
 
 import { type RawSqlite, rawSqlite } from '/engine/formats/rawSqlite'
 import type { FieldDefinition, FieldValue } from '/geo/fields'
@@ -31,7 +35,8 @@ export class RowReader {
 
   /** False after the last row. */
   step(): boolean {
-    if (this.raw.sqlite3_step(this.statement) === this.sqlite.capi.SQLITE_ROW) return true
+    if (this.raw.sqlite3_step(this.statement) === this.sqlite.capi.SQLITE_ROW)
+      return true
     this.sqlite.oo1.DB.checkRc(this.db, this.raw.sqlite3_reset(this.statement))
     return false
   }
@@ -43,7 +48,9 @@ export class RowReader {
   }
 
   number(column: number): number {
-    return this.raw.sqlite3_value_double(this.raw.sqlite3_column_value(this.statement, column))
+    return this.raw.sqlite3_value_double(
+      this.raw.sqlite3_column_value(this.statement, column)
+    )
   }
 
   /** Good until the next step. Its `byteOffset` is its place in `view`. */
@@ -59,7 +66,10 @@ export class RowReader {
   }
 
   value(column: number, { type }: FieldDefinition): FieldValue {
-    const { raw, sqlite: { capi } } = this
+    const {
+      raw,
+      sqlite: { capi }
+    } = this
     const value = raw.sqlite3_column_value(this.statement, column)
     const kind = raw.sqlite3_value_type(value)
     if (kind === capi.SQLITE_NULL) return null

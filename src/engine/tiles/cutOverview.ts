@@ -12,17 +12,28 @@ const READING_SHARE = 0.2
 /** A row that the filter turns away costs this much of one that is drawn. */
 const FILTERED_LOAD = 0.05
 
-export const cutOverview: Job<'cutOverview'> = async ([file], request, host) => {
+export const cutOverview: Job<'cutOverview'> = async (
+  [file],
+  request,
+  host
+) => {
   const { featureCount, firstZoom, spareFields } = request
   const { db } = await file!.openDatabase()
   const drawable = readDrawable(host.sqlite, db, request, rows =>
     host.progress((READING_SHARE * rows) / featureCount)
   )
   const { shapes } = drawable
-  const loadFactor = Math.max(1, (FILTERED_LOAD * featureCount) / (shapes.featureCount || 1))
+  const loadFactor = Math.max(
+    1,
+    (FILTERED_LOAD * featureCount) / (shapes.featureCount || 1)
+  )
   const { wholeZoom, deepestZoom, ...survey } = surveyShapes(shapes, loadFactor)
-  const newArchive = async (): Promise<ArchiveWriter> => new ArchiveWriter(await host.createFile())
-  const finish = async (archive: ArchiveWriter, maxZoom: number): Promise<StagedOverview> => ({
+  const newArchive = async (): Promise<ArchiveWriter> =>
+    new ArchiveWriter(await host.createFile())
+  const finish = async (
+    archive: ArchiveWriter,
+    maxZoom: number
+  ): Promise<StagedOverview> => ({
     ...survey,
     file: await archive.finish(maxZoom),
     maxZoom,
@@ -32,26 +43,42 @@ export const cutOverview: Job<'cutOverview'> = async ([file], request, host) => 
   // Far out, every archive starts from the same zoom, so that dots stay put as one replaces another.
   const middle = Math.min(deepestZoom, Math.max(wholeZoom, firstZoom ?? 0))
   const complete = await newArchive()
-  const first = firstZoom !== null && middle < deepestZoom ? await newArchive() : null
-  cutLevels(drawable, { zooms: [0, middle], deepestZoom, archives: first ? [first, complete] : [complete] })
+  const first =
+    firstZoom !== null && middle < deepestZoom ? await newArchive() : null
+  cutLevels(drawable, {
+    zooms: [0, middle],
+    deepestZoom,
+    archives: first ? [first, complete] : [complete]
+  })
   if (first) host.emit(await finish(first, middle))
 
   cutLevels(drawable, {
     zooms: [middle + 1, deepestZoom],
     deepestZoom,
     archives: [complete],
-    onLevel: zoom => host.progress(1 - ((1 - READING_SHARE) * (zoom - middle)) / (deepestZoom - middle + 1))
+    onLevel: zoom =>
+      host.progress(
+        1 - ((1 - READING_SHARE) * (zoom - middle)) / (deepestZoom - middle + 1)
+      )
   })
   const result = { complete: await finish(complete, deepestZoom), spare: null }
   if (spareFields.length === 0) return result
 
   const spare = await newArchive()
-  const fieldIds = withSpareValues(host.sqlite, db, { shapes, candidates: spareFields }, values => {
-    cutLevels(
-      { shapes, needs: PLAIN_NEEDS, values, weights: null, labelOf: null },
-      { zooms: [0, wholeZoom], deepestZoom, archives: [spare] }
-    )
-    return values.map(({ fieldId }) => fieldId)
-  })
-  return { ...result, spare: { overview: await finish(spare, wholeZoom), fieldIds } }
+  const fieldIds = withSpareValues(
+    host.sqlite,
+    db,
+    { shapes, candidates: spareFields },
+    values => {
+      cutLevels(
+        { shapes, needs: PLAIN_NEEDS, values, weights: null, labelOf: null },
+        { zooms: [0, wholeZoom], deepestZoom, archives: [spare] }
+      )
+      return values.map(({ fieldId }) => fieldId)
+    }
+  )
+  return {
+    ...result,
+    spare: { overview: await finish(spare, wholeZoom), fieldIds }
+  }
 }

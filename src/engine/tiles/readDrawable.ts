@@ -35,7 +35,9 @@ export const readDrawable = (
     const offset = blob.byteOffset + wkbOffset(blob)
     if (!reader.addWkb(rows.number(0), rows.view, offset)) continue
     for (let field = 0; field < fields.length; field++) {
-      columns[field]!.push(rows.value(FIRST_FIELD_COLUMN + field, fields[field]!))
+      columns[field]!.push(
+        rows.value(FIRST_FIELD_COLUMN + field, fields[field]!)
+      )
     }
   }
   rows.close()
@@ -49,7 +51,9 @@ export const readDrawable = (
     needs,
     values: needs.fieldIds.flatMap(fieldId => {
       const column = columnOf(fieldId)
-      return column ? [{ fieldId, valueAt: (feature: number) => column[feature]! }] : []
+      return column
+        ? [{ fieldId, valueAt: (feature: number) => column[feature]! }]
+        : []
     }),
     weights: columnOf(needs.weightField)?.map(weightOf) ?? null,
     labelOf: labels ? feature => format(labels[feature]) : null

@@ -11,7 +11,10 @@ import type { Shapes } from './Shapes'
 const LONGEST_CLASS = 40
 const SAMPLED_ROWS = 1000
 
-const shortFields = (db: Database, fields: FieldDefinition[]): FieldDefinition[] => {
+const shortFields = (
+  db: Database,
+  fields: FieldDefinition[]
+): FieldDefinition[] => {
   const lengths = db.selectArray(
     `SELECT ${fields.map(({ id }) => `avg(length(${id}))`).join()} FROM (SELECT * FROM ${FEATURE_TABLE} LIMIT ${SAMPLED_ROWS})`
   )
@@ -42,7 +45,12 @@ export const withSpareValues = <Result>(
   }
 
   try {
-    return use(fields.map(({ id }, column) => ({ fieldId: id, valueAt: feature => valueAt(feature, column) })))
+    return use(
+      fields.map(({ id }, column) => ({
+        fieldId: id,
+        valueAt: feature => valueAt(feature, column)
+      }))
+    )
   } finally {
     rows.close()
   }

@@ -1,6 +1,6 @@
 import type { DrawnProperties } from '/geo/drawing/drawnFeature'
-import type { FieldValue } from '/geo/fields'
 import type { PointGrid } from '/geo/drawing/PointGrid'
+import type { FieldValue } from '/geo/fields'
 
 import type { Drawable } from './Drawable'
 import type { TileContents } from './Level'
@@ -86,9 +86,15 @@ const pointTags = (
 }
 
 /** Points look alike when they share a count and a value, so more than one value leaves them apart. */
-const canGroup = ({ values, weights }: Drawable): boolean => values.length <= 1 && weights === null
+const canGroup = ({ values, weights }: Drawable): boolean =>
+  values.length <= 1 && weights === null
 
-const addPoints = (drawable: Drawable, look: LevelLook, indexes: number[], encoder: TileEncoder): void => {
+const addPoints = (
+  drawable: Drawable,
+  look: LevelLook,
+  indexes: number[],
+  encoder: TileEncoder
+): void => {
   const { x, y, count, member } = look.points
   const features = drawable.shapes.features.values
   const valueAt = drawable.values[0]?.valueAt
@@ -97,11 +103,19 @@ const addPoints = (drawable: Drawable, look: LevelLook, indexes: number[], encod
   const add = ({ first, path }: Group): void => {
     const isOne = path.length === 2 && count[first] === 1
     const id = isOne ? drawable.shapes.idOf(member[first]!) : null
-    encoder.add({ id, kind: POINT, paths: [path], tags: pointTags(drawable, look, first, encoder) })
+    encoder.add({
+      id,
+      kind: POINT,
+      paths: [path],
+      tags: pointTags(drawable, look, first, encoder)
+    })
   }
 
   for (const index of indexes) {
-    if (!isGrouped || !(look.isCrowded || roleOf(drawable, look, index) === 'dot')) {
+    if (
+      !isGrouped ||
+      !(look.isCrowded || roleOf(drawable, look, index) === 'dot')
+    ) {
       add({ first: index, path: [x[index]!, y[index]!] })
       continue
     }

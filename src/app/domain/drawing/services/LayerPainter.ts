@@ -121,9 +121,15 @@ export class LayerPainter {
     const overview = chooseOverview(this.keeper.overviews, plan, zoom)
     const changed = overview && (await this.patch.changedIds(layer, overview))
     if (this.isClosed) return
-    const isCloseUp = zoom >= ((overview ?? this.keeper.overviews[0])?.exactZoom ?? 0)
+    const isCloseUp =
+      zoom >= ((overview ?? this.keeper.overviews[0])?.exactZoom ?? 0)
     const isRight = !!overview && !!changed && fulfils(overview, plan)
-    const firstZoom = isRight && (isCloseUp || reaches(overview, zoom)) ? null : isCloseUp ? 0 : Math.floor(zoom)
+    const firstZoom =
+      isRight && (isCloseUp || reaches(overview, zoom))
+        ? null
+        : isCloseUp
+          ? 0
+          : Math.floor(zoom)
     const cut = (): void => this.keeper.cut({ ...plan, layer, firstZoom })
     this.isBehind = !isRight || !overview.isComplete
     if (this.isBehind) cut()

@@ -62,7 +62,9 @@ export class OverviewKeeper {
   /** Lets a cut that will serve run on, and ends one that will not. */
   cut(request: CutRequest): void {
     const { cutting, failure } = this
-    const hasFailed = failure?.layer.table.revision === request.layer.table.revision && fulfils(failure, request)
+    const hasFailed =
+      failure?.layer.table.revision === request.layer.table.revision &&
+      fulfils(failure, request)
     if (hasFailed || (cutting && fulfils(cutting, request))) return
 
     this.stop()
@@ -77,7 +79,11 @@ export class OverviewKeeper {
       .then(() => inTurn(() => this.run(next)))
       // The system ends the engine when memory is short, as while the camera is open.
       .catch((error: unknown) => {
-        if (!(error instanceof UserError) || error.key !== 'platform.engineStopped') throw error
+        if (
+          !(error instanceof UserError) ||
+          error.key !== 'platform.engineStopped'
+        )
+          throw error
         return inTurn(() => this.run(next))
       })
       .catch((error: unknown) => {
@@ -104,11 +110,20 @@ export class OverviewKeeper {
     const { signal } = cutting.abort
     throwIfCancelled(signal)
     const { revision, ...file } = await layerJobFile(layer)
-    const keep = (staged: StagedOverview, spareRecipe?: Recipe): Promise<void> =>
+    const keep = (
+      staged: StagedOverview,
+      spareRecipe?: Recipe
+    ): Promise<void> =>
       this.storing(async () => {
         throwIfCancelled(signal)
         const serial = (this.overviews[0]?.serial ?? 0) + 1
-        const origin = { recipe: spareRecipe ?? recipe, classSql, isSpare: !!spareRecipe, revision, serial }
+        const origin = {
+          recipe: spareRecipe ?? recipe,
+          classSql,
+          isSpare: !!spareRecipe,
+          revision,
+          serial
+        }
         const overview = await storeOverview(layer, staged, origin, 'move')
         const { shown } = this
         this.overviews = [overview, ...this.overviews]
@@ -142,17 +157,28 @@ export class OverviewKeeper {
     )
     await keep(complete)
     if (spare) {
-      await keep(spare.overview, { ...recipe, needs: { ...PLAIN_NEEDS, fieldIds: spare.fieldIds } })
+      await keep(spare.overview, {
+        ...recipe,
+        needs: { ...PLAIN_NEEDS, fieldIds: spare.fieldIds }
+      })
     }
   }
 
   /** None when the layer has a spare overview that is up to date, or this cut leaves classes out. */
-  private spareFields({ layer, recipe, classSql }: CutRequest, revision: number): Field[] {
+  private spareFields(
+    { layer, recipe, classSql }: CutRequest,
+    revision: number
+  ): Field[] {
     const hasSpare = this.overviews.some(
-      own => own.isSpare && own.revision === revision && own.recipe.filterSql === recipe.filterSql
+      own =>
+        own.isSpare &&
+        own.revision === revision &&
+        own.recipe.filterSql === recipe.filterSql
     )
     return hasSpare || classSql !== null
       ? []
-      : layer.table.fields.filter(({ type }) => type !== 'json' && type !== 'binary').slice(0, MOST_SPARE_FIELDS)
+      : layer.table.fields
+          .filter(({ type }) => type !== 'json' && type !== 'binary')
+          .slice(0, MOST_SPARE_FIELDS)
   }
 }

@@ -15,7 +15,11 @@ export const reaches = (overview: Overview, zoom: number): boolean =>
   overview.isComplete || overview.maxZoom >= Math.floor(zoom)
 
 /** Takes the newest first, which wins a tie. */
-export const chooseOverview = (overviews: Overview[], wanted: OverviewPlan, zoom: number): Overview | null => {
+export const chooseOverview = (
+  overviews: Overview[],
+  wanted: OverviewPlan,
+  zoom: number
+): Overview | null => {
   const merits: ((overview: Overview) => number | boolean)[] = [
     overview => overview.revision,
     overview => reaches(overview, zoom),
@@ -28,7 +32,11 @@ export const chooseOverview = (overviews: Overview[], wanted: OverviewPlan, zoom
       const most = Math.max(...left.map(overview => Number(merit(overview))))
       return left.filter(overview => Number(merit(overview)) === most)
     },
-    overviews.filter(own => serves(own.recipe, wanted.recipe) && (own.classSql === null || own.classSql === wanted.classSql))
+    overviews.filter(
+      own =>
+        serves(own.recipe, wanted.recipe) &&
+        (own.classSql === null || own.classSql === wanted.classSql)
+    )
   )
   return best[0] ?? null
 }
@@ -38,7 +46,10 @@ export const usefulOverviews = (overviews: Overview[]): Overview[] => {
   const spare = overviews.filter(({ isSpare }) => isSpare).slice(0, 1)
   const others = overviews.filter(({ isSpare }) => !isSpare)
   const current = others.filter(
-    (overview, index) => !others.slice(0, index).some(newer => newer.isComplete && fulfils(newer, overview))
+    (overview, index) =>
+      !others
+        .slice(0, index)
+        .some(newer => newer.isComplete && fulfils(newer, overview))
   )
   return [
     ...spare,

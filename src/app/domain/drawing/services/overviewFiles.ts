@@ -71,7 +71,10 @@ export const pruneOverviews = async (
 export const storeOverview = async (
   layer: LayerRef,
   { file, maxZoom, exactZoom, isComplete }: StagedOverview,
-  origin: Pick<Overview, 'recipe' | 'classSql' | 'isSpare' | 'revision' | 'serial'>,
+  origin: Pick<
+    Overview,
+    'recipe' | 'classSql' | 'isSpare' | 'revision' | 'serial'
+  >,
   transfer: 'move' | 'copy'
 ): Promise<Overview> => {
   const stored = {

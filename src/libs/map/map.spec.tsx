@@ -1,0 +1,112 @@
+import { existsSync, statSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
+
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
+import { createRef } from 'react'
+import { Dimensions } from 'react-native'
+
+import { MARKERS } from '/app/domain/styling/models/Style'
+import sprite from '/assets/map/sprite.json'
+import { mapContract, type MapHarness, START } from '/tests/contracts/map'
+import { nativeMap } from '/tests/nativeMap'
+
+import { MapView } from '.'
+import type { MapController, MapSource, MapViewProps } from './types'
+
+const PATIENCE = { timeout: 20_000 }
+
+const newHarness = (): MapHarness => {
+  Dimensions.set({
+    window: { width: 390, height: 844, scale: 3, fontScale: 1 }
+  })
+  const ref = createRef<MapController>()
+  const onSettle = jest.fn()
+  return {
+    show: async (props: Partial<MapViewProps>) => {
+      const view = (
+        <MapView
+          ref={ref}
+          initialCamera={START}
+          basemap="none"
+          scheme="light"
+          sources={[]}
+          onSettle={onSettle}
+          {...props}
+        />
+      )
+      if (ref.current) screen.rerender(view)
+      else render(view)
+      await waitFor(() => expect(onSettle).toHaveBeenCalled(), PATIENCE)
+      return ref.current!
+    },
+    move: async move => {
+      act(() => move(ref.current!))
+      return onSettle.mock.lastCall[0]
+    }
+  }
+}
+
+it.each(Object.entries(mapContract))('%s', async (_, { observe, expected }) => {
+  expect(await observe(newHarness())).toEqual(expected)
+})
+
+it('draws the world from files on the phone, with a file for every script and an image for every marker', async () => {
+  await newHarness().show({ basemap: 'world', scheme: 'dark' })
+  const style = JSON.parse(nativeMap.props().mapStyle)
+  const [{ id, type, url }] = nativeMap.sources() as [Record<string, string>]
+  const glyphs = (range: string): string =>
+    fileURLToPath(
+      style.glyphs
+        .replace('{fontstack}', 'Inter-Bold')
+        .replace('{range}', range)
+    )
+
+  expect(existsSync(fileURLToPath(url!.replace('pmtiles://', '')))).toBe(true)
+  expect(existsSync(fileURLToPath(`${style.sprite}@2x.png`))).toBe(true)
+  expect(statSync(glyphs('768-1023')).size).toBeGreaterThan(10_000)
+  expect(statSync(glyphs('12288-12543')).size).toBe(0)
+  expect(Object.keys(sprite)).toEqual(
+    expect.arrayContaining(MARKERS.map(name => `marker-${name}`))
+  )
+
+  const layers = nativeMap
+    .layers()
+    .map(({ afterId, source, ...layer }) =>
+      source ? { ...layer, source } : layer
+    )
+  expect(
+    validateStyleMin({ ...style, layers, sources: { [id!]: { type, url } } })
+  ).toEqual([])
+})
+
+it('keeps an archive through a change of colour, and shows it until its replacement has drawn', async () => {
+  const archive = (path: string, color: string): MapSource[] => [
+    {
+      id: 'trees',
+      data: { type: 'archive', path, content: 'vector' },
+      layers: [
+        {
+          id: 'fill',
+          type: 'fill',
+          'source-layer': 'features',
+          paint: { 'fill-color': color }
+        }
+      ]
+    }
+  ]
+  const mounted = (): string[] =>
+    nativeMap.sources().map(({ url }) => url.split('/').pop())
+  const { show } = newHarness()
+  await show({ sources: archive('a.pmtiles', '#ff0000') })
+  const [{ id }] = nativeMap.sources() as [{ id: string }]
+
+  await show({ sources: archive('a.pmtiles', '#0000ff') })
+  expect(nativeMap.sources()).toMatchObject([{ id }])
+  expect(nativeMap.layers().at(-1)!.paint).toEqual({ 'fill-color': '#0000ff' })
+
+  const shown = show({ sources: archive('b.pmtiles', '#0000ff') })
+  expect(mounted()).toEqual(['a.pmtiles', 'b.pmtiles'])
+  await shown
+  await waitFor(() => expect(mounted()).toEqual(['b.pmtiles']), PATIENCE)
+})
