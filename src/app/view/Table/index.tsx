@@ -1,12 +1,12 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
-import Redo from 'lucide-react-native/icons/redo-2'
-import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { TableRow } from '/app/domain/table/models/TableView'
 import { useStyles } from '/app/theme'
+import { UndoButtons } from '/app/view/History/UndoButtons'
+import { useSavedUndo } from '/app/view/History/useSavedUndo'
 import { goBack } from '/app/view/navigation'
 import { t } from '/locales/translate'
 import { IconButton } from '/ui/IconButton'
@@ -23,7 +23,6 @@ import { Pager } from './Pager'
 import { makeStyles } from './styles'
 import { Tools } from './Tools'
 import { useTable } from './useTable'
-import { useUndo } from './useUndo'
 import { countText } from './valueText'
 import { withLayer } from './withLayer'
 
@@ -45,7 +44,7 @@ const totalText = (all: number, total: number | null): string => {
 const Table = ({ layer, featureId }: TableProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { view, found, cell, ...table } = useTable(layer, featureId)
-  const { undo, redo, isBusy } = useUndo(layer)
+  const undoActions = useSavedUndo(layer)
   const [isAddingField, setIsAddingField] = useState(false)
   const hasFailed = !!found.error || found.isStopped
   const isEmpty = !found.isStale && found.total === 0
@@ -60,18 +59,7 @@ const Table = ({ layer, featureId }: TableProps): ReactElement => {
       onBack={goBack}
       actions={
         <>
-          <IconButton
-            icon={Undo}
-            label={t('common.undo')}
-            disabled={!undo}
-            onPress={() => undo?.()}
-          />
-          <IconButton
-            icon={Redo}
-            label={t('common.redo')}
-            disabled={!redo}
-            onPress={() => redo?.()}
-          />
+          <UndoButtons {...undoActions} />
           <IconButton
             icon={EllipsisVertical}
             label={t('table.menu.title')}
@@ -98,11 +86,11 @@ const Table = ({ layer, featureId }: TableProps): ReactElement => {
         </Stack>
       )}
       {(hasFailed || isEmpty) && <NoRows view={view} found={found} />}
-      {(found.isSlow || isBusy) && (
+      {found.isSlow && (
         <View style={styles.progress}>
           <Progress
-            label={t(isBusy ? 'table.saving' : 'table.finding')}
-            onCancel={isBusy ? undefined : found.stop}
+            label={t('table.finding')}
+            onCancel={found.stop}
           />
         </View>
       )}
