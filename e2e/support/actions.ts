@@ -103,3 +103,22 @@ export const touchDrag = async (
   })
   await session.detach()
 }
+
+/** Waits until the map has drawn all that it has been given. */
+export const mapDrawn = (page: Page) =>
+  expect(page.getByTestId('map')).toHaveAttribute('aria-busy', 'false')
+
+/** Adds files through Add Data, and waits for the map to be left with them. */
+export const addData = async (page: Page, files: Files) => {
+  await tap(page, 'Add Data')
+  await pickFiles(page, 'Choose files', files)
+  await expect(page.getByRole('region', { name: 'Add Data' })).toBeHidden({
+    timeout: 120_000
+  })
+}
+
+/** Picks an option of a `Select`. */
+export const choose = async (page: Page, label: string, option: string) => {
+  await tap(page, new RegExp(`^${label}: `))
+  await page.getByRole('radio').getByText(option, { exact: true }).last().tap()
+}
