@@ -30,10 +30,14 @@ export interface TileContents {
 export class Level {
   readonly tiles = new Map<number, TileContents>()
   readonly tileSize: number
+  /** The world units of a screen point, for deciding what is too small to show. */
+  readonly detail: number
   private readonly buffer: number
   private readonly side: number
 
-  constructor(readonly zoom: number) {
+  constructor(readonly zoom: number, isDeepest: boolean) {
+    // The deepest zoom is also shown magnified.
+    this.detail = unitsPerPoint(isDeepest ? zoom + 1 : zoom)
     this.tileSize = unitsPerTile(zoom)
     this.buffer = BUFFER * unitsPerPoint(zoom)
     this.side = 2 ** zoom

@@ -11,6 +11,20 @@ const ASKS_BEFORE_FITTING = 6
 const TOLERANCE = 5e-9
 const MAX_CELLS = 500_000
 
+const STEPS_PER_DEGREE = 256
+const yTable = new Float64Array(180 * STEPS_PER_DEGREE + 1)
+
+const yAtStep = (step: number): number => (yTable[step] ||= mercatorY(step / STEPS_PER_DEGREE - 90))
+
+/** Between the steps of a table, which spares a logarithm and, below 80°, is good to 3 cm on the ground. */
+const nearbyY = (lat: number): number => {
+  if (!(Math.abs(lat) < 80)) return mercatorY(lat)
+  const steps = (lat + 90) * STEPS_PER_DEGREE
+  const step = steps | 0
+  const below = yAtStep(step)
+  return below + (steps - step) * (yAtStep(step + 1) - below)
+}
+
 /** x then y at the corners 00, 10, 01 and 11. */
 type Corners = Float64Array
 /** A count of asks, until the cell is fitted or found too curved. */
@@ -64,7 +78,7 @@ export class Projector {
 
   private setDegrees(lon: number, lat: number): void {
     this.x = mercatorX(lon)
-    this.y = mercatorY(lat)
+    this.y = nearbyY(lat)
   }
 
   private projectExactly(x: number, y: number): void {

@@ -18,6 +18,7 @@ const MAIN_PART = 4
  */
 export class Shapes {
   featureCount = 0
+  largestSize = 0
   /** By feature. */
   readonly ids = new IntList()
   /** The rest are by shape: its feature, the centre of its box and the box's longer side. */
@@ -73,6 +74,7 @@ export class Shapes {
       for (let at = start; at < end; at += 2) values[at]! += shift
 
     const size = Math.min(Math.max(right - left, bottom - top), 2 * WORLD - 1)
+    this.largestSize = Math.max(this.largestSize, size)
     this.addShape(kind, x, (top + bottom) >> 1, size)
   }
 

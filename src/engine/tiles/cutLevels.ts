@@ -1,19 +1,18 @@
 import { interiorPoint } from '/geo/drawing/interiorPoint'
 import type { PointGrid } from '/geo/drawing/PointGrid'
-import { unitsPerPoint, wrapUnits } from '/geo/drawing/worldUnits'
+import { wrapUnits } from '/geo/drawing/worldUnits'
 
 import type { ArchiveWriter } from './ArchiveWriter'
 import type { Drawable } from './Drawable'
 import { Level } from './Level'
-import { levelPoints, pointLimit } from './levelPoints'
+import { type LevelPoints, levelPoints } from './levelPoints'
 import { POLYGON } from './Shapes'
 import { simplifiedPaths } from './simplify'
 import { TileEncoder } from './TileEncoder'
 import { addTileFeatures } from './tileFeatures'
 
-/** In screen points. The deepest zoom is finer, since it is also shown magnified. */
+/** In screen points. */
 const TOLERANCE = 0.35
-const DEEPEST_TOLERANCE = 0.15
 /** A smaller polygon has no room for a label. */
 const LABELLED_SIZE = 8
 /** More points than this in one tile would hide one another as markers. */
@@ -22,16 +21,11 @@ const CROWDED_TILE = 4000
 const DENSE_SHARE = 0.98
 const LEAST_DENSE_COUNT = 4
 
-const addShapes = (
-  drawable: Drawable,
-  level: Level,
-  tolerance: number
-): void => {
+const addShapes = (drawable: Drawable, level: Level, limit: number): void => {
   const { shapes, labelOf } = drawable
-  const limit = pointLimit(drawable, level.zoom)
-  const labelledSize = labelOf
-    ? LABELLED_SIZE * unitsPerPoint(level.zoom)
-    : Infinity
+  if (shapes.largestSize < limit) return
+  const tolerance = TOLERANCE * level.detail
+  const labelledSize = labelOf ? LABELLED_SIZE * level.detail : Infinity
 
   for (let shape = 0; shape < shapes.length; shape++) {
     const size = shapes.sizes.values[shape]!
@@ -78,16 +72,14 @@ export interface Cut {
 /** Every feature is in every level: as its shape, or counted in exactly one point. */
 export const cutLevels = (drawable: Drawable, cut: Cut): void => {
   const encoder = new TileEncoder()
-  let finer: PointGrid | null = null
+  let finer: LevelPoints | null = null
   let isCrowded = false
 
   for (let zoom = cut.zooms[1]; zoom >= cut.zooms[0]; zoom--) {
-    const level = new Level(zoom)
-    const tolerance =
-      unitsPerPoint(zoom) *
-      (zoom === cut.deepestZoom ? DEEPEST_TOLERANCE : TOLERANCE)
-    const points = levelPoints(drawable, zoom, finer)
-    addShapes(drawable, level, tolerance)
+    const level = new Level(zoom, zoom === cut.deepestZoom)
+    finer = levelPoints(drawable, level, finer)
+    const { grid: points, limit } = finer
+    addShapes(drawable, level, limit)
     for (let index = 0; index < points.length; index++) {
       const held = level
         .tileAt(points.x[index]!, points.y[index]!)
@@ -99,7 +91,7 @@ export const cutLevels = (drawable: Drawable, cut: Cut): void => {
       points,
       isCrowded,
       denseCount: denseCountOf(points),
-      tolerance
+      tolerance: TOLERANCE * level.detail
     }
     const size = level.tileSize
     for (const tile of level.tiles.values()) {
@@ -110,7 +102,6 @@ export const cutLevels = (drawable: Drawable, cut: Cut): void => {
       for (const archive of cut.archives)
         archive.add(zoom, tile.column, tile.row, bytes)
     }
-    finer = points
     cut.onLevel?.(zoom)
   }
 }

@@ -5,60 +5,47 @@ import type { PointGrid } from '/geo/drawing/PointGrid'
 import { unitsPerPoint } from '/geo/drawing/worldUnits'
 
 import type { Drawable } from './Drawable'
+import type { Level } from './Level'
 
 /** In screen points. Heat spreads far wider than a dot, so its cells can be wider too. */
 const DOT_CELL = 1.5
 const HEAT_CELL = 4
 
-export const isAllPoints = ({ needs }: Drawable): boolean =>
-  needs.asPoints || needs.clusterRadius !== null
-
-/** In world units: shapes smaller than this are points at the zoom. */
-export const pointLimit = (drawable: Drawable, zoom: number): number =>
-  isAllPoints(drawable) ? Infinity : DOT_SIZE * unitsPerPoint(zoom)
-
-const gridFor = (
-  { needs }: Drawable,
-  zoom: number,
-  capacity: number
-): PointGrid => {
-  const unit = unitsPerPoint(zoom)
-  return needs.clusterRadius === null
-    ? new DotGrid((needs.asPoints ? HEAT_CELL : DOT_CELL) * unit, capacity)
-    : new ClusterGrid(needs.clusterRadius * unit, capacity)
+export interface LevelPoints {
+  grid: PointGrid
+  /** In world units: the shapes that are smaller than this are in the grid. */
+  limit: number
 }
 
-/** Starts from the points of the zoom below it, where there are any, which are far fewer than the shapes. */
-export const levelPoints = (
-  drawable: Drawable,
-  zoom: number,
-  finer: PointGrid | null
-): PointGrid => {
-  const { shapes, weights } = drawable
-  const sizes = shapes.sizes.values
-  const least = finer ? pointLimit(drawable, zoom + 1) : 0
-  const limit = pointLimit(drawable, zoom)
-  const mainPartsOnly = isAllPoints(drawable)
+const gridFor = ({ needs }: Drawable, level: Level, capacity: number): PointGrid =>
+  needs.clusterRadius === null
+    ? new DotGrid((needs.asPoints ? HEAT_CELL : DOT_CELL) * level.detail, capacity)
+    : new ClusterGrid(needs.clusterRadius * unitsPerPoint(level.zoom), capacity)
 
-  let newcomers = 0
-  for (let shape = 0; shape < shapes.length; shape++) {
-    if (sizes[shape]! >= least && sizes[shape]! < limit) newcomers++
+const countBetween = (sizes: Int32Array, least: number, limit: number): number => {
+  let count = 0
+  for (let shape = 0; shape < sizes.length; shape++) {
+    if (sizes[shape]! >= least && sizes[shape]! < limit) count++
   }
-  const points = gridFor(drawable, zoom, newcomers + (finer?.length ?? 0))
-  if (finer) points.addAll(finer)
-  if (newcomers === 0) return points.finish()
+  return count
+}
 
-  for (let shape = 0; shape < shapes.length; shape++) {
+/** Starts from the points of the next zoom in, where there are any, which are far fewer than the shapes. */
+export const levelPoints = (drawable: Drawable, level: Level, finer: LevelPoints | null): LevelPoints => {
+  const { shapes, weights, needs } = drawable
+  const isAllPoints = needs.asPoints || needs.clusterRadius !== null
+  const least = finer?.limit ?? 0
+  const limit = isAllPoints ? Infinity : DOT_SIZE * level.detail
+  const sizes = shapes.sizes.values.subarray(0, least > shapes.largestSize ? 0 : shapes.length)
+
+  const grid = gridFor(drawable, level, countBetween(sizes, least, limit) + (finer?.grid.length ?? 0))
+  if (finer) grid.addAll(finer.grid)
+  const [x, y] = [shapes.x.values, shapes.y.values]
+  for (let shape = 0; shape < sizes.length; shape++) {
     if (sizes[shape]! < least || sizes[shape]! >= limit) continue
-    if (mainPartsOnly && !shapes.isMainPart(shape)) continue
+    if (isAllPoints && !shapes.isMainPart(shape)) continue
     const weight = weights ? weights[shapes.features.values[shape]!]! : 1
-    points.add(
-      shapes.x.values[shape]!,
-      shapes.y.values[shape]!,
-      1,
-      weight,
-      shape
-    )
+    grid.add(x[shape]!, y[shape]!, 1, weight, shape)
   }
-  return points.finish()
+  return { grid: grid.finish(), limit }
 }

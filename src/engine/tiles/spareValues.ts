@@ -26,7 +26,7 @@ export const withSpareValues = <Result>(
   sqlite: Sqlite3Static,
   db: Database,
   { shapes, candidates }: { shapes: Shapes; candidates: FieldDefinition[] },
-  use: (values: Drawable['values']) => Result
+  cut: (values: Drawable['values']) => Result
 ): Result => {
   const fields = shortFields(db, candidates)
   const rows = new RowReader(
@@ -45,7 +45,7 @@ export const withSpareValues = <Result>(
   }
 
   try {
-    return use(
+    return cut(
       fields.map(({ id }, column) => ({
         fieldId: id,
         valueAt: feature => valueAt(feature, column)
