@@ -53,3 +53,9 @@ export const isUtf8 = (
   }
   return true
 }
+
+/** The encoding that a byte-order mark names, or else UTF-8. */
+export const unicodeEncoding = (bytes: Uint8Array): string => {
+  if (bytes[0] === 0xff && bytes[1] === 0xfe) return 'utf-16le'
+  return bytes[0] === 0xfe && bytes[1] === 0xff ? 'utf-16be' : 'utf-8'
+}

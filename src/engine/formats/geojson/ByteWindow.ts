@@ -1,4 +1,4 @@
-import { unicodeEncoding } from '/engine/formats/detectFormat'
+import { unicodeEncoding } from '/engine/formats/codePages'
 import { MAX_FEATURE_MB } from '/engine/formats/limits'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'

@@ -1,9 +1,7 @@
 import { type Decode, decoderFor, isUtf8 } from '/engine/formats/codePages'
-import {
-  encodingOfLanguageByte,
-  guessEncoding
-} from '/engine/formats/shapefile/dbfEncoding'
+import { encodingOfLanguageByte } from '/engine/formats/shapefile/dbfEncoding'
 import type { DbfHeader } from '/engine/formats/shapefile/dbfHeader'
+import { guessCodePage } from '/engine/formats/text/detectEncoding'
 import type { InputFile } from '/engine/host/types'
 import type { Message } from '/errors/UserError'
 
@@ -56,7 +54,7 @@ export class DbfText {
     const declared = encodingOfLanguageByte(this.header.languageByte)
     if (declared) return declared
 
-    const encoding = guessEncoding(
+    const encoding = guessCodePage(
       Uint8Array.from(values.flatMap(value => [...value, 0x20]))
     )
     this.warn({ key: 'importing.encodingGuessed', values: { encoding } })

@@ -1,4 +1,4 @@
-import { unicodeEncoding } from '/engine/formats/detectFormat'
+import { unicodeEncoding } from '/engine/formats/codePages'
 import {
   extensionOf,
   layerNameOf,

@@ -1,5 +1,4 @@
-import { decoderFor } from '/engine/formats/codePages'
-import { unicodeEncoding } from '/engine/formats/detectFormat'
+import { decoderFor, unicodeEncoding } from '/engine/formats/codePages'
 import { guessEncoding } from '/engine/formats/shapefile/dbfEncoding'
 import { CHUNK_BYTES, isKnownEncoding } from '/engine/formats/text/textChunks'
 import type { InputFile } from '/engine/host/types'
