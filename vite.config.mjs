@@ -33,7 +33,10 @@ export default defineConfig({
       '.json'
     ]
   },
-  worker: { format: 'es' },
+  worker: {
+    format: 'es',
+    rolldownOptions: { checks: { pluginTimings: false } }
+  },
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,

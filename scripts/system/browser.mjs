@@ -1,13 +1,18 @@
 import { findOnPath, run } from './commands.mjs'
 import { ensureDebian } from './install.mjs'
 
-/** Undefined means Playwright's own Chromium. */
+/** The headless shell comes first, as it starts in half the time. Undefined means Playwright's own Chromium. */
 export const browserPath = () =>
   process.env.CHROMIUM_PATH ??
-  findOnPath('chromium', 'google-chrome', 'chromium-browser')
+  findOnPath(
+    'chromium-headless-shell',
+    'chromium',
+    'google-chrome',
+    'chromium-browser'
+  )
 
 export const ensureBrowser = () => {
-  if (browserPath() || ensureDebian('chromium')) return
+  if (browserPath() || ensureDebian('chromium-headless-shell')) return
   run('npx', ['playwright', 'install', 'chromium'])
 }
 

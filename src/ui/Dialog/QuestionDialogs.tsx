@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react'
+import type { KeyboardTypeOptions } from 'react-native'
 
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
@@ -22,6 +23,7 @@ export interface TextQuestion {
   action: string
   initial?: string
   maxLength?: number
+  keyboardType?: KeyboardTypeOptions
   /** Gives the reason for refusing a text, or null. A blank one is always refused. */
   check?: (text: string) => string | null
 }
@@ -76,6 +78,7 @@ export const TextDialog = ({
   action,
   initial = '',
   maxLength,
+  keyboardType,
   check,
   onAnswer
 }: TextQuestion & Answerable<string | null>): ReactElement => {
@@ -112,6 +115,7 @@ export const TextDialog = ({
         value={text}
         error={error}
         maxLength={maxLength}
+        keyboardType={keyboardType}
         onChangeText={setText}
         onSubmitEditing={submit}
       />

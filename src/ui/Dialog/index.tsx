@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import Modal from 'react-native-modal'
 
 import { useStyles, useTheme } from '/app/theme'
@@ -24,11 +24,14 @@ export const Dialog = ({
 }: DialogProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { colors } = useTheme()
+  const { width, height } = useWindowDimensions()
 
   return (
     <Modal
       isVisible
       avoidKeyboard
+      deviceWidth={width}
+      deviceHeight={height}
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={1}
