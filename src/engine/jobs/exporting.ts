@@ -1,1 +1,3 @@
-export const exportJobs = {}
+import { exportLayers } from '/engine/exporting/exportLayers'
+
+export const exportJobs = { exportLayers }

@@ -17,5 +17,6 @@ export const filesRoutes: Routes<FilesPanels, FilesScreens> = {
   panels: {
     addData: lazyView(() => import('/app/view/AddData'), 'AddDataPanel')
   },
+  screens: { export: lazyView(() => import('/app/view/Export'), 'ExportScreen') },
   appCompanions: [IncomingFiles]
 }

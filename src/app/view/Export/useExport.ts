@@ -1,0 +1,78 @@
+import { useState } from 'react'
+
+import { listLayerPhotos } from '/app/domain/exchange/services/zipWithPhotos'
+import { type ExportOutcome, shareLayer } from '/app/domain/exporting/services/exportLayer'
+import { type FeatureLayer, isFeatureLayer } from '/app/domain/layers/models/Layer'
+import { useLayerQuery, useLayers } from '/app/view/data'
+import { type Task, useTask } from '/app/view/data/useTask'
+import type { FilesScreens } from '/app/view/routes/files'
+import type { ExportFormat } from '/engine/jobs/types/exporting'
+
+interface Choices {
+  layerId: string | undefined
+  format: ExportFormat
+  isFiltered: boolean
+  /** Until the user says, photos go along if there are any. */
+  withPhotos: boolean | undefined
+}
+
+interface ExportState {
+  /** Top first; undefined while they load. */
+  layers: FeatureLayer[] | undefined
+  layer: FeatureLayer | undefined
+  format: ExportFormat
+  /** Null when there is no filter to apply. */
+  isFiltered: boolean | null
+  withPhotos: boolean
+  photoCount: number
+  task: Task
+  outcome: ExportOutcome | null
+  choose: (changes: Partial<Choices>) => void
+  start: () => void
+}
+
+export const useExport = ({ projectId, layerId, filterSql }: FilesScreens['export']): ExportState => {
+  const task = useTask()
+  const [outcome, setOutcome] = useState<ExportOutcome | null>(null)
+  const [choices, setChoices] = useState<Choices>({
+    layerId,
+    format: 'gpkg',
+    isFiltered: filterSql !== undefined,
+    withPhotos: undefined
+  })
+
+  const layers = useLayers(projectId).data?.filter(isFeatureLayer).reverse()
+  const layer = layers?.find(({ id }) => id === choices.layerId) ?? layers?.[0]
+  const filter = (layer?.id === layerId ? filterSql : undefined) ?? layer?.table.filter?.sql
+  const whereSql = choices.isFiltered ? filter : undefined
+  const photos = useLayerQuery(layer, ['exportPhotos', whereSql], async () =>
+    layer ? (await listLayerPhotos(layer, whereSql)).length : 0
+  )
+  const photoCount = photos.data ?? 0
+  const withPhotos = choices.withPhotos ?? photoCount > 0
+  const { format } = choices
+
+  const start = async (): Promise<void> => {
+    if (!layer) return
+    setOutcome(null)
+    const shared = await task.run(controls => shareLayer(layer, { format, whereSql, withPhotos }, controls))
+    setOutcome(shared ?? null)
+  }
+
+  return {
+    layers,
+    layer,
+    format,
+    isFiltered: filter ? choices.isFiltered : null,
+    withPhotos,
+    photoCount,
+    task,
+    outcome,
+    choose: changes => {
+      setOutcome(null)
+      task.clearError()
+      setChoices({ ...choices, ...changes })
+    },
+    start: () => void start()
+  }
+}
