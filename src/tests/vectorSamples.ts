@@ -16,7 +16,15 @@ import {
 export const SAMPLES = path.resolve(__dirname, '../../../shared/samples')
 
 /** What we keep and the listed answers leave out. */
-const EXTRA_FIELDS = ['_feature_id', 'timestamp', 'start_time', 'end_time']
+const EXTRA_FIELDS = [
+  '_feature_id',
+  'timestamp',
+  'start_time',
+  'end_time',
+  'marker-color',
+  'stroke',
+  'fill'
+]
 
 export interface ExpectedLayer {
   name: string

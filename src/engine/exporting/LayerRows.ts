@@ -68,7 +68,9 @@ export class LayerRows {
     const kind = raw.sqlite3_value_type(value)
     if (kind === FLOAT || kind === INTEGER) {
       const number = raw.sqlite3_value_double(value)
-      return kind === FLOAT || Number.isSafeInteger(number) ? number : raw.sqlite3_value_int64(value)
+      return kind === FLOAT || Number.isSafeInteger(number)
+        ? number
+        : raw.sqlite3_value_int64(value)
     }
     if (kind !== TEXT && kind !== BLOB) return null
     const length = raw.sqlite3_value_bytes(value)
@@ -78,13 +80,25 @@ export class LayerRows {
   }
 
   /** With their geometry in WGS 84. */
-  *features(dimensions: Dimensions, columns = this.columns): Generator<{ geometry: Geometry | null; cells: Cell[] }> {
+  *features(
+    dimensions: Dimensions,
+    columns = this.columns
+  ): Generator<{ geometry: Geometry | null; cells: Cell[] }> {
     const { isIdentity, toWgs84 } = transformFor(this.layer.crs)
-    for (const statement of this.statements([GEOMETRY_COLUMN, ...columns.map(({ sql }) => sql)])) {
+    for (const statement of this.statements([
+      GEOMETRY_COLUMN,
+      ...columns.map(({ sql }) => sql)
+    ])) {
       const blob = this.cell(statement, 0)
-      const stored = blob instanceof Uint8Array ? decodeGeometry(blob, dimensions) : null
+      const stored =
+        blob instanceof Uint8Array ? decodeGeometry(blob, dimensions) : null
       yield {
-        geometry: stored && !isIdentity ? mapPositions(stored, position => (position.length > 0 ? toWgs84(position) : position)) : stored,
+        geometry:
+          stored && !isIdentity
+            ? mapPositions(stored, position =>
+                position.length > 0 ? toWgs84(position) : position
+              )
+            : stored,
         cells: columns.map((_, index) => {
           const cell = this.cell(statement, index + 1)
           return cell instanceof Uint8Array ? cell.slice() : cell

@@ -14,7 +14,8 @@ export interface GeometryColumn {
 
 const ordinate = (name: string, axis: number): GeometryColumn => ({
   name,
-  text: geometry => (geometry.type === 'Point' ? String(geometry.coordinates[axis] ?? '') : '')
+  text: geometry =>
+    geometry.type === 'Point' ? String(geometry.coordinates[axis] ?? '') : ''
 })
 
 /**
@@ -26,26 +27,38 @@ export const geometryColumns = (rows: LayerRows): GeometryColumn[] => {
   if (layer.geometryFamily === 'none') return []
   const names = columns.map(({ name }) => name)
   const texts = (cells: Cell[]): string[] =>
-    cells.map((cell, index) => (cell === null ? '' : cellText(cell, columns[index]!.type)))
+    cells.map((cell, index) =>
+      cell === null ? '' : cellText(cell, columns[index]!.type)
+    )
 
   const sample: string[][] = []
-  for (const { cells } of rows.features(layer)) if (sample.push(texts(cells)) >= SAMPLE_ROWS) break
+  for (const { cells } of rows.features(layer))
+    if (sample.push(texts(cells)) >= SAMPLE_ROWS) break
   const own = guessGeometry(names, sample)
 
   let isCarried = own.kind !== 'none'
   let arePoints = layer.geometryFamily === 'point'
-  const wktOf = (geometry: Geometry | null | undefined): string => (geometry ? writeWkt(geometry, layer) : '')
-  for (const { geometry, cells } of rows.features(layer, isCarried ? columns : [])) {
-    isCarried &&= wktOf(readShape(texts(cells), own)?.geometry) === wktOf(geometry)
+  const wktOf = (geometry: Geometry | null | undefined): string =>
+    geometry ? writeWkt(geometry, layer) : ''
+  for (const { geometry, cells } of rows.features(
+    layer,
+    isCarried ? columns : []
+  )) {
+    isCarried &&=
+      wktOf(readShape(texts(cells), own)?.geometry) === wktOf(geometry)
     arePoints &&= !geometry || geometry.type === 'Point'
     if (!isCarried && !arePoints) break
   }
   if (isCarried) return []
 
   const taken = new Set(names.map(name => name.toLowerCase()))
-  const ordinates = ['longitude', 'latitude'].map((name, axis) => ordinate(name, axis))
-  const hasOrdinates = arePoints && ordinates.every(({ name }) => !taken.has(name))
-  const needsWkt = !hasOrdinates || layer.hasZ || layer.hasM || own.kind === 'shape'
+  const ordinates = ['longitude', 'latitude'].map((name, axis) =>
+    ordinate(name, axis)
+  )
+  const hasOrdinates =
+    arePoints && ordinates.every(({ name }) => !taken.has(name))
+  const needsWkt =
+    !hasOrdinates || layer.hasZ || layer.hasM || own.kind === 'shape'
   return [
     ...(hasOrdinates ? ordinates : []),
     ...(needsWkt ? [{ name: freeName('WKT', taken), text: wktOf }] : [])

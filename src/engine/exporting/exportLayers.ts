@@ -15,7 +15,8 @@ type Writer = (layers: LayerRows[], host: EngineHost) => Promise<StagedFile>
 const textFile =
   (writeText: TextWriter): Writer =>
   async ([rows, ...others], host) => {
-    if (!rows || others.length > 0) throw new Error('This format holds one layer')
+    if (!rows || others.length > 0)
+      throw new Error('This format holds one layer')
     const file = await host.createFile()
     const encoder = new TextEncoder()
     let pending = ''
@@ -35,11 +36,19 @@ const WRITERS: Record<ExportFormat, Writer> = {
   csv: textFile(writeCsv)
 }
 
-export const exportLayers: Job<'exportLayers'> = async (files, { format, layers }, host) => {
+export const exportLayers: Job<'exportLayers'> = async (
+  files,
+  { format, layers },
+  host
+) => {
   const sources: LayerRows[] = []
   for (const [index, layer] of layers.entries()) {
     const { db } = await files[index]!.openDatabase()
-    sources.push(new LayerRows(host.sqlite, db, layer, share => host.progress((index + share) / layers.length)))
+    sources.push(
+      new LayerRows(host.sqlite, db, layer, share =>
+        host.progress((index + share) / layers.length)
+      )
+    )
   }
   const dropsMeasures = format === 'geojson' && layers.some(({ hasM }) => hasM)
   return {

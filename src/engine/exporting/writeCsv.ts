@@ -7,17 +7,23 @@ import type { LayerRows } from '/engine/exporting/LayerRows'
 const BATCH_ROWS = 500
 
 /** A spreadsheet runs a cell that begins like a formula. An import takes the apostrophe off again. */
-const asText = (text: string): string => (/^'*\s*[=+\-@\t\r]/.test(text) ? `'${text}` : text)
+const asText = (text: string): string =>
+  /^'*\s*[=+\-@\t\r]/.test(text) ? `'${text}` : text
 
 /** Quoted also at other separators, so that a spreadsheet set to those finds no new cell inside. */
 const lines = (rows: string[][]): string =>
   `${Papa.unparse(rows, { quotes: (cell: string) => /[;\t|]/.test(cell) })}\r\n`
 
 /** UTF-8 with a byte-order mark, which Excel needs to show accents. */
-export const writeCsv = (rows: LayerRows, write: (text: string) => void): void => {
+export const writeCsv = (
+  rows: LayerRows,
+  write: (text: string) => void
+): void => {
   const { columns, layer, count } = rows
   const leading = geometryColumns(rows)
-  write(`\ufeff${lines([[...leading, ...columns].map(({ name }) => asText(name))])}`)
+  write(
+    `\ufeff${lines([[...leading, ...columns].map(({ name }) => asText(name))])}`
+  )
 
   const batch: string[][] = []
   let written = 0
@@ -26,7 +32,9 @@ export const writeCsv = (rows: LayerRows, write: (text: string) => void): void =
       ...leading.map(({ text }) => (geometry ? text(geometry) : '')),
       ...cells.map((cell, index) => {
         if (cell === null) return ''
-        return typeof cell === 'string' ? asText(cell) : cellText(cell, columns[index]!.type)
+        return typeof cell === 'string'
+          ? asText(cell)
+          : cellText(cell, columns[index]!.type)
       })
     ])
     if (++written % BATCH_ROWS === 0 || written === count) {

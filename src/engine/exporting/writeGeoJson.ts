@@ -16,22 +16,38 @@ const isJson = (text: string): boolean => {
 const jsonOf = (cell: Cell, type: FieldType): string => {
   if (cell === null || cell === Infinity || cell === -Infinity) return 'null'
   const text = cellText(cell, type)
-  const isLiteral = typeof cell === 'number' || typeof cell === 'bigint' || (type === 'json' && isJson(text))
+  const isLiteral =
+    typeof cell === 'number' ||
+    typeof cell === 'bigint' ||
+    (type === 'json' && isJson(text))
   return isLiteral ? text : JSON.stringify(text)
 }
 
 /** RFC 7946, one feature a line. Rings keep their direction. */
-export const writeGeoJson = (rows: LayerRows, write: (text: string) => void): void => {
+export const writeGeoJson = (
+  rows: LayerRows,
+  write: (text: string) => void
+): void => {
   const { columns, layer, count } = rows
   const keys = columns.map(({ name }) => `${JSON.stringify(name)}:`)
   const idColumn = columns.findIndex(({ name }) => name === GEOJSON_ID_FIELD)
 
-  write(`{"type":"FeatureCollection","name":${JSON.stringify(layer.name)},"features":[`)
+  write(
+    `{"type":"FeatureCollection","name":${JSON.stringify(layer.name)},"features":[`
+  )
   let written = 0
-  for (const { geometry, cells } of rows.features({ hasZ: layer.hasZ, hasM: false })) {
-    const values = cells.map((cell, index) => jsonOf(cell, columns[index]!.type))
-    const id = (values[idColumn] ?? 'null') === 'null' ? '' : `"id":${values[idColumn]},`
-    const properties = values.flatMap((value, index) => (index === idColumn ? [] : keys[index] + value))
+  for (const { geometry, cells } of rows.features({
+    hasZ: layer.hasZ,
+    hasM: false
+  })) {
+    const values = cells.map((cell, index) =>
+      jsonOf(cell, columns[index]!.type)
+    )
+    const id =
+      (values[idColumn] ?? 'null') === 'null' ? '' : `"id":${values[idColumn]},`
+    const properties = values.flatMap((value, index) =>
+      index === idColumn ? [] : keys[index] + value
+    )
     write(
       `${written > 0 ? ',' : ''}\n{"type":"Feature",${id}"properties":{${properties.join()}},"geometry":${JSON.stringify(geometry)}}`
     )

@@ -21,7 +21,18 @@ import { Switch } from '/ui/Switch'
 import { useExport } from './useExport'
 
 export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
-  const { layers, layer, format, isFiltered, withPhotos, photoCount, task, outcome, choose, start } = useExport(props)
+  const {
+    layers,
+    layer,
+    format,
+    isFiltered,
+    withPhotos,
+    photoCount,
+    task,
+    outcome,
+    choose,
+    start
+  } = useExport(props)
 
   // The result stays beside the button, where a small screen does not scroll it away.
   const footer = layer && (
@@ -30,14 +41,25 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
       {outcome && (
         <Notice
           tone="success"
-          message={t('files.export.done', { count: outcome.featureCount, name: outcome.fileName })}
+          message={t('files.export.done', {
+            count: outcome.featureCount,
+            name: outcome.fileName
+          })}
         />
       )}
       {outcome?.warnings.map(warning => (
-        <Notice key={warning.key} tone="warning" message={messageText(warning)} />
+        <Notice
+          key={warning.key}
+          tone="warning"
+          message={messageText(warning)}
+        />
       ))}
       {task.running ? (
-        <Progress label={t('files.export.writing')} fraction={task.progress} onCancel={task.cancel} />
+        <Progress
+          label={t('files.export.writing')}
+          fraction={task.progress}
+          onCancel={task.cancel}
+        />
       ) : (
         <Button icon={Share} label={t('files.export.title')} onPress={start} />
       )}
@@ -48,7 +70,11 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
     <Screen title={t('files.export.title')} onBack={goBack} footer={footer}>
       {!layers && <Progress />}
       {layers?.length === 0 && (
-        <EmptyState icon={Layers} title={t('files.export.emptyTitle')} message={t('files.export.emptyMessage')} />
+        <EmptyState
+          icon={Layers}
+          title={t('files.export.emptyTitle')}
+          message={t('files.export.emptyMessage')}
+        />
       )}
       {layers && layer && (
         <>
@@ -65,7 +91,9 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
                 <ListItem
                   key={value}
                   title={t(`files.export.formats.${value}.name`)}
-                  subtitle={t(`files.export.formats.${value}.hint`, { crs: layer.table.crs.name })}
+                  subtitle={t(`files.export.formats.${value}.hint`, {
+                    crs: layer.table.crs.name
+                  })}
                   selected={value === format}
                   onPress={() => choose({ format: value })}
                 />
@@ -93,7 +121,9 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
             icon={Package}
             title={t('files.export.package')}
             subtitle={t('files.export.packageHint')}
-            onPress={() => openScreen('sharePackage', { projectId: props.projectId })}
+            onPress={() =>
+              openScreen('sharePackage', { projectId: props.projectId })
+            }
           />
         </List>
       </Section>

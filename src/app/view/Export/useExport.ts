@@ -1,8 +1,14 @@
 import { useState } from 'react'
 
 import { listLayerPhotos } from '/app/domain/exchange/services/zipWithPhotos'
-import { type ExportOutcome, shareLayer } from '/app/domain/exporting/services/exportLayer'
-import { type FeatureLayer, isFeatureLayer } from '/app/domain/layers/models/Layer'
+import {
+  type ExportOutcome,
+  shareLayer
+} from '/app/domain/exporting/services/exportLayer'
+import {
+  type FeatureLayer,
+  isFeatureLayer
+} from '/app/domain/layers/models/Layer'
 import { useLayerQuery, useLayers } from '/app/view/data'
 import { type Task, useTask } from '/app/view/data/useTask'
 import type { FilesScreens } from '/app/view/routes/files'
@@ -31,7 +37,11 @@ interface ExportState {
   start: () => void
 }
 
-export const useExport = ({ projectId, layerId, filterSql }: FilesScreens['export']): ExportState => {
+export const useExport = ({
+  projectId,
+  layerId,
+  filterSql
+}: FilesScreens['export']): ExportState => {
   const task = useTask()
   const [outcome, setOutcome] = useState<ExportOutcome | null>(null)
   const [choices, setChoices] = useState<Choices>({
@@ -43,7 +53,8 @@ export const useExport = ({ projectId, layerId, filterSql }: FilesScreens['expor
 
   const layers = useLayers(projectId).data?.filter(isFeatureLayer).reverse()
   const layer = layers?.find(({ id }) => id === choices.layerId) ?? layers?.[0]
-  const filter = (layer?.id === layerId ? filterSql : undefined) ?? layer?.table.filter?.sql
+  const filter =
+    (layer?.id === layerId ? filterSql : undefined) ?? layer?.table.filter?.sql
   const whereSql = choices.isFiltered ? filter : undefined
   const photos = useLayerQuery(layer, ['exportPhotos', whereSql], async () =>
     layer ? (await listLayerPhotos(layer, whereSql)).length : 0
@@ -55,7 +66,9 @@ export const useExport = ({ projectId, layerId, filterSql }: FilesScreens['expor
   const start = async (): Promise<void> => {
     if (!layer) return
     setOutcome(null)
-    const shared = await task.run(controls => shareLayer(layer, { format, whereSql, withPhotos }, controls))
+    const shared = await task.run(controls =>
+      shareLayer(layer, { format, whereSql, withPhotos }, controls)
+    )
     setOutcome(shared ?? null)
   }
 

@@ -17,6 +17,8 @@ export const filesRoutes: Routes<FilesPanels, FilesScreens> = {
   panels: {
     addData: lazyView(() => import('/app/view/AddData'), 'AddDataPanel')
   },
-  screens: { export: lazyView(() => import('/app/view/Export'), 'ExportScreen') },
+  screens: {
+    export: lazyView(() => import('/app/view/Export'), 'ExportScreen')
+  },
   appCompanions: [IncomingFiles]
 }

@@ -1,5 +1,6 @@
 import { layerNameOf } from '/engine/formats/fileNames'
 import { geometriesIn } from '/engine/formats/kml/kmlGeometry'
+import { KmlStyles } from '/engine/formats/kml/KmlStyles'
 import type { VectorFormat } from '/engine/formats/types'
 import {
   type NamedValue,
@@ -21,6 +22,8 @@ import type { FieldType } from '/geo/fields'
 import { combineGeometries } from '/geo/geometry/combine'
 
 const UNREAD = ['NetworkLink', 'GroundOverlay']
+
+const STYLES = ['Style', 'StyleMap']
 
 const schemaType = (type = ''): FieldType => {
   if (/int|short|long/.test(type)) return 'integer'
@@ -93,6 +96,7 @@ const scanKml =
   (file: InputFile, onUnread: () => void): Scan =>
   (emit, progress) => {
     const types = new Map<string, FieldType>()
+    const styles = new KmlStyles()
     const containers = new Map<
       XmlElement | undefined,
       [key: number, name: string]
@@ -100,6 +104,12 @@ const scanKml =
 
     const visit = (element: XmlElement, ancestors: XmlElement[]): void => {
       if (UNREAD.includes(element.name)) return onUnread()
+      if (STYLES.includes(element.name)) {
+        // A placemark or a style map may hold a style of its own.
+        if (!ancestors.at(-1)?.name.match(/^(Placemark|Pair)$/))
+          return styles.add(element)
+        return void ancestors.at(-1)!.children.push(element)
+      }
       if (element.name === 'Schema') {
         for (const { attributes } of children(element, 'SimpleField')) {
           for (const id of [element.attributes.id, element.attributes.name]) {
@@ -117,17 +127,20 @@ const scanKml =
       }
       const [layerKey, layerName] = containers.get(container)!
       const geometries = geometriesIn(element)
-      emit({
-        layerKey,
-        layerName,
-        geometry:
-          geometries.length === 1
-            ? geometries[0]!
-            : combineGeometries(geometries),
-        values: valuesOf(element, types)
-      })
+      const geometry =
+        geometries.length === 1 ? geometries[0]! : combineGeometries(geometries)
+      const values = [
+        ...valuesOf(element, types),
+        ...styles.colorsOf(element, geometry)
+      ]
+      emit({ layerKey, layerName, geometry, values })
     }
-    streamElements(file, ['Placemark', 'Schema', ...UNREAD], visit, progress)
+    streamElements(
+      file,
+      ['Placemark', 'Schema', ...STYLES, ...UNREAD],
+      visit,
+      progress
+    )
   }
 
 export const kml: VectorFormat = {

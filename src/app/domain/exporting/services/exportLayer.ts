@@ -1,13 +1,16 @@
-import { listLayerPhotos, zipWithPhotos } from '/app/domain/exchange/services/zipWithPhotos'
 import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
+import {
+  listLayerPhotos,
+  zipWithPhotos
+} from '/app/domain/exchange/services/zipWithPhotos'
 import { discardStaged } from '/app/domain/importing/services/archives'
-import { type FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerJobFile, markSent } from '/app/domain/layers/services'
 import type { ExportFormat } from '/engine/jobs/types/exporting'
 import type { Message } from '/errors/UserError'
 import { engine } from '/libs/engine'
 import type { NamedFile } from '/libs/files/types'
-import { sharing } from '/libs/share'
+import { share } from '/libs/share'
 
 export interface ExportRequest {
   format: ExportFormat
@@ -28,12 +31,33 @@ export const writeLayer = async (
   layer: FeatureLayer,
   { format, whereSql, withPhotos }: ExportRequest,
   options: WorkOptions = {}
-): Promise<NamedFile & Omit<ExportOutcome, 'fileName'> & { revision: number }> => {
+): Promise<
+  NamedFile & Omit<ExportOutcome, 'fileName'> & { revision: number }
+> => {
   const { revision, ...input } = await layerJobFile(layer)
   const { geometryFamily, crs, hasZ, hasM, fields } = layer.table
-  const described = { name: layer.name, geometryFamily, crs, hasZ, hasM, fields, whereSql, withRecords: withPhotos }
-  const { file, ...result } = await engine.run('exportLayers', [input], { format, layers: [described] }, options)
-  return { ...result, name: `${layer.name}.${format}`, path: file.path, revision }
+  const described = {
+    name: layer.name,
+    geometryFamily,
+    crs,
+    hasZ,
+    hasM,
+    fields,
+    whereSql,
+    withRecords: withPhotos
+  }
+  const { file, ...result } = await engine.run(
+    'exportLayers',
+    [input],
+    { format, layers: [described] },
+    options
+  )
+  return {
+    ...result,
+    name: `${layer.name}.${format}`,
+    path: file.path,
+    revision
+  }
 }
 
 /** Writes the layer and offers it through the share sheet. Null if the user closed that. */
@@ -43,21 +67,40 @@ export const shareLayer = async (
   options: WorkOptions = {}
 ): Promise<ExportOutcome | null> => {
   const { whereSql, withPhotos } = request
-  const data = await writeLayer(layer, request, partOf(options, 0, withPhotos ? 0.5 : 1))
+  const data = await writeLayer(
+    layer,
+    request,
+    partOf(options, 0, withPhotos ? 0.5 : 1)
+  )
   const staged: NamedFile[] = [data]
   try {
-    const zipped = withPhotos ? await zipWithPhotos(layer, [data], { ...partOf(options, 0.5, 1), whereSql }) : null
+    const zipped = withPhotos
+      ? await zipWithPhotos(layer, [data], {
+          ...partOf(options, 0.5, 1),
+          whereSql
+        })
+      : null
     const { name, path } = zipped ?? data
     staged.push({ name, path })
-    if (!(await sharing.file({ name, path }))) return null
+    if (!(await share.file({ name, path }))) return null
 
     // Work counts as sent only when all of it has left the device.
-    const isWhole = !whereSql && (withPhotos || (await listLayerPhotos(layer)).length === 0)
+    const isWhole =
+      !whereSql && (withPhotos || (await listLayerPhotos(layer)).length === 0)
     if (isWhole) await markSent(layer, data.revision)
     const missing: Message[] = zipped?.missingPhotos
-      ? [{ key: 'files.export.photosMissing', values: { count: zipped.missingPhotos } }]
+      ? [
+          {
+            key: 'files.export.photosMissing',
+            values: { count: zipped.missingPhotos }
+          }
+        ]
       : []
-    return { fileName: name, featureCount: data.featureCount, warnings: [...data.warnings, ...missing] }
+    return {
+      fileName: name,
+      featureCount: data.featureCount,
+      warnings: [...data.warnings, ...missing]
+    }
   } finally {
     await discardStaged(staged)
   }

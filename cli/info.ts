@@ -1,0 +1,46 @@
+import type { Layer } from '/app/domain/layers/models/Layer'
+import type { Box } from '/geo/types'
+import { messageText, t } from '/locales/translate'
+
+import { findLayers, type Input, readLayers } from './readLayers'
+
+export interface FileInfo {
+  layers: {
+    name: string
+    kind: Layer['kind']
+    count: number | null
+    extent: Box | null
+  }[]
+  warnings: string[]
+}
+
+/** For files that the vector readers do not take. Each gives null for a file that is not its own. */
+const describers: ((file: string) => Promise<FileInfo | null>)[] = []
+
+export const describeFile = async (input: Input): Promise<FileInfo> => {
+  for (const describe of describers) {
+    const info = await describe(input.file)
+    if (info) return info
+  }
+  const { layers, warnings } = await readLayers(input, await findLayers(input))
+  return {
+    layers: layers.map(({ name, featureCount, extent }) => ({
+      name,
+      kind: 'vector',
+      count: featureCount,
+      extent
+    })),
+    warnings: [...new Set(warnings.map(messageText))]
+  }
+}
+
+/** One line for each layer, in columns that tabs divide. */
+export const infoLines = ({ layers }: FileInfo): string[] =>
+  layers.map(({ name, kind, count, extent }) =>
+    [
+      name,
+      kind,
+      count,
+      extent?.map(edge => edge.toFixed(6)).join(' ') ?? t('files.cli.noExtent')
+    ].join('\t')
+  )

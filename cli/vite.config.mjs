@@ -1,0 +1,26 @@
+import path from 'node:path'
+
+import { defineConfig } from 'vite'
+
+import { rootedImport, sourceFolder } from '../scripts/sourceRoots.cjs'
+
+export default defineConfig({
+  root: import.meta.dirname,
+  resolve: {
+    alias: [{ find: rootedImport, replacement: path.join(sourceFolder, '$1') }]
+  },
+  // SQLite finds its WebAssembly beside its own module.
+  ssr: { noExternal: true, external: ['@sqlite.org/sqlite-wasm'] },
+  build: {
+    ssr: 'index.ts',
+    outDir: '../dist/cli',
+    emptyOutDir: true,
+    rolldownOptions: {
+      checks: { pluginTimings: false },
+      output: {
+        entryFileNames: '[name].mjs',
+        chunkFileNames: '[name]-[hash].mjs'
+      }
+    }
+  }
+})

@@ -1,0 +1,61 @@
+import type { NamedValue } from '/engine/formats/xml/recordLayers'
+import {
+  child,
+  children,
+  childText,
+  type XmlElement
+} from '/engine/formats/xml/streamElements'
+import { partsOf, type ShapeKind } from '/geo/geometry/paths'
+import type { Geometry } from '/geo/types'
+
+/** Each colour goes in the field that simplestyle GeoJSON has for it, on the shapes that use it. */
+const COLOR_FIELDS: [field: string, style: string, kinds: ShapeKind[]][] = [
+  ['marker-color', 'IconStyle', ['point']],
+  ['stroke', 'LineStyle', ['line', 'polygon']],
+  ['fill', 'PolyStyle', ['polygon']]
+]
+
+/** KML writes alpha, blue, green, red. On an icon, white means no tint. */
+const colorOf = (style: XmlElement | undefined): string | undefined => {
+  const [, blue, green, red] =
+    /^#?\w\w(..)(..)(..)$/.exec(childText(style, 'color') ?? '') ?? []
+  const color = `#${red}${green}${blue}`.toLowerCase()
+  const isUntinted = style?.name === 'IconStyle' && color === '#ffffff'
+  return /^#[0-9a-f]{6}$/.test(color) && !isUntinted ? color : undefined
+}
+
+/** The shared styles of a document, as they are met. */
+export class KmlStyles {
+  private readonly byId = new Map<string | undefined, XmlElement>()
+
+  add(style: XmlElement): void {
+    if (style.attributes.id) this.byId.set(style.attributes.id, style)
+  }
+
+  colorsOf(placemark: XmlElement, geometry: Geometry | null): NamedValue[] {
+    const linked = this.linkedFrom(placemark)
+    const normal = children(linked, 'Pair').find(
+      pair => childText(pair, 'key') === 'normal'
+    )
+    const styles = [
+      child(placemark, 'Style'),
+      linked,
+      child(normal, 'Style'),
+      this.linkedFrom(normal)
+    ]
+    const kinds = new Set(
+      geometry ? partsOf(geometry).map(({ kind }) => kind) : []
+    )
+    return COLOR_FIELDS.filter(([, , used]) =>
+      used.some(kind => kinds.has(kind))
+    ).map(([field, name]) => [
+      field,
+      'string',
+      styles.map(style => colorOf(child(style, name))).find(Boolean)
+    ])
+  }
+
+  private linkedFrom(element: XmlElement | undefined): XmlElement | undefined {
+    return this.byId.get(childText(element, 'styleUrl')?.split('#').at(-1))
+  }
+}
