@@ -28,13 +28,22 @@ export const findSources = (files: InputFile[]): Source[] => {
   const candidates = files
     .filter(file => !isSystemFile(file))
     .map(file => ({ file, format: detectFormat(file) }))
+  const stemOf = ({ file }: Source): string =>
+    withoutExtension(file.name).toLowerCase()
+  const partStems = candidates
+    .filter(({ format }) => format?.inParts)
+    .map(stemOf)
   for (const source of candidates) {
     const { file, format } = source
     if (!format) continue
-    const key = format.inParts
-      ? withoutExtension(file.name).toLowerCase()
-      : file
-    const isMainPart = extensionOf(file.name) === format.extensions[0]
+    const extension = extensionOf(file.name)
+    // A side file such as a `.prj` can look like a table of its own.
+    const looksForeign =
+      !format.inParts && !format.extensions.includes(extension)
+    if (looksForeign && partStems.includes(stemOf(source))) continue
+
+    const key = format.inParts ? stemOf(source) : file
+    const isMainPart = extension === format.extensions[0]
     if (isMainPart || !datasets.has(key)) datasets.set(key, source)
   }
   return datasets.size > 0 ? [...datasets.values()] : candidates

@@ -82,6 +82,11 @@ export interface SourceLayer {
   hasZ?: boolean
   hasM?: boolean
   read: (sink: FeatureSink) => void | Promise<void>
+  /**
+   * For a format that can skip values cheaply. `read` then gives only shapes, so that the picture
+   * comes sooner, and this goes through the same features again for their values.
+   */
+  readValues?: (sink: FeatureSink) => void | Promise<void>
 }
 
 export interface OpenedSource {

@@ -3,60 +3,71 @@ import type { Database } from '@sqlite.org/sqlite-wasm'
 import { MAX_HELD_MB } from '/engine/formats/limits'
 import type { Batch } from '/engine/importing/batch'
 
+type Stream = 'geometries' | 'cells'
+
+interface Entry {
+  count: number
+  /** Null once it is on disk, under `row`. */
+  bytes: Uint8Array | null
+  row: number
+}
+
 /**
  * Keeps a layer between reading and writing, so that its picture can come first and its fields'
  * types are settled before its table is made. What does not fit in memory waits in the
  * layer's own file.
  */
 export class BatchStore {
-  private held: (Batch | null)[] = []
-  private heldBytes = 0
+  private readonly entries: Record<Stream, Entry[]> = {
+    geometries: [],
+    cells: []
+  }
+  private totalBytes = 0
   private spilledCount = 0
 
   constructor(private readonly db: Database) {}
 
   /** Copies the batch. */
-  add({ geometries, cells }: Batch): void {
-    this.heldBytes += geometries.length + cells.length
-    if (this.heldBytes <= MAX_HELD_MB << 20) {
-      this.held.push({ geometries: geometries.slice(), cells: cells.slice() })
+  add(stream: Stream, { bytes, count }: Batch): void {
+    this.totalBytes += bytes.length
+    if (this.totalBytes <= MAX_HELD_MB << 20) {
+      this.entries[stream].push({ count, bytes: bytes.slice(), row: 0 })
       return
     }
-    if (this.spilledCount++ === 0) {
-      this.db.exec('CREATE TABLE batches (geometries BLOB, cells BLOB)')
-    }
-    this.db.exec('INSERT INTO batches VALUES (?, ?)', {
-      bind: [geometries, cells]
+    const row = ++this.spilledCount
+    if (row === 1) this.db.exec('CREATE TABLE batches (bytes BLOB)')
+    this.db.exec('INSERT INTO batches (rowid, bytes) VALUES (?, ?)', {
+      bind: [row, bytes]
     })
+    this.entries[stream].push({ count, bytes: null, row })
   }
 
-  /** With no cells, which are then not fetched from disk. */
-  *geometries(): Generator<Batch> {
-    yield* this.held as Batch[]
-    for (let row = 1; row <= this.spilledCount; row++) {
-      yield this.fetch(row, 'NULL')
-    }
+  *read(stream: Stream): Generator<Batch> {
+    for (const entry of this.entries[stream]) yield this.batchOf(entry)
   }
 
   /** The last pass. Each batch is let go as it is given, and its pages go to the features. */
-  *drain(): Generator<Batch> {
-    for (const [index, batch] of this.held.entries()) {
-      this.held[index] = null
-      yield batch!
-    }
-    for (let row = 1; row <= this.spilledCount; row++) {
-      const batch = this.fetch(row, 'cells')
-      this.db.exec('DELETE FROM batches WHERE rowid = ?', { bind: [row] })
+  *drain(stream: Stream): Generator<Batch> {
+    for (let entry; (entry = this.entries[stream].shift());) {
+      const batch = this.batchOf(entry)
+      if (entry.row) {
+        this.db.exec('DELETE FROM batches WHERE rowid = ?', {
+          bind: [entry.row]
+        })
+      }
       yield batch
     }
+  }
+
+  close(): void {
     this.db.exec('DROP TABLE IF EXISTS batches')
   }
 
-  private fetch(row: number, cellsSql: string): Batch {
-    const [geometries, cells] = this.db.selectArray(
-      `SELECT geometries, ${cellsSql} FROM batches WHERE rowid = ?`,
-      [row]
-    ) as [Uint8Array, Uint8Array | null]
-    return { geometries, cells: cells ?? new Uint8Array(0) }
+  private batchOf({ count, bytes, row }: Entry): Batch {
+    const sql = 'SELECT bytes FROM batches WHERE rowid = ?'
+    return {
+      count,
+      bytes: bytes ?? (this.db.selectValue(sql, [row]) as Uint8Array)
+    }
   }
 }

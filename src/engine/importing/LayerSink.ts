@@ -1,6 +1,11 @@
 import type { ByteWriter } from '/engine/formats/ByteWriter'
 import { MAX_FEATURE_MB, MAX_FEATURES } from '/engine/formats/limits'
-import type { FeatureSink, SourceCrs, SourceValue } from '/engine/formats/types'
+import type {
+  FeatureSink,
+  SourceCrs,
+  SourceLayer,
+  SourceValue
+} from '/engine/formats/types'
 import { END_OF_ROW, JSON_TEXT, TEXT } from '/engine/importing/batch'
 import type { BatchStore } from '/engine/importing/BatchStore'
 import { CellStream } from '/engine/importing/CellStream'
@@ -19,14 +24,15 @@ export class LayerSink implements FeatureSink {
   readonly wkb: ByteWriter = this.geometries.writer
   readonly warnings: Message[] = []
   featureCount = 0
+  private readonly batched = { geometries: 0, cells: 0 }
+  private takesShapes = true
+  private takesValues = true
 
   constructor(
     private readonly store: BatchStore,
     public crs: SourceCrs,
-    readonly progress: (fraction: number) => void
-  ) {
-    this.geometries.begin()
-  }
+    private readonly onProgress: (fraction: number) => void
+  ) {}
 
   addField(name: string, type?: FieldType): number {
     return this.cells.addField(name, type)
@@ -74,13 +80,30 @@ export class LayerSink implements FeatureSink {
   }
 
   endFeature(): void {
-    if (++this.featureCount > MAX_FEATURES) {
-      throw new UserError('importing.tooManyFeatures', { limit: MAX_FEATURES })
+    const { geometries, cells, batched } = this
+    if (this.takesShapes) {
+      if (++this.featureCount > MAX_FEATURES) {
+        throw new UserError('importing.tooManyFeatures', {
+          limit: MAX_FEATURES
+        })
+      }
+      geometries.end(this.featureCount)
+      batched.geometries++
+      if (this.wkb.length > BATCH_BYTES) this.flush('geometries')
+      geometries.begin()
     }
-    this.geometries.end(this.featureCount)
-    this.cells.writer.uint8(END_OF_ROW)
-    if (this.wkb.length + this.cells.writer.length > BATCH_BYTES) this.flush()
-    this.geometries.begin()
+    if (this.takesValues) {
+      cells.writer.uint8(END_OF_ROW)
+      batched.cells++
+      if (cells.writer.length > BATCH_BYTES) this.flush('cells')
+    }
+  }
+
+  /** Readers pass it around as a plain function. */
+  readonly progress = (fraction: number): void => {
+    const { takesShapes, takesValues } = this
+    const share = takesShapes && takesValues ? 1 : 0.5
+    this.onProgress((takesShapes ? 0 : 0.5) + share * Math.min(fraction, 1))
   }
 
   setCrs(crs: SourceCrs): void {
@@ -93,25 +116,34 @@ export class LayerSink implements FeatureSink {
     }
   }
 
-  finish(): void {
+  /** Reads every shape, and the values too unless the layer gives those apart. */
+  async readShapes(layer: SourceLayer): Promise<void> {
+    this.takesValues = !layer.readValues
+    this.geometries.begin()
+    await layer.read(this)
     this.geometries.abandon()
+    this.flush('geometries')
     if (this.geometries.hadArcs)
       this.warn({ key: 'importing.arcsStraightened' })
-    if (this.wkb.length > 0) this.flush()
   }
 
-  private flush(): void {
-    const { wkb } = this
-    const cells = this.cells.writer
-    if (wkb.length + cells.length > BATCH_BYTES + (MAX_FEATURE_MB << 20)) {
+  async readRest(layer: SourceLayer): Promise<void> {
+    this.takesShapes = false
+    this.takesValues = true
+    await layer.readValues?.(this)
+    this.flush('cells')
+  }
+
+  private flush(stream: 'geometries' | 'cells'): void {
+    const { writer } = this[stream]
+    const count = this.batched[stream]
+    if (writer.length > BATCH_BYTES + (MAX_FEATURE_MB << 20)) {
       throw new UserError('importing.featureTooLarge', {
         limit: MAX_FEATURE_MB
       })
     }
-    this.store.add({
-      geometries: wkb.bytes.subarray(0, wkb.length),
-      cells: cells.bytes.subarray(0, cells.length)
-    })
-    wkb.length = cells.length = 0
+    const bytes = writer.bytes.subarray(0, writer.length)
+    if (count > 0) this.store.add(stream, { bytes, count })
+    writer.length = this.batched[stream] = 0
   }
 }

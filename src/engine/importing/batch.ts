@@ -1,11 +1,12 @@
 /**
- * A run of features in two little-endian streams, which cost the garbage collector nothing.
- * - `geometries`: for each feature a 32-bit length, then that many bytes of GeoPackage blob.
- * - `cells`: for each value a tag, a 16-bit field index and a payload; `END_OF_ROW` ends a feature.
+ * A run of features from one of a layer's two little-endian streams, which cost the garbage
+ * collector nothing.
+ * - Geometries: for each feature a 32-bit length, then that many bytes of GeoPackage blob.
+ * - Cells: for each value a tag, a 16-bit field index and a payload; `END_OF_ROW` ends a feature.
  */
 export interface Batch {
-  geometries: Uint8Array
-  cells: Uint8Array
+  bytes: Uint8Array
+  count: number
 }
 
 export const END_OF_ROW = 0
@@ -32,7 +33,7 @@ export const viewOf = (bytes: Uint8Array): DataView =>
 
 /** Visits the features that have a geometry. Gives the id that follows the batch's last. */
 export const forEachWkb = (
-  { geometries }: Batch,
+  { bytes: geometries }: Batch,
   firstId: number,
   visit: (id: number, view: DataView, wkbOffset: number) => void
 ): number => {

@@ -13,7 +13,7 @@ export const cutPicture = (
 ): Promise<StagedOverview | null> => {
   const shapes = new ShapeReader(crs)
   let firstId = 1
-  for (const batch of store.geometries()) {
+  for (const batch of store.read('geometries')) {
     firstId = forEachWkb(batch, firstId, (id, view, offset) => {
       shapes.addWkb(id, view, offset)
     })

@@ -38,10 +38,9 @@ export const importLayer = async (
   beginLayerFile(db)
   const store = new BatchStore(db)
   const sink = new LayerSink(store, layer.crs, fraction =>
-    host.progress(READING * Math.min(fraction, 1))
+    host.progress(READING * fraction)
   )
-  await layer.read(sink)
-  sink.finish()
+  await sink.readShapes(layer)
 
   const { featureCount } = sink
   const { summary } = sink.geometries
@@ -58,7 +57,6 @@ export const importLayer = async (
       (featureCount > 0 ? 'none' : 'mixed'),
     hasZ: summary.box ? summary.hasZ : (layer.hasZ ?? false),
     hasM: summary.box ? summary.hasM : (layer.hasM ?? false),
-    fields: sink.cells.settleFields(),
     featureCount,
     vertexCount: summary.vertexCount,
     warnings: sink.warnings
@@ -70,8 +68,10 @@ export const importLayer = async (
       : null
   if (overview) onPicture?.(overview)
 
-  writeLayerFile(host.sqlite, db, described, summary, store.drain(), count =>
+  await sink.readRest(layer)
+  const complete = { ...described, fields: sink.cells.settleFields() }
+  writeLayerFile(host.sqlite, db, complete, summary, store, count =>
     host.progress(READING + (WRITING * count) / featureCount)
   )
-  return { ...described, ...(overview && { overview }), stage: stageAsDatabase }
+  return { ...complete, ...(overview && { overview }), stage: stageAsDatabase }
 }

@@ -28,7 +28,7 @@ export const placeLayer = async (
     return { crs: given, extent: plainExtent(box, summary) }
   }
 
-  const outline = findOutline(box, store.geometries())
+  const outline = findOutline(box, store.read('geometries'))
   const extent = reprojectedExtent(outline, given, summary)
   const crs = await localizeCrs(given, extent)
   return crs.proj === given.proj

@@ -13,6 +13,8 @@ import {
   INT64,
   viewOf
 } from '/engine/importing/batch'
+import type { BatchStore } from '/engine/importing/BatchStore'
+import { LoadedBatch } from '/engine/importing/LoadedBatch'
 import { RowInserter } from '/engine/importing/RowInserter'
 import type { FieldDefinition } from '/geo/fields'
 import {
@@ -28,31 +30,24 @@ export interface FeatureTarget {
   srsId: number
 }
 
-/** Completes each blob's header, and counts the features. */
-const stampSrsId = (geometries: Uint8Array, srsId: number): number => {
-  const view = viewOf(geometries)
-  let count = 0
-  for (let at = 0; at < geometries.length; count++) {
+/** Completes each blob's header. */
+const stampSrsId = (batch: Batch, srsId: number): void => {
+  const view = viewOf(batch.bytes)
+  for (let at = 0; at < view.byteLength;) {
     const length = view.getUint32(at, true)
     if (length > 0) view.setInt32(at + 8, srsId, true)
     at += 4 + length
   }
-  return count
 }
 
-/** The batch is copied into SQLite's memory once, and its text and blobs are bound where they lie. */
-const insertBatch = (
-  { sqlite: { wasm }, srsId }: FeatureTarget,
+/** Binds the next feature of the two streams. */
+const rowBinder = (
+  { wasm }: Sqlite3Static,
   inserter: RowInserter,
   isText: Uint8Array,
-  { geometries, cells }: Batch
-): number => {
-  const count = stampSrsId(geometries, srsId)
-  const geometriesPointer = wasm.alloc(geometries.length + cells.length)
-  const cellsPointer = geometriesPointer + geometries.length
-  wasm.heap8u().set(geometries, geometriesPointer)
-  wasm.heap8u().set(cells, cellsPointer)
-
+  shapes: LoadedBatch,
+  values: LoadedBatch
+): ((first: number) => void) => {
   const {
     sqlite3_bind_blob: bindBlob,
     sqlite3_bind_text: bindText,
@@ -66,21 +61,18 @@ const insertBatch = (
     bindText(inserter.statement, index, pointer, length, TRANSIENT)
     wasm.dealloc(pointer)
   }
-  const geometryView = viewOf(geometries)
-  const view = viewOf(cells)
-  let geometryAt = 0
-  let rowAt = 0
 
-  const bindRow = (first: number): void => {
+  return first => {
     const { statement } = inserter
-    const blobLength = geometryView.getUint32(geometryAt, true)
+    const blobLength = shapes.view.getUint32(shapes.at, true)
     if (blobLength > 0) {
-      const pointer = geometriesPointer + geometryAt + 4
+      const pointer = shapes.pointer + shapes.at + 4
       bindBlob(statement, first, pointer, blobLength, STATIC)
     }
-    geometryAt += 4 + blobLength
+    shapes.at += 4 + blobLength
 
-    let at = rowAt
+    const { bytes: cells, view } = values
+    let { at } = values
     for (let tag = cells[at]; tag !== END_OF_ROW; tag = cells[at]) {
       const field = view.getUint16(at + 1, true)
       const index = first + 1 + field
@@ -101,7 +93,7 @@ const insertBatch = (
       } else {
         const length = view.getUint32(at, true)
         at += 4
-        const pointer = cellsPointer + at
+        const pointer = values.pointer + at
         if (tag !== BINARY) bindText(statement, index, pointer, length, STATIC)
         else if (!isText[field]) {
           bindBlob(statement, index, pointer, length, STATIC)
@@ -109,37 +101,45 @@ const insertBatch = (
         at += length
       }
     }
-    rowAt = at + 1
+    values.at = at + 1
   }
-
-  try {
-    inserter.insert(count, bindRow)
-  } finally {
-    wasm.dealloc(geometriesPointer)
-  }
-  return count
 }
 
 /** Fills an empty feature table, so that ids count from 1 in file order. */
 export const writeFeatures = (
-  target: FeatureTarget,
-  batches: Iterable<Batch>,
+  { sqlite, db, fields, srsId }: FeatureTarget,
+  store: BatchStore,
   onWritten: (count: number) => void
 ): void => {
-  const { sqlite, db, fields } = target
   // Cells name their field by the index that the reader was given, whatever the order is now.
   const ids = fields.map((_, index) => importedFieldId(index))
   const columns = [GEOMETRY_COLUMN, ...ids]
   const inserter = new RowInserter(sqlite, db, FEATURE_TABLE, columns)
   const types = new Map(fields.map(({ id, type }) => [id, type]))
   const isText = Uint8Array.from(ids, id => Number(types.get(id) === 'string'))
-  let written = 0
+  const shapes = new LoadedBatch(
+    sqlite.wasm,
+    store.drain('geometries'),
+    batch => stampSrsId(batch, srsId)
+  )
+  const values = new LoadedBatch(sqlite.wasm, store.drain('cells'))
+  const bindRow = rowBinder(sqlite, inserter, isText, shapes, values)
   try {
-    for (const batch of batches) {
-      written += insertBatch(target, inserter, isText, batch)
-      onWritten(written)
+    for (let written = 0; ;) {
+      shapes.fill()
+      values.fill()
+      const count = Math.min(shapes.left, values.left)
+      if (count === 0) break
+      inserter.insert(count, bindRow)
+      shapes.left -= count
+      values.left -= count
+      onWritten((written += count))
     }
+    if (shapes.left + values.left > 0)
+      throw new Error('It changed while it was read')
   } finally {
     inserter.close()
+    shapes.release()
+    values.release()
   }
 }

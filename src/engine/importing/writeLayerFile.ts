@@ -1,7 +1,7 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 
 import type { ByteWriter } from '/engine/formats/ByteWriter'
-import type { Batch } from '/engine/importing/batch'
+import type { BatchStore } from '/engine/importing/BatchStore'
 import type { GeometrySummary } from '/engine/importing/GeometrySummary'
 import { writeFeatures } from '/engine/importing/writeFeatures'
 import { writeRtree } from '/engine/importing/writeRtree'
@@ -19,14 +19,15 @@ export const writeLayerFile = (
   db: Database,
   layer: Pick<ImportedLayer, 'crs' | 'hasZ' | 'hasM' | 'fields'>,
   { box, ids, boxes }: GeometrySummary,
-  batches: Iterable<Batch>,
+  store: BatchStore,
   onWritten: (count: number) => void
 ): void => {
   for (const { sql, params } of geoPackageSchema(layer)) {
     db.exec({ sql, bind: params })
   }
   const { fields, crs } = layer
-  writeFeatures({ sqlite, db, fields, srsId: srsIdOf(crs) }, batches, onWritten)
+  writeFeatures({ sqlite, db, fields, srsId: srsIdOf(crs) }, store, onWritten)
+  store.close()
 
   const words = ({
     bytes,

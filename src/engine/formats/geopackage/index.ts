@@ -3,7 +3,8 @@ import {
   crsOfSrsId,
   describeTables,
   familyOf,
-  hasTable
+  hasTable,
+  type Table
 } from '/engine/formats/geopackage/describeTables'
 import { readRows } from '/engine/formats/geopackage/readRows'
 import type { SourceLayer, VectorFormat } from '/engine/formats/types'
@@ -28,6 +29,10 @@ export const geoPackage: VectorFormat = {
     for (const table of describeTables(db)) {
       const { name, geometry } = table
       const featureCount = countRows(db, table)
+      const reading =
+        (part: Partial<Table>): SourceLayer['read'] =>
+        sink =>
+          readRows(host.sqlite, db, { ...table, ...part }, featureCount, sink)
       layers.push({
         name,
         crs: geometry ? await crsOfSrsId(db, geometry.srsId) : WGS84,
@@ -35,7 +40,13 @@ export const geoPackage: VectorFormat = {
         geometryFamily: familyOf(table),
         hasZ: geometry?.z === 1,
         hasM: geometry?.m === 1,
-        read: sink => readRows(host.sqlite, db, table, featureCount, sink)
+        // Only a key promises that two passes meet the rows in the same order.
+        ...(table.key && geometry
+          ? {
+              read: reading({ columns: [] }),
+              readValues: reading({ geometry: undefined })
+            }
+          : { read: reading({}) })
       })
     }
     return { layers }

@@ -72,7 +72,7 @@ export const readRows = (
     const statement = query.pointer!
     for (let row = 0; raw.sqlite3_step(statement) === ROW; row++) {
       if (row % 4096 === 0) sink.progress(row / (rowCount || 1))
-      readGeometry(raw.sqlite3_column_value(statement, 0))
+      if (geometry) readGeometry(raw.sqlite3_column_value(statement, 0))
       for (let field = 0; field < types.length; field++) {
         readCell(field, raw.sqlite3_column_value(statement, field + 1))
       }

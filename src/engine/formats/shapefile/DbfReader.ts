@@ -2,13 +2,11 @@ import { isUtf8 } from '/engine/formats/codePages'
 import { asciiText, DecimalReader } from '/engine/formats/decimal'
 import type { DbfHeader } from '/engine/formats/shapefile/dbfHeader'
 import { DbfText } from '/engine/formats/shapefile/DbfText'
-import { FileWindow } from '/engine/formats/shapefile/FileWindow'
+import type { FileWindow } from '/engine/formats/shapefile/FileWindow'
 import type { FeatureSink, SourceValue } from '/engine/formats/types'
-import type { InputFile } from '/engine/host/types'
 
 const SPACE = 0x20
 const FOUR_SPACES = 0x20202020
-const DELETED = 0x2a
 
 /** What is not a plain decimal: a decimal comma, a long integer, or one of the ways to say null. */
 const oddNumber = (text: string): SourceValue => {
@@ -28,18 +26,16 @@ const logical = (text: string): SourceValue =>
 
 /** Hands a dBASE table's records to a sink. */
 export class DbfReader {
-  private readonly window: FileWindow
   private readonly text: DbfText
   private readonly decimal = new DecimalReader()
 
   constructor(
-    file: InputFile,
+    private readonly window: FileWindow,
     private readonly header: DbfHeader,
     encoding: string | null,
     private readonly sink: FeatureSink
   ) {
-    this.window = new FileWindow(file)
-    this.text = new DbfText(file, header, encoding, warning =>
+    this.text = new DbfText(window.file, header, encoding, warning =>
       sink.warn(warning)
     )
     for (const { name, type, kind } of header.fields) {
@@ -48,13 +44,10 @@ export class DbfReader {
     }
   }
 
-  /** Gives false for a deleted record, of which it hands over nothing. */
-  read(record: number): boolean {
-    const { firstRecord, recordBytes, fields } = this.header
-    const at = this.window.load(firstRecord + record * recordBytes, recordBytes)
+  /** The record starts at `at` in the window. */
+  read(record: number, at: number): void {
+    const { fields } = this.header
     const { bytes, view } = this.window
-    if (bytes[at] === DELETED) return false
-
     for (let field = 0; field < fields.length; field++) {
       const { kind, type, offset, length } = fields[field]!
       let start = at + offset
@@ -76,7 +69,6 @@ export class DbfReader {
         this.sink.setValue(field, type === 'date' ? day(text) : logical(text))
       } else this.readNumber(field, start, end)
     }
-    return true
   }
 
   private readText(

@@ -10,7 +10,8 @@ import { damagedPart } from '/engine/formats/shapefile/FileWindow'
 import {
   ENTRY_BYTES,
   FILE_HEADER_BYTES,
-  readRecords
+  readShapes,
+  readValues
 } from '/engine/formats/shapefile/readRecords'
 import {
   LINE,
@@ -78,6 +79,7 @@ export const shapefile: VectorFormat = {
     const table = readDbfHeader(dbf)
     const encoding = encodingOfCpg(options.encoding ?? smallText(part('cpg')))
     const prj = smallText(part('prj'))
+    const source = { shp, shx, dbf, table, shapeCount, encoding }
     return {
       layers: [
         {
@@ -88,8 +90,8 @@ export const shapefile: VectorFormat = {
             type === MULTI_PATCH ? 'polygon' : (FAMILIES[type % 10] ?? 'none'),
           hasZ: (type > 10 && type < 20) || type === MULTI_PATCH,
           hasM: type > 20 && type < 30,
-          read: sink =>
-            readRecords({ shp, shx, dbf, table, shapeCount, encoding }, sink)
+          read: sink => readShapes(source, sink),
+          readValues: sink => readValues(source, sink)
         }
       ]
     }

@@ -10,6 +10,8 @@ import { UserError } from '/errors/UserError'
 export const FILE_HEADER_BYTES = 100
 /** Both an index entry and a record's header are two big-endian numbers. */
 export const ENTRY_BYTES = 8
+const DELETED = 0x2a
+const NO_ROW = -1
 
 export interface Shapefile {
   shp: InputFile
@@ -20,26 +22,57 @@ export interface Shapefile {
   encoding: string | null
 }
 
-export const readRecords = (
-  { shp, shx, dbf, table, shapeCount, encoding }: Shapefile,
-  sink: FeatureSink
+const rowCountOf = ({ table }: Shapefile): number =>
+  table.fields.length > 0 ? table.recordCount : 0
+
+/** Calls `read` for each record that is not deleted, and ends its feature. */
+const forEachRecord = (
+  source: Shapefile,
+  rows: FileWindow,
+  sink: FeatureSink,
+  read: (record: number, rowAt: number) => void
 ): void => {
+  const { firstRecord, recordBytes } = source.table
+  const rowCount = rowCountOf(source)
+  const count = Math.max(source.shapeCount, rowCount)
+  for (let record = 0; record < count; record++) {
+    if (record % 4096 === 0) sink.progress(record / count)
+    const rowAt =
+      record < rowCount
+        ? rows.load(firstRecord + record * recordBytes, recordBytes)
+        : NO_ROW
+    if (rowAt !== NO_ROW && rows.bytes[rowAt] === DELETED) continue
+    read(record, rowAt)
+    sink.endFeature()
+  }
+}
+
+export const readValues = (source: Shapefile, sink: FeatureSink): void => {
+  const { dbf, table, shapeCount: shapes, encoding } = source
+  const window = new FileWindow(dbf)
+  const reader = new DbfReader(window, table, encoding, sink)
+  const rows = rowCountOf(source)
+  if (table.fields.length > 0 && rows !== shapes) {
+    sink.warn({
+      key: 'importing.shapefileCountsDiffer',
+      values: { shapes, rows }
+    })
+  }
+  forEachRecord(source, window, sink, (record, rowAt) => {
+    if (rowAt !== NO_ROW) reader.read(record, rowAt)
+  })
+}
+
+export const readShapes = (source: Shapefile, sink: FeatureSink): void => {
+  const { shp, shx, dbf, shapeCount } = source
   const index = new FileWindow(shx)
   const shapes = new FileWindow(shp)
   const writer = new ShapeWriter(sink.wkb)
-  const rows = new DbfReader(dbf, table, encoding, sink)
-  const rowCount = table.fields.length > 0 ? table.recordCount : 0
-  const count = Math.max(shapeCount, rowCount)
-  if (table.fields.length > 0 && rowCount !== shapeCount) {
-    sink.warn({
-      key: 'importing.shapefileCountsDiffer',
-      values: { shapes: shapeCount, rows: rowCount }
-    })
-  }
 
   // An index that names the same bytes again and again would otherwise fill the disk.
   let unreadBytes = shp.size
   const readShape = (record: number): void => {
+    if (record >= shapeCount) return
     const entry = index.load(
       FILE_HEADER_BYTES + ENTRY_BYTES * record,
       ENTRY_BYTES
@@ -61,10 +94,5 @@ export const readRecords = (
     if (!writer.write(shapes.view, at, at + length)) throw damagedPart(shp)
   }
 
-  for (let record = 0; record < count; record++) {
-    if (record % 4096 === 0) sink.progress(record / count)
-    if (record < rowCount && !rows.read(record)) continue
-    if (record < shapeCount) readShape(record)
-    sink.endFeature()
-  }
+  forEachRecord(source, new FileWindow(dbf), sink, readShape)
 }
