@@ -24,7 +24,7 @@ test('300,000 rows of 30 fields sort, and quick typing shows only the last searc
   mkdirSync(testInfo.outputDir, { recursive: true })
   const file = testInfo.outputPath('wide.csv')
   writeFileSync(file, csvOf())
-  await openTableOf(page, 'wide', file)
+  await openTableOf(page, 'wide', file, 'Add layer')
   const ranks = column(page, 'rank')
   await expect(page.getByText('300,000 rows')).toBeVisible()
 
@@ -32,6 +32,10 @@ test('300,000 rows of 30 fields sort, and quick typing shows only the last searc
   await expect(ranks.first()).toHaveText('299999')
   await tap(page, 'Last page')
   await expect(ranks.last()).toHaveText('0')
+  await tap(page, 'Page 6,000 of 6,000')
+  await textbox(page, 'Page number').fill('3001')
+  await tap(page, 'Go')
+  await expect(ranks.first()).toHaveText('149999')
 
   // Each pause is long enough to start a search that the next letter must replace.
   await textbox(page, 'Search rows').pressSequentially('quo', { delay: 260 })

@@ -12,11 +12,13 @@ import {
 export const openTableOf = async (
   page: Page,
   name: string,
-  file: Parameters<typeof pickFiles>[2]
+  file: Parameters<typeof pickFiles>[2],
+  confirmation?: string
 ) => {
   await createProject(page)
   await tap(page, 'Add Data')
   await pickFiles(page, 'Choose files', file)
+  if (confirmation) await tap(page, confirmation)
   await expect(page.getByText(/^Added/)).toBeVisible({ timeout: 180_000 })
   await openLayer(page, name, 'Attribute Table')
 }

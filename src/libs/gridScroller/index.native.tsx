@@ -28,9 +28,13 @@ export const GridScroller = ({
 }: GridScrollerProps): ReactElement => {
   const [scrollX] = useState(() => new Animated.Value(0))
   const rows = useRef<ScrollView>(null)
-  useImperativeHandle(ref, () => ({
-    scrollToY: y => rows.current?.scrollTo({ y, animated: false })
-  }))
+  // A scroll that comes before the rows are laid out goes nowhere, so it is repeated after that.
+  const wantedY = useRef<number | null>(null)
+  const scrollToY = (y: number | null): void => {
+    wantedY.current = y
+    if (y !== null) rows.current?.scrollTo({ y, animated: false })
+  }
+  useImperativeHandle(ref, () => ({ scrollToY }))
 
   return (
     <Animated.ScrollView
@@ -59,6 +63,8 @@ export const GridScroller = ({
           <ScrollView
             ref={rows}
             nestedScrollEnabled
+            onContentSizeChange={() => scrollToY(wantedY.current)}
+            onScrollBeginDrag={() => scrollToY(null)}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
           >

@@ -35,6 +35,7 @@ export const SearchField = ({
     <TextField
       label={t('table.search')}
       value={text}
+      placeholder={t('table.searchHint')}
       onChangeText={setPending}
       maxLength={MAX_LENGTH}
       autoCapitalize="none"

@@ -11,18 +11,20 @@ import type { TableView } from './useTableView'
 export const useSoughtRow = (
   featureId: number | undefined,
   view: TableView,
-  order: RowOrder | undefined
+  orders: RowOrder[]
 ): boolean => {
   const [markedId, setSought] = useState(featureId)
 
   const seek = useEffectEvent(() => {
-    if (markedId === undefined || !order) return
-    const index = order.indexOf(markedId)
-    if (index < 0 && !order.isComplete) return
+    if (markedId === undefined) return
+    const place = orders
+      .map(order => order.placeOf(markedId))
+      .find(found => found !== undefined)
+    if (place === undefined && !orders.some(order => order.isComplete)) return
 
     setSought(undefined)
-    if (index >= 0)
-      return view.update({ markedId, page: Math.floor(index / PAGE_SIZE) })
+    if (place !== undefined)
+      return view.update({ markedId, page: Math.floor(place / PAGE_SIZE) })
     const onPress = (): void =>
       void view.showEveryRow().then(() => setSought(markedId), toastError)
     toast(t('table.rowFilteredOut'), {
@@ -31,6 +33,6 @@ export const useSoughtRow = (
     })
   })
 
-  useEffect(() => seek(), [order, markedId])
+  useEffect(() => seek(), [orders, markedId])
   return markedId !== undefined
 }

@@ -1,24 +1,33 @@
-import { useEffect, useState } from 'react'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useEffect, useMemo, useState } from 'react'
 
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { PAGE_SIZE, type TableRow } from '/app/domain/table/models/TableView'
 import { readRows } from '/app/domain/table/services/readRows'
 import {
-  readRowOrder,
+  readFirstRows,
+  readLastRows,
+  readWholeOrder,
   type RowOrder
 } from '/app/domain/table/services/rowOrder'
 import { useLayerQuery } from '/app/view/data'
 
 import type { TableView } from './useTableView'
 
-const FIRST_ROWS = 10 * PAGE_SIZE
 /** Work that ends sooner shows no progress, which would only flicker. */
 const SLOW_MS = 300
+
+const STAGES = {
+  firstRows: readFirstRows,
+  lastRows: readLastRows,
+  wholeOrder: readWholeOrder
+}
 
 export interface TableRows {
   /** Undefined until the first page is read. */
   rows: TableRow[] | undefined
-  order: RowOrder | undefined
+  /** The stretches of the order that are known so far. */
+  orders: RowOrder[]
   /** Null while it is being counted. */
   total: number | null
   page: number
@@ -44,55 +53,73 @@ const useHasLasted = (isOn: boolean, milliseconds: number): boolean => {
   return isOn && hasLasted
 }
 
-/** The first pages are found first. The order of all rows follows, and then any page is at hand. */
+interface Stage {
+  order: RowOrder | undefined
+  /** More rows remain to be found, and the next stage may start. */
+  leavesMore: boolean
+  query: UseQueryResult
+}
+
+const useStage = (
+  layer: FeatureLayer | undefined,
+  name: keyof typeof STAGES,
+  { whereSql, sort }: TableView
+): Stage => {
+  const request = JSON.stringify([whereSql, sort])
+  const query = useLayerQuery(layer, [name, request], async signal => ({
+    request,
+    order: layer && (await STAGES[name]({ layer, whereSql, signal }, sort))
+  }))
+  // The result of an earlier request stays while the next one loads.
+  const isCurrent = layer && query.data?.request === request
+  const order = isCurrent ? query.data?.order : undefined
+  return { order, leavesMore: order?.isComplete === false, query }
+}
+
+/** Finds the first pages, then the total and the last pages, then the order of all rows. */
 export const useTableRows = (
   layer: FeatureLayer,
-  { whereSql, sort, page: wantedPage }: TableView
+  view: TableView
 ): TableRows => {
+  const { whereSql, sort, page: wantedPage } = view
   const request = JSON.stringify([whereSql, sort])
   const [stoppedRequest, setStoppedRequest] = useState<string | null>(null)
   if (stoppedRequest && stoppedRequest !== request) setStoppedRequest(null)
   const isStopped = stoppedRequest === request
 
-  const readOrder = (limit?: number) => async (signal: AbortSignal) => ({
-    request,
-    order: await readRowOrder({ layer, whereSql, signal }, sort, limit)
-  })
-  const first = useLayerQuery(
-    isStopped ? undefined : layer,
-    ['firstRows', request],
-    readOrder(FIRST_ROWS)
-  )
-  const head = first.data?.request === request ? first.data.order : undefined
-  const needsAll = !isStopped && head?.isComplete === false
-  const all = useLayerQuery(
-    needsAll ? layer : undefined,
-    ['allRows', request],
-    readOrder()
-  )
-  const whole =
-    needsAll && all.data?.request === request ? all.data.order : undefined
+  const [shownRequest, setShownRequest] = useState<string | null>(null)
 
-  const order = whole ?? head
-  const known = order?.isComplete ? order.count : null
+  const first = useStage(isStopped ? undefined : layer, 'firstRows', view)
+  // The later stages would compete with reading the first page.
+  const goesOn = first.leavesMore && (shownRequest === request || wantedPage > 0)
+  const last = useStage(goesOn ? layer : undefined, 'lastRows', view)
+  const whole = useStage(last.leavesMore ? layer : undefined, 'wholeOrder', view)
+  // After an edit the ends are found again sooner than the whole order, so they come first.
+  const orders = useMemo(
+    () => [first.order, last.order, whole.order].filter(order => !!order),
+    [first.order, last.order, whole.order]
+  )
+
+  const known = first.order?.total ?? last.order?.total ?? null
   const total = whereSql ? known : layer.table.featureCount
   const lastPage = Math.ceil((total ?? Infinity) / PAGE_SIZE) - 1
   const page = Math.max(0, Math.min(wantedPage, lastPage))
-  // After an edit the first rows are found again sooner than the whole order.
-  const ids = [head, whole]
-    .find(one => one && (one.isComplete || page * PAGE_SIZE < one.count))
-    ?.idsAt(page * PAGE_SIZE, PAGE_SIZE)
+  const ids = orders
+    .map(order => order.idsAt(page * PAGE_SIZE, PAGE_SIZE))
+    .find(Boolean)
 
   const shown = useLayerQuery(ids && layer, ['rows', ids], () =>
     readRows(layer, ids ?? [])
   )
-  const error = first.error ?? all.error ?? shown.error
+  const queries = [first.query, last.query, whole.query, shown]
+  const error = queries.find(query => query.error)?.error ?? null
   const isStale = !ids || shown.isPlaceholderData || !shown.data
+  if (!isStale && shownRequest !== request) setShownRequest(request)
   const isWorking = !isStopped && !error && (isStale || total === null)
 
   return {
     rows: shown.data,
-    order,
+    orders,
     total,
     page,
     isStale,
@@ -102,7 +129,7 @@ export const useTableRows = (
     stop: () => setStoppedRequest(request),
     retry: () => {
       setStoppedRequest(null)
-      for (const query of [first, all, shown])
+      for (const query of queries)
         if (query.error) void query.refetch()
     }
   }

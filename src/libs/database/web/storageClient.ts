@@ -10,7 +10,7 @@ import type { SqlRow, Statement } from '../types'
 import type { StorageMethods } from './storageMethods'
 import { trip } from './tripwire'
 
-/** How long other work waits for a scan to finish by itself. */
+/** A scan younger than this may finish before other work. An older one gives way. */
 const GRACE_MS = 40
 /** A scan that gave way starts again after this much quiet, so not between the steps of a save. */
 const QUIET_MS = 20
@@ -24,7 +24,7 @@ worker.addEventListener('error', () =>
 )
 
 const inScanTurn = createQueue()
-let isScanning = false
+let scanStartedAt: number | null = null
 let callsInFlight = 0
 let lastCallEndedAt = 0
 let graceTimer: ReturnType<typeof setTimeout> | undefined
@@ -33,7 +33,10 @@ const stopScan = (): void => void trip().catch(() => undefined)
 
 /** Goes ahead of scans. */
 export const callStorage: Call<StorageMethods> = (name, ...args) => {
-  if (isScanning) graceTimer ??= setTimeout(stopScan, GRACE_MS)
+  if (scanStartedAt !== null) {
+    const age = performance.now() - scanStartedAt
+    graceTimer ??= setTimeout(stopScan, GRACE_MS - age)
+  }
   callsInFlight++
   return storage.call(name, ...args).finally(() => {
     callsInFlight--
@@ -47,7 +50,7 @@ const attemptScan = async (
   signal?: AbortSignal
 ): Promise<SqlRow[] | null> => {
   throwIfCancelled(signal)
-  isScanning = true
+  scanStartedAt = performance.now()
   signal?.addEventListener('abort', stopScan)
   try {
     return await storage.call('scan', path, statement)
@@ -55,7 +58,7 @@ const attemptScan = async (
     signal?.removeEventListener('abort', stopScan)
     clearTimeout(graceTimer)
     graceTimer = undefined
-    isScanning = false
+    scanStartedAt = null
   }
 }
 

@@ -7,7 +7,7 @@ import { readRows, runStatements } from './statements'
 import { isTripped, layTripwire } from './tripwire'
 
 const STEPS_PER_CLOCK_CHECK = 5000
-const TRIPWIRE_CHECK_MS = 20
+const TRIPWIRE_CHECK_MS = 12
 
 const sqliteReady = loadSqlite()
 const opened = new Map<string, PooledDatabase>()

@@ -13,7 +13,7 @@ import { fresh, HEIGHT, newSurvey, point, save, SPECIES, TAG } from '/tests/surv
 import { conditionText, joinConditions } from './conditions'
 import { compileFilter, currentText } from './expression/compile'
 import { ExpressionError } from './expression/tokens'
-import { readRowOrder } from './rowOrder'
+import { readFirstRows, readLastRows, readWholeOrder } from './rowOrder'
 import { selectionSql } from './selection'
 import { suggestValues } from './suggestions'
 
@@ -46,7 +46,7 @@ beforeAll(async () => (layer = await plant()))
 
 const idsOf = async (selection: Partial<Selection>, sort: Sort | null = null) => {
   const whereSql = selectionSql(layer, { ...EVERY_ROW, ...selection })
-  return (await readRowOrder({ layer, whereSql }, sort)).idsAt(0, 50)
+  return (await readFirstRows({ layer, whereSql }, sort)).idsAt(0, 50)
 }
 const filtered = (text: string) =>
   idsOf({ filter: compileFilter(text, layer.table.fields) })
@@ -166,12 +166,24 @@ describe('the rows', () => {
     expect(await idsOf({}, { fieldId, descending })).toEqual(ids)
   )
 
-  it('are found by id in their order', async () => {
-    const sort = { fieldId: HEIGHT, descending: true }
-    const first = await readRowOrder({ layer }, sort, 3)
+  it.each([false, true])('have the same order at their ends as in all (descending: %s)', async descending => {
+    const many = await newSurvey()
+    await save(many, ...Array.from({ length: 1234 }, (_, index) => ({
+      action: 'create' as const,
+      values: { props: { [HEIGHT]: index % 7 || null } }
+    })))
+    const read = [readFirstRows, readLastRows, readWholeOrder]
+    const [first, last, whole] = await Promise.all(
+      read.map(stage => stage({ layer: many }, { fieldId: HEIGHT, descending }))
+    )
+    const ids = whole!.idsAt(0, 2000)!
 
-    expect([2, 6, 1, 77, -1].map(first.indexOf)).toEqual([0, 2, -1, -1, -1])
-    expect(first.isComplete).toBe(false)
+    expect([first!.total, last!.total, ids.length]).toEqual([null, 1234, 1234])
+    expect(first!.idsAt(450, 50)).toEqual(ids.slice(450, 500))
+    expect(last!.idsAt(750, 500)).toEqual(ids.slice(750))
+    expect([first!.idsAt(500, 50), last!.idsAt(700, 50)]).toEqual([undefined, undefined])
+    expect(ids.map(whole!.placeOf)).toEqual([...ids.keys()])
+    expect([ids[0]!, ids[1233]!, 99999, -1].map(last!.placeOf)).toEqual([undefined, 1233, undefined, undefined])
   })
 
   it('suggest their commonest values', async () =>

@@ -3,12 +3,14 @@ import type { FieldDefinition } from '/geo/fields'
 
 import { cellText } from '../valueText'
 
-const CHARACTER_WIDTH = 8.8
+/** A digit, which is wider than most letters. */
+const CHARACTER_WIDTH = 9.3
 const PADDING = 24
 /** The sort mark, or the pin. */
 const ICON_WIDTH = 20
 const NARROWEST = 80
-const WIDEST = 220
+/** Holds any number whole. */
+const WIDEST = 250
 /** Columns are drawn this far past each edge, so that a swipe finds them ready. */
 const MARGIN = 200
 

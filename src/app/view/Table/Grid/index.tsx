@@ -1,5 +1,11 @@
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react'
-import { View } from 'react-native'
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef
+} from 'react'
+import { useWindowDimensions, View } from 'react-native'
 
 import type { Sort, TableRow } from '/app/domain/table/models/TableView'
 import type { FieldDefinition } from '/geo/fields'
@@ -44,7 +50,14 @@ export const Grid = ({
     const index = rows.findIndex(({ id }) => id === markedId) - ROWS_ABOVE_MARK
     scroller.current?.scrollToY(Math.max(0, index) * layout.rowHeight)
   })
-  useEffect(() => scrollToPlace(), [placeKey])
+  useLayoutEffect(() => scrollToPlace(), [placeKey])
+
+  // Another page shows its first screenful at once. The rows below follow before a swipe can.
+  const screenful = Math.ceil(useWindowDimensions().height / layout.rowHeight)
+  const later = useDeferredValue(rows)
+  const drawn = rows.some(({ id }) => id === markedId)
+    ? rows
+    : [...rows.slice(0, screenful), ...later.slice(screenful, rows.length)]
 
   return (
     <GridScroller
@@ -54,7 +67,7 @@ export const Grid = ({
       {...scrolling}
     >
       <View role="rowgroup" style={isDimmed && layout.styles.stale}>
-        {rows.map((row, index) => (
+        {drawn.map((row, index) => (
           <BodyRow
             // By place, so that another page changes the text and keeps the views.
             key={index}

@@ -28,7 +28,7 @@ export const makeStyles = (colors: Colors) =>
     },
     numeric: { justifyContent: 'flex-end' },
     text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-    absent: { fontStyle: 'italic' },
+    absent: { fontStyle: 'italic', paddingRight: 2 },
     stale: { opacity: 0.45 }
   })
 

@@ -17,6 +17,7 @@ const TOP_CATEGORIES = 20
 interface Totals extends Range {
   total: number
   count: number
+  unique: number
   min: SqlValue
   max: SqlValue
 }
@@ -57,13 +58,9 @@ export const readStatistics = async (
   const scale = scaleOf(field)
   const totals = await scanOne<Totals>(
     rows,
-    `SELECT count(*) AS total, count(${id}) AS count,
+    `SELECT count(*) AS total, count(${id}) AS count, count(DISTINCT ${id}) AS "unique",
       ${exactSql(`min(${id} COLLATE NOCASE)`)} AS min, ${exactSql(`max(${id} COLLATE NOCASE)`)} AS max
       ${scale ? `, ${rangeSql(scale)}` : ''} ${fromSql(rows)}`
-  )
-  const { unique } = await scanOne<{ unique: number }>(
-    rows,
-    `SELECT count(*) AS "unique" FROM (SELECT 1 ${fromSql(rows, `${id} IS NOT NULL`)} GROUP BY ${id})`
   )
   const { spread, bars } = await readShape(rows, field, totals)
   const nulls = totals.total - totals.count
@@ -72,7 +69,7 @@ export const readStatistics = async (
   return {
     count: totals.count,
     nulls,
-    unique,
+    unique: totals.unique,
     min: decodeValue(field, totals.min),
     max: decodeValue(field, totals.max),
     spread,
