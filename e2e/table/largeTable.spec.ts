@@ -1,7 +1,13 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 
 import { button, expect, tap, test } from '../support'
-import { column, fieldMenu, filterBy, openTableOf, textbox } from './tableActions'
+import {
+  column,
+  fieldMenu,
+  filterBy,
+  openTableOf,
+  textbox
+} from './tableActions'
 
 const ROWS = 300_000
 const WORDS = ['qua', 'quo', 'qxz', 'elm', 'fir']
@@ -13,7 +19,8 @@ const csvOf = () => {
   const rest = others.map((_, index) => (index % 2 ? index : 'ab')).join()
   const lines = Array.from(
     { length: ROWS },
-    (_, index) => `${WORDS[index % 5]},${rankOf(index)},${rest},${index / 1e6},50`
+    (_, index) =>
+      `${WORDS[index % 5]},${rankOf(index)},${rest},${index / 1e6},50`
   )
   return [`word,rank,${others.join()},lon,lat`, ...lines].join('\n')
 }
@@ -47,7 +54,9 @@ test('300,000 rows of 30 fields sort, and quick typing shows only the last searc
   const costly = `length(${'replace('.repeat(12)}word${", 'q', 'qq')".repeat(12)})`
   await filterBy(page, Array(10).fill(costly).join(' + ') + ' < 0')
   await tap(page, 'Cancel')
-  await expect(page.getByText('Stopped before all rows were found')).toBeVisible()
+  await expect(
+    page.getByText('Stopped before all rows were found')
+  ).toBeVisible()
   await tap(page, 'Show all rows')
   await expect(ranks.first()).toHaveText('299999')
   await expect(button(page, 'Page 1 of 6,000')).toBeVisible()

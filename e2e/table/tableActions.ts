@@ -41,7 +41,9 @@ export const tableMenu = async (page: Page, entry: string) => {
 }
 
 export const choose = async (page: Page, label: string, option: string) => {
-  await button(page, new RegExp(`^${label}\\b`)).last().tap()
+  await button(page, new RegExp(`^${label}\\b`))
+    .last()
+    .tap()
   await page.getByRole('radio').getByText(option, { exact: true }).last().tap()
 }
 
@@ -68,5 +70,7 @@ export const expectFigures = async (
   figures: Record<string, string>
 ) => {
   for (const [label, text] of Object.entries(figures))
-    await expect(page.getByLabel(`${label}: ${text}`, { exact: true })).toBeVisible()
+    await expect(
+      page.getByLabel(`${label}: ${text}`, { exact: true })
+    ).toBeVisible()
 }

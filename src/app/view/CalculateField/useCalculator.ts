@@ -12,9 +12,9 @@ import { valueOfEntry } from '/app/domain/table/services/editCell'
 import { compileFormula } from '/app/domain/table/services/expression/compile'
 import { countRows } from '/app/domain/table/services/scanRows'
 import { type Task, useLayerQuery, useTask } from '/app/view/data'
-import { goBack } from '/app/view/navigation'
 import { useTableView } from '/app/view/Table/useTableView'
 import { countText } from '/app/view/Table/valueText'
+import { useDiscardQuestion } from '/app/view/useDiscardQuestion'
 import type { FieldValue } from '/geo/fields'
 import { t } from '/locales/translate'
 import { toast } from '/ui/Toast'
@@ -58,6 +58,8 @@ export const useCalculator = (
   const calculation = formField && { layer, field: formField.field, whereSql }
   const formula = draft.mode === 'formula' ? draft.formula : ''
 
+  const finish = useDiscardQuestion(formula !== '' || draft.entry !== null)
+
   const count = useLayerQuery(layer, ['count', whereSql], signal =>
     countRows({ layer, whereSql, signal })
   )
@@ -84,7 +86,7 @@ export const useCalculator = (
       toast(
         t('table.calculate.done', { count: changed, all: countText(changed) })
       )
-      goBack()
+      finish()
     })
   }
 

@@ -91,9 +91,14 @@ export const useTableRows = (
 
   const first = useStage(isStopped ? undefined : layer, 'firstRows', view)
   // The later stages would compete with reading the first page.
-  const goesOn = first.leavesMore && (shownRequest === request || wantedPage > 0)
+  const goesOn =
+    first.leavesMore && (shownRequest === request || wantedPage > 0)
   const last = useStage(goesOn ? layer : undefined, 'lastRows', view)
-  const whole = useStage(last.leavesMore ? layer : undefined, 'wholeOrder', view)
+  const whole = useStage(
+    last.leavesMore ? layer : undefined,
+    'wholeOrder',
+    view
+  )
   // After an edit the ends are found again sooner than the whole order, so they come first.
   const orders = useMemo(
     () => [first.order, last.order, whole.order].filter(order => !!order),
@@ -129,8 +134,7 @@ export const useTableRows = (
     stop: () => setStoppedRequest(request),
     retry: () => {
       setStoppedRequest(null)
-      for (const query of queries)
-        if (query.error) void query.refetch()
+      for (const query of queries) if (query.error) void query.refetch()
     }
   }
 }

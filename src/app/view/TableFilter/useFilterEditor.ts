@@ -13,8 +13,8 @@ import {
 import { valueOfEntry } from '/app/domain/table/services/editCell'
 import { compileFilter } from '/app/domain/table/services/expression/compile'
 import { ExpressionError } from '/app/domain/table/services/expression/tokens'
-import { goBack } from '/app/view/navigation'
 import { useTableView } from '/app/view/Table/useTableView'
+import { useDiscardQuestion } from '/app/view/useDiscardQuestion'
 import { t } from '/locales/translate'
 
 export interface Draft {
@@ -68,6 +68,10 @@ export const useFilterEditor = (
     ? String(draft.entry ?? '').trim() !== ''
     : draft.operator !== null
 
+  const finish = useDiscardQuestion(
+    hasCondition || draft.text.trim() !== (view.filter?.text ?? '')
+  )
+
   const change: FilterEditor['change'] = changes => {
     setDraft(now => ({ ...now, ...changes }))
     setErrors({})
@@ -97,7 +101,7 @@ export const useFilterEditor = (
 
   const applyText = async (text: string): Promise<void> => {
     await view.setFilter(compileFilter(text, fields), draft.onMap)
-    goBack()
+    finish()
   }
 
   return {

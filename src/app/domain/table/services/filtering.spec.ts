@@ -8,7 +8,15 @@ import {
   type Sort
 } from '/app/domain/table/models/TableView'
 import { errorText } from '/locales/translate'
-import { fresh, HEIGHT, newSurvey, point, save, SPECIES, TAG } from '/tests/survey'
+import {
+  fresh,
+  HEIGHT,
+  newSurvey,
+  point,
+  save,
+  SPECIES,
+  TAG
+} from '/tests/survey'
 
 import { conditionText, joinConditions } from './conditions'
 import { compileFilter, currentText } from './expression/compile'
@@ -44,7 +52,10 @@ const plant = async (): Promise<FeatureLayer> => {
 let layer: FeatureLayer
 beforeAll(async () => (layer = await plant()))
 
-const idsOf = async (selection: Partial<Selection>, sort: Sort | null = null) => {
+const idsOf = async (
+  selection: Partial<Selection>,
+  sort: Sort | null = null
+) => {
   const whereSql = selectionSql(layer, { ...EVERY_ROW, ...selection })
   return (await readFirstRows({ layer, whereSql }, sort)).idsAt(0, 50)
 }
@@ -62,7 +73,7 @@ describe('a filter', () => {
     ['NOT Height BETWEEN -1 AND 9', [2, 3, 6]],
     ["upper(Species) NOT IN ('OAK', 'ASH', '')", [2, 5]],
     ["Species LIKE 'éRA_l%'", [2]],
-    ["CASE WHEN Height IS NULL THEN 1 ELSE $id END = 1", [1, 4]],
+    ['CASE WHEN Height IS NULL THEN 1 ELSE $id END = 1', [1, 4]],
     ["CAST(Tag AS TEXT) || '!' = '7!'", [3]],
     ['Height - -1 = 10', [1]]
   ])('%s', async (text, ids) => expect(await filtered(text)).toEqual(ids))
@@ -97,7 +108,9 @@ describe('a filter', () => {
       fc.asyncProperty(
         fc.array(
           fc.constantFrom(
-            ..."Height Species 1 .5 'é%' NULL ( ) , - * / || = < NOT AND OR IS IN LIKE ESCAPE BETWEEN CASE WHEN THEN END abs( $id".split(' ')
+            ..."Height Species 1 .5 'é%' NULL ( ) , - * / || = < NOT AND OR IS IN LIKE ESCAPE BETWEEN CASE WHEN THEN END abs( $id".split(
+              ' '
+            )
           ),
           { minLength: 1, maxLength: 6 }
         ),
@@ -119,7 +132,9 @@ describe('a filter', () => {
         fc.constantFrom("o'h", '100%', '0%'),
         async (name, part) => {
           const field = { id: SPECIES, name, type: 'string' as const }
-          const filter = compileFilter(conditionText(field, 'contains', part), [field])
+          const filter = compileFilter(conditionText(field, 'contains', part), [
+            field
+          ])
           expect(await idsOf({ filter })).toEqual([5])
         }
       ),
@@ -133,7 +148,10 @@ describe('a filter', () => {
 
   it('follows a renamed field, and survives a deleted one', async () => {
     const own = await plant()
-    const filter = compileFilter("Height > 1 AND 'f2' <> Species", own.table.fields)!
+    const filter = compileFilter(
+      "Height > 1 AND 'f2' <> Species",
+      own.table.fields
+    )!
     await renameField(own, HEIGHT, 'Height "m"')
     await deleteField(own, SPECIES)
 
@@ -162,30 +180,54 @@ describe('the rows', () => {
     [HEIGHT, true, [2, 3, 6, 1, 5, 4]],
     [TAG, false, [4, 3, 6, 2, 1, 5]],
     [SPECIES, false, [4, 6, 5, 1, 2, 3]]
-  ])('sort by %s (descending: %s), nulls last', async (fieldId, descending, ids) =>
-    expect(await idsOf({}, { fieldId, descending })).toEqual(ids)
+  ])(
+    'sort by %s (descending: %s), nulls last',
+    async (fieldId, descending, ids) =>
+      expect(await idsOf({}, { fieldId, descending })).toEqual(ids)
   )
 
-  it.each([false, true])('have the same order at their ends as in all (descending: %s)', async descending => {
-    const many = await newSurvey()
-    await save(many, ...Array.from({ length: 1234 }, (_, index) => ({
-      action: 'create' as const,
-      values: { props: { [HEIGHT]: index % 7 || null } }
-    })))
-    const read = [readFirstRows, readLastRows, readWholeOrder]
-    const [first, last, whole] = await Promise.all(
-      read.map(stage => stage({ layer: many }, { fieldId: HEIGHT, descending }))
-    )
-    const ids = whole!.idsAt(0, 2000)!
+  it.each([false, true])(
+    'have the same order at their ends as in all (descending: %s)',
+    async descending => {
+      const many = await newSurvey()
+      await save(
+        many,
+        ...Array.from({ length: 1234 }, (_, index) => ({
+          action: 'create' as const,
+          values: { props: { [HEIGHT]: index % 7 || null } }
+        }))
+      )
+      const read = [readFirstRows, readLastRows, readWholeOrder]
+      const [first, last, whole] = await Promise.all(
+        read.map(stage =>
+          stage({ layer: many }, { fieldId: HEIGHT, descending })
+        )
+      )
+      const ids = whole!.idsAt(0, 2000)!
 
-    expect([first!.total, last!.total, ids.length]).toEqual([null, 1234, 1234])
-    expect(first!.idsAt(450, 50)).toEqual(ids.slice(450, 500))
-    expect(last!.idsAt(750, 500)).toEqual(ids.slice(750))
-    expect([first!.idsAt(500, 50), last!.idsAt(700, 50)]).toEqual([undefined, undefined])
-    expect(ids.map(whole!.placeOf)).toEqual([...ids.keys()])
-    expect([ids[0]!, ids[1233]!, 99999, -1].map(last!.placeOf)).toEqual([undefined, 1233, undefined, undefined])
-  })
+      expect([first!.total, last!.total, ids.length]).toEqual([
+        null,
+        1234,
+        1234
+      ])
+      expect(first!.idsAt(450, 50)).toEqual(ids.slice(450, 500))
+      expect(last!.idsAt(750, 500)).toEqual(ids.slice(750))
+      expect([first!.idsAt(500, 50), last!.idsAt(700, 50)]).toEqual([
+        undefined,
+        undefined
+      ])
+      expect(ids.map(whole!.placeOf)).toEqual([...ids.keys()])
+      expect([ids[0]!, ids[1233]!, 99999, -1].map(last!.placeOf)).toEqual([
+        undefined,
+        1233,
+        undefined,
+        undefined
+      ])
+    }
+  )
 
   it('suggest their commonest values', async () =>
-    expect(await suggestValues({ layer }, layer.table.fields[1]!, '1')).toEqual([10, 100]))
+    expect(await suggestValues({ layer }, layer.table.fields[1]!, '1')).toEqual(
+      [10, 100]
+    ))
 })

@@ -36,7 +36,11 @@ const orderSql = (sort: Sort | null, isBackwards: boolean): string => {
     : byId
 }
 
-const readIds = (rows: Rows, order: string, limit: number): Promise<PackedIds> =>
+const readIds = (
+  rows: Rows,
+  order: string,
+  limit: number
+): Promise<PackedIds> =>
   scanOne(
     rows,
     `WITH ends (least, most) AS (SELECT (SELECT min(fid) FROM ${FEATURE_TABLE}), (SELECT max(fid) FROM ${FEATURE_TABLE})),
@@ -71,7 +75,9 @@ const stretchOf = (
             .split(',')
             .flatMap(code => (code ? least + Number(code.slice(1)) : [])),
     placeOf: id => {
-      const at = text.indexOf(`1${String(id - least).padStart(stride - 2, '0')}`)
+      const at = text.indexOf(
+        `1${String(id - least).padStart(stride - 2, '0')}`
+      )
       return at < 0 ? undefined : start + at / stride
     }
   }
