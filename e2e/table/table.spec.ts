@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+
 import {
   button,
   expect,
@@ -210,4 +212,16 @@ test('cells and fields are edited, calculated and undone, and every digit is kep
   await expect(column(page, odd)).toHaveCount(3)
   await tap(page, 'Undo')
   await expect(column(page, odd)).toHaveText(['null', 'null', 'null'])
+
+  await filterBy(page, 'tag > 3')
+  await tableMenu(page, 'Export these rows')
+  await page.getByRole('radio', { name: /^CSV/ }).tap()
+  const download = page.waitForEvent('download')
+  await tap(page, 'Export')
+  const csv = readFileSync(await (await download).path(), 'utf8')
+  expect(csv.trim().split('\n')).toEqual([
+    expect.stringContaining('tag'),
+    expect.stringContaining('9007199254740993'),
+    expect.stringContaining('3000000000')
+  ])
 })

@@ -48,6 +48,7 @@ const size: FileStore['size'] = async path => {
 
 const list: FileStore['list'] = async folder => {
   if (!(await fs.exists(nativePath(folder)))) return []
+  if ((await fs.stat(nativePath(folder))).isFile()) return []
   const entries = await fs.readDir(nativePath(folder))
   return entries.map(entry => ({
     name: entry.name,

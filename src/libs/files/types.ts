@@ -18,7 +18,7 @@ export interface FileStore {
   write: (path: string, bytes: Uint8Array) => Promise<void>
   /** In bytes, summed over a folder, databases included. Null when nothing is there. */
   size: (path: string) => Promise<number | null>
-  /** Empty for a missing folder. */
+  /** Empty for a missing folder, and for a file. */
   list: (folder: string) => Promise<FileEntry[]>
   move: (path: string, toPath: string) => Promise<void>
   copy: (path: string, toPath: string) => Promise<void>

@@ -168,6 +168,7 @@ export const databaseContract: Contract = {
       await numbersAt(adapters, `${folder}/p/layers/a.gpkg`)
       await numbersAt(adapters, `${folder}/p2/b.gpkg`)
       await files.write(`${folder}/p/photo.jpg`, bytesOf('x'))
+      await databases.remove(`${folder}/p/photo.jpg`)
       await databases.remove(`${folder}/p`)
       return [
         await files.list(`${folder}/p/layers`),
@@ -197,6 +198,15 @@ export const slowScanContract: Contract = {
         )
       }
       stop.abort()
+      // A save or a cancel may come at any moment of a scan's start.
+      for (let wait = 0; wait < 12; wait++) {
+        const early = new AbortController()
+        void outcomeOf(db.scan(ENDLESS, [], { signal: early.signal }))
+        await new Promise(resolve => setTimeout(resolve, wait))
+        if (wait % 2) await db.query('SELECT 1')
+        early.abort()
+        await sumIn(db)
+      }
       return [await scan, await sumIn(db)]
     },
     expected: ['cancelled', 63]

@@ -27,15 +27,20 @@ const inScanTurn = createQueue()
 let scanStartedAt: number | null = null
 let callsInFlight = 0
 let lastCallEndedAt = 0
-let graceTimer: ReturnType<typeof setTimeout> | undefined
+let stopTimer: ReturnType<typeof setTimeout> | undefined
 
-const stopScan = (): void => void trip().catch(() => undefined)
+/** Trips again and again until the scan returns, since the worker may not have laid its wire yet. */
+const stopScan = (): void => {
+  clearTimeout(stopTimer)
+  stopTimer = setTimeout(stopScan, GRACE_MS)
+  trip().catch(() => undefined)
+}
 
 /** Goes ahead of scans. */
 export const callStorage: Call<StorageMethods> = (name, ...args) => {
   if (scanStartedAt !== null) {
     const age = performance.now() - scanStartedAt
-    graceTimer ??= setTimeout(stopScan, GRACE_MS - age)
+    stopTimer ??= setTimeout(stopScan, GRACE_MS - age)
   }
   callsInFlight++
   return storage.call(name, ...args).finally(() => {
@@ -56,8 +61,8 @@ const attemptScan = async (
     return await storage.call('scan', path, statement)
   } finally {
     signal?.removeEventListener('abort', stopScan)
-    clearTimeout(graceTimer)
-    graceTimer = undefined
+    clearTimeout(stopTimer)
+    stopTimer = undefined
     scanStartedAt = null
   }
 }

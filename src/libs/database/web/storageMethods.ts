@@ -25,11 +25,7 @@ const scan = async (
 ): Promise<SqlRow[] | null> => {
   const sqlite = await sqliteReady
   const { capi } = sqlite
-  // On a full disk a scan still runs, though nothing can stop it.
-  const hasWire = await layTripwire().then(
-    () => true,
-    () => false
-  )
+  const hasWire = await layTripwire()
   const db = databaseAt(path)
   // The file has one connection, which would show a transaction's uncommitted rows.
   if (!capi.sqlite3_get_autocommit(db)) return null

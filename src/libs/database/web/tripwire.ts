@@ -15,14 +15,23 @@ export const isTripped = (): boolean => {
   return !wire
 }
 
-/** In the worker. A wire serves until it is tripped. */
-export const layTripwire = async (): Promise<void> => {
-  if (wire) return
-  const file = await fileAt(PATH, true)
-  const handle = await file.createSyncAccessHandle()
-  handle.write(new Uint8Array(1), { at: 0 })
-  handle.close()
-  wire = await file.getFile()
+/** In the worker. A wire serves until it is tripped. False on a full disk, where none can be laid. */
+export const layTripwire = async (): Promise<boolean> => {
+  if (wire) return true
+  try {
+    const file = await fileAt(PATH, true)
+    const handle = await file.createSyncAccessHandle()
+    try {
+      handle.write(new Uint8Array(1), { at: 0 })
+    } finally {
+      handle.close()
+    }
+    wire = await file.getFile()
+    return true
+  } catch (error) {
+    // Any other failure is the page tripping it meanwhile.
+    return (error as Error).name !== 'QuotaExceededError'
+  }
 }
 
 /** In the page. */
