@@ -14,7 +14,7 @@ interface CoordinateEntry {
   onBlur: () => void
 }
 
-const EXAMPLE_PLACE: LonLat = [-0.12835, 51.50399]
+export const EXAMPLE_PLACE: LonLat = [-0.12835, 51.50399]
 
 export const useCoordinateField = (
   initial: LonLat | undefined,

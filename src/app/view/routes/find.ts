@@ -1,10 +1,27 @@
+import type { LonLat } from '/geo/types'
+
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export interface FindPanels {
-  find: Record<never, never>
+  find: { text?: string }
+  /** A marked place, with its coordinates in every format. */
+  place: { lonLat: LonLat }
   measure: Record<never, never>
 }
 
 export type FindScreens = Record<never, never>
 
-export const findRoutes: Routes<FindPanels, FindScreens> = {}
+export const findRoutes: Routes<FindPanels, FindScreens> = {
+  panels: {
+    find: lazyView(() => import('/app/view/Find'), 'FindPanel'),
+    place: lazyView(() => import('/app/view/Find/Place'), 'PlacePanel'),
+    measure: lazyView(() => import('/app/view/Measure'), 'MeasurePanel')
+  },
+  settingsSections: [
+    lazyView(
+      () => import('/app/view/Coordinates/CoordinateSettings'),
+      'CoordinateSettings'
+    )
+  ]
+}
