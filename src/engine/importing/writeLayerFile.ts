@@ -45,5 +45,5 @@ export const writeLayerFile = (
       bind: box
     })
   }
-  db.exec('COMMIT')
+  db.exec('COMMIT; PRAGMA shrink_memory')
 }

@@ -117,8 +117,12 @@ export const familyOf = ({ geometry }: Table): GeometryFamily | undefined =>
     ? FAMILIES.find(([pattern]) => pattern.test(geometry.type))?.[1]
     : 'none'
 
-/** GDAL's own note where there is one, since counting reads the whole table. */
-export const countRows = (db: Database, { name }: Table): number => {
+/** GDAL's own note where there is one, since counting reads the whole table. A view may never end. */
+export const countRows = (
+  db: Database,
+  { name, key }: Table
+): number | undefined => {
+  if (!key) return undefined
   const [noted] = rowsAbout<{ count: number | null }>(
     db,
     'gpkg_ogr_contents',

@@ -76,6 +76,22 @@ describe('GeoPackage', () => {
     ])
   })
 
+  it('reads a view, and warns of edits left in a side file', async () => {
+    const file = geoPackageOf(
+      'n INTEGER',
+      `INSERT INTO t (geom, n) VALUES (${point}, 1), (NULL, 2);
+       CREATE VIEW v AS SELECT geom, n FROM t WHERE n = 1;
+       INSERT INTO gpkg_contents (table_name, data_type) VALUES ('v', 'features');
+       INSERT INTO gpkg_geometry_columns VALUES ('v', 'geom', 'POINT', 4326, 0, 0)`
+    )
+    const [table, view] = await importTestFiles({
+      'a.gpkg': file,
+      'a.gpkg-wal': 'x'
+    })
+    expect(table!.warnings).toMatchObject([{ key: 'importing.logNotRead' }])
+    expect(view!.features).toEqual([table!.features[0]])
+  })
+
   it('reads curves as lines and polygons, and says so when an arc was straightened', async () => {
     const [plain, arcs] = wkbOf(
       'MULTISURFACE Z (CURVEPOLYGON Z (COMPOUNDCURVE Z ((0 0 1, 1 0 2), (1 0 2, 1 1 3, 0 0 1))))',

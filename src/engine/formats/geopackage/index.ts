@@ -17,7 +17,7 @@ export const geoPackage: VectorFormat = {
   mimeTypes: ['application/geopackage+sqlite3'],
   recognises: ({ text }) => text.startsWith('SQLite format 3\0'),
   streams: true,
-  open: async (file, { host }) => {
+  open: async (file, { files, host }) => {
     const { db } = await file.openDatabase()
     // The file is a stranger's: its views may call only harmless functions.
     db.exec('PRAGMA trusted_schema = OFF; PRAGMA cell_size_check = ON')
@@ -49,6 +49,14 @@ export const geoPackage: VectorFormat = {
           : { read: reading({}) })
       })
     }
-    return { layers }
+    const hasLog = files.some(
+      ({ name, size }) => name === `${file.name}-wal` && size > 0
+    )
+    return {
+      layers,
+      warnings: hasLog
+        ? [{ key: 'importing.logNotRead', values: { source: file.name } }]
+        : []
+    }
   }
 }

@@ -14,7 +14,7 @@ export const readRows = (
   sqlite: Sqlite3Static,
   db: Database,
   { name, geometry, columns, key }: Table,
-  rowCount: number,
+  rowCount: number | undefined,
   sink: FeatureSink
 ): void => {
   const raw = rawSqlite(sqlite)
@@ -71,7 +71,7 @@ export const readRows = (
   try {
     const statement = query.pointer!
     for (let row = 0; raw.sqlite3_step(statement) === ROW; row++) {
-      if (row % 4096 === 0) sink.progress(row / (rowCount || 1))
+      if (row % 4096 === 0) sink.progress(rowCount ? row / rowCount : 0)
       if (geometry) readGeometry(raw.sqlite3_column_value(statement, 0))
       for (let field = 0; field < types.length; field++) {
         readCell(field, raw.sqlite3_column_value(statement, field + 1))
