@@ -1,53 +1,30 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import { type ReactElement, useState } from 'react'
 
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
-import { Crosshair } from '/app/view/EditShape/Crosshair'
-import {
-  useMap,
-  useMapOverlay,
-  useMapPress,
-  useViewport
-} from '/app/view/Map/stage'
-import { useCloseUp } from '/app/view/Position/useCloseUp'
+import { useSettings } from '/app/view/data'
 import { formatCoordinates } from '/geo/coordinates'
-import { wrapLongitude } from '/geo/geometry/longitude'
-import type { LonLat } from '/geo/types'
+import { formatLength } from '/geo/measure'
 import { t } from '/locales/translate'
 import { Bar } from '/ui/Bar'
 import { Button } from '/ui/Button'
+import { IconButton } from '/ui/IconButton'
 import { Row, Stack } from '/ui/Stack'
 import { Text } from '/ui/Text'
 
+import { CoordinatesDialog } from './CoordinatesDialog'
+import { usePlacing } from './usePlacing'
 import type { Position } from './usePosition'
 
-const CROSSHAIR = <Crosshair />
-/** The crosshair is at the centre of the whole map. */
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
-
-/** The map moves under a crosshair, so that no finger hides the spot. */
 export const PlaceBar = ({
-  position
+  position: { capture, gps, place, setPlacing }
 }: {
   position: Position
 }): ReactElement => {
-  const map = useMap()
-  const closeUp = useCloseUp()
+  const { units } = useSettings()
   const format = useCoordinateFormat()
-  const camera = useViewport({ live: true })?.camera
-  const centre: LonLat | undefined = camera && [
-    wrapLongitude(camera.lon),
-    camera.lat
-  ]
-
-  useMapOverlay(CROSSHAIR)
-  useMapPress(({ lonLat: [lon, lat] }) =>
-    map.moveTo({ lon, lat }, { insets: NO_INSETS, durationMs: 0 })
-  )
-  const startNearby = useEffectEvent(() => {
-    const known = position.capture ?? position.gps.lastFix
-    if (known) closeUp(known.lonLat, NO_INSETS)
-  })
-  useEffect(() => startNearby(), [])
+  const [isTyping, setTyping] = useState(false)
+  const { centre, roughM } = usePlacing((capture ?? gps.lastFix)?.lonLat)
 
   return (
     <Bar label={t('collecting.place.title')}>
@@ -55,24 +32,23 @@ export const PlaceBar = ({
         <Text variant="strong" align="center">
           {centre && formatCoordinates(centre, format)}
         </Text>
-        <Text variant="small" color="textSecondary" align="center">
-          {t('collecting.place.hint')}
+        <Text variant="small" color={roughM ? 'warning' : 'textSecondary'} align="center">
+          {roughM
+            ? t('collecting.place.rough', { distance: formatLength(roughM, units) })
+            : t('collecting.place.hint')}
         </Text>
       </Stack>
       <Row>
-        <Button
-          grow
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => position.setPlacing(false)}
-        />
+        <IconButton icon={Keyboard} label={t('collecting.place.type')} onPress={() => setTyping(true)} />
+        <Button grow variant="secondary" label={t('common.cancel')} onPress={() => setPlacing(false)} />
         <Button
           grow
           label={t('collecting.place.confirm')}
           disabled={!centre}
-          onPress={() => centre && position.place(centre)}
+          onPress={() => centre && place(centre)}
         />
       </Row>
+      {isTyping && <CoordinatesDialog onPlace={place} onClose={() => setTyping(false)} />}
     </Bar>
   )
 }

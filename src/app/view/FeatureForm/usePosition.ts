@@ -17,6 +17,7 @@ import { useMapInsets, useMapSources } from '/app/view/Map/stage'
 import { markerSource } from '/app/view/Position/markerSource'
 import { useCloseUp } from '/app/view/Position/useCloseUp'
 import { type Gps, useGps } from '/app/view/Position/useGps'
+import { useOwnPosition } from '/app/view/Position/useOwnPosition'
 import type { LonLat } from '/geo/types'
 
 import type { FormStore } from './useFormState'
@@ -55,6 +56,7 @@ export const usePosition = (
     [follow, fix, antennaHeightM, draftId]
   )
 
+  useOwnPosition(gps.fix)
   const closeUp = useCloseUp()
   const showCapture = useEffectEvent(() => {
     if (capture && !isPlacing) closeUp(capture.lonLat)

@@ -31,7 +31,9 @@ const COMPONENTS: Record<Widget, ComponentType<WidgetProps>> = {
 export const FieldInput = (props: FieldInputProps): ReactElement => {
   const { question } = props.formField
   const Component = COMPONENTS[question.widget]
-  const range = hasRange(question.widget) ? rangeMessage(question) : null
+  // That a count or a length is not negative goes without saying.
+  const isObvious = question.min === 0 && question.max === null
+  const range = hasRange(question.widget) && !isObvious && rangeMessage(question)
 
   return (
     <Component

@@ -39,7 +39,7 @@ export const GuidanceBar = ({
 
   return (
     <Bar label={t('collecting.goTo.title')}>
-      <Row gap="m">
+      <Row gap="m" style={styles.guide}>
         <View
           style={[
             styles.dial,

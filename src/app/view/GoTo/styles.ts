@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native'
 
-import { type Colors, radius } from '/app/theme'
+import { type Colors, radius, space } from '/app/theme'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
+    guide: { padding: space.s },
     dial: {
       width: 72,
       height: 72,

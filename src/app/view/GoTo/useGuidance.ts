@@ -10,6 +10,7 @@ import {
 import { markerSource } from '/app/view/Position/markerSource'
 import { useCloseUp } from '/app/view/Position/useCloseUp'
 import { type Gps, useGps } from '/app/view/Position/useGps'
+import { useOwnPosition } from '/app/view/Position/useOwnPosition'
 import { wgs84Extent } from '/geo/geometry/extent'
 import { longitudeNear } from '/geo/geometry/longitude'
 import { distanceAndBearing } from '/geo/measure'
@@ -33,6 +34,7 @@ export const useGuidance = (target: LonLat): Guidance => {
   const mapBearing = useViewport()?.camera.bearing ?? 0
   const { fix } = gps
 
+  useOwnPosition(fix)
   useEffect(() => keepAwake.hold(), [])
   useEffect(() => compass.watch(degrees => setHeading(Math.round(degrees))), [])
 

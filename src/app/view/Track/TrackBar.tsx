@@ -9,6 +9,7 @@ import {
   type Recording,
   resumeRecording
 } from '/app/domain/position/services/recorder'
+import { space } from '/app/theme'
 import { useSettings } from '/app/view/data'
 import { gpsText } from '/app/view/Position/positionText'
 import { location } from '/libs/location'
@@ -35,7 +36,7 @@ export const TrackBar = ({
   return (
     <Bar label={t('collecting.track.title')}>
       <Row>
-        <Stack grow gap="none">
+        <Stack grow gap="none" style={{ paddingLeft: space.s }}>
           <Text variant="title">{recordingText(recording, units)}</Text>
           <Text variant="small" color="textSecondary">
             {t('collecting.track.points', { count: track.points.length })}
