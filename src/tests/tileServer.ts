@@ -1,11 +1,21 @@
 import { readFileSync } from 'node:fs'
-import { createServer, type IncomingHttpHeaders, type IncomingMessage, type ServerResponse } from 'node:http'
+import {
+  createServer,
+  type IncomingHttpHeaders,
+  type IncomingMessage,
+  type ServerResponse
+} from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { gzipSync } from 'node:zlib'
 
 import { PNG } from 'pngjs'
 
-export const COLORS = { xyz: '#d000d0', heavy: '#00c8c8', north: '#ff8000', south: '#4000ff' }
+export const COLORS = {
+  xyz: '#d000d0',
+  heavy: '#00c8c8',
+  north: '#ff8000',
+  south: '#4000ff'
+}
 export const HEAVY_TILE_BYTES = 100_000
 
 const pictures = new Map<string, Buffer>()
@@ -19,12 +29,24 @@ const picture = (color: string): Buffer => {
   return pictures.get(color)!
 }
 
-const field = (number: number, bytes: number[]) => [(number << 3) | 2, bytes.length, ...bytes]
+const field = (number: number, bytes: number[]) => [
+  (number << 3) | 2,
+  bytes.length,
+  ...bytes
+]
 
 /** One layer, `plots`, with a polygon over the whole tile. */
 const SQUARE = [9, 0, 0, 26, 0x80, 0x40, 0, 0, 0x80, 0x40, 0xff, 0x3f, 0, 15]
 export const VECTOR_TILE = Buffer.from(
-  field(3, [0x78, 2, ...field(1, [...Buffer.from('plots')]), ...field(2, [0x18, 3, ...field(4, SQUARE)]), 0x28, 0x80, 0x20])
+  field(3, [
+    0x78,
+    2,
+    ...field(1, [...Buffer.from('plots')]),
+    ...field(2, [0x18, 3, ...field(4, SQUARE)]),
+    0x28,
+    0x80,
+    0x20
+  ])
 )
 
 const documents = (origin: string): Record<string, object> => ({
@@ -36,6 +58,12 @@ const documents = (origin: string): Record<string, object> => ({
     bounds: [9, 49, 11, 51],
     vector_layers: [{ id: 'plots' }]
   },
+  '/heavy.json': {
+    name: 'Heavy',
+    tiles: ['heavy/{z}/{x}/{y}.png'],
+    maxzoom: 14,
+    bounds: [10, 50, 10.1, 50.07]
+  },
   '/VectorTileServer': {
     name: 'Hosted plots',
     copyrightText: 'County',
@@ -43,19 +71,33 @@ const documents = (origin: string): Record<string, object> => ({
     defaultStyles: 'resources/styles',
     maxLOD: 15,
     tileInfo: { spatialReference: { wkid: 102100, latestWkid: 3857 } },
-    fullExtent: { xmin: 1001875.417, ymin: 6274861.394, xmax: 1224514.399, ymax: 6621293.723 }
+    fullExtent: {
+      xmin: 1001875.417,
+      ymin: 6274861.394,
+      xmax: 1224514.399,
+      ymax: 6621293.723
+    }
   },
-  '/VectorTileServer/resources/styles/root.json': { layers: [{ id: 'ground' }, { id: 'a', 'source-layer': 'plots' }] }
+  '/VectorTileServer/resources/styles/root.json': {
+    layers: [{ id: 'ground' }, { id: 'a', 'source-layer': 'plots' }]
+  }
 })
 
 const tileFor = (path: string): Buffer | undefined => {
-  const [, kind, z, , y] = /^\/(\w+)(?:\/tile)?\/(\d+)\/(\d+)\/(\d+)\.\w+$/.exec(path) ?? []
+  const [, kind, z, , y] =
+    /^\/(\w+)(?:\/tile)?\/(\d+)\/(\d+)\/(\d+)\.\w+$/.exec(path) ?? []
   if (kind === 'xyz') return picture(COLORS.xyz)
-  if (kind === 'heavy') return Buffer.concat([picture(COLORS.heavy)], HEAVY_TILE_BYTES)
-  if (kind === 'tms') return picture(Number(y) >= 2 ** Number(z) / 2 ? COLORS.north : COLORS.south)
+  if (kind === 'heavy')
+    return Buffer.concat([picture(COLORS.heavy)], HEAVY_TILE_BYTES)
+  if (kind === 'tms')
+    return picture(
+      Number(y) >= 2 ** Number(z) / 2 ? COLORS.north : COLORS.south
+    )
   if (kind === 'vector') return gzipSync(VECTOR_TILE)
   if (kind === 'VectorTileServer') return VECTOR_TILE
-  return kind === 'portal' ? Buffer.from('<html>Sign in to the hotel network</html>') : undefined
+  return kind === 'portal'
+    ? Buffer.from('<html>Sign in to the hotel network</html>')
+    : undefined
 }
 
 type Handler = (request: IncomingMessage, response: ServerResponse) => void
@@ -63,13 +105,17 @@ type Handler = (request: IncomingMessage, response: ServerResponse) => void
 /** A loopback server that can be stopped and started again on its port. */
 export class LoopbackServer {
   url = ''
-  private server = createServer((request, response) => this.handle(request, response))
+  private server = createServer((request, response) =>
+    this.handle(request, response)
+  )
 
   constructor(protected handle: Handler = () => undefined) {}
 
   async start() {
     const port = this.url ? Number(new URL(this.url).port) : 0
-    await new Promise<void>(resolve => this.server.listen(port, '127.0.0.1', resolve))
+    await new Promise<void>(resolve =>
+      this.server.listen(port, '127.0.0.1', resolve)
+    )
     this.url = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`
     return this
   }
@@ -91,7 +137,8 @@ export interface SeenRequest {
 export class TileServer extends LoopbackServer {
   requests: SeenRequest[] = []
   /** Gives a status to answer with, `stall` for no answer, or nothing to work as usual. */
-  fault: (request: SeenRequest) => number | 'stall' | undefined = () => undefined
+  fault: (request: SeenRequest) => number | 'stall' | undefined = () =>
+    undefined
   headers: Record<string, string> = {}
   /** Paths on disk by their address. They are served in ranges. */
   files: Record<string, string> = {}
@@ -101,7 +148,8 @@ export class TileServer extends LoopbackServer {
       void response
         .writeHead(status, {
           'access-control-allow-origin': '*',
-          'access-control-allow-headers': request.headers['access-control-request-headers'] ?? '',
+          'access-control-allow-headers':
+            request.headers['access-control-request-headers'] ?? '',
           'access-control-expose-headers': '*',
           ...this.headers,
           ...headers
@@ -117,7 +165,10 @@ export class TileServer extends LoopbackServer {
     if (fault) return answer(fault)
 
     // /moved/xyz/1/0/0.png?to=ORIGIN
-    if (path.startsWith('/moved/')) return answer(302, '', { location: (searchParams.get('to') ?? '') + path.slice(6) })
+    if (path.startsWith('/moved/'))
+      return answer(302, '', {
+        location: (searchParams.get('to') ?? '') + path.slice(6)
+      })
     if (this.files[path]) {
       const [from, to] = request.headers.range!.slice(6).split('-').map(Number)
       return answer(206, readFileSync(this.files[path]).subarray(from, to! + 1))

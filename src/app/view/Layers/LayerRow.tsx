@@ -9,8 +9,12 @@ import type { Layer } from '/app/domain/layers/models/Layer'
 import { useStyles } from '/app/theme'
 import { changeLayer } from '/app/view/data'
 import { LayerSwatch } from '/app/view/Legend/LayerSwatch'
-import { statusText, useDrawingStatus } from '/app/view/Map/LayerDrawing/drawingStatus'
+import {
+  statusText,
+  useDrawingStatus
+} from '/app/view/Map/LayerDrawing/drawingStatus'
 import { usePanels } from '/app/view/Map/stage'
+import { TileLayerBadge } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
 import { IconButton } from '/ui/IconButton'
@@ -36,6 +40,7 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
         onPress={() => open('layer', { layerId: layer.id })}
         trailing={
           <>
+            <TileLayerBadge layer={layer} />
             {layer.table?.geometryFamily !== 'none' && (
               <IconButton
                 icon={visible ? Eye : EyeOff}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 
 import type { SavedArea } from '/app/domain/offline/models/SavedArea'
 import { t } from '/locales/translate'
+import { Button } from '/ui/Button'
 import { IconButton } from '/ui/IconButton'
 import { ListItem } from '/ui/List'
 import { Notice } from '/ui/Notice'
@@ -15,7 +16,7 @@ import { styles } from './styles'
 import { useAreaRow } from './useAreaRow'
 
 export const AreaRow = ({ area }: { area: SavedArea }): ReactElement => {
-  const { status, fraction, error, isStopped, toggle, show, remove } =
+  const { status, fraction, error, skipFailing, isStopped, toggle, show, remove } =
     useAreaRow(area)
   const { name } = area
 
@@ -23,7 +24,7 @@ export const AreaRow = ({ area }: { area: SavedArea }): ReactElement => {
     <>
       <ListItem
         title={name}
-        subtitle={status}
+        subtitle={fraction === null ? status : undefined}
         onPress={show}
         trailing={
           <Row gap="none">
@@ -47,8 +48,8 @@ export const AreaRow = ({ area }: { area: SavedArea }): ReactElement => {
       />
       {fraction !== null && (
         <Stack gap="s" style={styles.underRow}>
-          <Progress fraction={fraction} />
-          {error && <Notice tone="error" message={error} />}
+          <Progress label={status} fraction={fraction} />
+          {error && (<Notice tone="error" message={error.text}>{error.canSkip ? <Button variant="text" label={t('offline.area.skip')} onPress={skipFailing} /> : undefined}</Notice>)}
         </Stack>
       )}
     </>

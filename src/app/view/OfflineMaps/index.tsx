@@ -15,7 +15,7 @@ import { ReadinessList } from './ReadinessList'
 import { useOfflineMaps } from './useOfflineMaps'
 
 export const OfflineMapsPanel = (): ReactElement => {
-  const { rows, areas, hasRemoteLayers, isOffline, saveArea, addData } =
+  const { rows, areas, hasRemoteLayers, needsSaving, isOffline, saveArea, addData } =
     useOfflineMaps()
   const areaSection = (
     title: string,
@@ -40,7 +40,7 @@ export const OfflineMapsPanel = (): ReactElement => {
         hasRemoteLayers ? (
           <Button
             grow
-            icon={Download}
+            variant={needsSaving ? 'primary' : 'secondary'} icon={Download}
             label={t('offline.saveThisArea')}
             disabled={isOffline}
             onPress={saveArea}

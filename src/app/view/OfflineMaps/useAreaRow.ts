@@ -18,7 +18,8 @@ import {
 import {
   deleteArea,
   pauseArea,
-  resumeArea
+  resumeArea,
+  resumeWithGaps
 } from '/app/domain/offline/services/savedAreas'
 import { sizeText } from '/app/domain/offline/services/sizeText'
 import { useMap } from '/app/view/Map/stage'
@@ -31,7 +32,8 @@ export interface AreaRowState {
   status: string
   /** Null once it is finished. */
   fraction: number | null
-  error: string | null
+  error: DownloadState['error']
+  skipFailing: () => void
   isStopped: boolean
   toggle: () => void
   show: () => void
@@ -105,6 +107,7 @@ export const useAreaRow = (area: SavedArea): AreaRowState => {
     fraction: isFinished(area) ? null : tilesDone / Math.max(1, tilesTotal),
     error: download?.error ?? null,
     isStopped,
+    skipFailing: () => void resumeWithGaps(area).catch(toastError),
     toggle: () =>
       void (isStopped ? resumeArea : pauseArea)(area).catch(toastError),
     show: () => map.fitBounds(area.box),

@@ -23,6 +23,7 @@ interface OfflineMapsState {
   /** The newest first. */
   areas: SavedArea[]
   hasRemoteLayers: boolean
+  needsSaving: boolean
   isOffline: boolean
   saveArea: () => void
   addData: () => void
@@ -50,6 +51,7 @@ export const useOfflineMaps = (): OfflineMapsState => {
     rows: [...unready, ...rows.filter(row => isReady(row.readiness))],
     areas: [...areas].reverse(),
     hasRemoteLayers: layers.some(isRemoteLayer),
+    needsSaving: layerIds.length > 0,
     isOffline: useIsOffline(),
     saveArea: () => panels.open('saveArea', { layerIds }),
     addData: () => panels.open('addData', {})

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check'
 import Download from 'lucide-react-native/icons/download'
 import type { ReactElement } from 'react'
 
@@ -65,10 +66,11 @@ export const SaveAreaPanel = ({
         </Text>
       </Stack>
       <Row wrap role="group" aria-label={t('offline.save.layers')}>
-        {layers.map(({ layer, isChosen, toggle }) => (
+        <Text variant="small">{t('offline.save.layers')}</Text>
+{layers.map(({ layer, isChosen, toggle }) => (
           <Chip
             key={layer.id}
-            role="checkbox"
+            icon={isChosen ? Check : undefined}
             label={layer.name}
             selected={isChosen}
             onPress={toggle}

@@ -37,6 +37,11 @@ interface SaveAreaState {
   download: () => void
 }
 
+const unusedName = (names: string[], number = names.length + 1): string => {
+  const name = t('offline.save.defaultName', { number })
+  return names.includes(name) ? unusedName(names, number + 1) : name
+}
+
 export const useSaveArea = (suggestedIds: string[]): SaveAreaState => {
   const { project, layers } = useOpenProject()
   const { units } = useSettings()
@@ -62,9 +67,7 @@ export const useSaveArea = (suggestedIds: string[]): SaveAreaState => {
   )
   const detail = Math.min(wantedDetail, maxDetail)
   const [name, setName] = useState('')
-  const defaultName = t('offline.save.defaultName', {
-    number: areas.length + 1
-  })
+  const defaultName = unusedName(areas.map(area => area.name))
 
   const download = async (): Promise<void> => {
     if (!box) return
@@ -92,7 +95,7 @@ export const useSaveArea = (suggestedIds: string[]): SaveAreaState => {
     setDetail,
     detailText: t('offline.save.detailHint', {
       length: formatLength(
-        metresPerPoint({ lat: camera.lat, zoom: detail }),
+        Number(metresPerPoint({ lat: camera.lat, zoom: detail }).toPrecision(1)),
         units
       )
     }),

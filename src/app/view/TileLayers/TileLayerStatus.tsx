@@ -1,28 +1,54 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
 import {
   isRemoteLayer,
   type TileLayer
 } from '/app/domain/sources/models/TileLayer'
+import { t } from '/locales/translate'
+import { Badge } from '/ui/Badge'
 
 import { OfflineBadge } from './OfflineBadge'
 import { SourceFault } from './SourceFault'
 import { useSourceHealth } from './useSourceHealth'
 
-const RemoteStatus = ({ layer }: { layer: TileLayer }): ReactElement => {
+const RemoteStatus = ({
+  layer,
+  isBrief
+}: {
+  layer: TileLayer
+  isBrief?: boolean
+}): ReactElement | null => {
   const health = useSourceHealth(layer)
-  return health?.state === 'silent' ? (
-    <OfflineBadge />
+  if (!health || health.state === 'working') return null
+  if (health.state === 'silent')
+    return (
+      <View>
+        <OfflineBadge />
+      </View>
+    )
+  return isBrief ? (
+    <View>
+      <Badge tone="error" label={t('offline.status.error')} />
+    </View>
   ) : (
     <SourceFault layer={layer} health={health} />
   )
 }
 
-/** For a layer's row: the Offline badge, or its server's error. Nothing for any other layer. */
+/** The Offline badge, or the server's error. Nothing for a layer that needs no server. */
 export const TileLayerStatus = ({
   layer
 }: {
   layer: Layer
 }): ReactElement | null =>
   isRemoteLayer(layer) ? <RemoteStatus layer={layer} /> : null
+
+/** The same in one word, for a row of a list. */
+export const TileLayerBadge = ({
+  layer
+}: {
+  layer: Layer
+}): ReactElement | null =>
+  isRemoteLayer(layer) ? <RemoteStatus isBrief layer={layer} /> : null

@@ -34,6 +34,8 @@ export interface SavedArea extends AreaRef, AreaPlan {
   /** The sources whose tiles are all there. */
   finishedSourceIds: string[]
   isPaused: boolean
+  /** The user chose to go on without the tiles that the server fails to give. */
+  hasGaps: boolean
   bytes: number
 }
 

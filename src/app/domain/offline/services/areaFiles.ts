@@ -14,6 +14,7 @@ import { files } from '/libs/files'
 // No file is ever rewritten: an area's state is which of them exist.
 const PLAN = 'area.json'
 const PAUSED = 'paused'
+const GAPS = 'gaps'
 const ARCHIVE = '.mbtiles'
 
 const areasFolder = (projectId: string): string =>
@@ -36,6 +37,8 @@ export const markPaused = (area: AreaRef, isPaused: boolean): Promise<void> => {
   return isPaused ? files.write(path, new Uint8Array()) : files.remove(path)
 }
 
+export const markGaps = (area: AreaRef): Promise<void> => files.write(`${areaFolder(area)}/${GAPS}`, new Uint8Array())
+
 /** Null once it is deleted, or if the app ended while its plan was being written. */
 export const readArea = async ({
   projectId,
@@ -56,6 +59,7 @@ export const readArea = async ({
       .map(part => part.sourceId)
       .filter(sourceId => names.includes(sourceId + ARCHIVE)),
     isPaused: names.includes(PAUSED),
+    hasGaps: names.includes(GAPS),
     bytes: (await files.size(folder)) ?? 0
   }
 }

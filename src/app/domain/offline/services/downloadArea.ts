@@ -13,7 +13,7 @@ import { throwIfCancelled } from '/libs/async/cancellable'
 
 import { downloadedTiles, downloadPart } from './downloadPart'
 import { tileCountOf } from './planArea'
-import { politeFetch } from './politeFetch'
+import { politeFetch, skippingFaults } from './politeFetch'
 
 export interface AreaProgress {
   tilesDone: number
@@ -54,8 +54,8 @@ export const downloadArea = async (
     if (!source) throw new UserError('offline.reason.layerRemoved')
 
     const { origin } = new URL(source.tiles.template ?? source.uri)
-    const fetchTile = politeFetch(
-      tileFetcher(source, await readSecret(source)),
+    const fetchOnce = tileFetcher(source, await readSecret(source))
+const fetchTile = politeFetch(area.hasGaps ? skippingFaults(fetchOnce) : fetchOnce,
       origin,
       signal,
       listener.onAskedToWait

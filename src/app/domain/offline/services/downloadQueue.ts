@@ -8,6 +8,7 @@ import { errorText, t } from '/locales/translate'
 import { readArea } from './areaFiles'
 import { downloadArea } from './downloadArea'
 import { announceAreas, downloadKey, setDownloadState } from './downloadStates'
+import { isTileFault } from './politeFetch'
 
 const RETRY_MS = 30_000
 
@@ -46,7 +47,7 @@ const run = async (ref: AreaRef, download: Download): Promise<void> => {
     setDownloadState(key, {
       progress: null,
       waitUntil: null,
-      error: t('offline.sourceFailed', { name, reason })
+      error: { text: t('offline.sourceFailed', { name, reason }), canSkip: isTileFault(error) }
     })
     if (!isRefusal(error))
       download.retry = setTimeout(() => void startDownload(ref), RETRY_MS)

@@ -5,7 +5,7 @@ export interface DownloadState {
   progress: AreaProgress | null
   /** The server asked to be left alone until then. */
   waitUntil: number | null
-  error: string | null
+  error: { text: string; canSkip: boolean } | null
 }
 
 type States = Readonly<Record<string, DownloadState>>

@@ -3,6 +3,7 @@ import {
   isRefusal,
   ServerFault
 } from '/app/domain/sources/services/serverFaults'
+import { UserError } from '/errors/UserError'
 import { cancellable, throwIfCancelled } from '/libs/async/cancellable'
 
 export const REQUESTS_PER_SECOND = 10
@@ -40,6 +41,20 @@ const askedWaitMs = (error: unknown): number | null =>
   error instanceof ServerFault
     ? (error.retryAfterMs ?? (error.status === 429 ? UNSTATED_WAIT_MS : null))
     : null
+
+/** The server answered, and did not ask to be tried later. */
+export const isTileFault = (error: unknown): boolean =>
+  error instanceof ServerFault
+    ? askedWaitMs(error) === null && error.status !== 503
+    : error instanceof UserError && error.key === 'offline.reason.serviceException'
+
+export const skippingFaults =
+  (fetchTile: FetchTile): FetchTile =>
+  (tile, signal) =>
+    fetchTile(tile, signal).catch((error: unknown) => {
+      if (!isTileFault(error)) throw error
+      return { bytes: null, freshMs: 0 }
+    })
 
 /** Spaces requests, waits as long as the server asks, and tries a failed one a few more times. */
 export const politeFetch =

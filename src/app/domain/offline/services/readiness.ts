@@ -20,6 +20,7 @@ export type Readiness =
   | 'saved'
   | 'outside'
   | 'unfinished'
+  | 'gaps'
   | 'coarse'
   | 'partly'
   | 'notSaved'
@@ -76,7 +77,9 @@ export const readinessOf = (
   const finished = planned.filter(saved => saved.isFinished)
   const isSharp = ({ part }: SavedPart): boolean =>
     part.tiles.maxZoom >= levelFor(tiles, zoom)
-  if (shareUnder(wanted, finished.filter(isSharp)) >= WHOLE) return 'saved'
+  const sharp = finished.filter(isSharp)
+  if (shareUnder(wanted, sharp.filter(({ area }) => !area.hasGaps)) >= WHOLE) return 'saved'
+  if (shareUnder(wanted, sharp) >= WHOLE) return 'gaps'
   if (shareUnder(wanted, planned.filter(isSharp)) >= WHOLE) return 'unfinished'
   const share = shareUnder(wanted, finished)
   if (share >= WHOLE) return 'coarse'

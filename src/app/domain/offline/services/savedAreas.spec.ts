@@ -86,7 +86,7 @@ it('waits as long as Retry-After asks, rides out a failure, and skips a missing 
 it('stops at a refusal, naming the layer, and leaves nothing when deleted', async () => {
   server.fault = () => 401
   const area = await save(3)
-  await waitFor(() => expect(stateOf(area)?.error).toMatch(/^127.0.0.1:\d+: .*\(401\)/), PATIENCE)
+  await waitFor(() => expect(stateOf(area)?.error?.text).toMatch(/^127.0.0.1:\d+: .*\(401\)/), PATIENCE)
   await deleteArea(area)
 
   expect(await listAreas(layer.projectId)).toEqual([])

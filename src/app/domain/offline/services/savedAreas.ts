@@ -9,7 +9,7 @@ import {
 import { listProjectIds } from '/app/domain/storage/services/catalog'
 import { UserError } from '/errors/UserError'
 
-import { listAreas, markPaused, removeAreaFiles, writePlan } from './areaFiles'
+import { listAreas, markGaps, markPaused, removeAreaFiles, writePlan } from './areaFiles'
 import { startDownload, stopAllDownloads, stopDownload } from './downloadQueue'
 import { announceAreas } from './downloadStates'
 import { tileCountOf } from './planArea'
@@ -50,6 +50,12 @@ export const pauseArea = async (area: AreaRef): Promise<void> => {
 export const resumeArea = async (area: AreaRef): Promise<void> => {
   await markPaused(area, false)
   startIfOnline(area)
+}
+
+/** Some servers answer 403 or 500 where they merely have no tile. */
+export const resumeWithGaps = async (area: AreaRef): Promise<void> => {
+  await markGaps(area)
+  await resumeArea(area)
 }
 
 export const deleteArea = async (area: AreaRef): Promise<void> => {

@@ -1,0 +1,16 @@
+// Runs the tests that need real servers. Each test starts its own on loopback, and stops it.
+import { ensureBrowser } from './system/browser.mjs'
+import { run } from './system/commands.mjs'
+import { ensureDebian, ensureNodeModules } from './system/install.mjs'
+
+ensureNodeModules()
+ensureBrowser()
+ensureDebian('cgi-mapserver')
+run('npm', ['run', '--silent', 'build'])
+run('npx', [
+  'playwright',
+  'test',
+  '--grep',
+  '@services',
+  ...process.argv.slice(2)
+])
