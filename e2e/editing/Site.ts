@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+
 import type { Page } from '@playwright/test'
 
 import {
@@ -101,7 +103,10 @@ export class Site {
   }
 
   place([left, top]: number[]) {
-    return [(left - this.origin[0]) / this.scale, (this.origin[1] - top) / this.scale]
+    return [
+      (left - this.origin[0]) / this.scale,
+      (this.origin[1] - top) / this.scale
+    ]
   }
 
   async handle(name: string) {
@@ -183,11 +188,23 @@ export class Site {
     await expect(this.page.getByRole('textbox', { name: 'name' })).toBeHidden()
   }
 
-  /** The layer as an export has it, which is as it is stored. */
+  /** Exports the layer, which gives its stored coordinates digit for digit. */
   async stored(
     layer: string
-  ): Promise<{ name: string; type: string; coordinates: any }[]> {
+  ): Promise<{ id?: string; name: string; coordinates: any }[]> {
     await openLayer(this.page, layer, 'Export')
-    return []
+    await this.page.getByRole('radio', { name: /^GeoJSON/ }).tap()
+    const download = this.page.waitForEvent('download')
+    await tap(this.page, 'Export')
+    const { features } = JSON.parse(
+      readFileSync(await (await download).path(), 'utf8')
+    )
+    await tap(this.page, 'Back')
+    await tap(this.page, 'Close')
+    return features.map(({ id, properties, geometry }: any) => ({
+      id,
+      ...properties,
+      ...geometry
+    }))
   }
 }

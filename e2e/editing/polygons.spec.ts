@@ -1,16 +1,30 @@
+import {
+  button,
+  expect,
+  openLayer,
+  openProject,
+  review,
+  tap,
+  test
+} from '../support'
 import { planarArea } from './area'
 import { at, named, near, Site, square } from './Site'
-import { button, expect, openLayer, openProject, review, tap, test } from '../support'
 
-test('vertices, holes, parts, splits and reshapes are edited by touch, and all else stays exact', async ({ device: { page } }) => {
+test('vertices, holes, parts, splits and reshapes are edited by touch, and all else stays exact', async ({
+  device: { page }
+}) => {
   const site = new Site(page)
   await site.load({
     plots: [
       named('Dragged', 'Polygon', [square(0, 72, 28)]),
-      named('Split', 'Polygon', [square(72, 72, 28)]),
+      { id: 'parcel-7', ...named('Split', 'Polygon', [square(72, 72, 28)]) },
       named('Holed', 'Polygon', [square(0, 36, 28), square(9, 45, 10)]),
       named('Reshaped', 'Polygon', [square(40, 30, 36)]),
-      named('Three', 'MultiPolygon', [[square(0, 0, 16)], [square(26, 0, 16)], [square(52, 0, 16)]])
+      named('Three', 'MultiPolygon', [
+        [square(0, 0, 16)],
+        [square(26, 0, 16)],
+        [square(52, 0, 16)]
+      ])
     ]
   })
   await site.survey('plots')
@@ -73,15 +87,34 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
     await site.save()
   })
 
-  const [dragged, kept, filled, reshaped, three, cutOff] = await site.stored('plots')
+  const [dragged, kept, filled, reshaped, three, cutOff] =
+    await site.stored('plots')
   const [a, b] = square(0, 72, 28)
-  expect(dragged.coordinates).toEqual([[a, [near([14, 64])[0], at([14, 64])[1]], b, at([72, 100]), a]])
+  expect(dragged.coordinates).toEqual([
+    [a, [near([14, 64])[0], at([14, 64])[1]], b, at([72, 100]), a]
+  ])
 
-  expect([kept.name, cutOff.name]).toEqual(['Split', 'Split'])
-  expect(kept.coordinates[0]).toEqual(expect.arrayContaining([at([72, 72]), at([72, 100]), near([92, 72]), near([92, 100])]))
-  expect((planarArea(kept) + planarArea(cutOff)) / planarArea({ coordinates: [square(72, 72, 28)] })).toBeCloseTo(1, 8)
+  expect([kept, cutOff]).toMatchObject([
+    { id: 'parcel-7', name: 'Split' },
+    { id: undefined, name: 'Split' }
+  ])
+  expect(kept.coordinates[0]).toEqual(
+    expect.arrayContaining([
+      at([72, 72]),
+      at([72, 100]),
+      near([92, 72]),
+      near([92, 100])
+    ])
+  )
+  expect(
+    (planarArea(kept) + planarArea(cutOff)) /
+      planarArea({ coordinates: [square(72, 72, 28)] })
+  ).toBeCloseTo(1, 8)
 
-  expect(filled).toMatchObject({ name: 'Filled', coordinates: [square(0, 36, 28)] })
+  expect(filled).toMatchObject({
+    name: 'Filled',
+    coordinates: [square(0, 36, 28)]
+  })
 
   const [c, d, e, f] = square(40, 30, 36)
   expect(reshaped.coordinates).toEqual([
@@ -95,7 +128,9 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
   ])
 })
 
-test('a half-drawn shape outlives a kill, and shared boundaries are kept and undone after a restart', async ({ device }) => {
+test('a half-drawn shape outlives a kill, and shared boundaries are kept and undone after a restart', async ({
+  device
+}) => {
   const site = new Site(device.page)
   const plots = [
     named('West', 'Polygon', [square(0, 70, 30)]),
@@ -115,7 +150,9 @@ test('a half-drawn shape outlives a kill, and shared boundaries are kept and und
 
   const page = (site.page = await device.start())
   await openProject(page)
-  await expect(page.getByText('You have an unfinished shape in plots.')).toBeVisible()
+  await expect(
+    page.getByText('You have an unfinished shape in plots.')
+  ).toBeVisible()
   await review(page, 'draft-offer')
   await tap(page, 'Resume')
   await expect(site.editor).toContainText('4 vertices')
@@ -133,9 +170,20 @@ test('a half-drawn shape outlives a kill, and shared boundaries are kept and und
 
   const [west, east, , trimmed] = await site.stored('plots')
   expect(west.coordinates[0][1]).toEqual(near([22, 58]))
-  expect(east.coordinates[0]).toEqual([west.coordinates[0][1], ...square(30, 70, 30).slice(1, 4), west.coordinates[0][1]])
+  expect(east.coordinates[0]).toEqual([
+    west.coordinates[0][1],
+    ...square(30, 70, 30).slice(1, 4),
+    west.coordinates[0][1]
+  ])
   expect(trimmed.coordinates[0]).toHaveLength(7)
-  expect(trimmed.coordinates[0]).toEqual(expect.arrayContaining([at([60, 70]), near([40, 70]), near([60, 85]), near([80, 50])]))
+  expect(trimmed.coordinates[0]).toEqual(
+    expect.arrayContaining([
+      at([60, 70]),
+      near([40, 70]),
+      near([60, 85]),
+      near([80, 50])
+    ])
+  )
 
   site.page = await device.restart()
   await openProject(site.page)
@@ -144,7 +192,9 @@ test('a half-drawn shape outlives a kill, and shared boundaries are kept and und
   await expect(button(site.page, /^Undone: Change a shape/)).toBeVisible()
   await review(site.page, 'history')
   await tap(site.page, 'Close')
-  expect((await site.stored('plots')).slice(0, 3).map(({ coordinates }) => coordinates)).toEqual(
-    plots.map(({ geometry }) => geometry.coordinates)
-  )
+  expect(
+    (await site.stored('plots'))
+      .slice(0, 3)
+      .map(({ coordinates }) => coordinates)
+  ).toEqual(plots.map(({ geometry }) => geometry.coordinates))
 })
