@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 
 import type { Page } from '@playwright/test'
+import { PNG } from 'pngjs'
 
 import {
   button,
@@ -17,6 +18,7 @@ type Place = number[]
 
 /** The editor holds a dragged vertex this far above the finger. */
 const LIFT = 56
+const SOUTH = 'South'
 const [LON_STEP, LAT_STEP] = [1.556e-5, 1e-5]
 
 /** Tests work on a site of 100 by 100 steps of about a metre, which fills the phone's width. */
@@ -57,15 +59,39 @@ export class Site {
     return this.page.getByRole('region', { name: 'Shape editor' })
   }
 
-  /** Makes a project from these layers. The last should span the site, since the map fits it. */
-  async load(layers: Record<string, object[]>) {
+  /**
+   * Makes a project of one layer, and learns where the site is on screen. One more feature, far to
+   * the south, lifts the site clear of the sheets, so that the map has no reason to move.
+   */
+  async load(layer: string, features: ReturnType<typeof named>[]) {
+    const south =
+      features[0].geometry.type === 'LineString'
+        ? named(
+            SOUTH,
+            'LineString',
+            [
+              [0, -90, 0],
+              [100, -90, 0]
+            ].map(at)
+          )
+        : named(SOUTH, 'Polygon', [
+            [
+              [0, -90],
+              [100, -90],
+              [100, -89],
+              [0, -90]
+            ].map(at)
+          ])
     await createProject(this.page)
-    for (const [name, features] of Object.entries(layers)) {
-      await tap(this.page, 'Add Data')
-      await pickFiles(this.page, 'Choose files', geojsonFile(name, features))
-      await expect(button(this.page, 'Layers')).toBeVisible()
-    }
+    await tap(this.page, 'Add Data')
+    await pickFiles(
+      this.page,
+      'Choose files',
+      geojsonFile(layer, [...features, south])
+    )
+    await expect(this.page.getByText(`Added ${layer}`)).toBeVisible()
     await this.drawn()
+    await this.survey(layer)
   }
 
   async drawn() {
@@ -75,8 +101,8 @@ export class Site {
     )
   }
 
-  /** Learns where the site is on screen, from two typed vertices of a shape that is then discarded. */
-  async survey(layer: string) {
+  /** Types two vertices of a shape, notes where their handles are, and discards it. */
+  private async survey(layer: string) {
     await this.draw(layer)
     await this.type([30, 60])
     await this.type([70, 60])
@@ -144,10 +170,26 @@ export class Site {
     }
   }
 
+  /** A tap finds only what is drawn, so this waits until the place has a colour other than grey. */
+  async tapFeature(place: Place) {
+    const [x, y] = this.pixel(place).map(Math.floor)
+    await expect
+      .poll(async () => {
+        const rgb = PNG.sync
+          .read(
+            await this.page.screenshot({ clip: { x, y, width: 1, height: 1 } })
+          )
+          .data.subarray(0, 3)
+        return Math.max(...rgb) - Math.min(...rgb)
+      })
+      .toBeGreaterThan(30)
+    await this.drawn()
+    await this.tap(place)
+  }
+
   /** Taps a feature and opens its shape, whose first vertex is at `first`. */
   async edit(inside: Place, first: Place) {
-    await this.drawn()
-    await this.tap(inside)
+    await this.tapFeature(inside)
     await tap(this.page, 'Edit shape')
     await this.anchor('Vertex 1', first)
   }
@@ -201,10 +243,12 @@ export class Site {
     )
     await tap(this.page, 'Back')
     await tap(this.page, 'Close')
-    return features.map(({ id, properties, geometry }: any) => ({
-      id,
-      ...properties,
-      ...geometry
-    }))
+    return features
+      .filter(({ properties }: any) => properties.name !== SOUTH)
+      .map(({ id, properties, geometry }: any) => ({
+        id,
+        ...properties,
+        ...geometry
+      }))
   }
 }

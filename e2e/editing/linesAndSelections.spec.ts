@@ -20,20 +20,17 @@ test('lines keep their heights, and take vertices from the crosshair, the GPS an
     [40, 90, 110],
     [70, 100, 120]
   ].map(at)
-  await site.load({
-    paths: [
-      named('Slope', 'LineString', slope),
-      named(
-        'Level',
-        'LineString',
-        [
-          [60, 0, 7],
-          [100, 0, 7]
-        ].map(at)
-      )
-    ]
-  })
-  await site.survey('paths')
+  await site.load('paths', [
+    named('Slope', 'LineString', slope),
+    named(
+      'Level',
+      'LineString',
+      [
+        [60, 0, 7],
+        [100, 0, 7]
+      ].map(at)
+    )
+  ])
 
   await site.edit([20, 95], [0, 100])
   await tap(page, 'Vertex 2')
@@ -88,15 +85,12 @@ test('features are moved, duplicated, selected, merged, deleted and restored, by
   device: { page }
 }) => {
   const site = new Site(page)
-  await site.load({
-    plots: [
-      named('A', 'Polygon', [square(0, 80, 20)]),
-      named('B', 'Polygon', [square(20, 80, 20)]),
-      named('C', 'Polygon', [square(70, 80, 20)]),
-      named('D', 'Polygon', [square(80, 0, 20)])
-    ]
-  })
-  await site.survey('plots')
+  await site.load('plots', [
+    named('A', 'Polygon', [square(0, 80, 20)]),
+    named('B', 'Polygon', [square(20, 80, 20)]),
+    named('C', 'Polygon', [square(70, 80, 20)]),
+    named('D', 'Polygon', [square(80, 0, 20)])
+  ])
 
   await site.edit([80, 90], [70, 80])
   await site.tool('Move')
@@ -111,9 +105,9 @@ test('features are moved, duplicated, selected, merged, deleted and restored, by
   await openLayer(page, 'plots', 'Select')
   const selection = page.getByRole('region', { name: 'Select Features' })
   const select = async (...places: number[][]) => {
-    await site.drawn()
+    await expect(selection).toContainText('Tap features on the map')
     for (const [index, place] of places.entries()) {
-      await site.tap(place)
+      await site.tapFeature(place)
       await expect(selection).toContainText(`${index + 1} selected`)
     }
   }
@@ -131,12 +125,12 @@ test('features are moved, duplicated, selected, merged, deleted and restored, by
   await expect(selection).toContainText('Tap features on the map')
 
   await tap(page, 'All in view')
-  await expect(selection).toContainText('4 selected')
+  await expect(selection).toContainText('5 selected')
   await tap(page, 'Delete')
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap()
-  await expect(page.getByText('4 features deleted')).toBeVisible()
+  await expect(page.getByText('5 features deleted')).toBeVisible()
   await page.keyboard.press('Control+z')
-  await expect(page.getByText('Undone: Delete 4 features')).toBeVisible()
+  await expect(page.getByText('Undone: Delete 5 features')).toBeVisible()
   await select([90, 10])
   await page.keyboard.press('Delete')
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap()

@@ -14,20 +14,17 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
   device: { page }
 }) => {
   const site = new Site(page)
-  await site.load({
-    plots: [
-      named('Dragged', 'Polygon', [square(0, 72, 28)]),
-      { id: 'parcel-7', ...named('Split', 'Polygon', [square(72, 72, 28)]) },
-      named('Holed', 'Polygon', [square(0, 36, 28), square(9, 45, 10)]),
-      named('Reshaped', 'Polygon', [square(40, 30, 36)]),
-      named('Three', 'MultiPolygon', [
-        [square(0, 0, 16)],
-        [square(26, 0, 16)],
-        [square(52, 0, 16)]
-      ])
-    ]
-  })
-  await site.survey('plots')
+  await site.load('plots', [
+    named('Dragged', 'Polygon', [square(0, 72, 28)]),
+    { id: 'parcel-7', ...named('Split', 'Polygon', [square(72, 72, 28)]) },
+    named('Holed', 'Polygon', [square(0, 36, 28), square(9, 45, 10)]),
+    named('Reshaped', 'Polygon', [square(40, 30, 36)]),
+    named('Three', 'MultiPolygon', [
+      [square(0, 0, 16)],
+      [square(26, 0, 16)],
+      [square(52, 0, 16)]
+    ])
+  ])
 
   await test.step('drag, snap, insert and delete vertices, with undo and redo', async () => {
     await site.edit([14, 86], [0, 72])
@@ -57,8 +54,7 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
   })
 
   await test.step('change a value of a polygon with a hole, then remove the hole', async () => {
-    await site.drawn()
-    await site.tap([4, 40])
+    await site.tapFeature([4, 40])
     await tap(page, 'Edit')
     await page.getByRole('textbox', { name: 'name' }).fill('Filled')
     await tap(page, 'Save')
@@ -66,8 +62,7 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
     await site.anchor('Vertex 1, hole 1', [9, 45])
     await site.tool('Remove a hole')
     await site.save()
-    await site.drawn()
-    await site.tap([14, 50])
+    await site.tapFeature([14, 50])
     await expect(page.getByRole('heading', { name: 'Filled' })).toBeVisible()
     await tap(page, 'Close')
   })
@@ -137,8 +132,7 @@ test('a half-drawn shape outlives a kill, and shared boundaries are kept and und
     named('East', 'Polygon', [square(30, 70, 30)]),
     named('Far', 'Polygon', [square(90, 0, 10)])
   ]
-  await site.load({ plots })
-  await site.survey('plots')
+  await site.load('plots', plots)
 
   await site.draw('plots')
   await site.tap([40, 50], [80, 50], [80, 85], [40, 85])
