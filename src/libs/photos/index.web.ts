@@ -19,7 +19,9 @@ const drawThumbnail = async (path: string): Promise<string> => {
     resizeQuality: 'medium'
   })
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height)
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap)
+  // A `bitmaprenderer` would drop the EXIF orientation.
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0)
+  bitmap.close()
   return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' }))
 }
 
