@@ -4,12 +4,13 @@ import {
   NavigationContainer
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { type ComponentType, type ReactElement, Suspense } from 'react'
+import { type ComponentType, type ReactElement, Suspense, useEffect } from 'react'
 
 import { useTheme } from '/app/theme'
 import { CrashNotice } from '/app/view/App/CrashNotice'
 import { goBack, navigation } from '/app/view/navigation'
 import { routes } from '/app/view/routes'
+import { preloadViews } from '/app/view/routes/lazyView'
 import { t } from '/locales/translate'
 import { CrashBoundary } from '/ui/CrashBoundary'
 import { Screen } from '/ui/Screen'
@@ -39,6 +40,8 @@ const crashScreen = (reason: string, retry: () => void): ReactElement => (
 export const Screens = (): ReactElement => {
   const { scheme, colors } = useTheme()
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme
+  // While the user looks for a project.
+  useEffect(() => preloadViews([routes.screens.map, ...routes.mapCompanions]), [])
 
   return (
     <NavigationContainer

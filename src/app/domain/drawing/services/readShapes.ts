@@ -1,7 +1,7 @@
 import type { Recipe } from '/app/domain/drawing/models/Recipe'
 import {
   decodeValue,
-  inBoxSql,
+  idsInBoxSql,
   selectValueSql
 } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
@@ -33,7 +33,7 @@ const sourceSql = (layer: FeatureLayer, scope: Scope): string => {
   if ('ids' in scope)
     return `${FEATURE_TABLE} WHERE fid IN (${scope.ids.join()})`
   if (!scope.box) return `${FEATURE_TABLE} WHERE geom IS NOT NULL`
-  return `${FEATURE_TABLE} WHERE ${inBoxSql(layer, scope.box)}`
+  return `(${idsInBoxSql(layer, scope.box)}) AS hit CROSS JOIN ${FEATURE_TABLE} WHERE fid = hit.id`
 }
 
 /** The features that pass the filter, without reading their geometry. A box may give one twice. */
