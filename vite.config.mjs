@@ -2,13 +2,14 @@ import path from 'node:path'
 
 import { defineConfig } from 'vite'
 
+import { serviceWorkerPlugin } from './scripts/serviceWorkerPlugin.mjs'
 import { rootedImport, sourceFolder } from './scripts/sourceRoots.cjs'
 import { workletsPlugin } from './scripts/workletsPlugin.mjs'
 
 export default defineConfig({
   root: 'web',
   base: './',
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, serviceWorkerPlugin],
   define: {
     __DEV__: 'false',
     global: 'globalThis',

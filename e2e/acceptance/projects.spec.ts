@@ -9,13 +9,15 @@ import {
   test
 } from '../support'
 
-test('a fresh install shows the empty state, and projects are made, renamed, copied and deleted', async ({
-  device
+test('a fresh install shows the empty state, and offline, projects are made, renamed, copied and deleted', async ({
+  newDevice
 }) => {
+  const device = await newDevice({ serviceWorkers: 'allow' })
   let { page } = device
   await expect(page.getByText('No projects yet')).toBeVisible()
   await expect(button(page, 'Open File')).toBeVisible()
   await review(page, 'projects-empty')
+  await device.goOffline()
 
   await createProject(page, 'Hedges')
   await review(page, 'map-empty')

@@ -40,6 +40,8 @@ export class Device {
       hasTouch: true,
       locale: 'en-US',
       reducedMotion: 'reduce',
+      // Keeping the whole app takes a second, which only the offline tests need to spend.
+      serviceWorkers: 'block',
       ...this.options
     })
     this.context.setDefaultTimeout(30_000)
@@ -58,6 +60,13 @@ export class Device {
     this.page = this.context.pages()[0]
     await this.page.goto(this.url)
     return this.page
+  }
+
+  /** Cuts the network, over restarts too, once the app is kept. It needs `serviceWorkers: 'allow'`. */
+  async goOffline() {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller)
+    this.options = { ...this.options, offline: true }
+    await this.context.setOffline(true)
   }
 
   /** Quits the browser and starts it again on the same profile. */
