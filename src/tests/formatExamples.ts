@@ -47,6 +47,18 @@ export const FLATGEOBUF = serialize({
   features: [1, 2].map(size => ({
     type: 'Feature',
     properties: { name: 'é', size },
-    geometry: { type: 'MultiPolygon', coordinates: [[[[0, 0], [size, 0], [1, 1], [0, 0]]]] }
+    geometry: {
+      type: 'MultiPolygon',
+      coordinates: [
+        [
+          [
+            [0, 0],
+            [size, 0],
+            [1, 1],
+            [0, 0]
+          ]
+        ]
+      ]
+    }
   }))
 })

@@ -1,9 +1,11 @@
 import fc from 'fast-check'
 
 import { UserError } from '/errors/UserError'
+import { WGS84 } from '/geo/crs/wgs84'
 import { FLAT } from '/geo/gpkg/wkbTypes'
 import { writeWkb } from '/geo/gpkg/writeWkb'
 import type { Geometry } from '/geo/types'
+import { DXF, FLATGEOBUF, GPX, KML } from '/tests/formatExamples'
 import { blobSql, geoPackageOf } from '/tests/geoPackages'
 import { importTestFiles, type TestFiles } from '/tests/importing'
 import { dbf, partsRecord, shapefileOf } from '/tests/shapefiles'
@@ -74,7 +76,18 @@ const VALID: [string, TestFiles][] = [
         `INSERT INTO t (geom, a, b) VALUES ${Array(40).fill(row).join()}`
       )
     }
-  ]
+  ],
+  [
+    'CSV',
+    {
+      'a.csv':
+        'id;name;day;WKT\n1,5;"é ""x"" y";13/01/2026;POLYGON ((0 0, 1 0, 1 1, 0 0))\n2;b;;POINT Z (1 2 3)\n'
+    }
+  ],
+  ['KML', { 'a.kml': KML }],
+  ['GPX', { 'a.gpx': GPX }],
+  ['FlatGeobuf', { 'a.fgb': FLATGEOBUF }],
+  ['DXF', { 'a.dxf': DXF }]
 ]
 
 const mutation = fc.record({
@@ -130,7 +143,10 @@ describe.each(VALID)('a damaged %s', (_, valid) => {
             ])
           }
           try {
-            for (const layer of await importTestFiles(files)) {
+            for (const layer of await importTestFiles(
+              files,
+              'a.dxf' in files ? { crs: WGS84 } : undefined
+            )) {
               expect(layer.features).toHaveLength(layer.featureCount)
             }
           } catch (error) {

@@ -14,18 +14,25 @@ import {
 } from '/engine/formats/flatgeobuf/readProperties'
 import { writeGeometry } from '/engine/formats/flatgeobuf/writeGeometry'
 import { MAX_FEATURE_MB, MAX_FIELDS } from '/engine/formats/limits'
-import { FileWindow } from '/engine/formats/shapefile/FileWindow'
+import { damagedPart, FileWindow } from '/engine/formats/shapefile/FileWindow'
 import { sourceCrsOf } from '/engine/formats/sourceCrs'
 import type {
   FeatureSink,
   SourceCrs,
   VectorFormat
 } from '/engine/formats/types'
+import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 import { findCrs } from '/geo/crs/resolve'
 import type { Dimensions } from '/geo/gpkg/wkbTypes'
 
 const MAGIC_BYTES = 8
+
+interface Meta extends HeaderMeta, Dimensions {
+  name: string | null
+  /** The offset of the first feature. */
+  start: number
+}
 
 /** Refuses a length that lies, where the library would trust it. */
 class CheckedBuffer extends ByteBuffer {
@@ -34,6 +41,17 @@ class CheckedBuffer extends ByteBuffer {
     if (length < 0 || length > this.capacity())
       throw new RangeError('a list runs past its record')
     return length
+  }
+}
+
+/** A wrong offset anywhere in a record ends as one of these errors. */
+const checked = <Result>(file: InputFile, read: () => Result): Result => {
+  try {
+    return read()
+  } catch (error) {
+    throw error instanceof RangeError || error instanceof TypeError
+      ? damagedPart(file)
+      : error
   }
 }
 
@@ -55,17 +73,39 @@ const crsOf = async ({ crs }: HeaderMeta): Promise<SourceCrs> => {
   return (await findCrs(label)) ?? (source ? sourceCrsOf(source) : 'missing')
 }
 
+const readHeader = (window: FileWindow): Meta => {
+  const record = readRecord(window, MAGIC_BYTES)
+  const header = Header.getSizePrefixedRootAsHeader(
+    new CheckedBuffer(record.bytes())
+  )
+  if (header.columnsLength() > MAX_FIELDS) {
+    throw new UserError('importing.tooManyFields', { limit: MAX_FIELDS })
+  }
+  const meta = {
+    ...fromByteBuffer(record),
+    hasZ: header.hasZ(),
+    hasM: header.hasM()
+  }
+  const { featuresCount, indexNodeSize } = meta
+  const indexBytes =
+    indexNodeSize > 0 && featuresCount > 0
+      ? calcTreeSize(featuresCount, indexNodeSize)
+      : 0
+  const start = MAGIC_BYTES + record.capacity() + indexBytes
+
+  return { ...meta, name: header.name(), start }
+}
+
 const readFeatures = (
   window: FileWindow,
-  start: number,
-  meta: HeaderMeta & Dimensions,
+  meta: Meta,
   sink: FeatureSink
 ): void => {
   const columns = meta.columns ?? []
   for (const column of columns) sink.addField(column.name, fieldTypeOf(column))
 
   let count = 0
-  for (let offset = start; offset < window.file.size; count++) {
+  for (let offset = meta.start; offset < window.file.size; count++) {
     const record = readRecord(window, offset)
     const feature = Feature.getSizePrefixedRootAsFeature(record)
     const geometry = feature.geometry()
@@ -82,9 +122,7 @@ const readFeatures = (
     sink.progress(offset / window.file.size)
   }
   if (count < meta.featuresCount) {
-    throw new UserError('importing.shapefileDamaged', {
-      part: window.file.name
-    })
+    throw damagedPart(window.file)
   }
 }
 
@@ -96,34 +134,18 @@ export const flatGeobuf: VectorFormat = {
   streams: true,
   open: async file => {
     const window = new FileWindow(file)
-    const record = readRecord(window, MAGIC_BYTES)
-    const header = Header.getSizePrefixedRootAsHeader(
-      new CheckedBuffer(record.bytes())
-    )
-    if (header.columnsLength() > MAX_FIELDS) {
-      throw new UserError('importing.tooManyFields', { limit: MAX_FIELDS })
-    }
-    const meta = {
-      ...fromByteBuffer(record),
-      hasZ: header.hasZ(),
-      hasM: header.hasM()
-    }
-    const { featuresCount, indexNodeSize, hasZ, hasM } = meta
-    const indexBytes =
-      indexNodeSize > 0 && featuresCount > 0
-        ? calcTreeSize(featuresCount, indexNodeSize)
-        : 0
-    const start = MAGIC_BYTES + record.capacity() + indexBytes
+    const meta = checked(file, () => readHeader(window))
+    const { name, featuresCount, hasZ, hasM } = meta
 
     return {
       layers: [
         {
-          name: header.name() || layerNameOf(file.name),
+          name: name || layerNameOf(file.name),
           crs: await crsOf(meta),
           featureCount: featuresCount || undefined,
           hasZ,
           hasM,
-          read: sink => readFeatures(window, start, meta, sink)
+          read: sink => checked(file, () => readFeatures(window, meta, sink))
         }
       ]
     }

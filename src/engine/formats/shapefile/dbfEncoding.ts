@@ -1,5 +1,3 @@
-import { analyse } from 'chardet'
-
 import { decoderFor } from '/engine/formats/codePages'
 
 /** The code page of each language driver id, from Esri's and dBASE's tables. */
@@ -57,15 +55,4 @@ export const encodingOfCpg = (text: string): string | null => {
   else if (isoPart) label = `iso-8859-${isoPart}`
   else if (page) label = NAMED_PAGES[page] ?? `cp${page}`
   return decoderFor(label) ? label : null
-}
-
-/** For a table that names no code page and is not UTF-8. */
-export const guessEncoding = (text: Uint8Array): string => {
-  const highBytes = text.filter(byte => byte > 0x7f).length
-  // An accent here and there gives a detector too little to go on.
-  if (highBytes < text.length / 4) return 'windows-1252'
-  const match = analyse(text).find(
-    ({ name }) => !name.startsWith('UTF') && decoderFor(name)
-  )
-  return match?.name ?? 'windows-1252'
 }

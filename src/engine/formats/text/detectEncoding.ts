@@ -1,5 +1,6 @@
+import { analyse } from 'chardet'
+
 import { decoderFor, unicodeEncoding } from '/engine/formats/codePages'
-import { guessEncoding } from '/engine/formats/shapefile/dbfEncoding'
 import { CHUNK_BYTES, isKnownEncoding } from '/engine/formats/text/textChunks'
 import type { InputFile } from '/engine/host/types'
 
@@ -29,6 +30,8 @@ const ALPHABETS: Record<string, string[]> = {
   'windows-1254': ['âçğıi̇îöşûü'],
   'windows-1257': ['āčēģīķļņšūž', 'ąčęėįšųūž']
 }
+const NOT_OTHER_SCRIPTS =
+  /^(UTF|ASCII|ISO-2022|ISO-8859-[129]$|windows-125[02478])/
 const SIGNS = '°€’‘“”„–—…«»§·²³µº\u00a0'
 
 /** The words that are not plain ASCII, which are all that tells one code page from another. */
@@ -61,8 +64,13 @@ export const guessCodePage = (bytes: Uint8Array): string => {
     )
   })
   if (fitting || high.length < words.length / 2) return fitting ?? WESTERN
-  const guess = guessEncoding(words).toLowerCase()
-  return isKnownEncoding(guess) && guess !== 'iso-8859-1' ? guess : WESTERN
+  const match = analyse(words).find(
+    ({ name }) =>
+      !NOT_OTHER_SCRIPTS.test(name) &&
+      isKnownEncoding(name) &&
+      !decoderFor(name)!(words).includes('\ufffd')
+  )
+  return match?.name.toLowerCase() ?? WESTERN
 }
 
 /** UTF-16 with no byte-order mark shows in the zeros beside its ASCII characters. */

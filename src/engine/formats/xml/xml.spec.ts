@@ -3,16 +3,40 @@ import { importError, importTestFiles } from '/tests/importing'
 
 it('reads each KML folder as a layer, with types, times and colours', async () => {
   const [site, plots] = await importTestFiles({ 'renamed.xml': KML })
-  expect(site).toMatchObject({ name: 'Site', warnings: [{ key: 'files.kml.linksSkipped' }] })
+  expect(site).toMatchObject({
+    name: 'Site',
+    warnings: [{ key: 'files.kml.linksSkipped' }]
+  })
   expect(site!.features).toEqual([
     {
       geometry: { type: 'Point', coordinates: [10, 50, 7] },
-      values: { name: 'Fish & chips', description: 'Open late', timestamp: '2026-07-01T12:30:00.000Z', tag: 9007199254740993n }
+      values: {
+        name: 'Fish & chips',
+        description: 'Open late',
+        timestamp: '2026-07-01T12:30:00.000Z',
+        tag: 9007199254740993n
+      }
     }
   ])
   expect(plots!.features).toEqual([
     {
-      geometry: { type: 'Polygon', coordinates: [[[0, 0], [4, 0], [4, 4], [0, 0]], [[2, 1], [3, 1], [3, 2], [2, 1]]] },
+      geometry: {
+        type: 'Polygon',
+        coordinates: [
+          [
+            [0, 0],
+            [4, 0],
+            [4, 4],
+            [0, 0]
+          ],
+          [
+            [2, 1],
+            [3, 1],
+            [3, 2],
+            [2, 1]
+          ]
+        ]
+      },
       values: { name: null, stroke: '#ff0000', fill: '#00ff00' }
     },
     { geometry: null, values: { name: 'Nowhere', stroke: null, fill: null } }
@@ -22,17 +46,39 @@ it('reads each KML folder as a layer, with types, times and colours', async () =
 it('reads the encoding that the document declares, and expands no entity', async () => {
   const text = `<?xml version="1.0" encoding="windows-1251"?><!DOCTYPE kml [<!ENTITY a "secret">]>
     <kml><Placemark><name>Äîì &a;</name></Placemark></kml>`
-  const [layer] = await importTestFiles({ 'a.kml': Buffer.from(text, 'latin1') })
+  const [layer] = await importTestFiles({
+    'a.kml': Buffer.from(text, 'latin1')
+  })
   expect(layer!.features[0]!.values.name).toBe('Дом &a;')
 })
 
 it('keeps the segments, heights and times of a GPX track', async () => {
   const [waypoints, tracks] = await importTestFiles({ 'a.gpx': GPX })
-  expect(waypoints!.features[0]!.values).toEqual({ ele: 7, name: '007', Depth: '3' })
+  expect(waypoints!.features[0]!.values).toEqual({
+    ele: 7,
+    name: '007',
+    Depth: '3'
+  })
   expect(tracks!.features).toEqual([
     {
-      geometry: { type: 'MultiLineString', coordinates: [[[10, 50, 1], [10, 51, 2]], [[10, 52, 3], [10, 53, 4]]] },
-      values: { name: 'Walk', start_time: '2026-07-01T10:00:00.000Z', end_time: '2026-07-01T11:00:00.000Z' }
+      geometry: {
+        type: 'MultiLineString',
+        coordinates: [
+          [
+            [10, 50, 1],
+            [10, 51, 2]
+          ],
+          [
+            [10, 52, 3],
+            [10, 53, 4]
+          ]
+        ]
+      },
+      values: {
+        name: 'Walk',
+        start_time: '2026-07-01T10:00:00.000Z',
+        end_time: '2026-07-01T11:00:00.000Z'
+      }
     }
   ])
 })

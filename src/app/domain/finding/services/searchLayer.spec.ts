@@ -7,15 +7,23 @@ let layer: FeatureLayer
 beforeAll(async () => {
   layer = await newSurvey()
   const rows = [
-    ...Array.from({ length: 40 }, (_, index) => ['Oak', 1.5, 1200 + index] as const),
-    ...['Érable à Zürich', 'ДУБ', '100% a_b', "it's [x]*"].map(name => [name, 7.25, null] as const),
+    ...Array.from(
+      { length: 40 },
+      (_, index) => ['Oak', 1.5, 1200 + index] as const
+    ),
+    ...['Érable à Zürich', 'ДУБ', '100% a_b', "it's [x]*"].map(
+      name => [name, 7.25, null] as const
+    ),
     ['Ash', null, 12] as const
   ]
   await save(
     layer,
     ...rows.map(([species, height, tag]) => ({
       action: 'create' as const,
-      values: { geometry: point(10, 50), props: { [SPECIES]: species, [HEIGHT]: height, [TAG]: tag } }
+      values: {
+        geometry: point(10, 50),
+        props: { [SPECIES]: species, [HEIGHT]: height, [TAG]: tag }
+      }
     }))
   )
 })
@@ -34,16 +42,23 @@ it.each([
   ['_', '100% a_b'],
   ["'s [x]*", "it's [x]*"]
 ])('finds %s, whatever the case, accents and signs', async (text, title) => {
-  expect((await search(text)).matches.map(match => match.title)).toEqual([title])
+  expect((await search(text)).matches.map(match => match.title)).toEqual([
+    title
+  ])
 })
 
 it('puts a whole value before any number of partial ones, and names its field', async () => {
   const { matches, hasMore } = await search('12')
   expect(matches).toHaveLength(MOST_MATCHES)
-  expect(matches[0]).toMatchObject({ title: 'Ash', field: { label: 'Tag', excerpt: '12' } })
+  expect(matches[0]).toMatchObject({
+    title: 'Ash',
+    field: { label: 'Tag', excerpt: '12' }
+  })
   expect(hasMore).toBe(true)
 })
 
 it('stops when it is cancelled', async () => {
-  await expect(search('oak', AbortSignal.abort())).rejects.toMatchObject({ name: 'Cancelled' })
+  await expect(search('oak', AbortSignal.abort())).rejects.toMatchObject({
+    name: 'Cancelled'
+  })
 })
