@@ -20,9 +20,9 @@ export const reportFix: (...fix: Parameters<typeof sendFix>) => Promise<void> = 
 }
 
 /** A file for the camera or the gallery to give. All have one name, as those of two cameras may. */
-export const photoFile = (content: string): string => {
+export const photoFile = (content: string, bytes = 0): string => {
   const file = path.join(phone.folder(`camera/${content}`), 'IMG_0001.jpg')
-  writeFileSync(file, content)
+  writeFileSync(file, content.padEnd(bytes))
   return file
 }
 

@@ -15,6 +15,8 @@ jest.mock('/tests/nodeEnginePlatform', () => ({
   }
 }))
 
+const LARGE_PHOTO_BYTES = 2_500_000
+
 const photoContents = async (layerName: string, names: string[]): Promise<string[]> => {
   const { projectId } = await layerNamed(layerName)
   const { photoPath } = fromApp('/app/domain/photos/services')
@@ -198,4 +200,36 @@ it('keeps the answers when a save fails, asks before leaving, and reports a dama
   await drafts.saveDraft(layer, { id: 'torn', kind: 'form', content: { entries: 7 } })
   await see(/It is damaged and cannot be read/)
   expect(screen.queryByText('Continue')).toBeNull()
+})
+
+it('takes five photos and no more, and keeps the seventh of seven large ones over a kill', async () => {
+  const names = ['a', 'b', 'c', 'd', 'e', 'f', 'g']
+  const large = names.map(name => photoFile(name, LARGE_PHOTO_BYTES))
+  await survey().newSurvey()
+  await renderApp()
+  await openSurvey()
+  await press('Collect')
+  await see('Waiting for GPS')
+  await reportFix([10, 50])
+
+  device.photosToPick.push(large, large.slice(5))
+  await press('From gallery')
+  await see('Photos: 5 of 5')
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled()
+  await press('Photo 1 of 5')
+  await press('Remove photo')
+  device.photosToTake.push(large[0]!)
+  await press('Take photo')
+  await see('Photos: 5 of 5')
+  await press('Save and next')
+  await see('Photos: 0 of 5')
+  await reportFix([10, 50.001])
+  await press('From gallery')
+  await see('Photos: 2 of 5')
+  await saveForm()
+
+  await restartApp()
+  const stored = await photoContents('Trees', (await storedIn('Trees')).flatMap(tree => tree.photos))
+  expect(stored.map(content => content.trim()).join('')).toBe('bcdeafg')
+  expect(stored.map(content => content.length)).toEqual(names.map(() => LARGE_PHOTO_BYTES))
 })

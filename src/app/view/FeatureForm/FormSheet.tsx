@@ -38,6 +38,7 @@ export const FormSheet = ({
           ? t('collecting.form.editTitle', { name: layer.name })
           : layer.name
       }
+      subtitle={layer.visible ? undefined : t('collecting.form.hidden')}
       scrollRef={scroll.scrollRef}
       actions={
         onChangeLayer &&

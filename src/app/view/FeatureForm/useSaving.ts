@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 
 import { checkForm } from '/app/domain/collecting/services/checkForm'
@@ -7,10 +7,9 @@ import { openForm } from '/app/domain/collecting/services/openForm'
 import { saveForm } from '/app/domain/collecting/services/saveForm'
 import { discardDraft } from '/app/domain/drafts/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
-import { useTask } from '/app/view/data'
 import { useLeaveGuard, usePanels } from '/app/view/Map/stage'
 import { delay } from '/libs/async/delay'
-import { t } from '/locales/translate'
+import { errorText, t } from '/locales/translate'
 import { confirm } from '/ui/Dialog/prompts'
 import { toast, toastError } from '/ui/Toast'
 
@@ -21,6 +20,8 @@ import type { Position } from './usePosition'
 
 /** A wet screen turns one tap into two, which must not save the next form as well. */
 const DOUBLE_TAP_MS = 400
+/** A save shorter than this never shows as busy, so no render holds up its commit. */
+const INSTANT_MS = 100
 
 export interface Saving {
   isBusy: boolean
@@ -37,17 +38,20 @@ export const useSaving = (
   scroll: FormScroll
 ): Saving => {
   const panels = usePanels()
-  const task = useTask()
+  const isSaving = useRef(false)
+  const [isBusy, setBusy] = useState(false)
+  const [error, setError] = useState<string | null>(null)
   const [wasTried, setTried] = useState(false)
 
   const mayLeave = async (): Promise<boolean> => {
+    if (isSaving.current) return false
     const answer = await askToLeave()
     if (answer === 'discard') {
       await discardDraft(layer, freeze().draftId).catch(toastError)
     }
     return answer !== 'stay'
   }
-  useLeaveGuard(state.isChanged && !task.running ? mayLeave : null)
+  useLeaveGuard(state.isChanged ? mayLeave : null)
 
   const hasPlace = async (): Promise<boolean> => {
     if (!position.positioning || position.capture) return true
@@ -79,6 +83,8 @@ export const useSaving = (
   }
 
   const openNext = async (): Promise<void> => {
+    setBusy(true)
+    Keyboard.dismiss()
     const [next] = await Promise.all([
       openForm(layer, { mode: 'following' }),
       delay(DOUBLE_TAP_MS)
@@ -88,19 +94,32 @@ export const useSaving = (
     scroll.showTop()
   }
 
-  const save: Saving['save'] = then =>
-    void task.run(async () => {
-      setTried(true)
-      if (!isComplete() || !(await hasPlace())) return
-      await saveForm(layer, freeze()).catch(error => {
-        thaw()
-        throw error
-      })
-      Keyboard.dismiss()
-      toast(t('collecting.form.saved'))
-      if (then === 'next') await openNext().catch(panels.close)
-      else panels.close()
-    })
+  const commit = async (then: 'close' | 'next'): Promise<void> => {
+    if (!isComplete() || !(await hasPlace())) return setTried(true)
+    await saveForm(layer, freeze())
+    toast(t('collecting.form.saved'))
+    // The word comes first: putting the map's controls back takes longer than the commit.
+    await delay(0)
+    if (then === 'next') await openNext().catch(panels.close)
+    else panels.close()
+  }
 
-  return { isBusy: task.running, error: task.error, wasTried, save }
+  const save: Saving['save'] = then => {
+    if (isSaving.current) return
+    isSaving.current = true
+    setError(null)
+    const slow = setTimeout(() => setBusy(true), INSTANT_MS)
+    void commit(then)
+      .catch(reason => {
+        thaw()
+        setError(errorText(reason))
+      })
+      .finally(() => {
+        clearTimeout(slow)
+        isSaving.current = false
+        setBusy(false)
+      })
+  }
+
+  return { isBusy, error, wasTried, save }
 }

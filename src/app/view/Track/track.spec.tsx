@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native'
 
-import { PATIENCE, press, renderApp, restartApp, see, type } from '/tests/app'
+import { fromApp, PATIENCE, press, renderApp, restartApp, see, type } from '/tests/app'
 import { device, sendFix } from '/tests/device'
-import { draftHolds, openFromMenu, openSurvey, reportFix, saveForm, storedIn, survey } from '/tests/fieldwork'
+import { draftHolds, layerNamed, openFromMenu, openSurvey, reportFix, saveForm, storedIn, survey } from '/tests/fieldwork'
 
 const realNow = Date.now
 let aheadMs = 0
@@ -59,7 +59,7 @@ it('records in the background, breaks at a gap and a pause, and survives a kill'
   expect(device.receivers.size).toBe(0)
 
   await openFromMenu('Observations')
-  await expect(draftHolds('Trees', '[]')).resolves.toBeUndefined()
+  expect(await fromApp('/app/domain/drafts/services').listDrafts(await layerNamed('Trees'))).toEqual([])
   await press(/^Avenue/)
   await press('Go To')
   await see('Looking for satellites…')
@@ -84,4 +84,13 @@ it('closes a walked outline that passes its own start', async () => {
   const [plot] = await storedIn('Trees')
   const [ring] = (plot!.geometry as any).coordinates
   expect(ring.slice(1).sort()).toEqual([[10, 50], [10, 50.001], [10.001, 50], [10.001, 50.001]])
+})
+
+it('stops the receiver when the project of a recording is deleted', async () => {
+  const { projectId } = await survey().newSurvey({ geometryFamily: 'line' })
+  await startRecording()
+  await walk(northFrom(50, 2))
+  await press('Projects')
+  await fromApp('/app/domain/projects/services').deleteProject(projectId)
+  await waitFor(() => expect(device.receivers.size).toBe(0), PATIENCE)
 })

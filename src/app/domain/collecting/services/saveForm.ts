@@ -32,6 +32,7 @@ export const saveForm = async (
   layer: FeatureLayer,
   state: FormState
 ): Promise<number> => {
+  if (!layer.editable) throw new UserError('collecting.form.locked')
   const { draftId, stored, entries, photos, parentKey } = state
   const { props, errors } = checkForm(layer.table, entries, stored?.props)
   const [error] = Object.values(errors)

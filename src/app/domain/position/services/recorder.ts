@@ -1,3 +1,5 @@
+import { onChange } from '/app/domain/changes/services/changeEvents'
+import { readFeatureLayer } from '/app/domain/layers/services'
 import type { Track } from '/app/domain/position/models/Track'
 import { watchReadings } from '/app/domain/position/services/freshFix'
 import { isFresh, type Reading } from '/app/domain/position/services/freshness'
@@ -114,3 +116,12 @@ export const endRecording = (): void => {
   pauseRecording()
   publish(null)
 }
+
+// With its layer or project deleted, a recording has no screen left to stop it from.
+onChange(({ topic, projectId }) => {
+  const layer = recording?.track.layer
+  if (layer?.projectId !== projectId) return
+  if (topic === 'layers' || topic === 'projects') {
+    readFeatureLayer(projectId, layer.id).catch(endRecording)
+  }
+})
