@@ -50,7 +50,7 @@ const sharePackage = async (page: Page, kind = 'Whole project') => {
   await tap(page, 'Share Package')
   const file = await download
   await expect(page.getByText('Package shared')).toBeVisible()
-  await expect(page.getByText(/only on this device/)).toBeHidden()
+  await expect(page.getByText(/(is|are) only on this device/)).toBeHidden()
   await tap(page, 'Back')
   return {
     name: file.suggestedFilename(),

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check'
 import FileDiff from 'lucide-react-native/icons/file-diff'
 import Package from 'lucide-react-native/icons/package'
 import type { ReactElement } from 'react'
@@ -6,7 +7,8 @@ import { formatValue } from '/app/domain/collecting/services/formatValue'
 import type { Milestone } from '/app/domain/exchange/services'
 import { sizeText } from '/app/domain/offline/services/sizeText'
 import { t } from '/locales/translate'
-import { List, ListItem } from '/ui/List'
+import { Icon } from '/ui/Icon'
+import { List, ListItem, type ListItemProps } from '/ui/List'
 import { Section } from '/ui/Section'
 import { Select } from '/ui/Select'
 import { Switch } from '/ui/Switch'
@@ -19,6 +21,11 @@ interface ContentOptionsProps {
   fileBytes: number
   onChange: (options: Partial<Options>) => void
 }
+
+const choice = (selected: boolean): Partial<ListItemProps> => ({
+  selected,
+  trailing: selected && <Icon glyph={Check} color="primary" />
+})
 
 export const ContentOptions = ({
   options,
@@ -33,7 +40,7 @@ export const ContentOptions = ({
           icon={Package}
           title={t('exchange.kinds.project')}
           subtitle={t('exchange.share.projectHint')}
-          selected={options.kind === 'project'}
+          {...choice(options.kind === 'project')}
           onPress={() => onChange({ kind: 'project' })}
         />
         <ListItem
@@ -44,7 +51,7 @@ export const ContentOptions = ({
               ? 'exchange.share.changesHint'
               : 'exchange.share.changesUnavailable'
           )}
-          selected={options.kind === 'changes'}
+          {...choice(options.kind === 'changes')}
           disabled={milestones.length === 0}
           onPress={() => onChange({ kind: 'changes' })}
         />

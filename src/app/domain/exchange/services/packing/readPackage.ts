@@ -153,6 +153,7 @@ export const readPackage = async (
     return received
   } catch (error) {
     await discardPackage({ folder })
-    throw error
+    if (!(error instanceof UserError && error.key === 'device.zipDamaged')) throw error
+    throw diskFault(error.values?.reason) ?? new UserError('exchange.errors.torn')
   }
 }
