@@ -3,6 +3,7 @@ import type { Box } from '/geo/types'
 import { messageText, t } from '/locales/translate'
 
 import { findLayers, type Input, readLayers } from './readLayers'
+import { describeTileArchive } from './tileArchiveInfo'
 
 export interface FileInfo {
   layers: {
@@ -10,12 +11,14 @@ export interface FileInfo {
     kind: Layer['kind']
     count: number | null
     extent: Box | null
+    /** For a tile archive. */
+    tiles?: { format: string; minZoom: number; maxZoom: number; vectorLayers: string[] }
   }[]
   warnings: string[]
 }
 
 /** For files that the vector readers do not take. Each gives null for a file that is not its own. */
-const describers: ((file: string) => Promise<FileInfo | null>)[] = []
+const describers: ((file: string) => Promise<FileInfo | null>)[] = [describeTileArchive]
 
 export const describeFile = async (input: Input): Promise<FileInfo> => {
   for (const describe of describers) {
@@ -36,11 +39,12 @@ export const describeFile = async (input: Input): Promise<FileInfo> => {
 
 /** One line for each layer, in columns that tabs divide. */
 export const infoLines = ({ layers }: FileInfo): string[] =>
-  layers.map(({ name, kind, count, extent }) =>
+  layers.map(({ name, kind, count, extent, tiles }) =>
     [
       name,
       kind,
       count,
-      extent?.map(edge => edge.toFixed(6)).join(' ') ?? t('files.cli.noExtent')
+      extent?.map(edge => edge.toFixed(6)).join(' ') ?? t('files.cli.noExtent'),
+      ...(tiles ? [t('offline.archiveInfo', tiles)] : [])
     ].join('\t')
   )

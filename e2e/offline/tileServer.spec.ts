@@ -30,8 +30,8 @@ const HALF_XYZ = '#e17be4'
 
 const offlineBadge = (page: Page) => page.getByText('Offline', { exact: true })
 
-const panEast = async (page: Page) => {
-  await page.locator('canvas').press('ArrowRight')
+const zoomIn = async (page: Page) => {
+  await page.locator('canvas').press('=')
   await drawn(page)
 }
 
@@ -60,8 +60,8 @@ test('a saved area outlasts a pause, a restart, a full cache, Clear Cache and it
   expect(megabytes).toBeCloseTo((tiles * HEAVY_TILE_BYTES) / 1e6, 1)
   expect(megabytes).toBeGreaterThan(3)
 
-  const isDownloaded = (path: string) => path.startsWith('/heavy/14/')
-  server.fault = ({ path }) => (isDownloaded(path) ? 'stall' : undefined)
+  // The first commit's dozen tiles lie above this level, and the second's do not.
+  server.fault = ({ path }) => (path.startsWith('/heavy/13/') ? 'stall' : undefined)
   await tap(page, 'Download')
   await expect(page.getByText(/Downloading · 12 of/)).toBeVisible()
   await review(page, 'downloading')
@@ -87,24 +87,22 @@ test('a saved area outlasts a pause, a restart, a full cache, Clear Cache and it
     'Layer name': 'Elsewhere'
   })
   server.requests = []
-  await page.setViewportSize({ width: 2000, height: 1600 })
   await expect
     .poll(
       async () => (
-        await panEast(page),
+        await zoomIn(page),
         server.requests.length * HEAVY_TILE_BYTES
       ),
       { intervals: [0] }
     )
     .toBeGreaterThan(10e6)
-  await page.setViewportSize({ width: 390, height: 844 })
   await openLayer(page, 'Elsewhere', 'Remove')
   await tap(page, 'Remove')
   await page
     .getByRole('region', { name: 'Layers' })
     .getByText('Heavy', { exact: true })
     .tap()
-  await tap(page, 'Zoom to')
+  await tap(page, 'Zoom To')
   await tap(page, 'Close')
 
   await openMenu(page, 'Settings')

@@ -16,7 +16,7 @@ export const COLORS = {
   north: '#ff8000',
   south: '#4000ff'
 }
-export const HEAVY_TILE_BYTES = 100_000
+export const HEAVY_TILE_BYTES = 200_000
 
 const pictures = new Map<string, Buffer>()
 
@@ -61,7 +61,7 @@ const documents = (origin: string): Record<string, object> => ({
   '/heavy.json': {
     name: 'Heavy',
     tiles: ['heavy/{z}/{x}/{y}.png'],
-    maxzoom: 14,
+    maxzoom: 13,
     bounds: [10, 50, 10.1, 50.07]
   },
   '/VectorTileServer': {

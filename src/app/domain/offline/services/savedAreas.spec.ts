@@ -14,7 +14,7 @@ import { archivePath, listAreas, readArea } from './areaFiles'
 import { downloadKey, downloadStates } from './downloadStates'
 import { meanTileBytes, partFor, tileCountOf } from './planArea'
 import { readinessOf } from './readiness'
-import { allowDownloads, deleteArea, pauseArea, resumeArea, saveArea } from './savedAreas'
+import { allowDownloads, deleteArea, pauseArea, resumeArea, resumeWithGaps, saveArea } from './savedAreas'
 
 const BOX: Box = [9, 49, 11, 51]
 const PATIENCE = { timeout: 30_000, interval: 20 }
@@ -91,6 +91,17 @@ it('stops at a refusal, naming the layer, and leaves nothing when deleted', asyn
 
   expect(await listAreas(layer.projectId)).toEqual([])
   expect(await files.size(`${projectFolder(layer.projectId)}/downloads`)).toBeFalsy()
+})
+
+it('goes on without failing tiles only when told to, and then is not called ready', async () => {
+  server.fault = ({ path }) => (path.startsWith('/heavy/1/') ? 403 : undefined)
+  const area = await save(1)
+  await waitFor(() => expect(stateOf(area)?.error?.canSkip).toBe(true), PATIENCE)
+  await resumeWithGaps(area)
+  await finished(area)
+
+  expect(await savedTiles(area)).toHaveLength(2)
+  expect(readinessOf(layer, await listAreas(layer.projectId), { box: BOX, zoom: 1 })).toBe('gaps')
 })
 
 it('estimates from real tiles, and refuses an area past the limit before any request', async () => {

@@ -31,6 +31,8 @@ const DISCOVERERS: Record<UrlType, Discover> = {
   vectortileserver: discoverVectorTileServer
 }
 
+const TYPE_BY_CONTENT = { raster: 'xyz', vector: 'vectortile' } as const
+
 /** What an address offers: one layer, or for a WMS any number. */
 export const discoverLayers = (
   type: UrlType,
@@ -60,7 +62,7 @@ const triedTiles = async (
 
 export const addUrlLayer = async (
   projectId: string,
-  type: UrlType,
+  chosenType: UrlType,
   request: UrlRequest,
   offer: Offer
 ): Promise<Layer> => {
@@ -68,6 +70,9 @@ export const addUrlLayer = async (
     namingSource(offer.name)
   )
   const { address, secret } = request
+  // An address does not show which kind of tiles its TileJSON describes.
+  const isTileService = chosenType === 'xyz' || chosenType === 'vectortile'
+  const type = isTileService ? TYPE_BY_CONTENT[tiles.content] : chosenType
   const id = uuid()
   if (secret) await storeSecret(id, secret)
   return addTileLayer(projectId, offer.name, {
