@@ -5,7 +5,7 @@ import type { FieldType } from '/geo/fields'
 /** What a cell stands for if read one way, or undefined if it cannot be read so. */
 type Reading = (text: string) => SourceValue
 
-const MISSING = /^(NA|N\/A|#N\/A|NaN|NULL|null)$/
+const MISSING = /^(NA|N\/A|NaN|NULL|#N\/A|#(DIV\/0|VALUE|REF|NUM)!)$/i
 const ZONED_TIME = /\d:\d\d(\.\d+)? ?(Z|[+-]\d\d(:?\d\d)?)$/
 const LOCAL_DAY = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4})$/
 const SPACES = " \u00a0\u202f'"
@@ -55,12 +55,12 @@ const readIsoDay: Reading = text => {
 /** In order of preference. A time with no zone is no instant, so it stays text. */
 const readingsFor = (mark: string): [FieldType, Reading][] => {
   const otherMark = mark === '.' ? ',' : '.'
+  const grouped = new RegExp(`^-?[1-9]\\d{0,2}([${SPACES}${otherMark}]\\d{3})+$`)
   return [
-    [
-      'boolean',
+    ['boolean',
       text => (/^(true|false)$/i.test(text) ? text.length === 4 : undefined)
     ],
-    ['integer', readInteger],
+    ['integer', text => readInteger(grouped.test(text) ? text.replace(/[^-\d]/g, '') : text)],
     ['number', numberReading(mark, SPACES + otherMark)],
     ['number', numberReading(otherMark, '')],
     ['date', readIsoDay],
@@ -76,6 +76,9 @@ const readingsFor = (mark: string): [FieldType, Reading][] => {
 /** An export puts an apostrophe before text that a spreadsheet would run as a formula. */
 const asText: Reading = text =>
   /^'+\s*[=+\-@\t\r]/.test(text) ? text.slice(1) : text
+
+/** Word processors and some locales write a minus sign that is not the hyphen. */
+const tidy = (cell: string): string => cell.trim().replace(/^\u2212/, '-')
 
 export interface ColumnReading {
   type: FieldType
@@ -94,7 +97,7 @@ export class ColumnProfile {
 
   note(cell: string): void {
     if (this.readings.length === 0) return
-    const text = cell.trim()
+    const text = tidy(cell)
     if (text === '' || MISSING.test(text)) return
     this.hasValues = true
     if (this.readings.some(([, read]) => read(text) === undefined)) {
@@ -137,7 +140,7 @@ export class ColumnProfile {
       }
     }
     const read = this.ambiguousDate && !dayFirst ? MONTH_FIRST : first
-    return { type, read: cell => read(cell.trim()) }
+    return { type, read: cell => read(tidy(cell)) }
   }
 
   private allows(reading: Reading): boolean {

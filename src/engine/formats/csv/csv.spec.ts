@@ -44,6 +44,7 @@ it.each<[string, string | Uint8Array]>([
   ],
   ['Windows-1252', bytes('name,y,x\nZürich,47.37,8.54\n')],
   ['old Macintosh line ends', 'name,lat,lon\rZürich,47.37,8.54\r'],
+  ['spaces after the commas', 'lat, lon, name\n47.37, 8.54, Zürich'],
   ['a sep line', 'sep=|\nname|lat|lon\nZürich|47.37|8.54'],
   [
     'title and blank rows',
@@ -94,6 +95,7 @@ it.each([
 })
 
 it.each([
+  [['1 200', '−3', 'n/a'], ['integer', 1200, -3, null]],
   [
     ['7', '007'],
     ['string', '7', '007']

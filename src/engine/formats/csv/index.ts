@@ -73,11 +73,13 @@ const readTable = (
     })
   }
 
+  // The header shows whether a space after each separator is only the writer's habit.
+  const isSpaced = header.length > 1 && header.slice(1).every(name => name.startsWith(' '))
   let unplaced = 0
   const addRow = (cells: string[]): void => {
     const shape = readShape(cells, layout.geometry)
     if (!shape && layout.geometry.kind !== 'none') unplaced++
-    const values = columns.map(({ read }, index) => read(cells[index] ?? ''))
+    const values = columns.map(({ read }, index) => read((isSpaced ? cells[index]?.trimStart() : cells[index]) ?? ''))
     sink.add(shape?.geometry ?? null, values, shape?.thirdIsM)
   }
   pass(addRow, PROFILING, 1 - PROFILING)

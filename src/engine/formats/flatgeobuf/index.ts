@@ -49,7 +49,7 @@ const checked = <Result>(file: InputFile, read: () => Result): Result => {
   try {
     return read()
   } catch (error) {
-    throw error instanceof RangeError || error instanceof TypeError
+    throw /^(Range|Type)Error$/.test((error as Error).name)
       ? damagedPart(file)
       : error
   }
