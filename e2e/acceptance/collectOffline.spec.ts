@@ -1,7 +1,7 @@
 import {
   expectUpright,
   field,
-  IN_THE_FIELD,
+  OFF_THE_GRID,
   landscapePhoto,
   newLayer,
   openObservation,
@@ -12,7 +12,8 @@ import {
 import { button, createProject, expect, openProject, pickFiles, review, tap, test } from '../support'
 
 test('a point collected offline with two photos is there after a restart', async ({ newDevice }) => {
-  const device = await newDevice(IN_THE_FIELD)
+  const device = await newDevice(OFF_THE_GRID)
+  await device.goOffline()
   let { page } = device
   await startGps(device, [10, 50])
   await createProject(page)

@@ -6,7 +6,7 @@ import {
   crash,
   expectUpright,
   field,
-  IN_THE_FIELD,
+  OFF_THE_GRID,
   landscapePhoto,
   newLayer,
   openObservation,
@@ -16,7 +16,8 @@ import {
 } from './support'
 
 test('a survey made on the device loses nothing when the browser is killed at each step', async ({ newDevice }) => {
-  const device = await newDevice({ ...IN_THE_FIELD, timezoneId: 'Europe/Stockholm' })
+  const device = await newDevice(OFF_THE_GRID)
+  await device.goOffline()
   let { page } = device
   await createProject(page)
 
@@ -118,7 +119,7 @@ test('a survey made on the device loses nothing when the browser is killed at ea
     await save(page)
   })
 
-  page = await crash(device, { timezoneId: 'Pacific/Auckland' })
+  page = await crash(device)
   await openObservation(page, '1 · Oak')
   await expect(page.getByText('2026-03-01 · Fair')).toBeVisible()
   await review(page, 'feature-visits')

@@ -7,6 +7,7 @@ export * from './gps'
 export * from './photos'
 
 export const IN_THE_FIELD = { permissions: ['geolocation', 'camera'] }
+export const OFF_THE_GRID = { ...IN_THE_FIELD, serviceWorkers: 'allow' as const }
 
 export const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true }).last()
@@ -36,9 +37,9 @@ export const openObservation = async (page: Page, title: string | RegExp) => {
 }
 
 /** Kills the browser with no warning, and opens the project again. */
-export const crash = async (device: Device, options?: Parameters<Device['start']>[0]) => {
+export const crash = async (device: Device) => {
   await device.kill()
-  const page = await device.start(options)
+  const page = await device.start()
   await openProject(page)
   return page
 }
