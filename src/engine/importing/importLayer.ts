@@ -1,3 +1,4 @@
+import { ReadAgain } from '/engine/formats/ReadAgain'
 import type { SourceLayer } from '/engine/formats/types'
 import type { EngineHost } from '/engine/host/types'
 import { BatchStore } from '/engine/importing/BatchStore'
@@ -29,7 +30,7 @@ export type WrittenLayer = Omit<ImportedLayer, 'database' | 'format'> & {
 }
 
 /** Reads a layer once, gives its picture, and then writes it as a GeoPackage that is not yet staged. */
-export const importLayer = async (
+const importOnce = async (
   { layer, fileName, chosenCrs }: LayerTask,
   host: Omit<EngineHost, 'emit'>,
   onPicture: ((picture: StagedOverview) => void) | null
@@ -75,3 +76,9 @@ export const importLayer = async (
   )
   return { ...complete, ...(overview && { overview }), stage: stageAsDatabase }
 }
+
+export const importLayer: typeof importOnce = (...args) =>
+  importOnce(...args).catch((error: unknown) => {
+    if (error instanceof ReadAgain) return importOnce(...args)
+    throw error
+  })

@@ -79,7 +79,15 @@ export const shapefile: VectorFormat = {
     const table = readDbfHeader(dbf)
     const encoding = encodingOfCpg(options.encoding ?? smallText(part('cpg')))
     const prj = smallText(part('prj'))
-    const source = { shp, shx, dbf, table, shapeCount, encoding }
+    const source = {
+      shp,
+      shx,
+      dbf,
+      table,
+      shapeCount,
+      encoding,
+      hasDeletedRows: false
+    }
     return {
       layers: [
         {

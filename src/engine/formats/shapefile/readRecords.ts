@@ -1,4 +1,5 @@
 import { MAX_FEATURE_MB } from '/engine/formats/limits'
+import { ReadAgain } from '/engine/formats/ReadAgain'
 import type { DbfHeader } from '/engine/formats/shapefile/dbfHeader'
 import { DbfReader } from '/engine/formats/shapefile/DbfReader'
 import { damagedPart, FileWindow } from '/engine/formats/shapefile/FileWindow'
@@ -20,6 +21,8 @@ export interface Shapefile {
   table: DbfHeader
   shapeCount: number
   encoding: string | null
+  /** Deleted rows are rare, so the picture does not wait for the table until one is met. */
+  hasDeletedRows: boolean
 }
 
 const rowCountOf = ({ table }: Shapefile): number =>
@@ -28,7 +31,7 @@ const rowCountOf = ({ table }: Shapefile): number =>
 /** Calls `read` for each record that is not deleted, and ends its feature. */
 const forEachRecord = (
   source: Shapefile,
-  rows: FileWindow,
+  rows: FileWindow | null,
   sink: FeatureSink,
   read: (record: number, rowAt: number) => void
 ): void => {
@@ -38,10 +41,14 @@ const forEachRecord = (
   for (let record = 0; record < count; record++) {
     if (record % 4096 === 0) sink.progress(record / count)
     const rowAt =
-      record < rowCount
+      rows && record < rowCount
         ? rows.load(firstRecord + record * recordBytes, recordBytes)
         : NO_ROW
-    if (rowAt !== NO_ROW && rows.bytes[rowAt] === DELETED) continue
+    if (rowAt !== NO_ROW && rows!.bytes[rowAt] === DELETED) {
+      if (source.hasDeletedRows) continue
+      source.hasDeletedRows = true
+      throw new ReadAgain()
+    }
     read(record, rowAt)
     sink.endFeature()
   }
@@ -94,5 +101,10 @@ export const readShapes = (source: Shapefile, sink: FeatureSink): void => {
     if (!writer.write(shapes.view, at, at + length)) throw damagedPart(shp)
   }
 
-  forEachRecord(source, new FileWindow(dbf), sink, readShape)
+  forEachRecord(
+    source,
+    source.hasDeletedRows ? new FileWindow(dbf) : null,
+    sink,
+    readShape
+  )
 }
