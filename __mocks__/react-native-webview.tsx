@@ -10,6 +10,7 @@ interface WebViewProps {
   ref: Ref<{ postMessage: (data: string) => void }>
   source: { uri: string }
   onMessage: (event: { nativeEvent: { data: string } }) => void
+  onError: () => void
   onRenderProcessGone: () => void
 }
 
@@ -41,7 +42,9 @@ export const WebView = (props: WebViewProps): null => {
 
   useEffect(() => {
     const loading = (page.current = load(props))
-    return () => void loading.then(loaded => loaded.close())
+    loading.catch(props.onError)
+    return () =>
+      void loading.then(loaded => loaded.close()).catch(() => undefined)
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A new page is a new mount.
   }, [])
 

@@ -18,7 +18,7 @@ const CHECKPOINT_PAGES = 1000
 const CHECKPOINT_RETRY_MS = 50
 
 export interface Connection extends Database {
-  whileFrozen: <Result>(use: () => Promise<Result>) => Promise<Result>
+  whileFrozen: <Result>(read: () => Promise<Result>) => Promise<Result>
 }
 
 export const prepareConnection = async (
@@ -73,12 +73,12 @@ export const prepareConnection = async (
       params: SqlValue[] = [],
       { signal }: { signal?: AbortSignal } = {}
     ) => driver.scan(sql, params, signal) as Promise<Row[]>,
-    whileFrozen: use =>
+    whileFrozen: read =>
       inFreezeTurn(async () => {
         await query('PRAGMA wal_autocheckpoint = 0')
         try {
           await checkpointFully()
-          return await use()
+          return await read()
         } finally {
           await query(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGES}`)
         }

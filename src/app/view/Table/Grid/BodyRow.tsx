@@ -1,13 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin'
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
+// The plain Text: the design system's follows the theme by itself, which is slow by the hundred.
+import { Text, View } from 'react-native'
 
 import type { TableRow } from '/app/domain/table/models/TableView'
 import type { FieldValue } from '/geo/fields'
 import { Pinned } from '/libs/gridScroller'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
-import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
 import { absenceText, cellText } from '../valueText'
@@ -45,10 +45,8 @@ const Cell = memo(
           style={[styles.cell, isNumeric(field) && styles.numeric]}
         >
           <Text
-            variant="small"
-            color={isAbsent ? 'textSecondary' : 'text'}
             numberOfLines={1}
-            style={[styles.text, isAbsent && styles.absent]}
+            style={[styles.value, isAbsent && styles.absent]}
           >
             {text}
           </Text>
@@ -90,9 +88,7 @@ export const BodyRow = memo(
           style={styles.cell}
         >
           {PIN}
-          <Text variant="small" color="primary" style={styles.text}>
-            {id}
-          </Text>
+          <Text style={[styles.value, styles.link]}>{id}</Text>
         </Touchable>
       </Pinned>
       <View style={{ width: skippedWidth }} />

@@ -18,6 +18,8 @@ import { HeadRow } from './HeadRow'
 import { useGridLayout } from './useGridLayout'
 
 const ROWS_ABOVE_MARK = 2
+/** The title, the tools, the heading and the pager take at least this much of the window. */
+const ROWS_OF_CHROME = 4
 
 interface GridProps extends RowHandlers {
   fields: FieldDefinition[]
@@ -53,7 +55,8 @@ export const Grid = ({
   useLayoutEffect(() => scrollToPlace(), [placeKey])
 
   // Another page shows its first screenful at once. The rows below follow before a swipe can.
-  const screenful = Math.ceil(useWindowDimensions().height / layout.rowHeight)
+  const screenful =
+    Math.ceil(useWindowDimensions().height / layout.rowHeight) - ROWS_OF_CHROME
   const later = useDeferredValue(rows)
   const drawn = rows.some(({ id }) => id === markedId)
     ? rows

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 
-import { type Colors, space } from '/app/theme'
+import { type Colors, fonts, space } from '/app/theme'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
@@ -27,8 +27,20 @@ export const makeStyles = (colors: Colors) =>
       paddingHorizontal: 12
     },
     numeric: { justifyContent: 'flex-end' },
-    text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-    absent: { fontStyle: 'italic', paddingRight: 2 },
+    text: { flexShrink: 1 },
+    value: {
+      flexShrink: 1,
+      fontFamily: fonts.regular,
+      fontSize: 14,
+      fontVariant: ['tabular-nums'],
+      color: colors.text
+    },
+    link: { color: colors.primary },
+    absent: {
+      fontStyle: 'italic',
+      paddingRight: 2,
+      color: colors.textSecondary
+    },
     stale: { opacity: 0.45 }
   })
 

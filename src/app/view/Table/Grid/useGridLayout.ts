@@ -5,7 +5,7 @@ import type { TableRow } from '/app/domain/table/models/TableView'
 import { TOUCH_TARGET, useStyles } from '/app/theme'
 import type { FieldDefinition } from '/geo/fields'
 
-import { columnsWithin, idWidth, widenToFit } from './columns'
+import { columnsWithin, ID_WIDTH, widenToFit, type Widths } from './columns'
 import type { GridLayout } from './layout'
 import { makeStyles } from './styles'
 
@@ -23,24 +23,17 @@ export const useGridLayout = (
   const styles = useStyles(makeStyles)
   const { width: windowWidth, fontScale } = useWindowDimensions()
   const [left, setLeft] = useState(0)
-  const [fitted, setFitted] = useState(() => ({
-    fields,
-    rows,
-    widths: widenToFit({}, fields, rows, fontScale)
-  }))
-  if (fitted.fields !== fields || fitted.rows !== rows) {
-    const widths = widenToFit(fitted.widths, fields, rows, fontScale)
-    setFitted({ fields, rows, widths })
-  }
+  const [known, setKnown] = useState<Widths>({})
+  const widths = useMemo(
+    () => widenToFit(known, fields, rows, fontScale),
+    [known, fields, rows, fontScale]
+  )
+  if (widths !== known) setKnown(widths)
 
-  const pinnedWidth = idWidth(rows, fontScale)
+  const pinnedWidth = widths[ID_WIDTH] ?? 0
   const columns = useMemo(
-    () =>
-      fitted.fields.map(field => ({
-        field,
-        width: fitted.widths[field.id] ?? 0
-      })),
-    [fitted]
+    () => fields.map(field => ({ field, width: widths[field.id] ?? 0 })),
+    [fields, widths]
   )
   const layout = useMemo(
     () => ({
