@@ -86,12 +86,15 @@ const measure = (
         step * (shapes.kindOf(shape) === POLYGON ? across * across : across / 8)
   }
   let load = 0
-  let count = 0
+  let once = 0
+  let twice = 0
   for (let tile = 0; tile < tiles.length; tile++) {
     load = Math.max(load, tiles.weight[tile]!)
-    // A tile that the sample met once stands for others that it missed.
-    count += tiles.count[tile] === 1 ? step : 1
+    if (tiles.count[tile] === 1) once++
+    if (tiles.count[tile] === 2) twice++
   }
+  // Chao's estimate of the tiles that the sample missed, from those that it met once and twice.
+  const count = tiles.length + Math.min(once ** 2 / (2 * twice + 2), once * (step - 1))
   return { load, isTooLarge: count > MAX_TILES || spanned > MAX_SPANNED_TILES }
 }
 

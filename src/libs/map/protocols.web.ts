@@ -2,7 +2,7 @@
 import { addProtocol, type SourceSpecification } from 'maplibre-gl'
 import { PMTiles } from 'pmtiles'
 
-import { files } from '/libs/files'
+import { readBlob } from '/libs/files/webFiles'
 
 import { BASEMAP_PATH } from './basemap'
 
@@ -20,30 +20,24 @@ const readAsset = async (name: string): Promise<Response> => {
   return url ? fetch(url) : new Response()
 }
 
-let basemap: Promise<ArrayBuffer> | undefined
+let basemap: Promise<Blob> | undefined
 
-const readRange = async (
-  path: string,
-  offset: number,
-  length: number
-): Promise<ArrayBuffer> => {
-  if (path !== BASEMAP_PATH) {
-    return (await files.read(path, { offset, length })).slice().buffer
-  }
-  basemap ??= readAsset('basemap.pmtiles').then(file => file.arrayBuffer())
-  return (await basemap).slice(offset, offset + length)
-}
+const archiveBlob = (path: string): Promise<Blob> =>
+  path === BASEMAP_PATH
+    ? (basemap ??= readAsset('basemap.pmtiles').then(file => file.blob()))
+    : readBlob(path)
 
 const archives = new Map<string, PMTiles>()
 
 /** The address of an archive's tiles, for as long as it is mounted. */
 export const openArchive = (mountId: string, path: string): string => {
+  const blob = archiveBlob(path)
   archives.set(
     mountId,
     new PMTiles({
       getKey: () => path,
       getBytes: async (offset, length) => ({
-        data: await readRange(path, offset, length)
+        data: await (await blob).slice(offset, offset + length).arrayBuffer()
       })
     })
   )

@@ -100,6 +100,11 @@ export class OverviewKeeper {
     if (this.cutting && !fulfils(this.cutting, plan)) this.stop()
   }
 
+  forgetFailure(): void {
+    this.failure = null
+    if (this.overviews.length === 0) this.opening = null
+  }
+
   stop(): void {
     this.cutting?.abort.abort()
     this.cutting = null
