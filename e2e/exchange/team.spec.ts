@@ -246,6 +246,7 @@ test('a project goes out to two collectors, and their work is merged back', asyn
       'CSV',
       '/vsistdout/',
       file,
+      'features',
       '-spat',
       '10.0009',
       '49',

@@ -84,7 +84,7 @@ const checkRows = async (
 }
 
 /** Throws with `reason` if the query finds a row. */
-export const expectNone = async (
+const expectNone = async (
   db: Queryable,
   reason: string,
   sql: string

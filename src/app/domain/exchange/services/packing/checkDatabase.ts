@@ -1,7 +1,6 @@
 import { isLayerSlot } from '/app/domain/changes/models/slots'
 import {
   checkLog,
-  expectNone,
   MAX_COUNTER
 } from '/app/domain/exchange/services/log/checkLog'
 import {
@@ -15,6 +14,7 @@ import {
 } from '/app/domain/layers/services/layerTables'
 import { migrated } from '/app/domain/storage/services/migrate'
 import { queryRow, statementsOf } from '/app/domain/storage/services/sql'
+import { UserError } from '/errors/UserError'
 import { transformFor } from '/geo/crs/transform'
 import { FEATURE_TABLE, RTREE_TABLE } from '/geo/gpkg/layout'
 import {
@@ -90,12 +90,10 @@ const keepOnly = async (
   return schema.filter(isKnown)
 }
 
-const checkIntegrity = (db: Queryable): Promise<void> =>
-  expectNone(
-    db,
-    'integrity',
-    `SELECT 1 FROM pragma_integrity_check WHERE integrity_check <> 'ok'`
-  )
+export const checkIntegrity = async (db: Queryable): Promise<void> => {
+  const [first] = await db.query('PRAGMA integrity_check(1)')
+  if (first?.integrity_check !== 'ok') throw new UserError('storage.damaged')
+}
 
 const checkFields = async (db: Queryable): Promise<void> => {
   const { fields } = await readLayerState(db)
@@ -131,6 +129,7 @@ const resetState = async (db: Queryable): Promise<void> => {
     ...statementsOf([
       `UPDATE ${STATE_TABLE} SET sent_revision = ${counted.revision}`,
       `UPDATE ${EDITS_TABLE} SET is_local = 0 WHERE is_local`,
+      `DELETE FROM gpkg_contents WHERE table_name <> '${FEATURE_TABLE}'`,
       `DELETE FROM ${UNDO_TABLE}`,
       `DELETE FROM ${DRAFTS_TABLE}`
     ])

@@ -23,6 +23,7 @@ import { databases } from '/libs/database'
 import type { Queryable } from '/libs/database/types'
 import { files } from '/libs/files'
 
+import { checkIntegrity } from './checkDatabase'
 import { toStandardLayer } from './standardLayer'
 
 export interface PackedData {
@@ -64,6 +65,8 @@ export const packWholeLayer = (
     const staged = `${scratch}/layer.gpkg`
     await databases.copy(await layerPath(layer), staged)
     const db = await databases.open(staged)
+    // Damage deep in a file shows nowhere else, and would have the whole package refused when it is needed.
+    await checkIntegrity(db)
     await db.transaction(tx => toStandardLayer(tx, layer.name))
 
     const file = await exportDatabase(staged, folder, `layers/${fileName}.gpkg`)

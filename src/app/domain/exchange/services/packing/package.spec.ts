@@ -237,7 +237,7 @@ it('holds no secrets, and brings large files only by choice', async () => {
   )
 })
 
-it('backs up the rest, and says so, when a layer is damaged and a photo is lost', async () => {
+it('backs up the rest, and says so, when layers are damaged and a photo is lost', async () => {
   const damaged = await newSurvey()
   const whole = await addTrees(damaged.projectId, { name: 'Whole' })
   const photo = await takePhoto(whole.projectId, 'lost')
@@ -247,11 +247,23 @@ it('backs up the rest, and says so, when a layer is damaged and a photo is lost'
   await (await layerDatabase(damaged)).close()
   writeFileSync(nativePath(file.path), 'x'.repeat(5000))
 
+  const rotten = await addTrees(damaged.projectId, { name: 'Rotten' })
+  await add(rotten, { props: { [SPECIES]: 'x'.repeat(40_000) } })
+  const rottenPath = nativePath((await layerJobFile(rotten)).path)
+  await (await layerDatabase(rotten)).close()
+  const bytes = readFileSync(rottenPath)
+  writeFileSync(
+    rottenPath,
+    bytes.fill(0xff, bytes.length - 30_000, bytes.length - 20_000)
+  )
+  expect((await fresh(rotten)).table.featureCount).toBe(1)
+
   const written = await writePackage(whole.projectId, {
     kind: 'project',
     withFiles: false
   })
   expect(written.warnings.map(({ key }) => key)).toEqual([
+    'exchange.warnings.damagedLayer',
     'exchange.warnings.damagedLayer',
     'exchange.warnings.missingPhotos'
   ])

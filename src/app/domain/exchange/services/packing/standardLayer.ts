@@ -5,7 +5,12 @@ import {
 import { statementsOf } from '/app/domain/storage/services/sql'
 import { freeName } from '/geo/gpkg/freeName'
 import { FEATURE_TABLE, GEOMETRY_COLUMN, ID_COLUMN } from '/geo/gpkg/layout'
-import { DELETED_TABLE, DRAFTS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
+import {
+  DELETED_TABLE,
+  DRAFTS_TABLE,
+  RECORDS_TABLE,
+  UNDO_TABLE
+} from '/geo/gpkg/logLayout'
 import { quoteName } from '/geo/gpkg/quoteName'
 import { rtreeTriggers } from '/geo/gpkg/rtreeTriggers'
 import type { Queryable } from '/libs/database/types'
@@ -61,10 +66,13 @@ export const toStandardLayer = async (
   await tx.batch([
     {
       // Without a stored extent, GDAL takes it from the index.
-      sql: 'UPDATE gpkg_contents SET identifier = ?, last_change = ?, min_x = NULL, min_y = NULL, max_x = NULL, max_y = NULL',
+      sql: `UPDATE gpkg_contents SET identifier = ?, last_change = ?,
+        min_x = NULL, min_y = NULL, max_x = NULL, max_y = NULL WHERE table_name = '${FEATURE_TABLE}'`,
       params: [layerName, new Date().toISOString()]
     },
     ...statementsOf([
+      // Once one plain table is listed, GDAL and QGIS stop offering all the others as layers.
+      `INSERT OR IGNORE INTO gpkg_contents (table_name, data_type) VALUES ('${RECORDS_TABLE}', 'attributes')`,
       `DELETE FROM ${DRAFTS_TABLE}`,
       `DELETE FROM ${UNDO_TABLE}`,
       ...rtreeTriggers(FEATURE_TABLE, GEOMETRY_COLUMN, ID_COLUMN)

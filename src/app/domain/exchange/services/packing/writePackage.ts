@@ -86,6 +86,11 @@ const packData = (
     : packWholeLayer({ projectId, id, name }, target)
 }
 
+const unlessDamaged = (error: unknown): null => {
+  if (error instanceof UserError && error.key === 'storage.damaged') return null
+  throw error
+}
+
 /** Gives nothing for a damaged layer, which must not keep the others from being backed up. */
 const packLayer = async (
   packing: Packing,
@@ -100,7 +105,9 @@ const packLayer = async (
   if (!own.fileId) return [{ record, data: null }]
 
   const { table } = await readLayer(packing.projectId, own.id)
-  if (!table) {
+  const packed =
+    table && (await packData(packing, own, options).catch(unlessDamaged))
+  if (!packed) {
     warn('exchange.warnings.damagedLayer')
     return []
   }
@@ -108,12 +115,7 @@ const packLayer = async (
     text: currentText(own.filter, table.fields),
     sql: ''
   }
-  return [
-    {
-      record: { ...record, filter },
-      ...(await packData(packing, own, options))
-    }
-  ]
+  return [{ record: { ...record, filter }, ...packed }]
 }
 
 const fillFolder = async (
