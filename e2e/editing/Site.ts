@@ -50,6 +50,8 @@ export const named = (name: string, type: string, coordinates: unknown) => ({
 
 /** Works the editor with one finger, in the site's coordinates. */
 export class Site {
+  /** The file of the last export. */
+  exported = Buffer.alloc(0)
   private scale = 0
   private origin = [0, 0]
 
@@ -238,9 +240,8 @@ export class Site {
     await this.page.getByRole('radio', { name: /^GeoJSON/ }).tap()
     const download = this.page.waitForEvent('download')
     await tap(this.page, 'Export')
-    const { features } = JSON.parse(
-      readFileSync(await (await download).path(), 'utf8')
-    )
+    this.exported = readFileSync(await (await download).path())
+    const { features } = JSON.parse(this.exported.toString())
     await tap(this.page, 'Back')
     await tap(this.page, 'Close')
     return features

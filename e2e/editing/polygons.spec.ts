@@ -3,6 +3,7 @@ import {
   expect,
   openLayer,
   openProject,
+  pickFiles,
   review,
   tap,
   test
@@ -82,8 +83,8 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
     await site.save()
   })
 
-  const [dragged, kept, filled, reshaped, three, cutOff] =
-    await site.stored('plots')
+  const plots = await site.stored('plots')
+  const [dragged, kept, filled, reshaped, three, cutOff] = plots
   const [a, b] = square(0, 72, 28)
   expect(dragged.coordinates).toEqual([
     [a, [near([14, 64])[0], at([14, 64])[1]], b, at([72, 100]), a]
@@ -121,6 +122,13 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
     [square(52, 0, 16)],
     [[near([78, 8]), near([94, 8]), near([86, 22]), near([78, 8])]]
   ])
+
+  await test.step('both pieces come back from the export', async () => {
+    await tap(page, 'Add Data')
+    await pickFiles(page, 'Choose files', { name: 'again.geojson', mimeType: 'application/geo+json', buffer: site.exported })
+    await expect(page.getByText('Added again')).toBeVisible()
+    expect(await site.stored('again')).toEqual(plots)
+  })
 })
 
 test('a half-drawn shape outlives a kill, and shared boundaries are kept and undone after a restart', async ({

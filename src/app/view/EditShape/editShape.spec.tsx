@@ -121,7 +121,7 @@ it('refuses a polygon that crosses itself, keeps it over a kill, and saves it cl
   expect(screen.queryByText(/unfinished shape/)).toBeNull()
 }, 120_000)
 
-it('drags a shared vertex onto a stored one, and undoes that after a restart', async () => {
+it('drags a shared vertex onto a stored one, and keeps undo and redo over a restart', async () => {
   const [left, right, far] = [
     square(9.999, 50, 0.001),
     square(10, 50, 0.001),
@@ -154,17 +154,23 @@ it('drags a shared vertex onto a stored one, and undoes that after a restart', a
     polygon(far)
   ])
 
+  const edited = await stored()
+
+  await press('Undo')
+  await see('Undone: Change a shape')
   await restartApp()
+  expect(await stored()).toEqual(first)
+
   await openMap()
   await press('Layers')
   await press(/^Trees/)
   await press('History')
-  await press('Undo')
-  await see('Undone: Change a shape')
-  expect(await stored()).toEqual(first)
+  await press('Redo')
+  await see('Redone: Change a shape')
+  expect(await stored()).toEqual(edited)
 }, 120_000)
 
-it('moves a point to the GPS position with its height', async () => {
+it('moves a point to the GPS position with its height, and draws another with a tap', async () => {
   const stored = await createLayer(
     { hasZ: true },
     { type: 'Point', coordinates: [10, 50, 100] }
@@ -181,6 +187,17 @@ it('moves a point to the GPS position with its height', async () => {
   expect(await stored()).toEqual([
     { type: 'Point', coordinates: near([10.0004, 50.0002, 120]) }
   ])
+
+  await press('Close')
+  await press('Draw')
+  await press(/^Trees/)
+  await see('Tap the map, or aim the crosshair')
+  await tapMap([10.001, 50.001], [9.999, 50.001])
+  await see('50.001000, 9.999000')
+  await press('Save')
+  await screen.findByLabelText('Species', {}, PATIENCE)
+  await press('Save')
+  await waitFor(async () => expect((await stored())[1]).toEqual({ type: 'Point', coordinates: [9.999, 50.001, 0] }), PATIENCE)
 }, 120_000)
 
 it('reports a damaged draft and still opens the project', async () => {

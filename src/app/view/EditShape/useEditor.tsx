@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
-import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
+import type { EditSession, Sketch, Timeline } from '/app/domain/editing/models/Sketch'
 import {
   deleteSelectedVertex,
   placingTarget
@@ -69,6 +69,14 @@ const titleOf = (
   if (sketch.isCopy || sketch.isMoving)
     return t(sketch.isCopy ? 'editing.doing.duplicate' : 'editing.doing.move')
   return `${t(isStored ? 'editing.editShape' : `editing.new.${kindOf(sketch)}`)} · ${name}`
+}
+
+/** How to begin, until the first change gives something to measure. */
+const hintOf = (timeline: Timeline): 'move' | 'edit' | null => {
+  const { isMoving, trace, geometry } = currentSketch(timeline)
+  if (isMoving) return 'move'
+  if (trace || canUndoStep(timeline)) return null
+  return geometry?.type === 'Point' ? 'move' : 'edit'
 }
 
 const placeLabelOf = (sketch: Sketch): string | null => {
@@ -147,12 +155,11 @@ export const useEditor = (
   })
 
   const { geometry, trace } = sketch
+  const measures = useMemo(() => describeSketch({ geometry, trace }, crs, units), [geometry, trace, crs, units])
+  const hint = hintOf(timeline)
   return {
     title: titleOf(sketch, layer, isStored),
-    readout: useMemo(
-      () => describeSketch({ geometry, trace }, crs, units),
-      [geometry, trace, crs, units]
-    ),
+    readout: hint ? t(`editing.hints.${hint}`) : measures,
     error: failure ? errorText(failure) : null,
     placing,
     placeLabel: placeLabelOf(sketch),
