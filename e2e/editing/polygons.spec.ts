@@ -125,7 +125,11 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
 
   await test.step('both pieces come back from the export', async () => {
     await tap(page, 'Add Data')
-    await pickFiles(page, 'Choose files', { name: 'again.geojson', mimeType: 'application/geo+json', buffer: site.exported })
+    await pickFiles(page, 'Choose files', {
+      name: 'again.geojson',
+      mimeType: 'application/geo+json',
+      buffer: site.exported
+    })
     await expect(page.getByText('Added again')).toBeVisible()
     expect(await site.stored('again')).toEqual(plots)
   })

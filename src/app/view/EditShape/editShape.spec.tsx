@@ -197,7 +197,14 @@ it('moves a point to the GPS position with its height, and draws another with a 
   await press('Save')
   await screen.findByLabelText('Species', {}, PATIENCE)
   await press('Save')
-  await waitFor(async () => expect((await stored())[1]).toEqual({ type: 'Point', coordinates: [9.999, 50.001, 0] }), PATIENCE)
+  await waitFor(
+    async () =>
+      expect((await stored())[1]).toEqual({
+        type: 'Point',
+        coordinates: [9.999, 50.001, 0]
+      }),
+    PATIENCE
+  )
 }, 120_000)
 
 it('reports a damaged draft and still opens the project', async () => {

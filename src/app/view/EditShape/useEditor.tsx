@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
-import type { EditSession, Sketch, Timeline } from '/app/domain/editing/models/Sketch'
+import type {
+  EditSession,
+  Sketch,
+  Timeline
+} from '/app/domain/editing/models/Sketch'
 import {
   deleteSelectedVertex,
   placingTarget
@@ -155,7 +159,10 @@ export const useEditor = (
   })
 
   const { geometry, trace } = sketch
-  const measures = useMemo(() => describeSketch({ geometry, trace }, crs, units), [geometry, trace, crs, units])
+  const measures = useMemo(
+    () => describeSketch({ geometry, trace }, crs, units),
+    [geometry, trace, crs, units]
+  )
   const hint = hintOf(timeline)
   return {
     title: titleOf(sketch, layer, isStored),
