@@ -1,17 +1,28 @@
 import {
   expectUpright,
   field,
-  OFF_THE_GRID,
   landscapePhoto,
   newLayer,
+  OFF_THE_GRID,
   openObservation,
   positionCard,
   save,
   startGps
 } from '../collecting/support'
-import { button, createProject, expect, openProject, pickFiles, review, tap, test } from '../support'
+import {
+  button,
+  createProject,
+  expect,
+  openProject,
+  pickFiles,
+  review,
+  tap,
+  test
+} from '../support'
 
-test('a point collected offline with two photos is there after a restart', async ({ newDevice }) => {
+test('a point collected offline with two photos is there after a restart', async ({
+  newDevice
+}) => {
   const device = await newDevice(OFF_THE_GRID)
   await device.goOffline()
   let { page } = device
@@ -23,7 +34,11 @@ test('a point collected offline with two photos is there after a restart', async
   await expect(positionCard(page)).toContainText('GPS ±4 m')
   await field(page, 'Name').fill('Old oak')
   await pickFiles(page, 'Take photo', await landscapePhoto(page))
-  await pickFiles(page, 'From gallery', await landscapePhoto(page, { orientation: 6 }))
+  await pickFiles(
+    page,
+    'From gallery',
+    await landscapePhoto(page, { orientation: 6 })
+  )
   await expect(page.getByText('Photos: 2 of 5')).toBeVisible()
   await review(page, 'collect-photos')
   await save(page)

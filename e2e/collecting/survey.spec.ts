@@ -1,21 +1,33 @@
 import { readFileSync } from 'node:fs'
 
-import { button, createProject, expect, openLayer, openMenu, pickFiles, review, tap, test } from '../support'
+import {
+  button,
+  createProject,
+  expect,
+  openLayer,
+  openMenu,
+  pickFiles,
+  review,
+  tap,
+  test
+} from '../support'
 import {
   choose,
   crash,
   expectUpright,
   field,
-  OFF_THE_GRID,
   landscapePhoto,
   newLayer,
+  OFF_THE_GRID,
   openObservation,
   positionCard,
   save,
   startGps
 } from './support'
 
-test('a survey made on the device loses nothing when the browser is killed at each step', async ({ newDevice }) => {
+test('a survey made on the device loses nothing when the browser is killed at each step', async ({
+  newDevice
+}) => {
   const device = await newDevice(OFF_THE_GRID)
   await device.goOffline()
   let { page } = device
@@ -48,7 +60,9 @@ test('a survey made on the device loses nothing when the browser is killed at ea
     await choose(page, 'Poor')
     await review(page, 'form-item')
     await tap(page, 'Done')
-    await expect(page.getByText('Multiple choice · Required · Conditional')).toBeVisible()
+    await expect(
+      page.getByText('Multiple choice · Required · Conditional')
+    ).toBeVisible()
     await review(page, 'designer')
   })
 
@@ -56,7 +70,9 @@ test('a survey made on the device loses nothing when the browser is killed at ea
   await test.step('fill half of a form, walk on, and open the camera', async () => {
     const gps = await startGps(device, [10.001, 50], 25)
     await tap(page, 'Collect')
-    await expect(positionCard(page)).toContainText('GPS is ±25 m, and ±10 m or better is needed')
+    await expect(positionCard(page)).toContainText(
+      'GPS is ±25 m, and ±10 m or better is needed'
+    )
     await gps.moveTo([10, 50], 4)
     await expect(positionCard(page)).toContainText('GPS ±4 m')
     await review(page, 'collect')
@@ -125,7 +141,9 @@ test('a survey made on the device loses nothing when the browser is killed at ea
   await review(page, 'feature-visits')
 })
 
-test('with location and camera denied, the point is placed by hand and the gallery is offered', async ({ newDevice }) => {
+test('with location and camera denied, the point is placed by hand and the gallery is offered', async ({
+  newDevice
+}) => {
   const { page } = await newDevice({ permissions: [] })
   await createProject(page)
   await newLayer(page, 'Field notes')

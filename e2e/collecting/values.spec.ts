@@ -1,7 +1,25 @@
 import { execFileSync } from 'node:child_process'
 
-import { button, createProject, expect, openLayer, openMenu, pickFiles, review, tap, test } from '../support'
-import { choose, field, IN_THE_FIELD, openObservation, positionCard, save, startGps } from './support'
+import {
+  button,
+  createProject,
+  expect,
+  openLayer,
+  openMenu,
+  pickFiles,
+  review,
+  tap,
+  test
+} from '../support'
+import {
+  choose,
+  field,
+  IN_THE_FIELD,
+  openObservation,
+  positionCard,
+  save,
+  startGps
+} from './support'
 
 const GATES = `{
   "type": "FeatureCollection",
@@ -13,17 +31,27 @@ const GATES = `{
   }]
 }`
 
-test('what is collected into an imported layer means the same in every language and time zone', async ({ newDevice }, testInfo) => {
+test('what is collected into an imported layer means the same in every language and time zone', async ({
+  newDevice
+}, testInfo) => {
   const device = await newDevice({ ...IN_THE_FIELD, locale: 'fr-FR' })
   const { page } = device
   const session = await device.context.newCDPSession(page)
-  const travelTo = (timezoneId: string) => session.send('Emulation.setTimezoneOverride', { timezoneId })
+  const travelTo = (timezoneId: string) =>
+    session.send('Emulation.setTimezoneOverride', { timezoneId })
   await startGps(device, [-1.5, 53])
   await createProject(page)
   await tap(page, 'Add Data')
-  await pickFiles(page, 'Choose files', { name: 'gates.geojson', mimeType: 'application/geo+json', buffer: Buffer.from(GATES) })
+  await pickFiles(page, 'Choose files', {
+    name: 'gates.geojson',
+    mimeType: 'application/geo+json',
+    buffer: Buffer.from(GATES)
+  })
   await openLayer(page, 'gates', 'Form')
-  for (const [name, widget] of [['seen', 'Date and time'], ['due', 'Day']]) {
+  for (const [name, widget] of [
+    ['seen', 'Date and time'],
+    ['due', 'Day']
+  ]) {
     await tap(page, 'Add field')
     await field(page, 'Field name').fill(name)
     await choose(page, widget)
@@ -61,9 +89,15 @@ test('what is collected into an imported layer means the same in every language 
   const file = testInfo.outputPath('gates.gpkg')
   await (await download).saveAs(file)
   const [, { geometry, properties }] = JSON.parse(
-    execFileSync('ogr2ogr', ['-f', 'GeoJSON', '/vsistdout/', file], { encoding: 'utf8' })
+    execFileSync('ogr2ogr', ['-f', 'GeoJSON', '/vsistdout/', file], {
+      encoding: 'utf8'
+    })
   ).features
-  expect(properties).toMatchObject({ width: 1.5, seen: '2026-07-01T12:30:00Z', due: '2026-03-01' })
+  expect(properties).toMatchObject({
+    width: 1.5,
+    seen: '2026-07-01T12:30:00Z',
+    due: '2026-03-01'
+  })
   const [east, north] = geometry.coordinates
   expect(Math.hypot(east - 433653, north - 344859)).toBeLessThan(5)
 

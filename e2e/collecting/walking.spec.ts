@@ -1,17 +1,36 @@
-import { button, createProject, expect, openMenu, review, tap, test } from '../support'
-import { crash, field, IN_THE_FIELD, openObservation, save, startGps } from './support'
+import {
+  button,
+  createProject,
+  expect,
+  openMenu,
+  review,
+  tap,
+  test
+} from '../support'
+import {
+  crash,
+  field,
+  IN_THE_FIELD,
+  openObservation,
+  save,
+  startGps
+} from './support'
 
 /** About 11 m. */
 const STEP = 0.0001
 
-test('a track survives a kill with its gap, and Go To leads back to its start', async ({ newDevice }) => {
+test('a track survives a kill with its gap, and Go To leads back to its start', async ({
+  newDevice
+}) => {
   const device = await newDevice(IN_THE_FIELD)
   let { page } = device
   let gps = await startGps(device, [10, 50])
   const walk = async (from: number, pointsBefore: number) => {
     for (const step of [0, 1, 2]) {
       await gps.moveTo([10, from + step * STEP])
-      await expect(page.getByText(`${pointsBefore + step + 1} point`)).toBeVisible()
+      await expect(
+        page.getByText(`${pointsBefore + step + 1} point`)
+      ).toBeVisible()
     }
   }
 

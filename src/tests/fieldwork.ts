@@ -14,7 +14,9 @@ import { phone } from './phone'
 export const survey = (): typeof import('./survey') => fromApp('/tests/survey')
 
 /** The receiver reports once, as soon as the app listens. */
-export const reportFix: (...fix: Parameters<typeof sendFix>) => Promise<void> = async (...fix) => {
+export const reportFix: (
+  ...fix: Parameters<typeof sendFix>
+) => Promise<void> = async (...fix) => {
   await waitFor(() => expect(device.receivers.size).toBe(1), PATIENCE)
   await act(async () => sendFix(...fix))
 }
@@ -36,27 +38,40 @@ export const openFromMenu = async (entry: string): Promise<void> => {
 /** Saves the open form, and waits for it to close. */
 export const saveForm = async (): Promise<void> => {
   await press('Save')
-  await waitFor(() => expect(screen.queryByText('From gallery')).toBeNull(), PATIENCE)
+  await waitFor(
+    () => expect(screen.queryByText('From gallery')).toBeNull(),
+    PATIENCE
+  )
 }
 
 export const layerNamed = async (name: string): Promise<LayerRef> => {
-  const [project] = await fromApp('/app/domain/projects/services').listProjects()
-  const layers = await fromApp('/app/domain/layers/services').listLayers(project.id)
+  const [project] = await fromApp(
+    '/app/domain/projects/services'
+  ).listProjects()
+  const layers = await fromApp('/app/domain/layers/services').listLayers(
+    project.id
+  )
   return layers.find((layer: { name: string }) => layer.name === name)
 }
 
 /** What is stored in a layer, with each feature's values also by field name. */
-export const storedIn = async (name: string): Promise<(Feature & { named: object })[]> => {
+export const storedIn = async (
+  name: string
+): Promise<(Feature & { named: object })[]> => {
   const layer = await survey().fresh(await layerNamed(name))
   return (await survey().allFeatures(layer)).map(feature => ({
     ...feature,
-    named: Object.fromEntries(layer.table.fields.map(field => [field.name, feature.props[field.id]]))
+    named: Object.fromEntries(
+      layer.table.fields.map(field => [field.name, feature.props[field.id]])
+    )
   }))
 }
 
 /** Waits until a stored draft of the layer holds this text. */
 export const draftHolds = (name: string, text: string): Promise<void> =>
   waitFor(async () => {
-    const drafts = await fromApp('/app/domain/drafts/services').listDrafts(await layerNamed(name))
+    const drafts = await fromApp('/app/domain/drafts/services').listDrafts(
+      await layerNamed(name)
+    )
     expect(JSON.stringify(drafts)).toContain(text)
   }, PATIENCE)

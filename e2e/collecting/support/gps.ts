@@ -9,7 +9,11 @@ export const startGps = async (
   lonLat: number[],
   accuracyM = 4
 ) => {
-  let position = { longitude: lonLat[0], latitude: lonLat[1], accuracy: accuracyM }
+  let position = {
+    longitude: lonLat[0],
+    latitude: lonLat[1],
+    accuracy: accuracyM
+  }
   const report = () => context.setGeolocation(position)
   const timer = setInterval(() => report().catch(() => undefined), 1000)
   context.on('close', () => clearInterval(timer))

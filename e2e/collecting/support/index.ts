@@ -1,13 +1,24 @@
 import type { Locator, Page } from '@playwright/test'
 
-import { button, type Device, expect, openMenu, openProject, pixelsOf, tap } from '../../support'
+import {
+  button,
+  type Device,
+  expect,
+  openMenu,
+  openProject,
+  pixelsOf,
+  tap
+} from '../../support'
 import { GRASS, SKY } from './photos'
 
 export * from './gps'
 export * from './photos'
 
 export const IN_THE_FIELD = { permissions: ['geolocation', 'camera'] }
-export const OFF_THE_GRID = { ...IN_THE_FIELD, serviceWorkers: 'allow' as const }
+export const OFF_THE_GRID = {
+  ...IN_THE_FIELD,
+  serviceWorkers: 'allow' as const
+}
 
 export const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true }).last()
@@ -15,7 +26,8 @@ export const field = (page: Page, name: string) =>
 export const choose = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).last().tap()
 
-export const positionCard = (page: Page) => page.getByRole('group', { name: 'Position' })
+export const positionCard = (page: Page) =>
+  page.getByRole('group', { name: 'Position' })
 
 export const newLayer = async (page: Page, template: string) => {
   await openMenu(page, 'New Layer')
@@ -32,7 +44,11 @@ export const save = async (page: Page) => {
 
 export const openObservation = async (page: Page, title: string | RegExp) => {
   await openMenu(page, 'Observations')
-  await page.getByRole('region', { name: 'Observations' }).getByText(title).first().tap()
+  await page
+    .getByRole('region', { name: 'Observations' })
+    .getByText(title)
+    .first()
+    .tap()
   await expect(button(page, 'Edit')).toBeVisible()
 }
 

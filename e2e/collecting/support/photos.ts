@@ -24,7 +24,10 @@ export const landscapePhoto = async (
   }[orientation] as [number, number, number, number]
   const base64 = await page.evaluate(
     ({ width, height, sky, colors }) => {
-      const canvas = Object.assign(document.createElement('canvas'), { width, height })
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width,
+        height
+      })
       const pen = canvas.getContext('2d', { willReadFrequently: true })!
       pen.fillStyle = colors[1]
       pen.fillRect(0, 0, width, height)
@@ -38,6 +41,10 @@ export const landscapePhoto = async (
   return {
     name: 'IMG_0001.jpg',
     mimeType: 'image/jpeg',
-    buffer: Buffer.concat([jpeg.subarray(0, 2), exif(orientation), jpeg.subarray(2)])
+    buffer: Buffer.concat([
+      jpeg.subarray(0, 2),
+      exif(orientation),
+      jpeg.subarray(2)
+    ])
   }
 }

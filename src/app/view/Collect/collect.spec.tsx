@@ -2,9 +2,27 @@ import { readFileSync } from 'node:fs'
 
 import { act, screen } from '@testing-library/react-native'
 
-import { fromApp, PATIENCE, press, renderApp, restartApp, see, type } from '/tests/app'
+import {
+  fromApp,
+  PATIENCE,
+  press,
+  renderApp,
+  restartApp,
+  see,
+  type
+} from '/tests/app'
 import { device, setConnected } from '/tests/device'
-import { draftHolds, layerNamed, openFromMenu, openSurvey, photoFile, reportFix, saveForm, storedIn, survey } from '/tests/fieldwork'
+import {
+  draftHolds,
+  layerNamed,
+  openFromMenu,
+  openSurvey,
+  photoFile,
+  reportFix,
+  saveForm,
+  storedIn,
+  survey
+} from '/tests/fieldwork'
 import { nativeMap } from '/tests/nativeMap'
 
 // Nothing here may need the engine.
@@ -17,11 +35,16 @@ jest.mock('/tests/nodeEnginePlatform', () => ({
 
 const LARGE_PHOTO_BYTES = 2_500_000
 
-const photoContents = async (layerName: string, names: string[]): Promise<string[]> => {
+const photoContents = async (
+  layerName: string,
+  names: string[]
+): Promise<string[]> => {
   const { projectId } = await layerNamed(layerName)
   const { photoPath } = fromApp('/app/domain/photos/services')
   const { nativePath } = fromApp('/libs/files/nativePath')
-  return names.map(name => readFileSync(nativePath(photoPath(projectId, name)), 'utf8'))
+  return names.map(name =>
+    readFileSync(nativePath(photoPath(projectId, name)), 'utf8')
+  )
 }
 
 it('keeps a point with two photos, offline and over a kill behind the camera', async () => {
@@ -46,7 +69,9 @@ it('keeps a point with two photos, offline and over a kill behind the camera', a
   device.photosToTake.push(photoFile('trunk'))
   await press('Take photo')
   await see('Photos: 1 of 5')
-  jest.spyOn(fromApp('/libs/photos').photos, 'take').mockReturnValue(new Promise(() => undefined))
+  jest
+    .spyOn(fromApp('/libs/photos').photos, 'take')
+    .mockReturnValue(new Promise(() => undefined))
   await press('Take photo')
   await draftHolds('Trees', '.jpg')
 
@@ -57,7 +82,9 @@ it('keeps a point with two photos, offline and over a kill behind the camera', a
   await reportFix([10, 50.0009])
 
   // A photo that cannot be written is reported, and leaves the form as it was.
-  jest.spyOn(fromApp('/libs/files').files, 'write').mockRejectedValueOnce(new Error('ENOSPC: no space left on device'))
+  jest
+    .spyOn(fromApp('/libs/files').files, 'write')
+    .mockRejectedValueOnce(new Error('ENOSPC: no space left on device'))
   device.photosToPick.push([photoFile('lost')], [photoFile('crown')])
   await press('From gallery')
   await see('The photo was not added')
@@ -75,8 +102,17 @@ it('keeps a point with two photos, offline and over a kill behind the camera', a
   expect(others).toEqual([])
   expect(tree).toMatchObject({
     geometry: { coordinates: [10, 50] },
-    observation: { method: 'gps', accuracyM: 4, capturedAt: new Date(timestamp).toISOString() },
-    named: { Number: 1, Species: 'Oak', 'Height (m)': 1.5, 'Diameter (cm)': null }
+    observation: {
+      method: 'gps',
+      accuracyM: 4,
+      capturedAt: new Date(timestamp).toISOString()
+    },
+    named: {
+      Number: 1,
+      Species: 'Oak',
+      'Height (m)': 1.5,
+      'Diameter (cm)': null
+    }
   })
   expect(await photoContents('Trees', tree!.photos)).toEqual(['trunk', 'crown'])
 
@@ -88,12 +124,16 @@ it('keeps a point with two photos, offline and over a kill behind the camera', a
   await press('Poor', 'radio')
   await saveForm()
   await see('Inspections (1)')
-  expect(await storedIn('Inspections')).toMatchObject([{ parentKey: tree!.key, named: { Condition: 'Poor' } }])
+  expect(await storedIn('Inspections')).toMatchObject([
+    { parentKey: tree!.key, named: { Condition: 'Poor' } }
+  ])
 })
 
 it('saves in two taps in the CRS of the layer, never with a replayed fix, and goes on to the next', async () => {
   const crs = await fromApp('/geo/crs/resolve').resolveCrs('EPSG:27700')
-  const form = { items: [{ fieldId: 'f3', widget: 'integer', defaultKind: 'next' }] } as any
+  const form = {
+    items: [{ fieldId: 'f3', widget: 'integer', defaultKind: 'next' }]
+  } as any
   const layer = await survey().newSurvey({ crs, hasZ: true })
   await fromApp('/app/domain/layers/services').updateLayer(layer, { form })
   await renderApp()
@@ -128,10 +168,18 @@ it('saves in two taps in the CRS of the layer, never with a replayed fix, and go
   const [east, north, height] = (first!.geometry as any).coordinates
   expect(Math.hypot(east - 433653, north - 344859)).toBeLessThan(5)
   expect(height).toBe(120)
-  expect(first).toMatchObject({ named: { Tag: 1 }, observation: { accuracyM: 3, altitudeDatum: 'seaLevel' } })
-  expect(second).toMatchObject({ named: { Tag: 2 }, observation: { method: 'offset', fixCount: 3 } })
+  expect(first).toMatchObject({
+    named: { Tag: 1 },
+    observation: { accuracyM: 3, altitudeDatum: 'seaLevel' }
+  })
+  expect(second).toMatchObject({
+    named: { Tag: 2 },
+    observation: { method: 'offset', fixCount: 3 }
+  })
   const [nextEast, nextNorth] = (second!.geometry as any).coordinates
-  expect(Math.hypot(nextEast - east - 19.2, nextNorth - north - 112.5)).toBeLessThan(1)
+  expect(
+    Math.hypot(nextEast - east - 19.2, nextNorth - north - 112.5)
+  ).toBeLessThan(1)
 })
 
 it('asks for the point by hand with location denied, unless the layer needs none', async () => {
@@ -162,7 +210,10 @@ it('asks for the point by hand with location denied, unless the layer needs none
   await saveForm()
 
   expect(await survey().allFeatures(layer)).toMatchObject([
-    { geometry: { coordinates: [7, 46] }, observation: { method: 'manual', accuracyM: null } },
+    {
+      geometry: { coordinates: [7, 46] },
+      observation: { method: 'manual', accuracyM: null }
+    },
     { geometry: null, observation: { method: 'none' } }
   ])
 })
@@ -180,7 +231,9 @@ it('keeps the answers when a save fails, asks before leaving, and reports a dama
   await type('Height', '-0.5')
 
   const db = await fromApp('/app/domain/layers/services').layerDatabase(layer)
-  await db.query("CREATE TRIGGER fault BEFORE INSERT ON features BEGIN SELECT raise(ABORT, 'disk I/O error'); END")
+  await db.query(
+    "CREATE TRIGGER fault BEFORE INSERT ON features BEGIN SELECT raise(ABORT, 'disk I/O error'); END"
+  )
   await press('Save')
   await see('Not saved. Your answers are still here.')
   await db.query('DROP TRIGGER fault')
@@ -197,7 +250,11 @@ it('keeps the answers when a save fails, asks before leaving, and reports a dama
   const drafts = fromApp('/app/domain/drafts/services')
   expect(await drafts.listDrafts(layer)).toEqual([])
 
-  await drafts.saveDraft(layer, { id: 'torn', kind: 'form', content: { entries: 7 } })
+  await drafts.saveDraft(layer, {
+    id: 'torn',
+    kind: 'form',
+    content: { entries: 7 }
+  })
   await see(/It is damaged and cannot be read/)
   expect(screen.queryByText('Continue')).toBeNull()
 })
@@ -229,7 +286,12 @@ it('takes five photos and no more, and keeps the seventh of seven large ones ove
   await saveForm()
 
   await restartApp()
-  const stored = await photoContents('Trees', (await storedIn('Trees')).flatMap(tree => tree.photos))
+  const stored = await photoContents(
+    'Trees',
+    (await storedIn('Trees')).flatMap(tree => tree.photos)
+  )
   expect(stored.map(content => content.trim()).join('')).toBe('bcdeafg')
-  expect(stored.map(content => content.length)).toEqual(names.map(() => LARGE_PHOTO_BYTES))
+  expect(stored.map(content => content.length)).toEqual(
+    names.map(() => LARGE_PHOTO_BYTES)
+  )
 })

@@ -1,9 +1,9 @@
+import { formatValue } from '/app/domain/collecting/services/formatValue'
 import {
   discardLeftWork,
   type LeftWork,
   listLeftWork
 } from '/app/domain/collecting/services/leftWork'
-import { formatValue } from '/app/domain/collecting/services/formatValue'
 import { loadRecording } from '/app/domain/position/services/recorder'
 import { useProjectQuery } from '/app/view/data'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'

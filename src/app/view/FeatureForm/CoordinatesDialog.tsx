@@ -11,7 +11,10 @@ interface CoordinatesDialogProps {
   onClose: () => void
 }
 
-export const CoordinatesDialog = ({ onPlace, onClose }: CoordinatesDialogProps): ReactElement => {
+export const CoordinatesDialog = ({
+  onPlace,
+  onClose
+}: CoordinatesDialogProps): ReactElement => {
   const [typed, setTyped] = useState<LonLat | null>(null)
   const place = (): void => {
     if (typed) onPlace(typed)
@@ -20,7 +23,14 @@ export const CoordinatesDialog = ({ onPlace, onClose }: CoordinatesDialogProps):
     <Dialog
       title={t('collecting.place.type')}
       onClose={onClose}
-      actions={<Button grow label={t('collecting.place.confirm')} disabled={!typed} onPress={place} />}
+      actions={
+        <Button
+          grow
+          label={t('collecting.place.confirm')}
+          disabled={!typed}
+          onPress={place}
+        />
+      }
     >
       <CoordinateField autoFocus onChange={setTyped} onSubmit={place} />
     </Dialog>

@@ -32,15 +32,30 @@ export const PlaceBar = ({
         <Text variant="strong" align="center">
           {centre && formatCoordinates(centre, format)}
         </Text>
-        <Text variant="small" color={roughM ? 'warning' : 'textSecondary'} align="center">
+        <Text
+          variant="small"
+          color={roughM ? 'warning' : 'textSecondary'}
+          align="center"
+        >
           {roughM
-            ? t('collecting.place.rough', { distance: formatLength(roughM, units) })
+            ? t('collecting.place.rough', {
+                distance: formatLength(roughM, units)
+              })
             : t('collecting.place.hint')}
         </Text>
       </Stack>
       <Row>
-        <IconButton icon={Keyboard} label={t('collecting.place.type')} onPress={() => setTyping(true)} />
-        <Button grow variant="secondary" label={t('common.cancel')} onPress={() => setPlacing(false)} />
+        <IconButton
+          icon={Keyboard}
+          label={t('collecting.place.type')}
+          onPress={() => setTyping(true)}
+        />
+        <Button
+          grow
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={() => setPlacing(false)}
+        />
         <Button
           grow
           label={t('collecting.place.confirm')}
@@ -48,7 +63,9 @@ export const PlaceBar = ({
           onPress={() => centre && place(centre)}
         />
       </Row>
-      {isTyping && <CoordinatesDialog onPlace={place} onClose={() => setTyping(false)} />}
+      {isTyping && (
+        <CoordinatesDialog onPlace={place} onClose={() => setTyping(false)} />
+      )}
     </Bar>
   )
 }

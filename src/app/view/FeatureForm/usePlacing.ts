@@ -1,7 +1,12 @@
 import { createElement, useEffect, useEffectEvent } from 'react'
 
 import { Crosshair } from '/app/view/EditShape/Crosshair'
-import { useMap, useMapOverlay, useMapPress, useViewport } from '/app/view/Map/stage'
+import {
+  useMap,
+  useMapOverlay,
+  useMapPress,
+  useViewport
+} from '/app/view/Map/stage'
 import { useCloseUp } from '/app/view/Position/useCloseUp'
 import { metresPerPoint } from '/geo/camera'
 import { wrapLongitude } from '/geo/geometry/longitude'

@@ -33,7 +33,8 @@ export const FieldInput = (props: FieldInputProps): ReactElement => {
   const Component = COMPONENTS[question.widget]
   // That a count or a length is not negative goes without saying.
   const isObvious = question.min === 0 && question.max === null
-  const range = hasRange(question.widget) && !isObvious && rangeMessage(question)
+  const range =
+    hasRange(question.widget) && !isObvious && rangeMessage(question)
 
   return (
     <Component

@@ -1,11 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { fromApp, press, renderApp, see, type } from '/tests/app'
-import { openFromMenu, openSurvey, reportFix, saveForm, storedIn, survey } from '/tests/fieldwork'
+import {
+  openFromMenu,
+  openSurvey,
+  reportFix,
+  saveForm,
+  storedIn,
+  survey
+} from '/tests/fieldwork'
 
 const SOILS = Array.from({ length: 30 }, (_, index) => `Soil ${index}`)
 
-const addField = async (name: string, widget: string, choices?: string[]): Promise<void> => {
+const addField = async (
+  name: string,
+  widget: string,
+  choices?: string[]
+): Promise<void> => {
   await press('Add field')
   await type('Field name', name)
   await press(widget, 'radio')
@@ -55,12 +66,19 @@ it('collects and edits through a form that was designed on the phone', async () 
   expect(screen.queryByText('Follow-up')).toBeNull()
   await type('Height', '21')
   await press('Due')
-  fireEvent(screen.getByTestId('system-date-picker'), 'valueChange', {}, new Date(2026, 2, 1, 23, 30))
+  fireEvent(
+    screen.getByTestId('system-date-picker'),
+    'valueChange',
+    {},
+    new Date(2026, 2, 1, 23, 30)
+  )
   await press(/^Soil:/)
   await type('Search', '27')
   await press('Soil 27', 'radio')
   await saveForm()
-  expect(await storedIn('Trees')).toMatchObject([{ named: { Species: 'QURO', Soil: 'Soil 27', Due: '2026-03-01' } }])
+  expect(await storedIn('Trees')).toMatchObject([
+    { named: { Species: 'QURO', Soil: 'Soil 27', Due: '2026-03-01' } }
+  ])
 
   await openFromMenu('Observations')
   await press(/^21 · QURO/)
@@ -72,7 +90,11 @@ it('collects and edits through a form that was designed on the phone', async () 
   await type('Species code', 'FREX')
   await saveForm()
 
-  const soil = (await survey().fresh(layer)).table.fields.find(({ name }) => name === 'Soil')!
+  const soil = (await survey().fresh(layer)).table.fields.find(
+    ({ name }) => name === 'Soil'
+  )!
   const db = await fromApp('/app/domain/layers/services').layerDatabase(layer)
-  expect(await db.query(`SELECT f1 FROM features WHERE ${soil.id} IS NULL`)).toEqual([{ f1: 'FREX' }])
+  expect(
+    await db.query(`SELECT f1 FROM features WHERE ${soil.id} IS NULL`)
+  ).toEqual([{ f1: 'FREX' }])
 })

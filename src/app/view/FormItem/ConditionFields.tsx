@@ -5,12 +5,12 @@ import {
   type FormItem,
   OPERATORS
 } from '/app/domain/collecting/models/Form'
-import { conditionFields } from '/app/domain/collecting/services/visibility'
 import {
   type FormSource,
   labelOf
 } from '/app/domain/collecting/services/layerForm'
 import { parseValue } from '/app/domain/collecting/services/parseValue'
+import { conditionFields } from '/app/domain/collecting/services/visibility'
 import { ChipGroup } from '/app/view/FieldInput/ChipGroup'
 import { messageText, t } from '/locales/translate'
 import { Chip } from '/ui/Chip'

@@ -1,17 +1,39 @@
 import { act, waitFor } from '@testing-library/react-native'
 
-import { fromApp, PATIENCE, press, renderApp, restartApp, see, type } from '/tests/app'
+import {
+  fromApp,
+  PATIENCE,
+  press,
+  renderApp,
+  restartApp,
+  see,
+  type
+} from '/tests/app'
 import { device, sendFix } from '/tests/device'
-import { draftHolds, layerNamed, openFromMenu, openSurvey, reportFix, saveForm, storedIn, survey } from '/tests/fieldwork'
+import {
+  draftHolds,
+  layerNamed,
+  openFromMenu,
+  openSurvey,
+  reportFix,
+  saveForm,
+  storedIn,
+  survey
+} from '/tests/fieldwork'
 
 const realNow = Date.now
 let aheadMs = 0
 
-beforeEach(() => jest.spyOn(Date, 'now').mockImplementation(() => realNow() + aheadMs))
+beforeEach(() =>
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + aheadMs)
+)
 afterEach(() => jest.restoreAllMocks())
 
 const walk = async (places: [number, number][]): Promise<void> => {
-  await waitFor(() => expect(device.isBackgroundLocationOn).toBe(true), PATIENCE)
+  await waitFor(
+    () => expect(device.isBackgroundLocationOn).toBe(true),
+    PATIENCE
+  )
   for (const place of places) {
     aheadMs += 2000
     await act(async () => sendFix(place))
@@ -52,14 +74,21 @@ it('records in the background, breaks at a gap and a pause, and survives a kill'
 
   expect(await storedIn('Trees')).toMatchObject([
     {
-      geometry: { type: 'MultiLineString', coordinates: [{ length: 5 }, { length: 60 }, { length: 2 }] },
+      geometry: {
+        type: 'MultiLineString',
+        coordinates: [{ length: 5 }, { length: 60 }, { length: 2 }]
+      },
       observation: { method: 'track', fixCount: 67, accuracyM: 4 }
     }
   ])
   expect(device.receivers.size).toBe(0)
 
   await openFromMenu('Observations')
-  expect(await fromApp('/app/domain/drafts/services').listDrafts(await layerNamed('Trees'))).toEqual([])
+  expect(
+    await fromApp('/app/domain/drafts/services').listDrafts(
+      await layerNamed('Trees')
+    )
+  ).toEqual([])
   await press(/^Avenue/)
   await press('Go To')
   await see('Looking for satellites…')
@@ -70,11 +99,18 @@ it('records in the background, breaks at a gap and a pause, and survives a kill'
 it('closes a walked outline that passes its own start', async () => {
   await survey().newSurvey({ geometryFamily: 'polygon' })
   await startRecording()
-  await walk([[9.9999, 50], [10.001, 50]])
+  await walk([
+    [9.9999, 50],
+    [10.001, 50]
+  ])
   await press('Finish')
   await see(/Too little was recorded/)
   await press('Resume')
-  await walk([[10.001, 50.001], [10, 50.001], [10, 49.9999]])
+  await walk([
+    [10.001, 50.001],
+    [10, 50.001],
+    [10, 49.9999]
+  ])
   await press('Finish')
   await see(/has a gap.*crosses itself.*99%/s)
   await press('Close outline')
@@ -83,7 +119,12 @@ it('closes a walked outline that passes its own start', async () => {
 
   const [plot] = await storedIn('Trees')
   const [ring] = (plot!.geometry as any).coordinates
-  expect(ring.slice(1).sort()).toEqual([[10, 50], [10, 50.001], [10.001, 50], [10.001, 50.001]])
+  expect(ring.slice(1).sort()).toEqual([
+    [10, 50],
+    [10, 50.001],
+    [10.001, 50],
+    [10.001, 50.001]
+  ])
 })
 
 it('stops the receiver when the project of a recording is deleted', async () => {

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react'
 
-import { discardTrack } from '/app/domain/position/services/trackDrafts'
 import {
   endRecording,
   pauseRecording,
   type Recording
 } from '/app/domain/position/services/recorder'
+import { discardTrack } from '/app/domain/position/services/trackDrafts'
 import { useTask } from '/app/view/data'
 import { usePanels } from '/app/view/Map/stage'
 import { useCloseUp } from '/app/view/Position/useCloseUp'

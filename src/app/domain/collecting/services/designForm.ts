@@ -1,5 +1,6 @@
 import { v4 as uuid } from 'uuid'
 
+import type { Entry } from '/app/domain/collecting/models/Answer'
 import {
   type Form,
   type FormItem,
@@ -7,13 +8,12 @@ import {
 } from '/app/domain/collecting/models/Form'
 import type { FieldPlan } from '/app/domain/collecting/models/Template'
 import { formOf, itemId } from '/app/domain/collecting/services/layerForm'
+import { parseValue } from '/app/domain/collecting/services/parseValue'
 import { TYPE_BY_WIDGET } from '/app/domain/collecting/services/widgets'
 import { addField } from '/app/domain/features/services'
+import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { readFeatureLayer, updateLayer } from '/app/domain/layers/services'
-import type { Entry } from '/app/domain/collecting/models/Answer'
-import { parseValue } from '/app/domain/collecting/services/parseValue'
-import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { createQueue } from '/libs/async/queue'
 
 const inTurn = createQueue()
