@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { canResume } from '/app/domain/collecting/services/leftWork'
 import { usePanels } from '/app/view/Map/stage'
@@ -7,6 +8,7 @@ import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Notice } from '/ui/Notice'
 
+import { styles } from './styles'
 import { useLeftWork, workDetail, workTitle } from './useLeftWork'
 
 const Offer = (): ReactElement | null => {
@@ -16,26 +18,28 @@ const Offer = (): ReactElement | null => {
   if (!work) return null
 
   return (
-    <Notice tone="warning" title={workTitle(work)} message={workDetail(work)}>
-      {items.length > 1 && (
+    <View style={styles.offer}>
+      <Notice tone="warning" title={workTitle(work)} message={workDetail(work)}>
+        {items.length > 1 && (
+          <Button
+            variant="text"
+            label={t('collecting.drafts.all', { total: items.length })}
+            onPress={() => panels.open('observations', {})}
+          />
+        )}
         <Button
           variant="text"
-          label={t('collecting.drafts.all', { total: items.length })}
-          onPress={() => panels.open('observations', {})}
+          label={t('common.discard')}
+          onPress={() => discard(work)}
         />
-      )}
-      <Button
-        variant="text"
-        label={t('common.discard')}
-        onPress={() => discard(work)}
-      />
-      {canResume(work) && (
-        <Button
-          label={t('collecting.drafts.resume')}
-          onPress={() => resume(work)}
-        />
-      )}
-    </Notice>
+        {canResume(work) && (
+          <Button
+            label={t('collecting.drafts.resume')}
+            onPress={() => resume(work)}
+          />
+        )}
+      </Notice>
+    </View>
   )
 }
 

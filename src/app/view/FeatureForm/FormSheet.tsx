@@ -15,6 +15,7 @@ import { PhotoSection } from './PhotoSection'
 import { PlaceBar } from './PlaceBar'
 import { PositionCard } from './PositionCard'
 import { PHOTOS_ITEM, useForm } from './useForm'
+import { useParentTitle } from './useParentTitle'
 
 export interface FormSheetProps {
   layer: FeatureLayer
@@ -29,6 +30,10 @@ export const FormSheet = ({
 }: FormSheetProps): ReactElement => {
   const { state, draftError, scroll, position, photos, saving, setEntry } =
     useForm(layer, opened)
+  const parentTitle = useParentTitle(
+    layer,
+    state.stored?.parentKey ?? state.parentKey
+  )
   if (position.isPlacing) return <PlaceBar position={position} />
 
   return (
@@ -38,7 +43,9 @@ export const FormSheet = ({
           ? t('collecting.form.editTitle', { name: layer.name })
           : layer.name
       }
-      subtitle={layer.visible ? undefined : t('collecting.form.hidden')}
+      subtitle={
+        parentTitle ?? (layer.visible ? undefined : t('collecting.form.hidden'))
+      }
       scrollRef={scroll.scrollRef}
       actions={
         onChangeLayer &&

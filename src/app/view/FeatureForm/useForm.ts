@@ -35,7 +35,7 @@ export const useForm = (layer: FeatureLayer, opened: FormState): FormView => {
   )
   const saving = useSaving(layer, store, position, scroll)
 
-  const geometry = state.shape?.geometry
+  const geometry = (state.shape ?? state.stored)?.geometry
   useMapSources(
     'tools',
     useMemo(() => {
