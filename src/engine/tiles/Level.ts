@@ -4,6 +4,8 @@ import { unitsPerPoint, unitsPerTile, WORLD } from '/geo/drawing/worldUnits'
 
 /** Tiles overlap by this many screen points, so that a wide outline shows no seam. */
 const BUFFER = 12
+/** A shape smaller than this share of a tile may stick out of it, which the maps clip. */
+const UNCLIPPED_SHARE = 0.25
 
 /** A shape that spans tiles, clipped to one of them. */
 export interface Piece {
@@ -19,7 +21,7 @@ export interface Anchor {
 export interface TileContents {
   column: number
   row: number
-  /** In draw order. A number is a shape that lies wholly inside. */
+  /** In draw order. A number is a whole shape. */
   shapes: (number | Piece)[]
   /** Indexes into the level's points. */
   points: number[]
@@ -50,15 +52,22 @@ export class Level {
     )
   }
 
-  /** True when a square around this centre shows in one tile alone. */
-  isWithinOneTile(x: number, y: number, size: number): boolean {
+  /** Adds a shape, unclipped, to each tile that its box meets. False for one that must be clipped. */
+  addWhole(shape: number, x: number, y: number, size: number): boolean {
+    const { tileSize, side } = this
     const reach = size / 2 + this.buffer
-    const across = x % this.tileSize
-    const down = y % this.tileSize
-    return (
-      Math.min(across, down) >= reach &&
-      Math.max(across, down) + reach < this.tileSize
-    )
+    const left = Math.floor((x - reach) / tileSize)
+    const right = Math.floor((x + reach) / tileSize)
+    const top = Math.floor((y - reach) / tileSize)
+    const bottom = Math.floor((y + reach) / tileSize)
+    const isInOneTile = left === right && top === bottom
+    const isOnTheMap = Math.min(left, top) >= 0 && Math.max(right, bottom) < side
+    if (!isOnTheMap || !(isInOneTile || size < UNCLIPPED_SHARE * tileSize)) return false
+
+    for (let column = left; column <= right; column++) {
+      for (let row = top; row <= bottom; row++) this.tile(column, row).shapes.push(shape)
+    }
+    return true
   }
 
   addPieces(shape: number, paths: FlatPath[], areRings: boolean): void {

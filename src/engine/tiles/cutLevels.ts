@@ -33,13 +33,9 @@ const addShapes = (drawable: Drawable, level: Level, limit: number): void => {
     const x = shapes.x.values[shape]!
     const y = shapes.y.values[shape]!
     const isPolygon = shapes.kindOf(shape) === POLYGON
-    if (level.isWithinOneTile(x, y, size)) level.tileAt(x, y).shapes.push(shape)
-    else
-      level.addPieces(
-        shape,
-        simplifiedPaths(shapes, shape, tolerance),
-        isPolygon
-      )
+    if (!level.addWhole(shape, x, y, size)) {
+      level.addPieces(shape, simplifiedPaths(shapes, shape, tolerance), isPolygon)
+    }
 
     if (size >= labelledSize && isPolygon && shapes.isMainPart(shape)) {
       const [insideX, insideY] = interiorPoint(shapes.pathsOf(shape, tolerance))

@@ -56,8 +56,14 @@ const simplify = (path: FlatPath, tolerance: number): FlatPath => {
   return kept
 }
 
-const reversed = (ring: FlatPath): FlatPath =>
-  ring.map((_, at) => ring[ring.length - 2 - at + 2 * (at & 1)]!)
+const reverse = (ring: FlatPath): void => {
+  ring.reverse()
+  for (let at = 0; at < ring.length; at += 2) {
+    const y = ring[at]!
+    ring[at] = ring[at + 1]!
+    ring[at + 1] = y
+  }
+}
 
 /** A sliver that simplifies to a line gets a hair's width, so that it does not vanish. */
 const widened = (ring: FlatPath, width: number): FlatPath => {
@@ -92,7 +98,8 @@ export const simplifiedPaths = (
 
     const area = doubleArea(ring)
     if (Math.abs(area) >= tolerance * tolerance) {
-      rings.push(area > 0 === isOuter ? ring : reversed(ring))
+      if (area > 0 !== isOuter) reverse(ring)
+      rings.push(ring)
     } else if (isOuter) rings.push(widened(ring, tolerance))
   }
   return rings

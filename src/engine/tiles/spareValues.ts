@@ -7,18 +7,20 @@ import type { Drawable } from './Drawable'
 import { columnSql, RowReader } from './RowReader'
 import type { Shapes } from './Shapes'
 
-/** Texts that are longer on average are notes, which nobody classifies by. */
-const LONGEST_CLASS = 40
 const SAMPLED_ROWS = 1000
+const LONGEST_CLASS = 40
 
-const shortFields = (
-  db: Database,
-  fields: FieldDefinition[]
-): FieldDefinition[] => {
-  const lengths = db.selectArray(
-    `SELECT ${fields.map(({ id }) => `avg(length(${id}))`).join()} FROM (SELECT * FROM ${FEATURE_TABLE} LIMIT ${SAMPLED_ROWS})`
+/** Nobody classifies by long texts, which are notes, or by texts that hardly repeat, which are names. */
+const isClassSql = ({ id, type }: FieldDefinition): string =>
+  type === 'string'
+    ? `total(length(${id})) <= ${LONGEST_CLASS} * count(${id}) AND count(DISTINCT ${id}) <= ${SAMPLED_ROWS / 2}`
+    : '1'
+
+const classFields = (db: Database, fields: FieldDefinition[]): FieldDefinition[] => {
+  const verdicts = db.selectArray(
+    `SELECT ${fields.map(isClassSql).join()} FROM (SELECT * FROM ${FEATURE_TABLE} LIMIT ${SAMPLED_ROWS})`
   )
-  return fields.filter((_, index) => Number(lengths?.[index]) <= LONGEST_CLASS)
+  return fields.filter((_, index) => verdicts?.[index] === 1)
 }
 
 /** Far out only one feature of each dot is drawn, so rows are looked up as they are asked for. */
@@ -28,7 +30,7 @@ export const withSpareValues = <Result>(
   { shapes, candidates }: { shapes: Shapes; candidates: FieldDefinition[] },
   cut: (values: Drawable['values']) => Result
 ): Result => {
-  const fields = shortFields(db, candidates)
+  const fields = classFields(db, candidates)
   const rows = new RowReader(
     sqlite,
     db,

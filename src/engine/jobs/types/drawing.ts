@@ -35,7 +35,7 @@ export interface OverviewRequest {
 
 export interface CutOverviews {
   complete: StagedOverview
-  /** It leaves out fields that hold long texts. */
+  /** It leaves out fields of notes and names. */
   spare: { overview: StagedOverview; fieldIds: string[] } | null
 }
 

@@ -14,6 +14,7 @@ import { engine } from '/libs/engine'
 import { fulfils, type OverviewPlan } from './chooseOverview'
 import { importPictureSettled } from './importPictures'
 import { listOverviews, pruneOverviews, storeOverview } from './overviewFiles'
+import { allOf } from './shownClasses'
 
 /** While a slider is dragged, only the value at which it rests is cut. */
 const RESTART_MS = 200
@@ -137,7 +138,6 @@ export class OverviewKeeper {
       })
 
     const { crs, fields, featureCount } = layer.table
-    const conditions = [recipe.filterSql, classSql].filter(sql => sql !== null)
     const { complete, spare } = await engine.run(
       'cutOverview',
       [file],
@@ -147,7 +147,7 @@ export class OverviewKeeper {
         firstZoom,
         needs: recipe.needs,
         fields: neededFields(recipe.needs, fields),
-        filterSql: conditions.map(sql => `(${sql}\n)`).join(' AND ') || null,
+        filterSql: allOf(recipe.filterSql, classSql),
         spareFields: this.spareFields(cutting, revision)
       },
       {

@@ -24,6 +24,7 @@ import type { Box, LonLat } from '/geo/types'
 import type { MapController, MapPress } from '/libs/map/types'
 
 import { pictureLayers } from './pictureLayers'
+import { allOf, shownClassesSql } from './shownClasses'
 
 /** In screen points, beyond the symbol's own size. */
 const FINGER = 14
@@ -69,7 +70,7 @@ const storedNear = async (layer: FeatureLayer, tap: Tap): Promise<number[]> => {
   const options = {
     limit: MOST_HITS,
     fieldIds: [],
-    whereSql: layer.table.filter?.sql
+    whereSql: allOf(layer.table.filter?.sql, shownClassesSql(layer)) ?? undefined
   }
   for (const radius of SEARCH_RADII) {
     const found = await readFeaturesInBox(
