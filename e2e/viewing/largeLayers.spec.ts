@@ -22,21 +22,37 @@ const building = (lon: number, lat: number, name: string) => ({
   properties: { name },
   geometry: {
     type: 'Polygon',
-    coordinates: [[[-1, -1], [1, -1], [1, 1], [-1, 1], [-1, -1]].map(([x, y]) => [lon + x * 2e-4, lat + y * 1.3e-4])]
+    coordinates: [
+      [
+        [-1, -1],
+        [1, -1],
+        [1, 1],
+        [-1, 1],
+        [-1, -1]
+      ].map(([x, y]) => [lon + x * 2e-4, lat + y * 1.3e-4])
+    ]
   }
 })
 
 /** A town in the north-west, farms all over, and one house alone in a clearing in the middle. */
 const region = () => {
-  const spread = (index: number) => [(index * 0.754877666) % 1, (index * 0.569840291) % 1]
+  const spread = (index: number) => [
+    (index * 0.754877666) % 1,
+    (index * 0.569840291) % 1
+  ]
   const farms = Array.from({ length: 3000 }, (_, index) => spread(index))
     .map(([x, y]) => [0.2 * (x - 0.5), 0.2 * (y - 0.5)])
     .filter(([x, y]) => Math.hypot(x, y) > CLEARING)
     .map(([x, y]) => building(LON + x, LAT + 0.64 * y, 'Farm'))
-  const town = Array.from({ length: 9000 }, (_, index) => spread(index)).map(([x, y]) =>
-    building(LON - 0.08 + 0.04 * x, LAT + 0.026 + 0.026 * y, 'Town house')
+  const town = Array.from({ length: 9000 }, (_, index) => spread(index)).map(
+    ([x, y]) =>
+      building(LON - 0.08 + 0.04 * x, LAT + 0.026 + 0.026 * y, 'Town house')
   )
-  return geojsonFile('buildings', [building(LON, LAT, 'Hermitage'), ...farms, ...town])
+  return geojsonFile('buildings', [
+    building(LON, LAT, 'Hermitage'),
+    ...farms,
+    ...town
+  ])
 }
 
 /** The pixels that have the first layer's orange, at any strength. */
@@ -45,7 +61,8 @@ const inkOf = (picture: Buffer) => {
   const found: number[][] = []
   for (let at = 0; at < data.length; at += 4) {
     const [red, green, blue] = data.subarray(at, at + 3)
-    if (red - green > 30 && green - blue > 8) found.push([(at / 4) % width, Math.floor(at / 4 / width)])
+    if (red - green > 30 && green - blue > 8)
+      found.push([(at / 4) % width, Math.floor(at / 4 / width)])
   }
   return found
 }
@@ -59,14 +76,24 @@ const wholeLayer = async (page: Page) => {
   await expect
     .poll(async () => {
       ink = inkOf(await page.screenshot())
-      return side(0) > 200 && Math.abs(side(1) / side(0) - 1) < 0.05 && ink.length > 5000
+      return (
+        side(0) > 200 &&
+        Math.abs(side(1) / side(0) - 1) < 0.05 &&
+        ink.length > 5000
+      )
     })
     .toBe(true)
 
-  const at = (...shares: number[]) => shares.map((share, axis) => edge(axis, Math.min) + share * side(axis)) as [number, number]
+  const at = (...shares: number[]) =>
+    shares.map((share, axis) => edge(axis, Math.min) + share * side(axis)) as [
+      number,
+      number
+    ]
   const inkNear = (x: number, y: number) => {
     const place = at(x, y)
-    return ink.filter(pixel => Math.hypot(pixel[0] - place[0], pixel[1] - place[1]) < 15).length
+    return ink.filter(
+      pixel => Math.hypot(pixel[0] - place[0], pixel[1] - place[1]) < 15
+    ).length
   }
   return { at, inkNear }
 }
@@ -76,7 +103,9 @@ const framesDuring = async (page: Page, work: () => Promise<void>) => {
   const session = await page.context().newCDPSession(page)
   session.on('Page.screencastFrame', ({ data, sessionId }) => {
     frames.push(Buffer.from(data, 'base64'))
-    session.send('Page.screencastFrameAck', { sessionId }).catch(() => undefined)
+    session
+      .send('Page.screencastFrameAck', { sessionId })
+      .catch(() => undefined)
   })
   await session.send('Page.startScreencast', { format: 'png' })
   await work()
@@ -94,7 +123,9 @@ const framesAskedFor = (page: Page) =>
     return count
   })
 
-test('a large layer shows whole, answers taps, zooms with no gap, shows edits and reopens with no engine', async ({ device }) => {
+test('a large layer shows whole, answers taps, zooms with no gap, shows edits and reopens with no engine', async ({
+  device
+}) => {
   let { page } = device
   await createProject(page)
   await addData(page, region())
@@ -138,7 +169,9 @@ test('a large layer shows whole, answers taps, zooms with no gap, shows edits an
   expect(frames.length).toBeGreaterThan(4)
   expect(frames.filter(frame => inkOf(frame).length === 0)).toHaveLength(0)
 
-  await page.touchscreen.tap(...(inkOf(await page.screenshot())[200] as [number, number]))
+  await page.touchscreen.tap(
+    ...(inkOf(await page.screenshot())[200] as [number, number])
+  )
   await tap(page, 'Delete')
   await openLayer(page, 'buildings', 'Zoom To')
   await tap(page, 'Close')
@@ -152,5 +185,7 @@ test('a large layer shows whole, answers taps, zooms with no gap, shows edits an
   await openProject(page)
   const reopened = await wholeLayer(page)
   expect(reopened.inkNear(0.5, 0.5)).toBe(0)
-  expect(reopened.inkNear(0.2, 0.2)).toBeGreaterThan(2 * reopened.inkNear(0.8, 0.8))
+  expect(reopened.inkNear(0.2, 0.2)).toBeGreaterThan(
+    2 * reopened.inkNear(0.8, 0.8)
+  )
 })

@@ -37,7 +37,10 @@ export class Level {
   private readonly buffer: number
   private readonly side: number
 
-  constructor(readonly zoom: number, isDeepest: boolean) {
+  constructor(
+    readonly zoom: number,
+    isDeepest: boolean
+  ) {
     // The deepest zoom is also shown magnified.
     this.detail = unitsPerPoint(isDeepest ? zoom + 1 : zoom)
     this.tileSize = unitsPerTile(zoom)
@@ -61,11 +64,14 @@ export class Level {
     const top = Math.floor((y - reach) / tileSize)
     const bottom = Math.floor((y + reach) / tileSize)
     const isInOneTile = left === right && top === bottom
-    const isOnTheMap = Math.min(left, top) >= 0 && Math.max(right, bottom) < side
-    if (!isOnTheMap || !(isInOneTile || size < UNCLIPPED_SHARE * tileSize)) return false
+    const isOnTheMap =
+      Math.min(left, top) >= 0 && Math.max(right, bottom) < side
+    if (!isOnTheMap || !(isInOneTile || size < UNCLIPPED_SHARE * tileSize))
+      return false
 
     for (let column = left; column <= right; column++) {
-      for (let row = top; row <= bottom; row++) this.tile(column, row).shapes.push(shape)
+      for (let row = top; row <= bottom; row++)
+        this.tile(column, row).shapes.push(shape)
     }
     return true
   }

@@ -14,7 +14,8 @@ const MAX_CELLS = 500_000
 const STEPS_PER_DEGREE = 256
 const yTable = new Float64Array(180 * STEPS_PER_DEGREE + 1)
 
-const yAtStep = (step: number): number => (yTable[step] ||= mercatorY(step / STEPS_PER_DEGREE - 90))
+const yAtStep = (step: number): number =>
+  (yTable[step] ||= mercatorY(step / STEPS_PER_DEGREE - 90))
 
 /** Between the steps of a table, which spares a logarithm and, below 80°, is good to 3 cm on the ground. */
 const nearbyY = (lat: number): number => {

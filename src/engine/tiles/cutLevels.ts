@@ -34,7 +34,11 @@ const addShapes = (drawable: Drawable, level: Level, limit: number): void => {
     const y = shapes.y.values[shape]!
     const isPolygon = shapes.kindOf(shape) === POLYGON
     if (!level.addWhole(shape, x, y, size)) {
-      level.addPieces(shape, simplifiedPaths(shapes, shape, tolerance), isPolygon)
+      level.addPieces(
+        shape,
+        simplifiedPaths(shapes, shape, tolerance),
+        isPolygon
+      )
     }
 
     if (size >= labelledSize && isPolygon && shapes.isMainPart(shape)) {

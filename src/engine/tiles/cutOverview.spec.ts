@@ -79,7 +79,10 @@ const sum = (features: Feature[], of: (feature: Feature) => number): number =>
 
 const random = seededRandom(1)
 /** Three quarters lie in the western half. */
-const place = (): LonLat => [10 + 0.2 * random() ** 2.41, 50 + 0.1 * random() ** 2]
+const place = (): LonLat => [
+  10 + 0.2 * random() ** 2.41,
+  50 + 0.1 * random() ** 2
+]
 
 describe('many points', () => {
   const positions = Array.from({ length: 15_000 }, place)

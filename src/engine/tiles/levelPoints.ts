@@ -17,12 +17,23 @@ export interface LevelPoints {
   limit: number
 }
 
-const gridFor = ({ needs }: Drawable, level: Level, capacity: number): PointGrid =>
+const gridFor = (
+  { needs }: Drawable,
+  level: Level,
+  capacity: number
+): PointGrid =>
   needs.clusterRadius === null
-    ? new DotGrid((needs.asPoints ? HEAT_CELL : DOT_CELL) * level.detail, capacity)
+    ? new DotGrid(
+        (needs.asPoints ? HEAT_CELL : DOT_CELL) * level.detail,
+        capacity
+      )
     : new ClusterGrid(needs.clusterRadius * unitsPerPoint(level.zoom), capacity)
 
-const countBetween = (sizes: Int32Array, least: number, limit: number): number => {
+const countBetween = (
+  sizes: Int32Array,
+  least: number,
+  limit: number
+): number => {
   let count = 0
   for (let shape = 0; shape < sizes.length; shape++) {
     if (sizes[shape]! >= least && sizes[shape]! < limit) count++
@@ -31,14 +42,25 @@ const countBetween = (sizes: Int32Array, least: number, limit: number): number =
 }
 
 /** Starts from the points of the next zoom in, where there are any, which are far fewer than the shapes. */
-export const levelPoints = (drawable: Drawable, level: Level, finer: LevelPoints | null): LevelPoints => {
+export const levelPoints = (
+  drawable: Drawable,
+  level: Level,
+  finer: LevelPoints | null
+): LevelPoints => {
   const { shapes, weights, needs } = drawable
   const isAllPoints = needs.asPoints || needs.clusterRadius !== null
   const least = finer?.limit ?? 0
   const limit = isAllPoints ? Infinity : DOT_SIZE * level.detail
-  const sizes = shapes.sizes.values.subarray(0, least > shapes.largestSize ? 0 : shapes.length)
+  const sizes = shapes.sizes.values.subarray(
+    0,
+    least > shapes.largestSize ? 0 : shapes.length
+  )
 
-  const grid = gridFor(drawable, level, countBetween(sizes, least, limit) + (finer?.grid.length ?? 0))
+  const grid = gridFor(
+    drawable,
+    level,
+    countBetween(sizes, least, limit) + (finer?.grid.length ?? 0)
+  )
   if (finer) grid.addAll(finer.grid)
   const [x, y] = [shapes.x.values, shapes.y.values]
   for (let shape = 0; shape < sizes.length; shape++) {

@@ -16,7 +16,10 @@ const isClassSql = ({ id, type }: FieldDefinition): string =>
     ? `total(length(${id})) <= ${LONGEST_CLASS} * count(${id}) AND count(DISTINCT ${id}) <= ${SAMPLED_ROWS / 2}`
     : '1'
 
-const classFields = (db: Database, fields: FieldDefinition[]): FieldDefinition[] => {
+const classFields = (
+  db: Database,
+  fields: FieldDefinition[]
+): FieldDefinition[] => {
   const verdicts = db.selectArray(
     `SELECT ${fields.map(isClassSql).join()} FROM (SELECT * FROM ${FEATURE_TABLE} LIMIT ${SAMPLED_ROWS})`
   )

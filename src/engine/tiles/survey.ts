@@ -94,7 +94,8 @@ const measure = (
     if (tiles.count[tile] === 2) twice++
   }
   // Chao's estimate of the tiles that the sample missed, from those that it met once and twice.
-  const count = tiles.length + Math.min(once ** 2 / (2 * twice + 2), once * (step - 1))
+  const count =
+    tiles.length + Math.min(once ** 2 / (2 * twice + 2), once * (step - 1))
   return { load, isTooLarge: count > MAX_TILES || spanned > MAX_SPANNED_TILES }
 }
 

@@ -1,11 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css'
 
-import {
-  MapLibreMap,
-  prewarm,
-  setWorkerCount,
-  setWorkerUrl
-} from 'maplibre-gl'
+import { MapLibreMap, prewarm, setWorkerCount, setWorkerUrl } from 'maplibre-gl'
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url'
 
 import { longitudeNear } from '/geo/geometry/longitude'

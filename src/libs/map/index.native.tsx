@@ -1,4 +1,9 @@
-import { Camera, Layer, type LayerProps, Map } from '@maplibre/maplibre-react-native'
+import {
+  Camera,
+  Layer,
+  type LayerProps,
+  Map
+} from '@maplibre/maplibre-react-native'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -15,7 +20,9 @@ import { useNativeMap } from './useNativeMap.native'
 export const MapView = (props: MapViewProps): ReactElement => {
   const { native, hasAssets, mounts, events } = useNativeMap(props)
   // A new style would reload everything.
-  const [style] = useState(() => JSON.stringify(baseStyle(fileUrl(BUNDLED_FOLDER))))
+  const [style] = useState(() =>
+    JSON.stringify(baseStyle(fileUrl(BUNDLED_FOLDER)))
+  )
   const [{ lon, lat, ...angles }] = useState(props.initialCamera)
   const [ground, grid] = groundLayers(props)
 

@@ -17,7 +17,8 @@ export const MapView = (props: MapViewProps): ReactElement => {
 
   useLayoutEffect(() => {
     if (map.current) map.current.update(props)
-    else if (container.current) map.current = createMap(container.current, props)
+    else if (container.current)
+      map.current = createMap(container.current, props)
   })
   useLayoutEffect(
     () => () => {

@@ -35,7 +35,12 @@ export const watchPresses = (
       timer = setTimeout(pressLong, LONG_PRESS_MS, toPress(event))
     }
   })
-  for (const name of ['touchend', 'touchcancel', 'dragstart', 'remove'] as const) {
+  for (const name of [
+    'touchend',
+    'touchcancel',
+    'dragstart',
+    'remove'
+  ] as const) {
     map.on(name, cancel)
   }
   map.on('contextmenu', event => pressLong(toPress(event)))

@@ -64,7 +64,9 @@ export const registerProtocols = (): void => {
   addProtocol('bundled', async ({ url, type }) => {
     const file = await readAsset(url.slice(BUNDLED_ASSETS.length + 1))
     return {
-      data: (await (type === 'json' ? file.json() : file.arrayBuffer())) as object
+      data: (await (type === 'json'
+        ? file.json()
+        : file.arrayBuffer())) as object
     }
   })
 

@@ -4,7 +4,12 @@ import {
   NavigationContainer
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { type ComponentType, type ReactElement, Suspense, useEffect } from 'react'
+import {
+  type ComponentType,
+  type ReactElement,
+  Suspense,
+  useEffect
+} from 'react'
 
 import { useTheme } from '/app/theme'
 import { CrashNotice } from '/app/view/App/CrashNotice'
@@ -41,7 +46,10 @@ export const Screens = (): ReactElement => {
   const { scheme, colors } = useTheme()
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme
   // While the user looks for a project.
-  useEffect(() => preloadViews([routes.screens.map, ...routes.mapCompanions]), [])
+  useEffect(
+    () => preloadViews([routes.screens.map, ...routes.mapCompanions]),
+    []
+  )
 
   return (
     <NavigationContainer

@@ -38,5 +38,7 @@ export const viewingRoutes: Routes<ViewingPanels, ViewingScreens> = {
     ),
     menu: lazyView(() => import('/app/view/MapMenu'), 'MapMenu')
   },
-  mapCompanions: [lazyView(() => import('/app/view/Map/LayerDrawing'), 'LayerDrawing')]
+  mapCompanions: [
+    lazyView(() => import('/app/view/Map/LayerDrawing'), 'LayerDrawing')
+  ]
 }

@@ -56,7 +56,8 @@ export class LayerPainter {
   setLayer(layer: FeatureLayer): void {
     this.layer = layer
     // Looked for while the map starts. A failure shows when they are needed.
-    if (!isSmallLayer(layer.table)) this.keeper.open(layer).catch(() => undefined)
+    if (!isSmallLayer(layer.table))
+      this.keeper.open(layer).catch(() => undefined)
     // A new colour shows at once, whatever is being read.
     if (this.picture) this.show(this.picture)
     this.refresh()

@@ -70,7 +70,8 @@ const storedNear = async (layer: FeatureLayer, tap: Tap): Promise<number[]> => {
   const options = {
     limit: MOST_HITS,
     fieldIds: [],
-    whereSql: allOf(layer.table.filter?.sql, shownClassesSql(layer)) ?? undefined
+    whereSql:
+      allOf(layer.table.filter?.sql, shownClassesSql(layer)) ?? undefined
   }
   for (const radius of SEARCH_RADII) {
     const found = await readFeaturesInBox(

@@ -29,5 +29,7 @@ export const shownClassesSql = (layer: StyledLayer): string | null => {
 }
 
 /** Null when there is no condition. A line break ends a comment that a filter may close with. */
-export const allOf = (...conditions: (string | null | undefined)[]): string | null =>
+export const allOf = (
+  ...conditions: (string | null | undefined)[]
+): string | null =>
   conditions.flatMap(sql => (sql ? `(${sql}\n)` : [])).join(' AND ') || null

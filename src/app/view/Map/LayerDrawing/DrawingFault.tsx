@@ -7,13 +7,25 @@ import { Notice } from '/ui/Notice'
 
 import { useDrawingStatus } from './drawingStatus'
 
-export const DrawingFault = ({ layer }: { layer: Layer }): ReactElement | null => {
+export const DrawingFault = ({
+  layer
+}: {
+  layer: Layer
+}): ReactElement | null => {
   const status = useDrawingStatus(layer.id)
   if (status.state !== 'failed') return null
 
   return (
-    <Notice tone="error" title={t('drawing.failedTitle', { name: layer.name })} message={errorText(status.error)}>
-      <Button variant="secondary" label={t('common.retry')} onPress={status.retry} />
+    <Notice
+      tone="error"
+      title={t('drawing.failedTitle', { name: layer.name })}
+      message={errorText(status.error)}
+    >
+      <Button
+        variant="secondary"
+        label={t('common.retry')}
+        onPress={status.retry}
+      />
     </Notice>
   )
 }

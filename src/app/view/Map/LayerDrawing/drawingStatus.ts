@@ -33,5 +33,7 @@ export const statusText = (status: DrawingStatus): string | null => {
   if (status.state === 'failed') return t('drawing.failed')
   return status.progress === null
     ? t('drawing.preparing')
-    : t('drawing.preparingShare', { percent: Math.round(100 * status.progress) })
+    : t('drawing.preparingShare', {
+        percent: Math.round(100 * status.progress)
+      })
 }
