@@ -1,13 +1,14 @@
 import { existsSync } from 'node:fs'
 
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { PATIENCE, press, renderApp, restartApp, see, type } from '/tests/app'
 import { setConnected } from '/tests/device'
 import { nativeMap } from '/tests/nativeMap'
 import { TileServer } from '/tests/tileServer'
 
-const addressesOnMap = (): string[] => nativeMap.sources().flatMap(source => source.tiles ?? [])
+const addressesOnMap = (): string[] =>
+  nativeMap.sources().flatMap(source => source.tiles ?? [])
 
 it('saves an area through the phone’s screens, and mounts it under its layer with no signal', async () => {
   const server = await new TileServer().start()
@@ -21,8 +22,18 @@ it('saves an area through the phone’s screens, and mounts it under its layer w
   await press('Header and more options')
   await type('Highest zoom', '1')
   await press('Add Layer')
-  await waitFor(() => expect(nativeMap.sources().at(-1)).toMatchObject({ scheme: 'tms', maxzoom: 1 }), PATIENCE)
+  await waitFor(
+    () =>
+      expect(nativeMap.sources().at(-1)).toMatchObject({
+        scheme: 'tms',
+        maxzoom: 1
+      }),
+    PATIENCE
+  )
 
+  fireEvent(screen.getByRole('button', { name: 'Find' }), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 844 } }
+  })
   await press('More')
   await press('Offline Maps')
   await see('Not saved here')
@@ -40,8 +51,13 @@ it('saves an area through the phone’s screens, and mounts it under its layer w
   const [below, above] = nativeMap
     .layers()
     .filter(layer => layer.type === 'raster')
-    .map(layer => nativeMap.sources().find(source => source.id === layer.source)!.tiles[0])
-  expect(existsSync(decodeURI(/^mbtiles:\/\/(.*)\?/.exec(below)![1]!))).toBe(true)
+    .map(
+      layer =>
+        nativeMap.sources().find(source => source.id === layer.source)!.tiles[0]
+    )
+  expect(existsSync(decodeURI(/^mbtiles:\/\/(.*)\?/.exec(below)![1]!))).toBe(
+    true
+  )
   expect(above).toBe(`${server.url}/tms/{z}/{x}/{y}.png`)
 
   await press('Add Data')
