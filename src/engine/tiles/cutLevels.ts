@@ -91,6 +91,7 @@ export const cutLevels = (drawable: Drawable, cut: Cut): void => {
       points,
       isCrowded,
       denseCount: denseCountOf(points),
+      tileSize: level.tileSize,
       tolerance: TOLERANCE * level.detail
     }
     const size = level.tileSize

@@ -12,6 +12,9 @@ import type { TileEncoder } from './TileEncoder'
 const GROUPED_FROM = 500
 /** A tap fetches a whole feature from the map, so none may be huge. */
 const GROUP_SIZE = 256
+/** A tile is split into this many patches a side. One with few dots keeps their ids. */
+const PATCHES = 32
+const SPARSE_PATCH = 4
 const DENSITY_STEPS = 16
 
 export interface LevelLook {
@@ -20,8 +23,9 @@ export interface LevelLook {
   isCrowded: boolean
   /** The count of a dot in the densest places. */
   denseCount: number
-  /** In world units. */
+  /** Both in world units. */
   tolerance: number
+  tileSize: number
 }
 
 interface Group {
@@ -89,6 +93,21 @@ const pointTags = (
 const canGroup = ({ values, weights }: Drawable): boolean =>
   values.length <= 1 && weights === null
 
+/** A dot that stands apart needs its id, to be hidden at once when its feature is edited. */
+const apartnessTest = (
+  { points, tileSize }: LevelLook,
+  indexes: number[]
+): ((index: number) => boolean) => {
+  const scale = PATCHES / tileSize
+  const patchOf = (index: number): number =>
+    ((points.x[index]! * scale) & (PATCHES - 1)) * PATCHES +
+    ((points.y[index]! * scale) & (PATCHES - 1))
+  const held = new Int32Array(PATCHES * PATCHES)
+  for (const index of indexes) held[patchOf(index)]!++
+  return index =>
+    points.count[index] === 1 && held[patchOf(index)]! <= SPARSE_PATCH
+}
+
 const addPoints = (
   drawable: Drawable,
   look: LevelLook,
@@ -99,6 +118,7 @@ const addPoints = (
   const features = drawable.shapes.features.values
   const valueAt = drawable.values[0]?.valueAt
   const isGrouped = indexes.length > GROUPED_FROM && canGroup(drawable)
+  const standsApart = isGrouped ? apartnessTest(look, indexes) : () => true
   const groups = new Map<FieldValue | undefined, Map<number, Group>>()
   const add = ({ first, path }: Group): void => {
     const isOne = path.length === 2 && count[first] === 1
@@ -113,7 +133,7 @@ const addPoints = (
 
   for (const index of indexes) {
     if (
-      !isGrouped ||
+      standsApart(index) ||
       !(look.isCrowded || roleOf(drawable, look, index) === 'dot')
     ) {
       add({ first: index, path: [x[index]!, y[index]!] })
