@@ -7,4 +7,4 @@ export const MAX_FEATURE_MB = 128
 /** Of arrays and objects inside one value or geometry. */
 export const MAX_NESTING = 64
 /** Of a layer in memory while it is imported. */
-export const MAX_HELD_MB = 96
+export const MAX_HELD_MB = 64
