@@ -1,4 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import { configureStore, type Reducer } from '@reduxjs/toolkit'
 import { useSelector } from 'react-redux'
 import { persistReducer, persistStore } from 'redux-persist'
@@ -6,13 +6,16 @@ import { persistReducer, persistStore } from 'redux-persist'
 import { projectsSlice } from '/redux/projectsSlice'
 import { settingsSlice } from '/redux/settingsSlice'
 
+// Not the default storage: in the browser that is localStorage, which loses its last writes in a crash.
+const storage = createAsyncStorage('gismap')
+
 // Stored values are laid over the defaults, so a new setting needs no migration.
 const kept = <State>(slice: {
   name: string
   reducer: Reducer<State>
 }): Reducer<State> =>
   persistReducer(
-    { key: slice.name, storage: AsyncStorage, timeout: 0 },
+    { key: slice.name, storage, timeout: 0 },
     slice.reducer
   ) as Reducer<State>
 

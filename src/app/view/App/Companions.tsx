@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement, Suspense } from 'react'
+import type { ComponentType, ReactElement } from 'react'
 
 import { CrashNotice } from '/app/view/App/CrashNotice'
 import { CrashBoundary } from '/ui/CrashBoundary'
@@ -16,8 +16,6 @@ export const Companions = ({
         <CrashNotice reason={reason} onRetry={retry} />
       )}
     >
-      <Suspense>
-        <Companion />
-      </Suspense>
+      <Companion />
     </CrashBoundary>
   ))

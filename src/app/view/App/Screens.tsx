@@ -4,12 +4,7 @@ import {
   NavigationContainer
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import {
-  type ComponentType,
-  type ReactElement,
-  Suspense,
-  useEffect
-} from 'react'
+import { type ComponentType, type ReactElement, useEffect } from 'react'
 
 import { useTheme } from '/app/theme'
 import { CrashNotice } from '/app/view/App/CrashNotice'
@@ -67,9 +62,7 @@ export const Screens = (): ReactElement => {
           <Stack.Screen key={name} name={name}>
             {({ route }) => (
               <CrashBoundary fallback={crashScreen}>
-                <Suspense>
-                  <Content {...route.params} />
-                </Suspense>
+                <Content {...route.params} />
               </CrashBoundary>
             )}
           </Stack.Screen>

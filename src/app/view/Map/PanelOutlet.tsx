@@ -1,7 +1,6 @@
 import {
   type ComponentType,
   type ReactElement,
-  Suspense,
   useLayoutEffect,
   useMemo
 } from 'react'
@@ -60,9 +59,7 @@ export const PanelOutlet = (): ReactElement | null => {
   return (
     <DockContext key={top.key} value={dock}>
       <CrashBoundary fallback={crashSheet}>
-        <Suspense>
-          <Panel {...top.props} />
-        </Suspense>
+        <Panel {...top.props} />
       </CrashBoundary>
     </DockContext>
   )

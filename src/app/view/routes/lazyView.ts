@@ -1,22 +1,33 @@
-import { type ComponentType, createElement, lazy, useState } from 'react'
+import { type ComponentType, createElement, useEffect, useState } from 'react'
 
 const loaders = new Map<unknown, () => Promise<unknown>>()
 
-/** `lazy` for a named export: `lazyView(() => import('/app/view/Settings'), 'SettingsScreen')`. */
+/**
+ * A view that loads when it is first shown: `lazyView(() => import('/app/view/Settings'), 'SettingsScreen')`.
+ * It does not suspend, because React holds back whatever has suspended for 300 ms.
+ */
 export const lazyView = <Name extends string, Props extends object>(
   load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
   name: Name
 ): ComponentType<Props> => {
   let loaded: ComponentType<Props> | undefined
-  const loader = async (): Promise<{ default: ComponentType<Props> }> => ({
-    default: (loaded = (await load())[name])
-  })
-  const Lazy = lazy(loader) as ComponentType<Props>
+  const loader = async (): Promise<ComponentType<Props>> =>
+    (loaded = (await load())[name])
 
-  // `lazy` suspends even when its module is there, and React then holds the view back for 300 ms.
   const View: ComponentType<Props> = props => {
-    const [Component] = useState(() => loaded ?? Lazy)
-    return createElement(Component, props)
+    const [{ Component, error }, setOutcome] = useState<{
+      Component?: ComponentType<Props>
+      error?: unknown
+    }>({ Component: loaded })
+    useEffect(() => {
+      if (!Component)
+        loader().then(
+          view => setOutcome({ Component: view }),
+          (reason: unknown) => setOutcome({ error: reason })
+        )
+    }, [Component])
+    if (error) throw error
+    return Component ? createElement(Component, props) : null
   }
   loaders.set(View, loader)
   return View

@@ -5,7 +5,7 @@ type Components<PropsByName> = {
   [Name in keyof PropsByName]?: ComponentType<PropsByName[Name]>
 }
 
-/** What one area of the app adds to it. Use `lazy` for all that Projects does not need. */
+/** What one area of the app adds to it. Use `lazyView` for all that Projects does not need. */
 export interface Routes<Panels = unknown, Screens = unknown> {
   /** Shown over the live map: a bottom sheet, or a bar of tools. */
   panels?: Components<Panels>
