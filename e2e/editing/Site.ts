@@ -50,8 +50,8 @@ export const named = (name: string, type: string, coordinates: unknown) => ({
 
 /** Works the editor with one finger, in the site's coordinates. */
 export class Site {
-  /** The file of the last export. */
-  exported = Buffer.alloc(0)
+  /** The text of the last export. */
+  exported = ''
   private scale = 0
   private origin = [0, 0]
 
@@ -240,8 +240,8 @@ export class Site {
     await this.page.getByRole('radio', { name: /^GeoJSON/ }).tap()
     const download = this.page.waitForEvent('download')
     await tap(this.page, 'Export')
-    this.exported = readFileSync(await (await download).path())
-    const { features } = JSON.parse(this.exported.toString())
+    this.exported = readFileSync(await (await download).path(), 'utf8')
+    const { features } = JSON.parse(this.exported)
     await tap(this.page, 'Back')
     await tap(this.page, 'Close')
     return features

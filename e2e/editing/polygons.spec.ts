@@ -128,7 +128,7 @@ test('vertices, holes, parts, splits and reshapes are edited by touch, and all e
     await pickFiles(page, 'Choose files', {
       name: 'again.geojson',
       mimeType: 'application/geo+json',
-      buffer: site.exported
+      buffer: Buffer.from(site.exported.replace('"plots"', '"again"'))
     })
     await expect(page.getByText('Added again')).toBeVisible()
     expect(await site.stored('again')).toEqual(plots)
