@@ -56,7 +56,7 @@ const Items = ({
                 entry={shown[id] ?? null}
                 error={error ? messageText(error) : null}
                 onChange={entry => onChange(id, entry)}
-                onBlur={() => setLeftIds(ids => [...ids, id])}
+                onBlur={() => errors[id] && setLeftIds(ids => [...ids, id])}
               />
             </View>
           )
