@@ -1,10 +1,14 @@
-import { readFileSync, statSync } from 'node:fs'
+import { mkdtempSync, readFileSync, statSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 
 import { reactNative, run } from './run.mjs'
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${
-  { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' }[process.platform]
+  {
+    linux: 'linux64-bin/hermesc',
+    darwin: 'osx-bin/hermesc',
+    win32: 'win64-bin/hermesc.exe'
+  }[process.platform]
 }`
 
 /** What needs a DOM, a Worker or WebAssembly, and would fail on Hermes only when it is reached. */
@@ -16,29 +20,43 @@ const bundle = async (platform, folder) => {
   // As in a release build, hermesc does the minifying.
   await reactNative(
     'bundle',
-    ...['--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
+    ...[
+      '--platform',
+      platform,
+      '--entry-file',
+      'index.js',
+      '--dev',
+      'false',
+      '--minify',
+      'false'
+    ],
     ...['--bundle-output', path, '--sourcemap-output', `${path}.map`],
+    ...['--config', 'scripts/native/metro.config.cjs'],
     ...['--max-workers', String(availableParallelism())]
   )
   const { sources } = JSON.parse(readFileSync(`${path}.map`, 'utf8'))
   const strays = sources.filter(source => BROWSER_ONLY.test(source))
   if (strays.length > 0) {
-    throw new Error(`The ${platform} bundle holds code that Hermes cannot run:\n${strays.slice(0, 20).join('\n')}`)
+    throw new Error(
+      `The ${platform} bundle holds code that Hermes cannot run:\n${strays.slice(0, 20).join('\n')}`
+    )
   }
   return path
 }
 
+/** The optimiser would take most of the time, and accepts the same programs. */
 const compile = async (platform, path) => {
-  await run(HERMESC, ['-w', '-O', '-emit-binary', '-out', `${path}.hbc`, path])
+  await run(HERMESC, ['-w', '-O0', '-emit-binary', '-out', `${path}.hbc`, path])
   return `${platform} ${(statSync(`${path}.hbc`).size / 1e6).toFixed(1)} MB`
 }
 
 export const checkBundles = async folder => {
+  process.env.SHARED_TRANSFORMS = mkdtempSync(`${folder}/transforms-`)
   // Each Metro run uses every core, and hermesc one.
   const android = await bundle('android', folder)
   const sizes = await Promise.all([
     compile('android', android),
     bundle('ios', folder).then(path => compile('ios', path))
   ])
-  return `bytecode for ${sizes.join(', ')}`
+  return `unoptimised bytecode for ${sizes.join(', ')}`
 }

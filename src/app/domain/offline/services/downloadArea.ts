@@ -12,7 +12,7 @@ import { UserError } from '/errors/UserError'
 import { throwIfCancelled } from '/libs/async/cancellable'
 
 import { downloadedTiles, downloadPart } from './downloadPart'
-import { tileCountOf } from './planArea'
+import { checkTileCount, tileCountOf } from './planArea'
 import { politeFetch, skippingFaults } from './politeFetch'
 
 export interface AreaProgress {
@@ -52,10 +52,13 @@ export const downloadArea = async (
     const layers = (await listLayers(area.projectId)).filter(isRemoteLayer)
     const source = layers.find(layer => isPartOf(part, layer))?.source
     if (!source) throw new UserError('offline.reason.layerRemoved')
+    // A plan may have come in a package.
+    checkTileCount(part, area.box)
 
     const { origin } = new URL(source.tiles.template ?? source.uri)
     const fetchOnce = tileFetcher(source, await readSecret(source))
-const fetchTile = politeFetch(area.hasGaps ? skippingFaults(fetchOnce) : fetchOnce,
+    const fetchTile = politeFetch(
+      area.hasGaps ? skippingFaults(fetchOnce) : fetchOnce,
       origin,
       signal,
       listener.onAskedToWait

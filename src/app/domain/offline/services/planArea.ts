@@ -1,10 +1,14 @@
-import type { AreaPart } from '/app/domain/offline/models/SavedArea'
+import {
+  type AreaPart,
+  MAX_TILES_PER_LAYER
+} from '/app/domain/offline/models/SavedArea'
 import type {
   TileLayer,
   TileSource
 } from '/app/domain/sources/models/TileLayer'
 import { tileFetcher } from '/app/domain/sources/services/fetchTiles'
 import { readSecret } from '/app/domain/sources/services/secretHeaders'
+import { UserError } from '/errors/UserError'
 import { TILE_POINTS } from '/geo/drawing/mercator'
 import { rangesWithin } from '/geo/tiles/coverage'
 import { countTiles, levelFor, nthTile, type TileRange } from '/geo/tiles/grid'
@@ -32,6 +36,14 @@ export const rangesOf = ({ tiles }: AreaPart, box: Box): TileRange[] =>
 
 export const tileCountOf = (part: AreaPart, box: Box): number =>
   countTiles(rangesOf(part, box))
+
+export const checkTileCount = (part: AreaPart, box: Box): void => {
+  if (tileCountOf(part, box) > MAX_TILES_PER_LAYER) {
+    throw new UserError('offline.save.tooManyTiles', {
+      limit: MAX_TILES_PER_LAYER
+    })
+  }
+}
 
 /** From a few tiles spread through the download, and so mostly from its deepest level, as its bytes are. */
 export const meanTileBytes = async (

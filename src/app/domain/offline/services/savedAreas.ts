@@ -3,16 +3,21 @@ import { v4 as uuid } from 'uuid'
 import {
   type AreaPlan,
   type AreaRef,
-  isFinished,
-  MAX_TILES_PER_LAYER
+  isFinished
 } from '/app/domain/offline/models/SavedArea'
 import { listProjectIds } from '/app/domain/storage/services/catalog'
 import { UserError } from '/errors/UserError'
 
-import { listAreas, markGaps, markPaused, removeAreaFiles, writePlan } from './areaFiles'
+import {
+  listAreas,
+  markGaps,
+  markPaused,
+  removeAreaFiles,
+  writePlan
+} from './areaFiles'
 import { startDownload, stopAllDownloads, stopDownload } from './downloadQueue'
 import { announceAreas } from './downloadStates'
-import { tileCountOf } from './planArea'
+import { checkTileCount, tileCountOf } from './planArea'
 
 let mayDownload = false
 
@@ -30,11 +35,7 @@ export const saveArea = async (
     ...new Map(plan.parts.map(part => [part.sourceId, part])).values()
   ].filter(part => tileCountOf(part, plan.box) > 0)
   if (parts.length === 0) throw new UserError('offline.save.nothingHere')
-  if (parts.some(part => tileCountOf(part, plan.box) > MAX_TILES_PER_LAYER)) {
-    throw new UserError('offline.save.tooManyTiles', {
-      limit: MAX_TILES_PER_LAYER
-    })
-  }
+  for (const part of parts) checkTileCount(part, plan.box)
   const area = { projectId, id: uuid() }
   await writePlan(area, { ...plan, parts, createdAt: new Date().toISOString() })
   startIfOnline(area)

@@ -1,0 +1,4 @@
+module.exports = {
+  ...require('../../metro.config.js'),
+  transformerPath: require.resolve('./sharedTransformer.cjs')
+}
