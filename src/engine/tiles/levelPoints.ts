@@ -66,7 +66,7 @@ export const levelPoints = (
   for (let shape = 0; shape < sizes.length; shape++) {
     if (sizes[shape]! < least || sizes[shape]! >= limit) continue
     if (isAllPoints && !shapes.isMainPart(shape)) continue
-    const weight = weights ? weights[shapes.features.values[shape]!]! : 1
+    const weight = weights ? weights[shapes.features.values[shape]!]! : 0
     grid.add(x[shape]!, y[shape]!, 1, weight, shape)
   }
   return { grid: grid.finish(), limit }

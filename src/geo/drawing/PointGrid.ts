@@ -51,7 +51,8 @@ export abstract class PointGrid {
       this.member[index] = member
     }
     this.count[index]! += count
-    this.weight[index]! += weight
+    // Memory that is never written is never taken, and most layers have no weights.
+    if (weight !== 0) this.weight[index]! += weight
     this.joined(index, x, y, count, member)
   }
 
