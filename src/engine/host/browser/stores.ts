@@ -4,29 +4,52 @@ import { readBlobSync } from '/workers/opfs'
 const PIECE_BYTES = 2 ** 20
 const BLOCK_BYTES = 256 * 1024
 const CACHED_BLOCKS = 32
+const LONGEST_RUN = 16
+
+type Readable = ByteStore & {
+  /** For a store that makes a new array anyway, which then need not be copied. */
+  readLarge?: (offset: number, length: number) => Uint8Array
+}
 
 /** Reads a blob in place. Each read is a trip to another process, so small ones share blocks. */
-export const blobStore = (blob: Blob): ByteStore => {
+export const blobStore = (blob: Blob): Readable => {
   const blocks = new Map<number, Uint8Array>()
   const slice = (offset: number, length: number): Uint8Array =>
     new Uint8Array(readBlobSync(blob.slice(offset, offset + length)))
 
-  const blockAt = (start: number): Uint8Array => {
-    const block = blocks.get(start) ?? slice(start, BLOCK_BYTES)
+  const keep = (start: number, block: Uint8Array): void => {
     blocks.delete(start)
     blocks.set(start, block)
     if (blocks.size > CACHED_BLOCKS) blocks.delete(blocks.keys().next().value!)
-    return block
+  }
+
+  // While the blob is read in order, each trip fetches twice as much as the last.
+  let run = { end: 0, blockCount: 1 }
+  const fetchFrom = (start: number): Uint8Array => {
+    const blockCount =
+      start === run.end ? Math.min(2 * run.blockCount, LONGEST_RUN) : 1
+    const bytes = slice(start, blockCount * BLOCK_BYTES)
+    run = { end: start + bytes.length, blockCount }
+    for (let at = BLOCK_BYTES; at < bytes.length; at += BLOCK_BYTES) {
+      keep(start + at, bytes.subarray(at, at + BLOCK_BYTES))
+    }
+    return bytes.subarray(0, BLOCK_BYTES)
+  }
+
+  const read = (offset: number, length: number): Uint8Array => {
+    const within = offset % BLOCK_BYTES
+    const start = offset - within
+    if (within + length > BLOCK_BYTES) return slice(offset, length)
+    const block = blocks.get(start) ?? fetchFrom(start)
+    keep(start, block)
+    return block.subarray(within, within + length)
   }
 
   return {
     size: () => blob.size,
+    readLarge: slice,
     readInto: (target, offset) => {
-      const within = offset % BLOCK_BYTES
-      const bytes =
-        within + target.length <= BLOCK_BYTES
-          ? blockAt(offset - within).subarray(within, within + target.length)
-          : slice(offset, target.length)
+      const bytes = read(offset, target.length)
       target.set(bytes)
       return bytes.length
     }
@@ -34,10 +57,12 @@ export const blobStore = (blob: Blob): ByteStore => {
 }
 
 export const readFrom = (
-  store: ByteStore,
+  store: Readable,
   offset: number,
   length: number
 ): Uint8Array => {
+  if (store.readLarge && length > BLOCK_BYTES)
+    return store.readLarge(offset, length)
   const bytes = new Uint8Array(
     Math.max(0, Math.min(length, store.size() - offset))
   )
