@@ -1,7 +1,7 @@
 import {
+  copyFile,
   copyFileAssets,
   MainBundlePath,
-  copyFile,
   writeFile
 } from '@dr.pogodin/react-native-fs'
 import { Platform } from 'react-native'

@@ -24,10 +24,9 @@ export const useMounts = (wanted: Wanted): [Mount[], () => void] => {
   }
 
   const retireReplaced = (): void =>
-    setState(current =>
-      current.mounts.some(mount => mount.replacedBy)
-        ? { ...current, mounts: current.mounts.filter(m => !m.replacedBy) }
-        : current
-    )
+    setState(current => ({
+      ...current,
+      mounts: current.mounts.filter(mount => !mount.replacedBy)
+    }))
   return [state.mounts, retireReplaced]
 }

@@ -76,7 +76,7 @@ export const useNativeMap = (props: MapViewProps): NativeMapState => {
     latest.current.onSettle?.(viewport)
   }
   const becomeIdle = (): void => {
-    retireReplaced()
+    if (native.mounts.some(mount => mount.replacedBy)) retireReplaced()
     latest.current.onIdle?.()
   }
 
