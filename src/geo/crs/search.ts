@@ -13,7 +13,8 @@ const COMMON = ['EPSG:4326', 'EPSG:3857']
 const MAX_RESULTS = 60
 const WORLD_SIZE = 360 * 180
 
-/** By code or by words of the name. Those made for the place `near` come first, the most local leading. */
+/** By code or by words of the name; with none, only the common and the local ones.
+ * Those made for the place `near` come first, the most local leading. */
 export const searchCrs = async (
   query: string,
   near?: LonLat
@@ -27,13 +28,14 @@ export const searchCrs = async (
   const exact = typedCode ? findRow(table, typedCode) : undefined
 
   const rank = (row: CrsRow): number => {
-    if (row === exact) return -2
-    if (COMMON.includes(row[0])) return -1
+    if (row === exact) return -WORLD_SIZE
+    if (COMMON.includes(row[0])) return COMMON.indexOf(row[0]) - COMMON.length
     const area = table.areas[row[4]]!
     return near && areaHolds(area, ...near) ? areaSize(area) : WORLD_SIZE + 1
   }
   const matches = (row: CrsRow): boolean => {
     const text = `${row[0]} ${row[1]} ${row[1].replace(/ /g, '')}`.toLowerCase()
+    if (words.length === 0) return !row[5] && rank(row) <= WORLD_SIZE
     return !row[5] && words.every(word => text.includes(word))
   }
 

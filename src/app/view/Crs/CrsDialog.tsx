@@ -30,6 +30,7 @@ export const CrsDialog = ({
     <Dialog title={t('files.crs.label')} onClose={onClose}>
       <TextField
         label={t('files.crs.search')}
+        hint={t('files.crs.searchHint')}
         value={text}
         onChangeText={setText}
         autoCorrect={false}

@@ -5,21 +5,19 @@ import { highlightSource } from '/app/view/FeatureSheet/highlight'
 import {
   useMap,
   useMapInsets,
-  useMapSources,
-  useViewport
+  useMapSources
 } from '/app/view/Map/stage'
 import { formatCoordinates, NOTATIONS } from '/geo/coordinates'
 import type { LonLat } from '/geo/types'
 import { t } from '/locales/translate'
 import type { Fact } from '/ui/Facts'
 
-const STREET_ZOOM = 14
+const STREET_ZOOM = 15
 
 /** Marks the place on the map, and gives it in every format. */
 export const usePlace = (lonLat: LonLat): Fact[] => {
   const map = useMap()
   const insets = useMapInsets()
-  const zoom = useViewport()?.camera.zoom ?? 0
   const chosen = useCoordinateFormat()
 
   useMapSources(
@@ -33,7 +31,7 @@ export const usePlace = (lonLat: LonLat): Fact[] => {
     map.moveTo({
       lon: lonLat[0],
       lat: lonLat[1],
-      zoom: Math.max(zoom, STREET_ZOOM)
+      zoom: STREET_ZOOM
     })
   )
   // Again once the sheet has its size, so that the place lands in the part of the map that is left.
