@@ -4,12 +4,20 @@ import { button, expect, pickFiles, tap, test } from '../support'
 import { chooseCrs, SAMPLES, vectorSamples } from './support'
 
 // Positions, fields and values are checked on the same engine in src/engine/formats/samples.spec.ts.
-test('opens every published sample through Add Data', async ({ device: { page } }) => {
+test('opens every published sample through Add Data', async ({
+  device: { page }
+}) => {
   test.skip(vectorSamples.length === 0, `No samples in ${SAMPLES}`)
   test.slow()
   const patience = { timeout: 180_000 }
   const layers = vectorSamples.flatMap(sample => sample.layers)
-  await pickFiles(page, 'Open File', vectorSamples.flatMap(({ files }) => files.map(file => path.join(SAMPLES, file))))
+  await pickFiles(
+    page,
+    'Open File',
+    vectorSamples.flatMap(({ files }) =>
+      files.map(file => path.join(SAMPLES, file))
+    )
+  )
 
   const add = button(page, `Add ${layers.length} layers`)
   await expect(add).toBeDisabled(patience)
@@ -21,8 +29,12 @@ test('opens every published sample through Add Data', async ({ device: { page } 
     await chooseCrs(page, '3857')
   }
   await add.tap()
-  await expect(page.getByText(`Added ${layers.length} layers`)).toBeVisible(patience)
-  await expect(page.getByText(/counties.shp names no coordinate system/)).toBeAttached()
+  await expect(page.getByText(`Added ${layers.length} layers`)).toBeVisible(
+    patience
+  )
+  await expect(
+    page.getByText(/counties.shp names no coordinate system/)
+  ).toBeAttached()
   await tap(page, 'Done')
 
   await tap(page, 'Layers')
@@ -36,6 +48,8 @@ test('opens every published sample through Add Data', async ({ device: { page } 
     const rows = list.getByText(/^[\d,]+ (feature|row)/)
     await rows.last().scrollIntoViewIfNeeded()
     seen.add((await list.textContent()) ?? '')
-    expect(wanted.filter(row => ![...seen].some(text => text.includes(row)))).toEqual([])
+    expect(
+      wanted.filter(row => ![...seen].some(text => text.includes(row)))
+    ).toEqual([])
   }).toPass(patience)
 })

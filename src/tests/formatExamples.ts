@@ -1,5 +1,3 @@
-import { serialize } from 'flatgeobuf/lib/mjs/geojson.js'
-
 export const KML = `<?xml version="1.0"?>
 <k:kml xmlns:k="http://www.opengis.net/kml/2.2"><Document><name>Site</name>
   <Style id="red"><LineStyle><color>ff0000ff</color></LineStyle></Style>
@@ -41,24 +39,3 @@ export const DXF = dxfOf(
    0 3DSOLID`,
   '0 BLOCK 2 TREE 10 1 20 0 0 LINE 10 1 20 0 11 2 21 0 0 ENDBLK'
 )
-
-export const FLATGEOBUF = serialize({
-  type: 'FeatureCollection',
-  features: [1, 2].map(size => ({
-    type: 'Feature',
-    properties: { name: 'é', size },
-    geometry: {
-      type: 'MultiPolygon',
-      coordinates: [
-        [
-          [
-            [0, 0],
-            [size, 0],
-            [1, 1],
-            [0, 0]
-          ]
-        ]
-      ]
-    }
-  }))
-})

@@ -2,6 +2,7 @@ import { cellText } from '/engine/exporting/cellText'
 import type { Cell, LayerRows } from '/engine/exporting/LayerRows'
 import type { FieldType } from '/geo/fields'
 import { GEOJSON_ID_FIELD } from '/geo/geoJsonId'
+import { boundingBox } from '/geo/geometry/positions'
 
 const isJson = (text: string): boolean => {
   try {
@@ -23,7 +24,7 @@ const jsonOf = (cell: Cell, type: FieldType): string => {
   return isLiteral ? text : JSON.stringify(text)
 }
 
-/** RFC 7946, one feature a line. Rings keep their direction. */
+/** RFC 7946, one feature a line. Rings keep their direction, and an empty geometry is null. */
 export const writeGeoJson = (
   rows: LayerRows,
   write: (text: string) => void
@@ -49,7 +50,7 @@ export const writeGeoJson = (
       index === idColumn ? [] : keys[index] + value
     )
     write(
-      `${written > 0 ? ',' : ''}\n{"type":"Feature",${id}"properties":{${properties.join()}},"geometry":${JSON.stringify(geometry)}}`
+      `${written > 0 ? ',' : ''}\n{"type":"Feature",${id}"properties":{${properties.join()}},"geometry":${JSON.stringify(geometry && boundingBox(geometry) && geometry)}}`
     )
     if (++written % 1024 === 0) rows.progress(written / count)
   }

@@ -1,11 +1,12 @@
 import fc from 'fast-check'
+import { serialize } from 'flatgeobuf/lib/mjs/geojson.js'
 
 import { UserError } from '/errors/UserError'
 import { WGS84 } from '/geo/crs/wgs84'
 import { FLAT } from '/geo/gpkg/wkbTypes'
 import { writeWkb } from '/geo/gpkg/writeWkb'
 import type { Geometry } from '/geo/types'
-import { DXF, FLATGEOBUF, GPX, KML } from '/tests/formatExamples'
+import { DXF, GPX, KML } from '/tests/formatExamples'
 import { blobSql, geoPackageOf } from '/tests/geoPackages'
 import { importTestFiles, type TestFiles } from '/tests/importing'
 import { dbf, partsRecord, shapefileOf } from '/tests/shapefiles'
@@ -35,6 +36,27 @@ const geometry: Geometry = {
 }
 const properties = { text: 'é\n', number: -1.5, nested: { list: [true, null] } }
 const row = `(${blobSql(writeWkb(geometry, FLAT))}, 'é', '2026-03-01')`
+
+const FLATGEOBUF = serialize({
+  type: 'FeatureCollection',
+  features: [1, 2].map(size => ({
+    type: 'Feature',
+    properties: { name: 'é', size },
+    geometry: {
+      type: 'MultiPolygon',
+      coordinates: [
+        [
+          [
+            [0, 0],
+            [size, 0],
+            [1, 1],
+            [0, 0]
+          ]
+        ]
+      ]
+    }
+  }))
+})
 
 const VALID: [string, TestFiles][] = [
   [

@@ -2,11 +2,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react'
 
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
 import { highlightSource } from '/app/view/FeatureSheet/highlight'
-import {
-  useMap,
-  useMapInsets,
-  useMapSources
-} from '/app/view/Map/stage'
+import { useMap, useMapInsets, useMapSources } from '/app/view/Map/stage'
 import { formatCoordinates, NOTATIONS } from '/geo/coordinates'
 import type { LonLat } from '/geo/types'
 import { t } from '/locales/translate'

@@ -21,7 +21,7 @@ const readDrawing = (file: InputFile, sink: FeatureSink): void => {
   for (const name of FIELDS) sink.addField(name, 'string')
   const drawing = new Drawing()
   for (const entity of readEntities(file, drawing.blocks, sink.progress)) {
-    const layer = unescapeUnicode(entity.text(8) ?? '0')
+    const layer = unescapeUnicode(entity.text(8)?.trim() ?? '0')
     const block = entity.type === 'INSERT' ? entity.text(2) : null
     for (const { geometry, text } of drawing.piecesOf(entity)) {
       sink.add(withoutZeroHeights(geometry), [layer, text, entity.type, block])

@@ -29,7 +29,7 @@ function* records(
   let rest = ''
   let lineNumber = 0
   for (const { text, fraction, isLast } of textChunks(file, encodingOf(file))) {
-    const lines = (rest + text).split(/\r?\n/)
+    const lines = (rest + text).split(isLast ? /\r\n?|\n/ : /\r?\n|\r(?=[^\n])/)
     rest = isLast ? '' : lines.pop()!
     if (rest.length > 1 << 20 || record.tags.length > MAX_FEATURE_MB << 15) {
       throw new UserError('importing.featureTooLarge', {

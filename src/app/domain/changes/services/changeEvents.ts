@@ -11,6 +11,8 @@ export type Change =
 type Listener = (change: Change) => void
 
 const listeners = new Set<Listener>()
+const held = new Map<string, Change>()
+let holds = 0
 
 export const onChange = (listener: Listener): (() => void) => {
   listeners.add(listener)
@@ -18,5 +20,21 @@ export const onChange = (listener: Listener): (() => void) => {
 }
 
 export const announceChange = (change: Change): void => {
+  if (holds > 0) return void held.set(JSON.stringify(change), change)
   for (const listener of listeners) listener(change)
+}
+
+/** For a run of like changes, such as adding many layers: each is announced once, at the end. */
+export const announceAfter = async <Result>(
+  work: () => Promise<Result>
+): Promise<Result> => {
+  holds++
+  try {
+    return await work()
+  } finally {
+    holds--
+    const changes = [...held.values()]
+    held.clear()
+    changes.forEach(announceChange)
+  }
 }

@@ -1,3 +1,4 @@
+import { announceAfter } from '/app/domain/changes/services/changeEvents'
 import {
   dropImportPictures,
   keepImportPicture,
@@ -29,11 +30,12 @@ export interface ImportOutcome {
 const addLayer = async (
   projectId: string,
   imported: ImportedLayer,
-  sourceName: string
+  sourceName: string,
+  others: Layer[]
 ): Promise<Layer> => {
   const style = styleForNewLayer(
     imported.geometryFamily,
-    await listLayers(projectId),
+    others,
     imported.fields
   )
   const { overview, ...described } = imported
@@ -70,12 +72,19 @@ export const runImport = async (
         onEvent: ({ picture }) => showImportPicture(projectId, picture)
       }
     )
-    for (const [index, imported] of layers.entries()) {
-      if (controls.signal?.aborted) throw new Cancelled()
-      added.push(
-        await addLayer(projectId, imported, sourceNames[index] ?? imported.name)
-      )
-    }
+    const earlier = await listLayers(projectId)
+    await announceAfter(async () => {
+      for (const [index, imported] of layers.entries()) {
+        if (controls.signal?.aborted) throw new Cancelled()
+        const sourceName = sourceNames[index] ?? imported.name
+        added.push(
+          await addLayer(projectId, imported, sourceName, [
+            ...earlier,
+            ...added
+          ])
+        )
+      }
+    })
     return {
       layers: added,
       isInView: layers.every(({ overview }) => overview),
