@@ -5,9 +5,17 @@ import { withoutExtension } from '/engine/formats/fileNames'
 import { loadSqlite } from '/engine/host/node/loadSqlite'
 import { openOnStore } from '/engine/host/storeVfs'
 import { UserError } from '/errors/UserError'
-import { describeMbtiles, isMbtiles, type MbtilesQuery } from '/geo/tiles/mbtiles'
+import {
+  describeMbtiles,
+  isMbtiles,
+  type MbtilesQuery
+} from '/geo/tiles/mbtiles'
 import { describePmtiles, openPmtiles } from '/geo/tiles/pmtiles'
-import { ARCHIVE_SIGNATURE_BYTES, archiveTypeOf, type TileArchive } from '/geo/tiles/TileArchive'
+import {
+  ARCHIVE_SIGNATURE_BYTES,
+  archiveTypeOf,
+  type TileArchive
+} from '/geo/tiles/TileArchive'
 import { errorText } from '/locales/translate'
 
 import type { FileInfo } from './info'
@@ -20,7 +28,9 @@ const readRange = (fd: number, offset: number, length: number): Uint8Array => {
 }
 
 const readPmtiles = async (fd: number): Promise<Counted> => {
-  const archive = openPmtiles(async (offset, length) => readRange(fd, offset, length))
+  const archive = openPmtiles(async (offset, length) =>
+    readRange(fd, offset, length)
+  )
   return {
     ...(await describePmtiles(archive, fs.fstatSync(fd).size)),
     // The format writes 0 for a count that it does not know.
@@ -28,34 +38,63 @@ const readPmtiles = async (fd: number): Promise<Counted> => {
   }
 }
 
-const readMbtiles = async (fd: number, file: string): Promise<Counted | null> => {
+const readMbtiles = async (
+  fd: number,
+  file: string
+): Promise<Counted | null> => {
   const db = openOnStore(await loadSqlite(), {
     size: () => fs.fstatSync(fd).size,
-    readInto: (target, offset) => fs.readSync(fd, target, 0, target.length, offset)
+    readInto: (target, offset) =>
+      fs.readSync(fd, target, 0, target.length, offset)
   })
-  const query: MbtilesQuery = async <Row>(sql: string) => db.selectObjects(sql) as Row[]
+  const query: MbtilesQuery = async <Row>(sql: string) =>
+    db.selectObjects(sql) as Row[]
   try {
-    if (!/\.mbtiles$/i.test(file) && !(await isMbtiles(query).catch(() => false))) return null
-    return { ...(await describeMbtiles(query)), count: Number(db.selectValue('SELECT count(*) FROM tiles')) }
+    if (
+      !/\.mbtiles$/i.test(file) &&
+      !(await isMbtiles(query).catch(() => false))
+    )
+      return null
+    return {
+      ...(await describeMbtiles(query)),
+      count: Number(db.selectValue('SELECT count(*) FROM tiles'))
+    }
   } finally {
     db.close()
   }
 }
 
 /** An MBTiles or PMTiles file is one layer, whose count is of tiles. */
-export const describeTileArchive = async (file: string): Promise<FileInfo | null> => {
+export const describeTileArchive = async (
+  file: string
+): Promise<FileInfo | null> => {
   if (!fs.statSync(file, { throwIfNoEntry: false })?.isFile()) return null
   const source = path.basename(file)
   const fd = fs.openSync(file, 'r')
   try {
     const type = archiveTypeOf(readRange(fd, 0, ARCHIVE_SIGNATURE_BYTES))
-    const archive = type && (await (type === 'pmtiles' ? readPmtiles : readMbtiles)(fd, file))
+    const archive =
+      type && (await (type === 'pmtiles' ? readPmtiles : readMbtiles)(fd, file))
     if (!archive) return null
     const { content, bounds, minZoom, maxZoom, vectorLayers } = archive.tiles
     const tiles = { format: archive.format, minZoom, maxZoom, vectorLayers }
-    return { layers: [{ name: withoutExtension(source), kind: content, count: archive.count, extent: bounds, tiles }], warnings: [] }
+    return {
+      layers: [
+        {
+          name: withoutExtension(source),
+          kind: content,
+          count: archive.count,
+          extent: bounds,
+          tiles
+        }
+      ],
+      warnings: []
+    }
   } catch (error) {
-    const cause = error instanceof UserError ? error : new UserError('offline.reason.damagedArchive')
+    const cause =
+      error instanceof UserError
+        ? error
+        : new UserError('offline.reason.damagedArchive')
     throw new UserError('files.inSource', { source, reason: errorText(cause) })
   } finally {
     fs.closeSync(fd)

@@ -9,31 +9,42 @@ describe.each([
 ])('the %s adapter', (_, http) => {
   const [own, other] = [new TileServer(), new TileServer()]
   const secret = () => ({ origin: own.url, name: 'X-Key', value: 'sesame' })
-  const keysSeenBy = (server: TileServer) => server.requests.map(request => request.headers['x-key'])
+  const keysSeenBy = (server: TileServer) =>
+    server.requests.map(request => request.headers['x-key'])
 
   beforeAll(() => Promise.all([own.start(), other.start()]))
   afterAll(() => Promise.all([own.stop(), other.stop()]))
   beforeEach(() => {
-    for (const server of [own, other]) Object.assign(server, { requests: [], fault: () => undefined })
+    for (const server of [own, other])
+      Object.assign(server, { requests: [], fault: () => undefined })
   })
 
   it('sends a secret to its own origin and to no other', async () => {
     await http.get(`${own.url}/xyz/0/0/0.png`, { secret: secret() })
     await http.get(`${other.url}/xyz/0/0/0.png`, { secret: secret() })
 
-    expect([keysSeenBy(own), keysSeenBy(other)]).toEqual([['sesame'], [undefined]])
+    expect([keysSeenBy(own), keysSeenBy(other)]).toEqual([
+      ['sesame'],
+      [undefined]
+    ])
   })
 
   it('keeps a secret over a redirect within its origin', async () => {
-    own.fault = ({ path, headers }) => (path.startsWith('/xyz') && !headers['x-key'] ? 401 : undefined)
+    own.fault = ({ path, headers }) =>
+      path.startsWith('/xyz') && !headers['x-key'] ? 401 : undefined
 
-    expect((await http.get(`${own.url}/moved/xyz/0/0/0.png`, { secret: secret() })).status).toBe(200)
+    expect(
+      (await http.get(`${own.url}/moved/xyz/0/0/0.png`, { secret: secret() }))
+        .status
+    ).toBe(200)
   })
 
   it('follows a redirect to another origin only when it carries no secret', async () => {
     const url = `${own.url}/moved/xyz/0/0/0.png?to=${other.url}`
 
-    await expect(http.get(url, { secret: secret() })).rejects.toThrow('offline.reason.redirects')
+    await expect(http.get(url, { secret: secret() })).rejects.toThrow(
+      'offline.reason.redirects'
+    )
     expect((await http.get(url)).status).toBe(200)
     expect(keysSeenBy(other)).not.toContain('sesame')
   })
@@ -41,14 +52,20 @@ describe.each([
   it('tells a stalled server, a cancel and a closed port apart', async () => {
     own.fault = () => 'stall'
     const stop = new AbortController()
-    const cancelled = http.get(own.url, { signal: stop.signal }).catch(error => error.name)
+    const cancelled = http
+      .get(own.url, { signal: stop.signal })
+      .catch(error => error.name)
     stop.abort()
     const closed = await new TileServer().start()
     await closed.stop()
 
     expect(await cancelled).toBe('Cancelled')
-    await expect(http.get(own.url, { timeoutMs: 50 })).rejects.toThrow('offline.reason.timedOut')
-    await expect(http.get(closed.url)).rejects.toThrow('offline.reason.unreachable')
+    await expect(http.get(own.url, { timeoutMs: 50 })).rejects.toThrow(
+      'offline.reason.timedOut'
+    )
+    await expect(http.get(closed.url)).rejects.toThrow(
+      'offline.reason.unreachable'
+    )
   })
 
   it('gives up on a server that answers a range with a whole large file', async () => {
@@ -56,7 +73,9 @@ describe.each([
       response.writeHead(200, { 'content-length': 5e9 }).write('PMTiles')
     }).start()
 
-    await expect(http.get(large.url, { range: { offset: 0, length: 8 } })).rejects.toThrow('offline.reason.noRanges')
+    await expect(
+      http.get(large.url, { range: { offset: 0, length: 8 } })
+    ).rejects.toThrow('offline.reason.noRanges')
     await large.stop()
   })
 })

@@ -16,8 +16,16 @@ import { styles } from './styles'
 import { useAreaRow } from './useAreaRow'
 
 export const AreaRow = ({ area }: { area: SavedArea }): ReactElement => {
-  const { status, fraction, error, skipFailing, isStopped, toggle, show, remove } =
-    useAreaRow(area)
+  const {
+    status,
+    fraction,
+    error,
+    skipFailing,
+    isStopped,
+    toggle,
+    show,
+    remove
+  } = useAreaRow(area)
   const { name } = area
 
   return (
@@ -49,7 +57,17 @@ export const AreaRow = ({ area }: { area: SavedArea }): ReactElement => {
       {fraction !== null && (
         <Stack gap="s" style={styles.underRow}>
           <Progress label={status} fraction={fraction} />
-          {error && (<Notice tone="error" message={error.text}>{error.canSkip ? <Button variant="text" label={t('offline.area.skip')} onPress={skipFailing} /> : undefined}</Notice>)}
+          {error && (
+            <Notice tone="error" message={error.text}>
+              {error.canSkip ? (
+                <Button
+                  variant="text"
+                  label={t('offline.area.skip')}
+                  onPress={skipFailing}
+                />
+              ) : undefined}
+            </Notice>
+          )}
         </Stack>
       )}
     </>

@@ -15,8 +15,15 @@ import { ReadinessList } from './ReadinessList'
 import { useOfflineMaps } from './useOfflineMaps'
 
 export const OfflineMapsPanel = (): ReactElement => {
-  const { rows, areas, hasRemoteLayers, needsSaving, isOffline, saveArea, addData } =
-    useOfflineMaps()
+  const {
+    rows,
+    areas,
+    hasRemoteLayers,
+    needsSaving,
+    isOffline,
+    saveArea,
+    addData
+  } = useOfflineMaps()
   const areaSection = (
     title: string,
     finished: boolean
@@ -40,7 +47,8 @@ export const OfflineMapsPanel = (): ReactElement => {
         hasRemoteLayers ? (
           <Button
             grow
-            variant={needsSaving ? 'primary' : 'secondary'} icon={Download}
+            variant={needsSaving ? 'primary' : 'secondary'}
+            icon={Download}
             label={t('offline.saveThisArea')}
             disabled={isOffline}
             onPress={saveArea}

@@ -67,7 +67,7 @@ export const SaveAreaPanel = ({
       </Stack>
       <Row wrap role="group" aria-label={t('offline.save.layers')}>
         <Text variant="small">{t('offline.save.layers')}</Text>
-{layers.map(({ layer, isChosen, toggle }) => (
+        {layers.map(({ layer, isChosen, toggle }) => (
           <Chip
             key={layer.id}
             icon={isChosen ? Check : undefined}

@@ -95,7 +95,9 @@ export const useSaveArea = (suggestedIds: string[]): SaveAreaState => {
     setDetail,
     detailText: t('offline.save.detailHint', {
       length: formatLength(
-        Number(metresPerPoint({ lat: camera.lat, zoom: detail }).toPrecision(1)),
+        Number(
+          metresPerPoint({ lat: camera.lat, zoom: detail }).toPrecision(1)
+        ),
         units
       )
     }),

@@ -37,7 +37,8 @@ export const markPaused = (area: AreaRef, isPaused: boolean): Promise<void> => {
   return isPaused ? files.write(path, new Uint8Array()) : files.remove(path)
 }
 
-export const markGaps = (area: AreaRef): Promise<void> => files.write(`${areaFolder(area)}/${GAPS}`, new Uint8Array())
+export const markGaps = (area: AreaRef): Promise<void> =>
+  files.write(`${areaFolder(area)}/${GAPS}`, new Uint8Array())
 
 /** Null once it is deleted, or if the app ended while its plan was being written. */
 export const readArea = async ({

@@ -47,7 +47,10 @@ const run = async (ref: AreaRef, download: Download): Promise<void> => {
     setDownloadState(key, {
       progress: null,
       waitUntil: null,
-      error: { text: t('offline.sourceFailed', { name, reason }), canSkip: isTileFault(error) }
+      error: {
+        text: t('offline.sourceFailed', { name, reason }),
+        canSkip: isTileFault(error)
+      }
     })
     if (!isRefusal(error))
       download.retry = setTimeout(() => void startDownload(ref), RETRY_MS)

@@ -46,7 +46,8 @@ const askedWaitMs = (error: unknown): number | null =>
 export const isTileFault = (error: unknown): boolean =>
   error instanceof ServerFault
     ? askedWaitMs(error) === null && error.status !== 503
-    : error instanceof UserError && error.key === 'offline.reason.serviceException'
+    : error instanceof UserError &&
+      error.key === 'offline.reason.serviceException'
 
 export const skippingFaults =
   (fetchTile: FetchTile): FetchTile =>

@@ -78,7 +78,13 @@ export const readinessOf = (
   const isSharp = ({ part }: SavedPart): boolean =>
     part.tiles.maxZoom >= levelFor(tiles, zoom)
   const sharp = finished.filter(isSharp)
-  if (shareUnder(wanted, sharp.filter(({ area }) => !area.hasGaps)) >= WHOLE) return 'saved'
+  if (
+    shareUnder(
+      wanted,
+      sharp.filter(({ area }) => !area.hasGaps)
+    ) >= WHOLE
+  )
+    return 'saved'
   if (shareUnder(wanted, sharp) >= WHOLE) return 'gaps'
   if (shareUnder(wanted, planned.filter(isSharp)) >= WHOLE) return 'unfinished'
   const share = shareUnder(wanted, finished)

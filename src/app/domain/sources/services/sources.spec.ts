@@ -4,7 +4,11 @@ import path from 'node:path'
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec'
 
 import { listLayers, removeLayer } from '/app/domain/layers/services'
-import { createProject, duplicateProject, projectFolder } from '/app/domain/projects/services'
+import {
+  createProject,
+  duplicateProject,
+  projectFolder
+} from '/app/domain/projects/services'
 import type { Offer } from '/app/domain/sources/models/UrlSource'
 import { files } from '/libs/files'
 import { nativePath } from '/libs/files/nativePath'
@@ -30,7 +34,10 @@ beforeEach(async () => {
   projectId = (await createProject('Survey')).id
 })
 
-const add = async (link: string, secret: ReturnType<typeof secretFor> | null = null) => {
+const add = async (
+  link: string,
+  secret: ReturnType<typeof secretFor> | null = null
+) => {
   const request = { address: checkAddress(server.url + link), secret, near }
   const type = guessUrlType(request.address)!
   const [offer] = await discoverLayers(type, request)
@@ -39,16 +46,41 @@ const add = async (link: string, secret: ReturnType<typeof secretFor> | null = n
 
 describe('addresses', () => {
   it.each([
-    ['https://{s}.t.example.org/{z}/{x}/{y}{r}.png', 'xyz', 'https://a.t.example.org/{z}/{x}/{y}.png'],
-    ['https://t{1-4}.example.org/%7BZ%7D/%7BX%7D/%7B-Y%7D', 'xyz', 'https://t1.example.org/{z}/{x}/{-y}'],
-    ['https://{switch:b,c}.example.org/{z}/{x}/{y}.mvt?key=1', 'vectortile', 'https://b.example.org/{z}/{x}/{y}.mvt?key=1'],
-    [' pmtiles://https://example.org/a.pmtiles ', 'pmtiles', 'https://example.org/a.pmtiles'],
-    ['https://example.org/geoserver/ows?service=WMS', 'wms', 'https://example.org/geoserver/ows?service=WMS']
+    [
+      'https://{s}.t.example.org/{z}/{x}/{y}{r}.png',
+      'xyz',
+      'https://a.t.example.org/{z}/{x}/{y}.png'
+    ],
+    [
+      'https://t{1-4}.example.org/%7BZ%7D/%7BX%7D/%7B-Y%7D',
+      'xyz',
+      'https://t1.example.org/{z}/{x}/{-y}'
+    ],
+    [
+      'https://{switch:b,c}.example.org/{z}/{x}/{y}.mvt?key=1',
+      'vectortile',
+      'https://b.example.org/{z}/{x}/{y}.mvt?key=1'
+    ],
+    [
+      ' pmtiles://https://example.org/a.pmtiles ',
+      'pmtiles',
+      'https://example.org/a.pmtiles'
+    ],
+    [
+      'https://example.org/geoserver/ows?service=WMS',
+      'wms',
+      'https://example.org/geoserver/ows?service=WMS'
+    ]
   ])('reads %s', (text, type, address) => {
     expect([guessUrlType(text), checkAddress(text)]).toEqual([type, address])
   })
 
-  it.each(['', 'tiles', 'file:///a/{z}/{x}/{y}.png', 'https://me:secret@example.org/wms'])('refuses "%s"', text => {
+  it.each([
+    '',
+    'tiles',
+    'file:///a/{z}/{x}/{y}.png',
+    'https://me:secret@example.org/wms'
+  ])('refuses "%s"', text => {
     expect(() => checkAddress(text)).toThrow('offline.url.')
   })
 })
@@ -58,12 +90,21 @@ describe('adding from an address', () => {
     expect(await add('/tiles.json')).toMatchObject({
       name: 'Plots',
       extent: [9, 49, 11, 51],
-      source: { tiles: { content: 'vector', maxZoom: 12, attribution: '© Plot makers', vectorLayers: ['plots'] } }
+      source: {
+        tiles: {
+          content: 'vector',
+          maxZoom: 12,
+          attribution: '© Plot makers',
+          vectorLayers: ['plots']
+        }
+      }
     })
   })
 
   it('finds the layers of a bare vector template in its tiles', async () => {
-    expect((await add('/vector/{z}/{x}/{y}.pbf')).source.tiles!.vectorLayers).toEqual(['plots'])
+    expect(
+      (await add('/vector/{z}/{x}/{y}.pbf')).source.tiles!.vectorLayers
+    ).toEqual(['plots'])
   })
 
   it('reads a hosted vector-tile server, and keeps its token', async () => {
@@ -92,16 +133,28 @@ describe('adding from an address', () => {
   })
 
   it('keeps a header in the secure store alone, until no copy of the layer needs it', async () => {
-    server.fault = ({ headers }) => (headers['x-key'] === 'sesame' ? undefined : 403)
-    expect(await add('/xyz/{z}/{x}/{y}.png').catch(errorText)).toContain('(403)')
-    const layer = await add('/xyz/{z}/{x}/{y}.png', secretFor(server.url, 'X-Key', 'sesame'))
+    server.fault = ({ headers }) =>
+      headers['x-key'] === 'sesame' ? undefined : 403
+    expect(await add('/xyz/{z}/{x}/{y}.png').catch(errorText)).toContain(
+      '(403)'
+    )
+    const layer = await add(
+      '/xyz/{z}/{x}/{y}.png',
+      secretFor(server.url, 'X-Key', 'sesame')
+    )
     const copy = await duplicateProject(projectId)
 
-    expect(readFileSync(nativePath(`${projectFolder(copy.id)}/project.sqlite`)).includes('sesame')).toBe(false)
+    expect(
+      readFileSync(
+        nativePath(`${projectFolder(copy.id)}/project.sqlite`)
+      ).includes('sesame')
+    ).toBe(false)
     expect(JSON.stringify(layer)).not.toContain('sesame')
     await removeLayer(layer)
     await forgetUnusedSecrets()
-    expect([...device.keychain.values()]).toEqual([expect.stringContaining('sesame')])
+    expect([...device.keychain.values()]).toEqual([
+      expect.stringContaining('sesame')
+    ])
     await removeLayer({ ...layer, projectId: copy.id })
     await forgetUnusedSecrets()
     expect(device.keychain.size).toBe(0)
@@ -113,66 +166,113 @@ describe('adding from an address', () => {
       <Layer><Title>All</Title><SRS>EPSG:4326 EPSG:900913</SRS><LatLonBoundingBox minx="9" miny="49" maxx="11" maxy="51"/>
         <Layer opaque="1"><Name>a b</Name><Title>Höhe</Title></Layer></Layer>
       <Layer><Name>polar</Name><SRS>EPSG:3031</SRS></Layer></Capability></WMT_MS_Capabilities>`
-    const exception = '<ServiceExceptionReport><ServiceException code="x">No such style</ServiceException></ServiceExceptionReport>'
+    const exception =
+      '<ServiceExceptionReport><ServiceException code="x">No such style</ServiceException></ServiceExceptionReport>'
     const wms = await new LoopbackServer((request, response) => {
       response.writeHead(200, { 'content-type': 'text/xml' })
-      response.end(request.url!.includes('GetMap') ? exception : capabilities, 'latin1')
+      response.end(
+        request.url!.includes('GetMap') ? exception : capabilities,
+        'latin1'
+      )
     }).start()
-    const request = { address: `${wms.url}/wms?map=x&request=GetCapabilities`, secret: null, near }
+    const request = {
+      address: `${wms.url}/wms?map=x&request=GetCapabilities`,
+      secret: null,
+      near
+    }
 
     const offers = await discoverLayers('wms', request)
-    const failure = await addUrlLayer(projectId, 'wms', request, offers[0] as Offer).catch(errorText)
+    const failure = await addUrlLayer(
+      projectId,
+      'wms',
+      request,
+      offers[0] as Offer
+    ).catch(errorText)
     await wms.stop()
 
-    expect(offers).toMatchObject([{ name: 'Höhe', tiles: { bounds: [9, 49, 11, 51] } }])
-    expect(offers[0]!.tiles.template).toMatch(/\?map=x&SERVICE=WMS&VERSION=1.1.1&REQUEST=GetMap&LAYERS=a%20b&.*jpeg.*&SRS=EPSG%3A900913/)
+    expect(offers).toMatchObject([
+      { name: 'Höhe', tiles: { bounds: [9, 49, 11, 51] } }
+    ])
+    expect(offers[0]!.tiles.template).toMatch(
+      /\?map=x&SERVICE=WMS&VERSION=1.1.1&REQUEST=GetMap&LAYERS=a%20b&.*jpeg.*&SRS=EPSG%3A900913/
+    )
     expect(failure).toBe('Höhe: The server reports “No such style”')
   })
 })
 
 const hasSamples = existsSync(SAMPLES)
 const cases: any[] = hasSamples
-  ? JSON.parse(readFileSync(`${SAMPLES}/expected.json`, 'utf8')).filter((sample: any) => /^(mb|pm)tiles/.test(sample.id))
+  ? JSON.parse(readFileSync(`${SAMPLES}/expected.json`, 'utf8')).filter(
+      (sample: any) => /^(mb|pm)tiles/.test(sample.id)
+    )
   : [{ id: 'the samples, which are absent' }]
 
-;(hasSamples ? describe : describe.skip).each(cases)('the archive $id', sample => {
-  const pick = async (length = Infinity) => {
-    const file = { name: path.basename(sample.files[0]), path: 'staging/picked' }
-    await files.write(file.path, readFileSync(`${SAMPLES}/${sample.files[0]}`).subarray(0, length))
-    return file
-  }
+;(hasSamples ? describe : describe.skip).each(cases)(
+  'the archive $id',
+  sample => {
+    const pick = async (length = Infinity) => {
+      const file = {
+        name: path.basename(sample.files[0]),
+        path: 'staging/picked'
+      }
+      await files.write(
+        file.path,
+        readFileSync(`${SAMPLES}/${sample.files[0]}`).subarray(0, length)
+      )
+      return file
+    }
 
-  it('is described as independent readers do, and gets a valid style', async () => {
-    const file = await pick()
-    expect(await isTileArchive(file)).toBe(true)
-    const { source, extent } = await importTileArchive(projectId, file)
-    const tiles = source.tiles!
-    const layers = tileMapLayers(tiles, { idPrefix: 'a', opacity: 1, scheme: 'dark' }).map(layer => ({ ...layer, source: 's' }))
+    it('is described as independent readers do, and gets a valid style', async () => {
+      const file = await pick()
+      expect(await isTileArchive(file)).toBe(true)
+      const { source, extent } = await importTileArchive(projectId, file)
+      const tiles = source.tiles!
+      const layers = tileMapLayers(tiles, {
+        idPrefix: 'a',
+        opacity: 1,
+        scheme: 'dark'
+      }).map(layer => ({ ...layer, source: 's' }))
 
-    expect(tiles).toMatchObject({
-      content: sample.tileType,
-      minZoom: sample.minZoom,
-      maxZoom: sample.maxZoom,
-      vectorLayers: sample.vectorLayers ?? []
+      expect(tiles).toMatchObject({
+        content: sample.tileType,
+        minZoom: sample.minZoom,
+        maxZoom: sample.maxZoom,
+        vectorLayers: sample.vectorLayers ?? []
+      })
+      extent!.forEach((edge, index) =>
+        expect(edge).toBeCloseTo(sample.bboxWgs84[index], 4)
+      )
+      expect(
+        validateStyleMin({
+          version: 8,
+          glyphs: '{fontstack}/{range}',
+          sources: { s: { type: tiles.content, tiles: ['x'] } },
+          layers
+        } as any)
+      ).toEqual([])
     })
-    extent!.forEach((edge, index) => expect(edge).toBeCloseTo(sample.bboxWgs84[index], 4))
-    expect(validateStyleMin({ version: 8, glyphs: '{fontstack}/{range}', sources: { s: { type: tiles.content, tiles: ['x'] } }, layers } as any)).toEqual([])
-  })
 
-  it('opens at 5 GB, which nothing could read whole', async () => {
-    const file = await pick()
-    truncateSync(nativePath(file.path), 5e9)
-    const layer = await importTileArchive(projectId, file)
+    it('opens at 5 GB, which nothing could read whole', async () => {
+      const file = await pick()
+      truncateSync(nativePath(file.path), 5e9)
+      const layer = await importTileArchive(projectId, file)
 
-    expect(await files.size(`${projectFolder(projectId)}/${layer.source.cachedPath}`)).toBe(5e9)
-    await removeLayer(layer)
-    expect(await files.list(`${projectFolder(projectId)}/files`)).toEqual([])
-  })
+      expect(
+        await files.size(
+          `${projectFolder(projectId)}/${layer.source.cachedPath}`
+        )
+      ).toBe(5e9)
+      await removeLayer(layer)
+      expect(await files.list(`${projectFolder(projectId)}/files`)).toEqual([])
+    })
 
-  it('is refused by name when it is cut off', async () => {
-    const file = await pick(3000)
+    it('is refused by name when it is cut off', async () => {
+      const file = await pick(3000)
 
-    expect(await importTileArchive(projectId, file).catch(errorText)).toMatch(/tiles: The file is (cut off|damaged)/)
-    expect(await listLayers(projectId)).toEqual([])
-  })
-})
+      expect(await importTileArchive(projectId, file).catch(errorText)).toMatch(
+        /tiles: The file is (cut off|damaged)/
+      )
+      expect(await listLayers(projectId)).toEqual([])
+    })
+  }
+)
