@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { ActivityIndicator, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 
-import { useStyles } from '/app/theme'
+import { useStyles, useTheme } from '/app/theme'
 import { errorText } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Icon } from '/ui/Icon'
@@ -12,21 +12,31 @@ import { type Tone, TONES } from '/ui/tones'
 
 import { makeStyles } from './styles'
 
+/** Work that ends sooner shows no progress, which would only flicker. */
+const SLOW_MS = 300
+
 interface ToastContent {
   message: string
   tone?: Tone
+  isBusy?: boolean
   action?: { label: string; onPress: () => void }
 }
 
 const ToastCard = ({
   message,
   tone = 'success',
+  isBusy,
   action
 }: ToastContent): ReactElement => {
   const styles = useStyles(makeStyles)
+  const { colors } = useTheme()
   return (
     <View role="status" style={[styles.toast, !action && styles.passive]}>
-      <Icon glyph={TONES[tone].glyph} color={TONES[tone].ink} size={20} />
+      {isBusy ? (
+        <ActivityIndicator aria-label={message} color={colors.primary} />
+      ) : (
+        <Icon glyph={TONES[tone].glyph} color={TONES[tone].ink} size={20} />
+      )}
       <Text variant="small" style={styles.message}>
         {message}
       </Text>
@@ -56,9 +66,26 @@ export const toast = (
 ): void =>
   Toast.show({
     type: 'card',
+    autoHide: !options.isBusy,
     visibilityTime: options.action || options.tone === 'error' ? 6000 : 2500,
     props: { message, ...options }
   })
+
+/** Shows that slow work is going on, for as long as it does. */
+export const toastWhile = <Result,>(
+  message: string,
+  work: Promise<Result>
+): Promise<Result> => {
+  let isShown = false
+  const timer = setTimeout(() => {
+    isShown = true
+    toast(message, { isBusy: true })
+  }, SLOW_MS)
+  return work.finally(() => {
+    clearTimeout(timer)
+    if (isShown) Toast.hide()
+  })
+}
 
 export const toastError = (error: unknown): void =>
   toast(errorText(error), { tone: 'error' })

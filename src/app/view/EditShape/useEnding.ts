@@ -2,8 +2,10 @@ import { discardDraft } from '/app/domain/drafts/services'
 import type { EditSession } from '/app/domain/editing/models/Sketch'
 import { hasWork, storeDraft } from '/app/domain/editing/services/draftKeeper'
 import {
-  finishNewShape, fixObservation,
-  saveShape
+  finishNewShape,
+  fixObservation,
+  saveShape,
+  ShapeOvertaken
 } from '/app/domain/editing/services/saveSketch'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
 import { currentSketch } from '/app/domain/editing/services/timeline'
@@ -23,6 +25,25 @@ interface Ending {
 }
 
 const stay = (): boolean => false
+
+const saveAsking = (
+  layer: FeatureLayer,
+  id: number,
+  session: EditSession
+): Promise<number> =>
+  saveShape(layer, id, session).catch(async (error: unknown) => {
+    const replacesNewer =
+      error instanceof ShapeOvertaken &&
+      (await confirm({
+        title: t('editing.overtaken.title'),
+        message: t('editing.overtaken.message'),
+        action: t('editing.overtaken.replace'),
+        cancel: t('editing.keepEditing'),
+        danger: true
+      }))
+    if (!replacesNewer) throw error
+    return saveShape(layer, id, session, { replacesNewer })
+  })
 
 /** The ways out of the editor. Any other way out keeps the draft, which the map then offers back. */
 export const useEnding = (
@@ -47,11 +68,7 @@ export const useEnding = (
       end(async now => {
         const sketch = currentSketch(now.timeline)
         if (featureId === null) {
-          const geometry = await finishNewShape(
-            layer,
-            sketch,
-            trimOverlaps
-          )
+          const geometry = await finishNewShape(layer, sketch, trimOverlaps)
           await storeDraft(layer, now)
           return panels.replace('featureForm', {
             layerId: layer.id,
@@ -60,10 +77,9 @@ export const useEnding = (
             draftId
           })
         }
-        if (!hasWork(now) && sketch.geometry)
-          return leave()
+        if (!hasWork(now) && sketch.geometry) return leave()
         const savedId = await saveWithUndo(layer, t('editing.saved'), () =>
-          saveShape(layer, featureId, now)
+          saveAsking(layer, featureId, now)
         )
         panels.close()
         if (savedId !== featureId)

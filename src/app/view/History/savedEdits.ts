@@ -1,22 +1,31 @@
-import { redo, undo } from '/app/domain/changes/services'
+import type { Direction } from '/app/domain/changes/services/undo'
+import { stepWithChildren } from '/app/domain/editing/services/mergedChildren'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { readFeatureLayer } from '/app/domain/layers/services'
 import { useShortcuts } from '/libs/shortcuts'
 import { messageText, t } from '/locales/translate'
 import { createSignal } from '/ui/signal'
-import { toast, toastError } from '/ui/Toast'
-
-const STEPS = { undo, redo }
+import { toast, toastError, toastWhile } from '/ui/Toast'
 
 /** Undoing an edit of a million rows takes seconds, and a second tap meanwhile would undo one too many. */
 export const isStepping = createSignal(false)
 
 /** Undoes or redoes a layer's last saved edit, and says which that was. */
-export const stepSavedEdit = (layer: LayerRef, direction: keyof typeof STEPS): void => {
+export const stepSavedEdit = (layer: LayerRef, direction: Direction): void => {
   if (isStepping.get()) return
   isStepping.set(true)
-  void STEPS[direction](layer)
-    .then(label => label && toast(t(`editing.history.kinds.${direction}`, { edit: messageText(label) })), toastError)
+  void toastWhile(
+    t(`editing.history.working.${direction}`),
+    stepWithChildren(layer, direction)
+  )
+    .then(
+      label =>
+        label &&
+        toast(
+          t(`editing.history.kinds.${direction}`, { edit: messageText(label) })
+        ),
+      toastError
+    )
     .finally(() => isStepping.set(false))
 }
 

@@ -26,6 +26,8 @@ export interface EditOptions {
   label: Message
   /** Removed in the same transaction. */
   draftId?: string | string[]
+  /** False for an edit that only follows one in another layer, and is taken back with that. */
+  isUndoable?: boolean
 }
 
 /** An edit in the making. Its maker logs changes under `revision`, and writes no feature. */
@@ -57,7 +59,8 @@ const pushUndo = (revision: number): Statement[] =>
 export const closeEdit = async (
   { tx, state, revision, time }: OpenEdit,
   kind: EditKind,
-  { key, values }: Message
+  { key, values }: Message,
+  isUndoable = kind === 'edit'
 ): Promise<boolean> => {
   const summary = await applyValues(tx, state, revisionValues(revision))
   if (!summary) return false
@@ -77,7 +80,7 @@ export const closeEdit = async (
       ]
     },
     writeSummary({ ...summary, revision, seq }),
-    ...(kind === 'edit' ? pushUndo(revision) : [])
+    ...(isUndoable ? pushUndo(revision) : [])
   ])
   return true
 }
@@ -88,13 +91,13 @@ export const announceEdit = ({ projectId, id }: LayerRef): void =>
 /** The features, their index, the log and the draft's removal, in one durable transaction. */
 export const saveEdit = async <Result>(
   layer: LayerRef,
-  { label, draftId }: EditOptions,
+  { label, draftId, isUndoable }: EditOptions,
   log: (edit: OpenEdit) => Promise<Result>
 ): Promise<Result> => {
   const result = await inLayerTransaction(layer, async tx => {
     const edit = await openEdit(tx)
     const logged = await log(edit)
-    await closeEdit(edit, 'edit', label)
+    await closeEdit(edit, 'edit', label, isUndoable)
     if (draftId) await tx.batch([deleteDrafts(draftId)])
     return logged
   })

@@ -13,14 +13,15 @@ import { parseLabel } from './history'
 import { currentValueSql, logChanges } from './logChanges'
 import { announceEdit, closeEdit, openEdit } from './saveEdit'
 
-type Direction = keyof UndoState
+export type Direction = keyof UndoState
 
 const TARGETS: Record<Direction, string> = {
   undo: `SELECT max(revision) FROM ${UNDO_TABLE} WHERE is_undone = 0`,
   redo: `SELECT min(revision) FROM ${UNDO_TABLE} WHERE is_undone = 1`
 }
 
-const readTarget = async (
+/** The edit that an undo or a redo would act on. */
+export const readTarget = async (
   db: Queryable,
   direction: Direction
 ): Promise<{ revision: number; label: Message } | null> => {
@@ -56,7 +57,7 @@ const logReversal = (
   })
 }
 
-const step = async (
+export const step = async (
   layer: LayerRef,
   direction: Direction
 ): Promise<Message | null> => {

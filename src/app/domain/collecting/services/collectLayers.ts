@@ -20,7 +20,10 @@ export const walkableLayers = (layers: Layer[]): FeatureLayer[] =>
     ['line', 'polygon', 'mixed'].includes(table.geometryFamily)
   )
 
-export const childTables = (layers: Layer[], parent: Layer): FeatureLayer[] =>
+export const childTables = (
+  layers: Layer[],
+  parent: Pick<Layer, 'id'>
+): FeatureLayer[] =>
   layers
     .filter(isFeatureLayer)
     .filter(({ table }) => table.parentLayerId === parent.id)

@@ -11,20 +11,26 @@ export const SHAPE_DRAFT = 'shape'
 /** JSON writes an unknown M, which is NaN, as null. */
 const reviveOrdinates = (position: unknown[]): boolean => {
   for (let axis = 2; axis < position.length; axis++) position[axis] ??= NaN
-  return position.length >= 2 && position.every(value => typeof value === 'number')
+  return (
+    position.length >= 2 && position.every(value => typeof value === 'number')
+  )
 }
 
 // Checked by hand, since a schema for each of 50,000 positions takes seconds on a phone.
 const isGeometry = (value: unknown): boolean => {
   try {
-    return partsOf(value as Geometry).every(({ paths }) => paths.every(path => path.every(reviveOrdinates)))
+    return partsOf(value as Geometry).every(({ paths }) =>
+      paths.every(path => path.every(reviveOrdinates))
+    )
   } catch {
     return false
   }
 }
 
 const geometry = z.custom<Geometry>(isGeometry)
-const position = z.custom<number[]>(value => Array.isArray(value) && reviveOrdinates(value))
+const position = z.custom<number[]>(
+  value => Array.isArray(value) && reviveOrdinates(value)
+)
 const index = z.int().nonnegative()
 const vertexRef = z.object({ part: index, path: index, index }).nullable()
 
@@ -42,13 +48,16 @@ const sketch = z.object({
   isMoving: z.boolean(),
   isCopy: z.boolean(),
   pieces: z.array(geometry),
-  neighbours: z.array(z.object({ id: z.int(), geometry, fingerprint: z.int() })),
+  neighbours: z.array(
+    z.object({ id: z.int(), geometry, fingerprint: z.int() })
+  ),
   fix: z.object({ position, observation: observationSchema }).nullable()
 })
 
 /** The latest steps, the current one last. The first step is not stored: it is the feature itself. */
 export const shapeDraftSchema = z.object({
   featureId: z.int().nullable(),
+  fingerprint: z.int().nullable().default(null),
   steps: z.array(sketch).min(1)
 })
 

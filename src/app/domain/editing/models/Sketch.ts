@@ -3,7 +3,14 @@ import type { VertexRef } from '/geo/edits/parts'
 import type { ShapeKind } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
 
-export const TRACE_PURPOSES = ['shape', 'continue', 'hole', 'part', 'split', 'reshape'] as const
+export const TRACE_PURPOSES = [
+  'shape',
+  'continue',
+  'hole',
+  'part',
+  'split',
+  'reshape'
+] as const
 export type TracePurpose = (typeof TRACE_PURPOSES)[number]
 
 /** The vertices being placed, and what they are for. */
@@ -52,5 +59,7 @@ export interface EditSession {
   draftId: string
   /** Null for a new feature. */
   featureId: number | null
+  /** Of the stored shape from which the work began; null if there was none. */
+  fingerprint: number | null
   timeline: Timeline
 }

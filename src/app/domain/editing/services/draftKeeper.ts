@@ -24,7 +24,11 @@ const sizeOf = ({ geometry, trace, pieces, neighbours }: Sketch): number =>
     trace?.vertices.length ?? 0
   )
 
-const draftOf = ({ featureId, timeline }: EditSession): ShapeDraft => {
+const draftOf = ({
+  featureId,
+  fingerprint,
+  timeline
+}: EditSession): ShapeDraft => {
   const steps: Sketch[] = []
   let size = 0
   for (const step of timeline.steps.slice(1, timeline.at + 1).reverse()) {
@@ -32,7 +36,7 @@ const draftOf = ({ featureId, timeline }: EditSession): ShapeDraft => {
     if (size > POSITION_BUDGET && steps.length > 0) break
     steps.unshift(step)
   }
-  return { featureId, steps }
+  return { featureId, fingerprint, steps }
 }
 
 /** Whether closing the editor would lose anything. */

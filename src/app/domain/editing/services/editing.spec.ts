@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { undo } from '/app/domain/changes/services'
+import { undo, undoState } from '/app/domain/changes/services'
 import { listDrafts, saveDraft } from '/app/domain/drafts/services'
 import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
 import { readFeature } from '/app/domain/features/services'
@@ -27,11 +27,13 @@ import {
   fresh,
   newSurvey,
   point,
+  SAVE,
   SPECIES,
   takePhoto
 } from '/tests/survey'
 
 import { storeDraft } from './draftKeeper'
+import { stepWithChildren } from './mergedChildren'
 import { openSession } from './openSession'
 import {
   centreOf,
@@ -39,7 +41,7 @@ import {
   placeCapture,
   placePosition
 } from './placing'
-import { finishNewShape, saveShape } from './saveSketch'
+import { finishNewShape, saveShape, ShapeOvertaken } from './saveSketch'
 import { createSceneBuilder } from './scene'
 import { deleteFeatures, mergeFeatures, setFieldOf } from './selectionEdits'
 import { listShapeDrafts } from './shapeDrafts'
@@ -273,6 +275,29 @@ describe('drafts', () => {
     expect(await listDrafts(layer)).toEqual([])
   })
 
+  it('replace a shape that changed meanwhile only when told to', async () => {
+    const layer = await newPlots()
+    const id = await add(layer, { geometry: polygon(square(0, 0, 2)) })
+    await storeDraft(
+      layer,
+      await after(
+        await openSession(layer, { featureId: id }),
+        drag(layer, id, 2, [3, 3])
+      )
+    )
+    await change(layer, id, { geometry: polygon(square(7, 7, 1)) })
+
+    // Storing the resumed draft again must not make it look up to date.
+    await storeDraft(layer, await openSession(layer, { featureId: id }))
+    const resumed = await openSession(layer, { featureId: id })
+    await expect(saveShape(layer, id, resumed)).rejects.toThrow(ShapeOvertaken)
+    expect(await shapeOf(layer, id)).toEqual(polygon(square(7, 7, 1)))
+    expect(await listDrafts(layer)).toHaveLength(1)
+
+    await saveShape(layer, id, resumed, { replacesNewer: true })
+    expect(pathsOf(await shapeOf(layer, id))[0]![2]).toEqual([3, 3])
+  })
+
   it('are reported when damaged', async () => {
     const layer = await newPlots()
     await saveDraft(layer, {
@@ -354,6 +379,58 @@ describe('saving', () => {
         await files.read(photoPath(layer.projectId, photos[0]!))
       ).toString()
     ).toBe('bark')
+  })
+
+  it('keeps two different photos that are both named IMG_0001.jpg', async () => {
+    const layer = await newSurvey()
+    const contents = ['bark', 'leaf']
+    for (const content of contents)
+      await add(layer, {
+        geometry: point(1, 1),
+        photos: [await takePhoto(layer.projectId, content)]
+      })
+    await deleteFeatures(layer, [2])
+    await undo(layer)
+
+    const read = (await allFeatures(layer)).map(async ({ photos }) =>
+      Buffer.from(
+        await files.read(photoPath(layer.projectId, photos[0]!))
+      ).toString()
+    )
+    expect(await Promise.all(read)).toEqual(contents)
+  })
+
+  it('gives a merged feature the child records of the others, and returns them on undo', async () => {
+    const layer = await newPlots()
+    const visits = await addTrees(layer.projectId, {
+      geometryFamily: 'none',
+      parentLayerId: layer.id
+    })
+    for (const x of [0, 1, 2])
+      await add(layer, { geometry: polygon(square(x, 0, 1)) })
+    const [a, b, c] = (await allFeatures(layer)).map(({ key }) => key)
+    for (const parentKey of [a, b, c]) await add(visits, { parentKey })
+    const parents = async () =>
+      (await allFeatures(visits)).map(({ parentKey }) => parentKey)
+    const afterStep = async (direction: 'undo' | 'redo') => {
+      await stepWithChildren(layer, direction)
+      return parents()
+    }
+
+    await mergeFeatures(layer, [2, 3])
+    await mergeFeatures(layer, [1, 2])
+    expect(await parents()).toEqual([a, a, a])
+    expect((await undoState(visits)).undo).toEqual(SAVE.label)
+
+    expect(await afterStep('undo')).toEqual([a, b, b])
+    expect(await afterStep('undo')).toEqual([a, b, c])
+    await mergeFeatures(layer, [3, 2])
+    expect(await afterStep('undo')).toEqual([a, b, c])
+    await mergeFeatures(layer, [2, 3])
+    await afterStep('undo')
+    await add(visits, { parentKey: c })
+    expect(await afterStep('redo')).toEqual([a, b, b, b])
+    expect(await afterStep('undo')).toEqual([a, b, c, c])
   })
 
   it('edits the values of an invalid shape, and takes its shape only once it is repaired', async () => {

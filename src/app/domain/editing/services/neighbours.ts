@@ -1,5 +1,9 @@
 import type { Neighbour, Sketch } from '/app/domain/editing/models/Sketch'
-import { type FeatureShape, readFeaturesInBox } from '/app/domain/features/services'
+import type { Feature } from '/app/domain/features/models/Feature'
+import {
+  type FeatureShape,
+  readFeaturesInBox
+} from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { UserError } from '/errors/UserError'
 import { wgs84Extent } from '/geo/geometry/extent'
@@ -18,21 +22,37 @@ export const fingerprintOf = (geometry: Geometry): number => {
   forEachPosition(geometry, position => {
     for (const ordinate of position) {
       number[0] = ordinate
-      hash = Math.imul(Math.imul(hash ^ (words[0] as number), 16777619) ^ (words[1] as number), 16777619)
+      hash = Math.imul(
+        Math.imul(hash ^ (words[0] as number), 16777619) ^ (words[1] as number),
+        16777619
+      )
     }
   })
   return hash
 }
 
+export const shapeFingerprint = (feature: Feature | null): number | null =>
+  feature?.geometry ? fingerprintOf(feature.geometry) : null
+
 /** The layer's features whose boxes meet that of a shape, whether or not a filter hides them. */
-export const readNeighbours = async (layer: FeatureLayer, shape: Geometry): Promise<FeatureShape[]> => {
+export const readNeighbours = async (
+  layer: FeatureLayer,
+  shape: Geometry
+): Promise<FeatureShape[]> => {
   const box = wgs84Extent(shape, layer.table.crs)
   if (!box) return []
-  const found = await readFeaturesInBox(layer, [box[0] - MARGIN, box[1] - MARGIN, box[2] + MARGIN, box[3] + MARGIN], {
-    limit: MOST_NEIGHBOURS + 1,
-    fieldIds: []
-  })
-  if (found.length > MOST_NEIGHBOURS) throw new UserError('editing.refused.tooManyNeighbours', { max: MOST_NEIGHBOURS })
+  const found = await readFeaturesInBox(
+    layer,
+    [box[0] - MARGIN, box[1] - MARGIN, box[2] + MARGIN, box[3] + MARGIN],
+    {
+      limit: MOST_NEIGHBOURS + 1,
+      fieldIds: []
+    }
+  )
+  if (found.length > MOST_NEIGHBOURS)
+    throw new UserError('editing.refused.tooManyNeighbours', {
+      max: MOST_NEIGHBOURS
+    })
   return found
 }
 
@@ -43,18 +63,29 @@ export const carryNeighbours = async (
   place: Position,
   follow: (neighbour: Geometry) => Geometry
 ): Promise<Sketch> => {
-  const stored = await readNeighbours(layer, { type: 'Point', coordinates: place })
+  const stored = await readNeighbours(layer, {
+    type: 'Point',
+    coordinates: place
+  })
   const known = [featureId, ...sketch.neighbours.map(({ id }) => id)]
   const joining = stored
     .filter(({ id }) => !known.includes(id))
     .flatMap(({ id, geometry }): Neighbour[] => {
       const followed = follow(geometry)
-      return followed === geometry ? [] : [{ id, geometry: followed, fingerprint: fingerprintOf(geometry) }]
+      return followed === geometry
+        ? []
+        : [{ id, geometry: followed, fingerprint: fingerprintOf(geometry) }]
     })
 
   return {
     ...sketch,
     pieces: sketch.pieces.map(follow),
-    neighbours: [...sketch.neighbours.map(neighbour => ({ ...neighbour, geometry: follow(neighbour.geometry) })), ...joining]
+    neighbours: [
+      ...sketch.neighbours.map(neighbour => ({
+        ...neighbour,
+        geometry: follow(neighbour.geometry)
+      })),
+      ...joining
+    ]
   }
 }

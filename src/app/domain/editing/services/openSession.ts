@@ -10,6 +10,7 @@ import {
 import { UserError } from '/errors/UserError'
 import { countPositions, type ShapeKind } from '/geo/geometry/paths'
 
+import { shapeFingerprint } from './neighbours'
 import { listShapeDrafts } from './shapeDrafts'
 import { kindOf } from './shapeTools'
 import { sketchOf, startTrace } from './trace'
@@ -70,6 +71,9 @@ export const openSession = async (
   return {
     draftId: stored?.id ?? uuid(),
     featureId: feature?.id ?? null,
+    fingerprint: stored?.draft
+      ? stored.draft.fingerprint
+      : shapeFingerprint(feature),
     timeline: { steps: [first, ...drafted], at: drafted.length }
   }
 }

@@ -21,9 +21,16 @@ import {
 } from '/geo/geometry/validateGeometry'
 import type { Geometry } from '/geo/types'
 
-import { fingerprintOf, readNeighbours } from './neighbours'
+import { fingerprintOf, readNeighbours, shapeFingerprint } from './neighbours'
 import { currentSketch } from './timeline'
 import { finishTrace } from './trace'
+
+/** The feature's shape was changed after the session began, so saving would replace newer work. */
+export class ShapeOvertaken extends UserError {
+  constructor() {
+    super('editing.overtaken.message')
+  }
+}
 
 const validShape = (sketch: Sketch): Geometry => {
   const { geometry } = finishTrace(sketch)
@@ -112,7 +119,8 @@ const inheritedProps = ({ table }: FeatureLayer, { props }: Feature): Props =>
 export const saveShape = async (
   layer: FeatureLayer,
   id: number,
-  { draftId, timeline }: EditSession
+  { draftId, fingerprint, timeline }: EditSession,
+  { replacesNewer = false } = {}
 ): Promise<number> => {
   const sketch = currentSketch(timeline)
   const geometry = validShape(sketch)
@@ -124,6 +132,13 @@ export const saveShape = async (
   ])
   const feature = stored.find(candidate => candidate.id === id)
   if (!feature) throw new UserError('storage.featureGone')
+
+  if (
+    !sketch.isCopy &&
+    !replacesNewer &&
+    shapeFingerprint(feature) !== fingerprint
+  )
+    throw new ShapeOvertaken()
 
   const { photos, parentKey } = feature
   const props = inheritedProps(layer, feature)
