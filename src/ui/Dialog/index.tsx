@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
-import Modal from 'react-native-modal'
+import { ScrollView, View } from 'react-native'
 
 import { useStyles, useTheme } from '/app/theme'
+import { Overlay } from '/libs/overlay'
 import { Header } from '/ui/Header'
 
 import { makeStyles } from './styles'
@@ -24,35 +24,22 @@ export const Dialog = ({
 }: DialogProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { colors } = useTheme()
-  const { width, height } = useWindowDimensions()
 
   return (
-    <Modal
-      isVisible
-      avoidKeyboard
-      deviceWidth={width}
-      deviceHeight={height}
-      aria-label={title}
-      animationIn="fadeIn"
-      animationInTiming={1}
-      backdropTransitionInTiming={1}
-      backdropColor={colors.backdrop}
-      backdropOpacity={1}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      style={styles.modal}
-    >
-      <View style={styles.dialog}>
-        <Header title={title} onClose={onClose} />
-        <ScrollView
-          style={styles.scroller}
-          contentContainerStyle={styles.body}
-          keyboardShouldPersistTaps="handled"
-        >
-          {children}
-        </ScrollView>
-        {actions && <View style={styles.foot}>{actions}</View>}
+    <Overlay label={title} backdropColor={colors.backdrop} onClose={onClose}>
+      <View style={styles.margin}>
+        <View style={styles.dialog}>
+          <Header title={title} onClose={onClose} />
+          <ScrollView
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+          {actions && <View style={styles.foot}>{actions}</View>}
+        </View>
       </View>
-    </Modal>
+    </Overlay>
   )
 }

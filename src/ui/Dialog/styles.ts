@@ -4,7 +4,12 @@ import { type Colors, radius, space } from '/app/theme'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
-    modal: { margin: space.m },
+    margin: {
+      flex: 1,
+      justifyContent: 'center',
+      margin: space.m,
+      pointerEvents: 'box-none'
+    },
     dialog: {
       alignSelf: 'center',
       width: '100%',

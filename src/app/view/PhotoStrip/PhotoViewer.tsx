@@ -3,11 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import Download from 'lucide-react-native/icons/download'
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
-import Modal from 'react-native-modal'
 
 import { photoPath } from '/app/domain/photos/services'
-import { useStyles } from '/app/theme'
 import { useTask } from '/app/view/data'
+import { Overlay } from '/libs/overlay'
 import { photos } from '/libs/photos'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
@@ -16,7 +15,6 @@ import { Notice } from '/ui/Notice'
 import { Screen } from '/ui/Screen'
 
 import { Photo } from './Photo'
-import { makeStyles } from './styles'
 
 interface PhotoViewerProps {
   projectId: string
@@ -33,7 +31,6 @@ export const PhotoViewer = ({
   onShow,
   onRemove
 }: PhotoViewerProps): ReactElement => {
-  const styles = useStyles(makeStyles)
   const task = useTask()
   const [savedName, setSavedName] = useState<string | null>(null)
   const index = names.indexOf(name)
@@ -59,15 +56,7 @@ export const PhotoViewer = ({
   )
 
   return (
-    <Modal
-      isVisible
-      hasBackdrop={false}
-      aria-label={title}
-      animationIn="fadeIn"
-      animationInTiming={1}
-      onBackButtonPress={close}
-      style={styles.viewer}
-    >
+    <Overlay label={title} onClose={close}>
       <Screen
         fill
         title={title}
@@ -102,6 +91,6 @@ export const PhotoViewer = ({
           <Notice tone="success" message={t('collecting.photos.inGallery')} />
         )}
       </Screen>
-    </Modal>
+    </Overlay>
   )
 }

@@ -12,6 +12,5 @@ export const makeStyles = (colors: Colors) =>
       backgroundColor: colors.muted
     },
     image: { width: '100%', height: '100%' },
-    viewer: { margin: 0 },
     stage: { flex: 1, backgroundColor: colors.ground }
   })

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
+import Modal from 'react-native-modal'
+
+import type { OverlayProps } from './types'
+
+const NO_MARGIN = { margin: 0 }
+
+export const Overlay = ({
+  label,
+  backdropColor,
+  onClose,
+  children
+}: OverlayProps): ReactElement => {
+  const { width, height } = useWindowDimensions()
+
+  return (
+    <Modal
+      isVisible
+      deviceWidth={width}
+      deviceHeight={height}
+      aria-label={label}
+      animationIn="fadeIn"
+      animationInTiming={1}
+      hasBackdrop={backdropColor !== undefined}
+      backdropTransitionInTiming={1}
+      backdropColor={backdropColor}
+      backdropOpacity={1}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={NO_MARGIN}
+    >
+      {children}
+    </Modal>
+  )
+}
