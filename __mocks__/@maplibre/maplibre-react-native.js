@@ -30,6 +30,8 @@ const Camera = ({ ref, initialViewState }) => {
 }
 
 const Layer = props => {
+  if (Object.values({ ...props.paint, ...props.layout }).includes(undefined))
+    throw new Error('BridgeValue must be a primitive/array/object')
   const map = React.useContext(MapContext)
   const [first] = React.useState(props)
   React.useLayoutEffect(() => map.addLayer(first), [map, first])

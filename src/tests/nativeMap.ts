@@ -21,8 +21,15 @@ type Props = Record<string, any>
 const [WIDTH, HEIGHT] = [390, 844]
 const GEOMETRY_TYPES = { Point: 1, LineString: 2, Polygon: 3 }
 
+/** What Android's `Expression.Converter` leaves of an expression. */
+const converted = (value: unknown): unknown => {
+  if (typeof value === 'number') return Math.fround(value)
+  if (!Array.isArray(value)) return value
+  return [String(value[0]), ...value.slice(1).map(converted)]
+}
+
 const passes = (layer: Props, feature: Feature, zoom: number): boolean =>
-  featureFilter(layer.filter, 'filter').filter({ zoom }, {
+  featureFilter(converted(layer.filter), 'filter').filter({ zoom }, {
     ...feature,
     type: (GEOMETRY_TYPES as Props)[feature.geometry.type.replace('Multi', '')]
   } as any)
@@ -44,11 +51,14 @@ export class StandInMap {
       const [east, south] = this.unproject(to)
       const touches = (geometry: Geometry): boolean => {
         const box = boundingBox(geometry)!
-        return box[0] <= east && box[2] >= west && box[1] <= north && box[3] >= south
+        return (
+          box[0] <= east && box[2] >= west && box[1] <= north && box[3] >= south
+        )
       }
       return this.drawn(layer => options.layers.includes(layer.id))
         .filter(feature => touches(feature.geometry))
         .reverse()
+        .map(feature => ({ ...feature, id: String(feature.id ?? '') }))
     }
   }
 
@@ -100,7 +110,9 @@ export class StandInMap {
   drawn(wanted: (layer: Props) => boolean): Feature[] {
     const { zoom } = this.view
     return this.layers
-      .filter(layer => zoom >= (layer.minzoom ?? 0) && zoom < (layer.maxzoom ?? 25))
+      .filter(
+        layer => zoom >= (layer.minzoom ?? 0) && zoom < (layer.maxzoom ?? 25)
+      )
       .filter(wanted)
       .flatMap(layer => {
         const data = this.sources.get(layer.source)?.data
@@ -128,7 +140,10 @@ export class StandInMap {
   }
 
   private viewState() {
-    const bounds = [...this.unproject([0, HEIGHT]), ...this.unproject([WIDTH, 0])]
+    const bounds = [
+      ...this.unproject([0, HEIGHT]),
+      ...this.unproject([WIDTH, 0])
+    ]
     return { ...this.view, bounds }
   }
 }
@@ -158,7 +173,8 @@ export const nativeMap = {
     current().drawn(layer => layer.id.includes(idPart)),
   tap: press('onPress'),
   longPress: press('onLongPress'),
-  pan: (view: Partial<StandInMap['view']>): void => current().easeTo(view, true),
+  pan: (view: Partial<StandInMap['view']>): void =>
+    current().easeTo(view, true),
   bundleAssets: (): void => {
     const folder = path.join(phone.folder('bundle'), 'map')
     if (!existsSync(folder)) symlinkSync(path.resolve('src/assets/map'), folder)

@@ -8,6 +8,7 @@ import {
 import { memo, type ReactElement, useMemo, useState } from 'react'
 
 import { fileUrl } from './bundledAssets.native'
+import { exactLayer } from './exactLayer.native'
 import { GEOJSON_MAX_ZOOM, type Mount, mountedLayerId } from './mounts'
 import type { MapLayer } from './types'
 
@@ -23,7 +24,11 @@ interface StackedLayerProps {
 const StackedLayer = memo(
   ({ id, layer, below, source }: StackedLayerProps): ReactElement => {
     const [afterId] = useState(below)
-    return <Layer {...({ ...layer, id, source, afterId } as LayerProps)} />
+    return (
+      <Layer
+        {...({ ...exactLayer(layer), id, source, afterId } as LayerProps)}
+      />
+    )
   }
 )
 

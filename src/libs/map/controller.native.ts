@@ -1,4 +1,5 @@
 import type { CameraRef, MapRef } from '@maplibre/maplibre-react-native'
+import type { Feature } from 'geojson'
 
 import type { Camera } from '/geo/camera'
 import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
@@ -18,6 +19,10 @@ export interface NativeMap {
   /** Null once the native view exists; until then, the calls that wait for it. */
   waiting: (() => void)[] | null
 }
+
+/** Android gives every id as text, and an empty one for none. */
+const numberedId = (id: Feature['id']): Feature['id'] =>
+  id === '' ? undefined : /^-?\d+$/.test(String(id)) ? Number(id) : id
 
 export const nativeController = (native: NativeMap): MapController => {
   const whenReady = (call: () => void): void =>
@@ -46,7 +51,14 @@ export const nativeController = (native: NativeMap): MapController => {
       const layers = mountedLayerIds(native.mounts, layerIds)
       // An empty list would ask for every layer.
       if (layers.length === 0) return []
-      return map.queryRenderedFeatures(squareAround(point, radius), { layers })
+      const found = await map.queryRenderedFeatures(
+        squareAround(point, radius),
+        { layers }
+      )
+      return found.map(({ id, ...feature }) => ({
+        ...feature,
+        id: numberedId(id)
+      }))
     }
   }
 }

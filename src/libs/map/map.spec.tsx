@@ -1,7 +1,10 @@
 import { existsSync, statSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
-import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec'
+import {
+  type FilterSpecification,
+  validateStyleMin
+} from '@maplibre/maplibre-gl-style-spec'
 import { act, render, screen, waitFor } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { Dimensions } from 'react-native'
@@ -109,4 +112,46 @@ it('keeps an archive through a change of colour, and shows it until its replacem
   expect(mounted()).toEqual(['a.pmtiles', 'b.pmtiles'])
   await shown
   await waitFor(() => expect(mounted()).toEqual(['b.pmtiles']), PATIENCE)
+})
+
+it('tells decimals, large numbers and lists of ids apart, though Android rounds to floats', async () => {
+  const values = [0.1, 0.10000000001, 16_777_217, 16_777_216, 7]
+  const features = values.map((value, index): GeoJSON.Feature => ({
+    type: 'Feature',
+    ...(index > 0 && { id: index }),
+    properties: { value },
+    geometry: { type: 'Point', coordinates: [START.lon, START.lat] }
+  }))
+  const { show } = newHarness()
+  const found = async (filter: FilterSpecification) => {
+    const map = await show({
+      sources: [
+        {
+          id: 'plots',
+          data: {
+            type: 'geojson',
+            features: { type: 'FeatureCollection', features }
+          },
+          layers: [
+            {
+              id: 'dots',
+              type: 'circle',
+              filter,
+              paint: { 'circle-blur': undefined }
+            }
+          ]
+        }
+      ]
+    })
+    return (await map.featuresAt([195, 422], 10, ['dots'])).map(({ id }) => id)
+  }
+
+  expect(await found(['==', ['get', 'value'], 0.1])).toEqual([undefined])
+  expect(await found(['<', ['get', 'value'], 0.10000000001])).toEqual([
+    undefined
+  ])
+  expect(await found(['match', ['id'], [1, 4], true, false])).toEqual([4, 1])
+  expect(
+    await found(['match', ['get', 'value'], [7, 16_777_217], true, false])
+  ).toEqual([4, 2])
 })
