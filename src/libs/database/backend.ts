@@ -2,7 +2,12 @@ import type { SqlRow, SqlValue, Statement } from './types'
 
 /** One open database, as a platform's SQLite gives it. */
 export interface Driver {
-  run: (sql: string, params: SqlValue[]) => Promise<SqlRow[]>
+  /** Runs `before` first, as `runAll` would, in the same round trip. */
+  run: (
+    sql: string,
+    params: SqlValue[],
+    before?: Statement[]
+  ) => Promise<SqlRow[]>
   /** Stops at the first statement that fails. */
   runAll: (statements: Statement[]) => Promise<void>
   /** Sees only what is committed. */

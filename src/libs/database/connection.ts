@@ -2,7 +2,13 @@ import { delay } from '/libs/async/delay'
 import { createQueue } from '/libs/async/queue'
 
 import type { Driver } from './backend'
-import type { Database, Queryable, SqlValue } from './types'
+import type {
+  Database,
+  Queryable,
+  SqlValue,
+  Statement,
+  Transaction
+} from './types'
 
 const SETTINGS = [
   'PRAGMA journal_mode = WAL',
@@ -19,6 +25,30 @@ const CHECKPOINT_RETRY_MS = 50
 
 export interface Connection extends Database {
   whileFrozen: <Result>(read: () => Promise<Result>) => Promise<Result>
+}
+
+const beginOn = (driver: Driver): Transaction => {
+  let deferred: Statement[] = [{ sql: 'BEGIN IMMEDIATE' }]
+  let carried: Promise<unknown> = Promise.resolve()
+
+  // Each call waits for those that carried deferred work: it must not pass them, nor outlive their failure.
+  const send = <Result>(
+    call: (before: Statement[]) => Promise<Result>
+  ): Promise<Result> => {
+    const before = deferred
+    deferred = []
+    const result = carried.then(() => call(before))
+    if (before.length > 0) carried = result
+    return result
+  }
+
+  return {
+    defer: statements => void (deferred = deferred.concat(statements)),
+    batch: statements =>
+      send(before => driver.runAll(before.concat(statements))),
+    query: <Row>(sql: string, params: SqlValue[] = []) =>
+      send(before => driver.run(sql, params, before)) as Promise<Row[]>
+  }
 }
 
 export const prepareConnection = async (
@@ -43,10 +73,10 @@ export const prepareConnection = async (
 
   const transaction: Database['transaction'] = work =>
     inTurn(async () => {
-      await direct.query('BEGIN IMMEDIATE')
+      const tx = beginOn(driver)
       try {
-        const result = await work(direct)
-        await direct.query('COMMIT')
+        const result = await work(tx)
+        await tx.query('COMMIT')
         return result
       } catch (error) {
         // After a full disk SQLite has rolled back by itself, and this fails.

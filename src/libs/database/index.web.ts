@@ -20,7 +20,8 @@ const connect: Backend['connect'] = async path => {
   if (!(await exists(path))) persistence ??= navigator.storage.persist()
   await callStorage('open', path)
   return {
-    run: (sql, params) => callStorage('run', path, { sql, params }),
+    run: (sql, params, before = []) =>
+      callStorage('run', path, { sql, params }, before),
     runAll: statements => callStorage('runAll', path, statements),
     scan: (sql, params, signal) => scanStorage(path, { sql, params }, signal),
     close: () => callStorage('close', path)

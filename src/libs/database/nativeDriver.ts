@@ -50,12 +50,17 @@ export const openNativeDriver = (path: string): Driver => {
     else reader.close()
   }
 
+  const runAll: Driver['runAll'] = async statements => {
+    for (const { sql, params } of statements)
+      await writer.executeRaw(sql, params ?? [])
+  }
+
   return {
-    run: (sql, params) => rowsOf(writer, sql, params),
-    runAll: async statements => {
-      for (const { sql, params } of statements)
-        await writer.executeRaw(sql, params ?? [])
+    run: async (sql, params, before = []) => {
+      await runAll(before)
+      return rowsOf(writer, sql, params)
     },
+    runAll,
     scan: async (sql, params, signal) => {
       throwIfCancelled(signal)
       if (isClosed) throw new Error(`The database at ${path} is closed`)

@@ -14,6 +14,11 @@ export interface Queryable {
   batch: (statements: Statement[]) => Promise<void>
 }
 
+export interface Transaction extends Queryable {
+  /** Sends statements with the next call or the commit, which saves a round trip. That is also where they fail. */
+  defer: (statements: Statement[]) => void
+}
+
 export interface ScanOptions {
   /** Interrupts the statement, which then rejects with `Cancelled`. */
   signal?: AbortSignal
@@ -22,7 +27,7 @@ export interface ScanOptions {
 export interface Database extends Queryable {
   /** Resolves once the commit is durable, and rolls back if `work` throws. Use only `tx` inside. */
   transaction: <Result>(
-    work: (tx: Queryable) => Promise<Result>
+    work: (tx: Transaction) => Promise<Result>
   ) => Promise<Result>
   /** A read that may be slow. It cannot write, and it never holds up a transaction. */
   scan: <Row = SqlRow>(

@@ -54,6 +54,28 @@ export const databaseContract: Contract = {
     },
     expected: [[{ journal_mode: 'wal' }], [{ synchronous: 2 }], [{ id: 4 }]]
   },
+  'runs deferred statements in order, and fails the commit that carries a bad one':
+    {
+      observe: async (adapters, folder) => {
+        const db = await numbersAt(adapters, `${folder}/a.sqlite`)
+        const seen = await db.transaction(async tx => {
+          tx.defer([{ sql: 'INSERT INTO numbers VALUES (10)' }])
+          const rows = await tx.query('SELECT sum(n) AS n FROM numbers')
+          tx.defer([{ sql: 'UPDATE numbers SET n = 2 * n' }])
+          return rows
+        })
+        const outcome = await outcomeOf(
+          db.transaction(async tx =>
+            tx.defer([
+              { sql: 'DELETE FROM numbers' },
+              { sql: 'DELETE FROM missing' }
+            ])
+          )
+        )
+        return [seen, outcome, await sumIn(db)]
+      },
+      expected: [[{ n: 13 }], 'failed', 26]
+    },
   'rolls back a failed transaction, whose rows no reader ever saw': {
     observe: async (adapters, folder) => {
       const db = await numbersAt(adapters, `${folder}/a.sqlite`)

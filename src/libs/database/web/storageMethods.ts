@@ -63,8 +63,15 @@ export const storageMethods = {
     opened.get(path)?.close()
     opened.delete(path)
   },
-  run: async (path: string, statement: Statement): Promise<SqlRow[]> =>
-    readRows(await sqliteReady, databaseAt(path), statement),
+  run: async (
+    path: string,
+    statement: Statement,
+    before: Statement[]
+  ): Promise<SqlRow[]> => {
+    const sqlite = await sqliteReady
+    runStatements(sqlite, databaseAt(path), before)
+    return readRows(sqlite, databaseAt(path), statement)
+  },
   runAll: async (path: string, statements: Statement[]): Promise<void> =>
     runStatements(await sqliteReady, databaseAt(path), statements),
   scan

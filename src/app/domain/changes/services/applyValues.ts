@@ -15,7 +15,7 @@ import { statementsOf } from '/app/domain/storage/services/sql'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { DELETED_TABLE, RECORDS_TABLE, VALUES_TABLE } from '/geo/gpkg/logLayout'
 import { COLUMN_TYPES } from '/geo/gpkg/schema'
-import type { Queryable } from '/libs/database/types'
+import type { Transaction } from '/libs/database/types'
 
 import { indexShapes } from './indexShapes'
 import { readExtent } from './layerExtent'
@@ -29,7 +29,7 @@ interface SlotUse {
   definition: string | null
 }
 
-const readSlotUses = (tx: Queryable, source: string): Promise<SlotUse[]> =>
+const readSlotUses = (tx: Transaction, source: string): Promise<SlotUse[]> =>
   tx.query(
     `SELECT slot,
       json_group_array(fid) FILTER (WHERE slot IN ('${EXISTS_SLOT}', '${GEOMETRY_SLOT}')) AS fids,
@@ -94,7 +94,7 @@ const withExistence = (source: string, sqls: string[]): string[] => {
  * slot of a feature at most once. Gives the layer's new totals, or null if `source` is empty.
  */
 export const applyValues = async (
-  tx: Queryable,
+  tx: Transaction,
   state: LayerState,
   source: string
 ): Promise<LayerSummary | null> => {
@@ -112,7 +112,7 @@ export const applyValues = async (
   )
 
   const setSlots = uses.flatMap(use => setSlot(use, source))
-  await tx.batch(
+  tx.defer(
     statementsOf([
       ...uses.flatMap(use => addColumn(use, state)),
       ...(uses.some(use => use.slot === EXISTS_SLOT)

@@ -12,7 +12,7 @@ import { FEATURE_TABLE, RTREE_TABLE } from '/geo/gpkg/layout'
 import { DELETED_TABLE } from '/geo/gpkg/logLayout'
 import { FLAT } from '/geo/gpkg/wkbTypes'
 import type { Box, Crs } from '/geo/types'
-import type { Queryable, Statement } from '/libs/database/types'
+import type { Statement, Transaction } from '/libs/database/types'
 
 import { reachesEdge } from './layerExtent'
 
@@ -45,7 +45,7 @@ const factsOf = (blob: Uint8Array | null, crs: Crs): ShapeFacts => {
 }
 
 const readMoves = (
-  tx: Queryable,
+  tx: Transaction,
   source: string,
   ids: number[]
 ): Promise<ShapeMove[]> =>
@@ -76,7 +76,7 @@ const replaceBoxes = (ids: number[], rows: number[][]): Statement[] => {
 
 /** Brings the R-tree and the totals in line with `source`. Runs before the features are written. */
 export const indexShapes = async (
-  tx: Queryable,
+  tx: Transaction,
   before: LayerSummary,
   source: string,
   featureIds: number[]
@@ -100,7 +100,7 @@ export const indexShapes = async (
       if (box) boxes.push([move.fid, box[0], box[2], box[1], box[3]])
     }
     summary.extent = combineExtents(extents)
-    await tx.batch(replaceBoxes(ids, boxes))
+    tx.defer(replaceBoxes(ids, boxes))
   }
   return { summary, mayHaveShrunk }
 }

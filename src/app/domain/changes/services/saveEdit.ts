@@ -14,7 +14,7 @@ import {
 import { statementsOf } from '/app/domain/storage/services/sql'
 import type { Message } from '/errors/UserError'
 import { CHANGES_TABLE, EDITS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
-import type { Queryable, Statement } from '/libs/database/types'
+import type { Statement, Transaction } from '/libs/database/types'
 
 import { applyValues } from './applyValues'
 import { announceChange } from './changeEvents'
@@ -32,14 +32,14 @@ export interface EditOptions {
 
 /** An edit in the making. Its maker logs changes under `revision`, and writes no feature. */
 export interface OpenEdit {
-  tx: Queryable
+  tx: Transaction
   /** As stored at this moment. */
   state: LayerState
   revision: number
   time: string
 }
 
-export const openEdit = async (tx: Queryable): Promise<OpenEdit> => {
+export const openEdit = async (tx: Transaction): Promise<OpenEdit> => {
   const state = await readLayerState(tx)
   return {
     tx,
@@ -66,7 +66,7 @@ export const closeEdit = async (
   if (!summary) return false
 
   const seq = summary.seq + 1
-  await tx.batch([
+  tx.defer([
     {
       sql: `INSERT INTO ${EDITS_TABLE}
         SELECT ${revision}, ?, ${seq}, ?, ?, ?, ?, count(DISTINCT fid), 1
@@ -98,7 +98,7 @@ export const saveEdit = async <Result>(
     const edit = await openEdit(tx)
     const logged = await log(edit)
     await closeEdit(edit, 'edit', label, isUndoable)
-    if (draftId) await tx.batch([deleteDrafts(draftId)])
+    if (draftId) tx.defer([deleteDrafts(draftId)])
     return logged
   })
   announceEdit(layer)

@@ -68,7 +68,7 @@ const logEdits = async (
     tx,
     edits.flatMap(edit => (edit.action === 'create' ? [] : edit.id))
   )
-  await tx.batch([
+  tx.defer([
     ...insertKeys(keys),
     ...[...bySlot].flatMap(([slot, values]) => {
       const type =

@@ -8,7 +8,7 @@ import type { JobFile } from '/engine/jobs/types'
 import { UserError } from '/errors/UserError'
 import { DRAFTS_TABLE, STATE_TABLE } from '/geo/gpkg/logLayout'
 import { databases } from '/libs/database'
-import type { Database, Queryable } from '/libs/database/types'
+import type { Database, Transaction } from '/libs/database/types'
 
 import { readRecord } from './layerRecords'
 import { readLayerState, writeSummary } from './layerState'
@@ -45,7 +45,7 @@ export const layerDatabase = async (layer: LayerRef): Promise<Database> =>
 /** One durable transaction in the layer's current file. */
 export const inLayerTransaction = <Result>(
   layer: LayerRef,
-  work: (tx: Queryable) => Promise<Result>
+  work: (tx: Transaction) => Promise<Result>
 ): Promise<Result> =>
   inLayerTurn(layer, async () => (await layerDatabase(layer)).transaction(work))
 

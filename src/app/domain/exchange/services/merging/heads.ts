@@ -22,7 +22,7 @@ import {
   EDITS_TABLE,
   RECORDS_TABLE
 } from '/geo/gpkg/logLayout'
-import type { Queryable } from '/libs/database/types'
+import type { Transaction } from '/libs/database/types'
 
 /**
  * A slot always holds the value of its head: its last change in the order of (seq, replica).
@@ -38,7 +38,7 @@ export const isDeletedSql = (fid: string): string =>
 
 /** Finds features by key, and gives new row ids to those that are new here. */
 export const placeByKey =
-  (tx: Queryable, summary: LayerSummary): PlaceFeatures =>
+  (tx: Transaction, summary: LayerSummary): PlaceFeatures =>
   async features => {
     const keys = features.flatMap(({ key }) => key ?? [])
     const imported = features
@@ -68,7 +68,7 @@ export const placeByKey =
   }
 
 /** The incoming edits are the revisions after `base`, in the order of (seq, replica). */
-export const findHeads = (tx: Queryable, base: number): Promise<void> =>
+export const findHeads = (tx: Transaction, base: number): Promise<void> =>
   tx.batch(
     statementsOf([
       `CREATE TABLE ${HEADS} (slot TEXT, fid INTEGER, value BLOB, revision INTEGER, own_revision INTEGER,
@@ -87,7 +87,7 @@ export const findHeads = (tx: Queryable, base: number): Promise<void> =>
 
 /** Whether every feature and field that the incoming edits set is here already, or is made by them. */
 export const areHeadsGrounded = async (
-  tx: Queryable,
+  tx: Transaction,
   { fields, summary }: LayerState
 ): Promise<boolean> => {
   const slots = (
@@ -109,7 +109,7 @@ export const areHeadsGrounded = async (
 
 /** Gives the layer's totals with the incoming edits counted in. */
 export const applyHeads = async (
-  tx: Queryable,
+  tx: Transaction,
   state: LayerState,
   edits: EditRow[]
 ): Promise<LayerSummary> => {

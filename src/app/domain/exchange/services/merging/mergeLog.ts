@@ -13,7 +13,7 @@ import {
   readVersions,
   writeSummary
 } from '/app/domain/layers/services/layerState'
-import type { Queryable } from '/libs/database/types'
+import type { Queryable, Transaction } from '/libs/database/types'
 
 import { CONFLICTS, findConflicts } from './findConflicts'
 import { applyHeads, areHeadsGrounded, findHeads, placeByKey } from './heads'
@@ -22,7 +22,7 @@ import { previewFeatures, previewFields } from './previewChanges'
 
 /** Adds what another log has to a copy of a layer file. The conflicts stay on its connection, to be settled. */
 export const mergeLog = async (
-  tx: Queryable,
+  tx: Transaction,
   layer: LayerRef,
   theirs: { log: Queryable; versions: Versions },
   options: WorkOptions
@@ -58,7 +58,7 @@ export const mergeLog = async (
  * since it has seen both sides, and so tells every other device that the question is settled.
  */
 export const settleConflicts = async (
-  tx: Queryable,
+  tx: Transaction,
   layerId: string,
   { picks, rest }: Choices
 ): Promise<void> => {

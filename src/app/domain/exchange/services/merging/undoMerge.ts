@@ -25,7 +25,7 @@ import { inTurnOfAll } from '/app/domain/storage/services/turns'
 import { UserError } from '/errors/UserError'
 import { DRAFTS_TABLE, EDITS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
 import { databases } from '/libs/database'
-import type { Queryable } from '/libs/database/types'
+import type { Queryable, Transaction } from '/libs/database/types'
 
 import { applyHeads, areHeadsGrounded, findHeads } from './heads'
 import {
@@ -52,7 +52,7 @@ const editsAfter = (db: Queryable, revision: number): Promise<EditRow[]> =>
  */
 const replayEdits = async (
   from: Queryable,
-  to: Queryable,
+  to: Transaction,
   { after, revision }: MergedLayer
 ): Promise<void> => {
   const state = await readLayerState(to)
