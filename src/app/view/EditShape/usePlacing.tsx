@@ -12,6 +12,7 @@ import type { Placement, Snapper } from '/app/domain/editing/services/snapper'
 import { captureFix } from '/app/domain/position/services/capture'
 import { awaitFreshFix } from '/app/domain/position/services/freshFix'
 import { layerPosition } from '/app/domain/position/services/layerPosition'
+import { CoordinatesDialog } from '/app/view/Coordinates/CoordinatesDialog'
 import { useSettings } from '/app/view/data'
 import {
   useMap,
@@ -24,7 +25,6 @@ import type { LonLat, Position } from '/geo/types'
 import type { Fix } from '/libs/location/types'
 import { ask } from '/ui/Dialog/prompts'
 
-import { CoordinatesDialog } from './CoordinatesDialog'
 import type { SessionControls } from './useSession'
 import { useSnapPreview } from './useSnapPreview'
 

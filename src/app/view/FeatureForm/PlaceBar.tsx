@@ -1,6 +1,7 @@
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import { type ReactElement, useState } from 'react'
 
+import { CoordinatesDialog } from '/app/view/Coordinates/CoordinatesDialog'
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
 import { useSettings } from '/app/view/data'
 import { formatCoordinates } from '/geo/coordinates'
@@ -12,7 +13,6 @@ import { IconButton } from '/ui/IconButton'
 import { Row, Stack } from '/ui/Stack'
 import { Text } from '/ui/Text'
 
-import { CoordinatesDialog } from './CoordinatesDialog'
 import { usePlacing } from './usePlacing'
 import type { Position } from './usePosition'
 
@@ -64,7 +64,9 @@ export const PlaceBar = ({
         />
       </Row>
       {isTyping && (
-        <CoordinatesDialog onPlace={place} onClose={() => setTyping(false)} />
+        <CoordinatesDialog
+          onAnswer={lonLat => (lonLat ? place(lonLat) : setTyping(false))}
+        />
       )}
     </Bar>
   )

@@ -6,8 +6,8 @@ import {
   type MeasureKind
 } from '/app/domain/measuring/services/measurement'
 import { snapToFeatures } from '/app/domain/measuring/services/snapToFeatures'
+import { CoordinatesDialog } from '/app/view/Coordinates/CoordinatesDialog'
 import { useSettings } from '/app/view/data'
-import { CoordinatesDialog } from '/app/view/EditShape/CoordinatesDialog'
 import { Crosshair } from '/app/view/EditShape/Crosshair'
 import { useScreenView } from '/app/view/EditShape/useScreenView'
 import { useSketchSource } from '/app/view/EditShape/useSketchSource'

@@ -1,12 +1,10 @@
-import Redo from 'lucide-react-native/icons/redo-2'
-import Undo from 'lucide-react-native/icons/undo-2'
 import { type ReactElement, useState } from 'react'
 
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { UndoButtons } from '/app/view/History/UndoButtons'
 import { useFeatureLayer } from '/app/view/Map/stage'
 import type { PanelProps } from '/app/view/routes'
 import { t } from '/locales/translate'
-import { IconButton } from '/ui/IconButton'
 import { Notice } from '/ui/Notice'
 import { Segmented } from '/ui/Segmented'
 import { Sheet } from '/ui/Sheet'
@@ -33,22 +31,7 @@ const StyleSheet = ({ layer }: { layer: FeatureLayer }): ReactElement => {
     <Sheet
       title={t('styling.title')}
       subtitle={layer.name}
-      actions={
-        <>
-          <IconButton
-            icon={Undo}
-            label={t('common.undo')}
-            disabled={!undo}
-            onPress={() => undo?.()}
-          />
-          <IconButton
-            icon={Redo}
-            label={t('common.redo')}
-            disabled={!redo}
-            onPress={() => redo?.()}
-          />
-        </>
-      }
+      actions={<UndoButtons undo={undo} redo={redo} />}
     >
       <Segmented
         tabs

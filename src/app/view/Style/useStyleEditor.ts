@@ -18,8 +18,8 @@ export interface StyleEditor {
   /** For changes that call for reading the data. */
   refit: (changes: Partial<Style>) => void
   chooseRenderer: (renderer: Renderer) => void
-  undo: (() => void) | null
-  redo: (() => void) | null
+  undo: (() => void) | undefined
+  redo: (() => void) | undefined
 }
 
 export const useStyleEditor = (layer: FeatureLayer): StyleEditor => {
@@ -73,7 +73,7 @@ export const useStyleEditor = (layer: FeatureLayer): StyleEditor => {
             ? await suggestField(layer, renderer)
             : null
       })),
-    undo: history.canUndo() ? () => step(history.undo(style)) : null,
-    redo: history.canRedo() ? () => step(history.redo(style)) : null
+    undo: history.canUndo() ? () => step(history.undo(style)) : undefined,
+    redo: history.canRedo() ? () => step(history.redo(style)) : undefined
   }
 }
