@@ -88,8 +88,3 @@ export const verticesBetween = (
   from: number,
   to: number
 ): Position[] => path.slice(Math.floor(from) + 1, Math.ceil(to))
-
-export const withoutRepeats = (path: Position[]): Position[] =>
-  path.filter(
-    (position, index) => index === 0 || !isSamePlace(position, path[index - 1]!)
-  )

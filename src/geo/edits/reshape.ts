@@ -1,6 +1,6 @@
 import { UserError } from '/errors/UserError'
 import { planarArea } from '/geo/geometry/jsts'
-import { partsOf, pathsOf } from '/geo/geometry/paths'
+import { partsOf, pathsOf, withoutRepeats } from '/geo/geometry/paths'
 import { assertValid } from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
 
@@ -8,8 +8,7 @@ import {
   type Crossing,
   crossingsOf,
   overshoot,
-  verticesBetween,
-  withoutRepeats
+  verticesBetween
 } from './crossings'
 import { restoreOrdinates } from './ordinates'
 import {

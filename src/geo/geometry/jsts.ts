@@ -1,8 +1,9 @@
+import Coordinate from 'jsts/org/locationtech/jts/geom/Coordinate.js'
 import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js'
 import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js'
 import GeoJSONWriter from 'jsts/org/locationtech/jts/io/GeoJSONWriter.js'
 
-import type { Geometry } from '/geo/types'
+import type { Geometry, Position } from '/geo/types'
 
 import { mapPositions } from './positions'
 
@@ -22,6 +23,9 @@ export const toJsts = (geometry: Geometry): JstsGeometry =>
       position.length > 2 ? position.slice(0, 2) : position
     )
   ) as JstsGeometry
+
+export const toCoordinate = (position: Position): Coordinate =>
+  new Coordinate(position[0], position[1])
 
 export const fromJsts = (geometry: JstsGeometry): Geometry =>
   writer.write(geometry) as Geometry

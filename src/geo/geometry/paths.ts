@@ -44,3 +44,8 @@ export const isSamePlace = (a: Position, b: Position): boolean =>
 
 export const countPositions = (geometry: Geometry): number =>
   pathsOf(geometry).reduce((sum, path) => sum + path.length, 0)
+
+export const withoutRepeats = (path: Position[]): Position[] =>
+  path.filter(
+    (position, index) => index === 0 || !isSamePlace(position, path[index - 1]!)
+  )

@@ -1,4 +1,4 @@
-import type { Position } from '/geo/types'
+import type { Box, Position } from '/geo/types'
 
 /** The place a `share` (0 to 1) of the way along, with Z and M. The ends come back exactly. */
 export const interpolate = (
@@ -48,3 +48,10 @@ export const mayTouchBox = (
   (start[1]! >= box[1]! || end[1]! >= box[1]!) &&
   (start[0]! <= box[2]! || end[0]! <= box[2]!) &&
   (start[1]! <= box[3]! || end[1]! <= box[3]!)
+
+export const segmentBox = (start: Position, end: Position): Box => [
+  Math.min(start[0]!, end[0]!),
+  Math.min(start[1]!, end[1]!),
+  Math.max(start[0]!, end[0]!),
+  Math.max(start[1]!, end[1]!)
+]

@@ -1,7 +1,9 @@
+import fc from 'fast-check'
+
 import type { Geometry, Position } from '/geo/types'
 import { polygon, square } from '/tests/shapes'
 
-import { validateGeometry } from './validateGeometry'
+import { graphProblem, validateGeometry } from './validateGeometry'
 
 it.each<[string, Geometry]>([
   ['a point', { type: 'Point', coordinates: [1, 2] }],
@@ -73,4 +75,46 @@ it.each<[string, Geometry, Position | null]>([
     key: `editing.invalid.${name}`,
     at
   })
+})
+
+it('accepts and refuses exactly the polygons that the full JSTS check does', () => {
+  // A coarse grid makes rings touch, double back and nest, and tenths are not exact in binary.
+  const ordinate = fc.nat(12)
+  const scribble = fc.array(fc.tuple(ordinate, ordinate), {
+    minLength: 3,
+    maxLength: 5
+  })
+  const box = fc
+    .tuple(fc.nat(6), fc.nat(1))
+    .map(([inset, shift]) =>
+      square(inset + shift, inset, 13 - 2 * inset).slice(0, -1)
+    )
+  const star = fc
+    .array(fc.integer({ min: 3, max: 6 }), { minLength: 9, maxLength: 30 })
+    .map(radii =>
+      radii.map((radius, at) =>
+        [Math.cos, Math.sin].map(along =>
+          Math.round(6 + radius * along((2 * Math.PI * at) / radii.length))
+        )
+      )
+    )
+  const ring = fc
+    .oneof(scribble, box, box, star)
+    .map(vertices =>
+      [...vertices, vertices[0]!].map(([x, y]) => [x! / 10, y! / 10])
+    )
+  const upTo = <Item>(item: fc.Arbitrary<Item>, maxLength: number) =>
+    fc.array(item, { minLength: 1, maxLength })
+
+  let valid = 0
+  fc.assert(
+    fc.property(upTo(upTo(ring, 3), 2), coordinates => {
+      const problem = validateGeometry({ type: 'MultiPolygon', coordinates })
+      fc.pre(problem?.key !== 'editing.invalid.tooFew.polygon')
+      expect(problem?.key).toBe(graphProblem(coordinates)?.key)
+      if (!problem) valid++
+    }),
+    { seed: 7, numRuns: 800 }
+  )
+  expect(valid).toBeGreaterThan(80)
 })

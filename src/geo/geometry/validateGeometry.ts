@@ -2,10 +2,14 @@ import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js'
 import Validation from 'jsts/org/locationtech/jts/operation/valid/TopologyValidationError.js'
 
 import { type Message, UserError } from '/errors/UserError'
+import { atOnce, type Steps } from '/geo/steps'
 import type { Geometry, Position } from '/geo/types'
 
 import { toJsts } from './jsts'
-import { isSamePlace, type Part, partsOf, type ShapeKind } from './paths'
+import { isSamePlace, partsOf, type ShapeKind, withoutRepeats } from './paths'
+import { findContacts } from './ringContacts'
+import { isWellNested } from './ringNesting'
+import { indexRuns } from './ringRuns'
 
 /** Why a geometry cannot be saved, and where, in the geometry's own CRS. */
 export class GeometryProblem extends UserError {
@@ -35,8 +39,8 @@ const pathProblem = (
   path: Position[],
   kind: ShapeKind
 ): GeometryProblem | null => {
-  const isFinite = ([x, y]: Position): boolean =>
-    Number.isFinite(x) && Number.isFinite(y)
+  const isFinite = (position: Position): boolean =>
+    Number.isFinite(position[0]) && Number.isFinite(position[1])
   if (!path.every(isFinite))
     return new GeometryProblem('editing.invalid.notANumber')
 
@@ -44,17 +48,16 @@ const pathProblem = (
   if (kind === 'polygon' && first && !isSamePlace(first, path.at(-1)!))
     return new GeometryProblem('editing.invalid.openRing', first)
 
-  let distinct = kind === 'polygon' ? -1 : 0
-  path.forEach((position, index) => {
-    if (index === 0 || !isSamePlace(position, path[index - 1]!)) distinct++
-  })
+  const distinct = withoutRepeats(path).length - Number(kind === 'polygon')
   return distinct < FEWEST_VERTICES[kind]
     ? new GeometryProblem(`editing.invalid.tooFew.${kind}`, first)
     : null
 }
 
-const topologyProblem = (polygons: Part[]): GeometryProblem | null => {
-  const coordinates = polygons.map(polygon => polygon.paths)
+/** The full check, which builds a graph of all edges and cannot pause. */
+export const graphProblem = (
+  coordinates: Position[][][]
+): GeometryProblem | null => {
   const error = new IsValidOp(
     toJsts({ type: 'MultiPolygon', coordinates })
   ).getValidationError() as Validation | null
@@ -65,10 +68,24 @@ const topologyProblem = (polygons: Part[]): GeometryProblem | null => {
   return new GeometryProblem(key ?? 'editing.invalid.selfIntersection', [x, y])
 }
 
+/** Nearly every polygon either crosses itself or has rings that never meet, and needs no graph. */
+const topologyProblem = function* (
+  polygons: Position[][][]
+): Steps<GeometryProblem | null> {
+  const plain = polygons.map(rings => rings.map(withoutRepeats))
+  const index = yield* indexRuns(plain.flat())
+  const { crossing, hasTouch } = yield* findContacts(index)
+  if (crossing)
+    return new GeometryProblem('editing.invalid.selfIntersection', crossing)
+  return !hasTouch && (yield* isWellNested(plain, index))
+    ? null
+    : graphProblem(polygons)
+}
+
 /** The first reason why this geometry is invalid, or null. A line may cross itself. */
-export const validateGeometry = (
+export const findProblem = function* (
   geometry: Geometry
-): GeometryProblem | null => {
+): Steps<GeometryProblem | null> {
   const parts = partsOf(geometry)
   if (parts.length === 0) return new GeometryProblem('editing.invalid.empty')
 
@@ -76,11 +93,17 @@ export const validateGeometry = (
     for (const path of paths.length > 0 ? paths : [[]]) {
       const problem = pathProblem(path, kind)
       if (problem) return problem
+      yield
     }
   }
-  const polygons = parts.filter(part => part.kind === 'polygon')
-  return polygons.length > 0 ? topologyProblem(polygons) : null
+  const polygons = parts
+    .filter(part => part.kind === 'polygon')
+    .map(part => part.paths)
+  return polygons.length > 0 ? yield* topologyProblem(polygons) : null
 }
+
+export const validateGeometry = (geometry: Geometry): GeometryProblem | null =>
+  atOnce(findProblem(geometry))
 
 export const assertValid = (geometry: Geometry): void => {
   const problem = validateGeometry(geometry)

@@ -23,7 +23,8 @@ export const destination = (
   return [end.lon2!, end.lat2!]
 }
 
-const measurePath = (
+/** The area is signed, and only a closed path has one. */
+export const measurePath = (
   path: Position[],
   isOpen: boolean
 ): { perimeter: number; area?: number } => {

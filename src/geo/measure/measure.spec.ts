@@ -1,3 +1,9 @@
+import { deleteVertex } from '/geo/edits/deleteVertex'
+import { insertVertex } from '/geo/edits/insertVertex'
+import { moveVertex } from '/geo/edits/moveVertex'
+import { atOnce } from '/geo/steps'
+import { polygon, square } from '/tests/shapes'
+
 import {
   areaOf,
   destination,
@@ -6,6 +12,7 @@ import {
   formatLength,
   lengthOf
 } from '.'
+import { createMeasurer } from './runningMeasures'
 
 const box = (west: number, south: number, east: number, north: number) => [
   [west, south],
@@ -70,4 +77,32 @@ it('writes each amount in the unit that suits it', () => {
     '3 km²'
   ])
   expect(formatArea(8093.713, 'imperial', 'en')).toBe('2 ac')
+})
+
+it('keeps the length and area of a large shape through edits, measuring only what changed', () => {
+  const ring = Array.from({ length: 3000 }, (_, at) => {
+    const radius = 0.1 + 0.01 * Math.sin(at)
+    return [
+      179.95 + radius * Math.cos(at / 477.5),
+      50 + radius * Math.sin(at / 477.5)
+    ]
+  })
+  const shape = polygon([...ring, ring[0]!], square(179.95, 50, 0.01))
+  const at = (index: number) => ({ part: 0, path: 0, index })
+  let projected = 0
+  const measure = createMeasurer(position => (projected++, position))
+
+  for (const edited of [
+    shape,
+    moveVertex(shape, at(0), [180.2, 50]),
+    insertVertex(shape, at(700)),
+    deleteVertex(shape, at(256))
+  ]) {
+    projected = 0
+    expect(atOnce(measure(edited))).toEqual({
+      length: expect.closeTo(lengthOf(edited), 4),
+      area: expect.closeTo(areaOf(edited), 1)
+    })
+    if (edited !== shape) expect(projected).toBeLessThan(800)
+  }
 })

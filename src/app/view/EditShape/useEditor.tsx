@@ -9,7 +9,6 @@ import {
   deleteSelectedVertex,
   placingTarget
 } from '/app/domain/editing/services/placing'
-import { describeSketch } from '/app/domain/editing/services/readout'
 import { kindOf, runTool } from '/app/domain/editing/services/shapeTools'
 import {
   canRedoStep,
@@ -37,6 +36,7 @@ import { type ToolChoice, ToolsDialog } from './ToolsDialog'
 import { useEditorOverlay } from './useEditorOverlay'
 import { useEnding } from './useEnding'
 import { type Placing, usePlacing } from './usePlacing'
+import { useReadout } from './useReadout'
 import { useScene } from './useScene'
 import { useSession } from './useSession'
 
@@ -96,7 +96,7 @@ export const useEditor = (
   opened: EditSession
 ): EditorState => {
   const map = useMap()
-  const { units, snapping, sharedBoundaries } = useSettings()
+  const { snapping, sharedBoundaries } = useSettings()
   const controls = useSession(layer, opened)
   const { session, failure, step, travel } = controls
   const { featureId, timeline } = session
@@ -158,11 +158,7 @@ export const useEditor = (
     '.': () => stepVertex(1)
   })
 
-  const { geometry, trace } = sketch
-  const measures = useMemo(
-    () => describeSketch({ geometry, trace }, crs, units),
-    [geometry, trace, crs, units]
-  )
+  const measures = useReadout(sketch, crs)
   const hint = hintOf(timeline)
   return {
     title: titleOf(sketch, layer, isStored),

@@ -34,10 +34,18 @@ export const fingerprintOf = (geometry: Geometry): number => {
 export const shapeFingerprint = (feature: Feature | null): number | null =>
   feature?.geometry ? fingerprintOf(feature.geometry) : null
 
+/** A condition that spares reading the stored shapes, which may be huge, that a sketch stands in for. */
+export const exceptSql = (
+  featureId: number | null,
+  { isCopy, neighbours }: Sketch
+): string =>
+  `fid NOT IN (${[...(isCopy || featureId === null ? [] : [featureId]), ...neighbours.map(({ id }) => id)].join()})`
+
 /** The layer's features whose boxes meet that of a shape, whether or not a filter hides them. */
 export const readNeighbours = async (
   layer: FeatureLayer,
-  shape: Geometry
+  shape: Geometry,
+  whereSql?: string
 ): Promise<FeatureShape[]> => {
   const box = wgs84Extent(shape, layer.table.crs)
   if (!box) return []
@@ -46,7 +54,8 @@ export const readNeighbours = async (
     [box[0] - MARGIN, box[1] - MARGIN, box[2] + MARGIN, box[3] + MARGIN],
     {
       limit: MOST_NEIGHBOURS + 1,
-      fieldIds: []
+      fieldIds: [],
+      whereSql
     }
   )
   if (found.length > MOST_NEIGHBOURS)
@@ -63,19 +72,21 @@ export const carryNeighbours = async (
   place: Position,
   follow: (neighbour: Geometry) => Geometry
 ): Promise<Sketch> => {
-  const stored = await readNeighbours(layer, {
-    type: 'Point',
-    coordinates: place
+  const stored = await readNeighbours(
+    layer,
+    {
+      type: 'Point',
+      coordinates: place
+    },
+    exceptSql(featureId, sketch)
+  )
+
+  const joining = stored.flatMap(({ id, geometry }): Neighbour[] => {
+    const followed = follow(geometry)
+    return followed === geometry
+      ? []
+      : [{ id, geometry: followed, fingerprint: fingerprintOf(geometry) }]
   })
-  const known = [featureId, ...sketch.neighbours.map(({ id }) => id)]
-  const joining = stored
-    .filter(({ id }) => !known.includes(id))
-    .flatMap(({ id, geometry }): Neighbour[] => {
-      const followed = follow(geometry)
-      return followed === geometry
-        ? []
-        : [{ id, geometry: followed, fingerprint: fingerprintOf(geometry) }]
-    })
 
   return {
     ...sketch,

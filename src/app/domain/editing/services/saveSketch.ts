@@ -14,12 +14,9 @@ import { trimOverlaps, whyNotTrim } from '/geo/edits/trimOverlaps'
 import { GEOJSON_ID_FIELD } from '/geo/geoJsonId'
 import { isSamePlace } from '/geo/geometry/paths'
 import { mapPositions } from '/geo/geometry/positions'
-import {
-  assertValid,
-  GeometryProblem,
-  validateGeometry
-} from '/geo/geometry/validateGeometry'
+import { findProblem, GeometryProblem } from '/geo/geometry/validateGeometry'
 import type { Geometry } from '/geo/types'
+import { inSlices } from '/libs/async/slices'
 
 import { fingerprintOf, readNeighbours, shapeFingerprint } from './neighbours'
 import { currentSketch } from './timeline'
@@ -32,11 +29,19 @@ export class ShapeOvertaken extends UserError {
   }
 }
 
-const validShape = (sketch: Sketch): Geometry => {
+const problemOf = (geometry: Geometry): Promise<GeometryProblem | null> =>
+  inSlices(findProblem(geometry))
+
+const checked = async (geometry: Geometry): Promise<Geometry> => {
+  const problem = await problemOf(geometry)
+  if (problem) throw problem
+  return geometry
+}
+
+const validShape = async (sketch: Sketch): Promise<Geometry> => {
   const { geometry } = finishTrace(sketch)
   if (!geometry) throw new GeometryProblem('editing.invalid.empty')
-  assertValid(geometry)
-  return geometry
+  return checked(geometry)
 }
 
 /** The valid geometry of a new feature, ready for its form. A Z or M that nobody measured is 0. */
@@ -48,7 +53,7 @@ export const finishNewShape = async (
   const origin = new Array<number>(
     2 + Number(layer.table.hasZ) + Number(layer.table.hasM)
   ).fill(0)
-  const drawn = mapPositions(validShape(sketch), position =>
+  const drawn = mapPositions(await validShape(sketch), position =>
     fillOrdinates(position, origin)
   )
   if (!trims || whyNotTrim(drawn)) return drawn
@@ -58,8 +63,7 @@ export const finishNewShape = async (
     drawn,
     neighbours.map(({ geometry }) => geometry)
   )
-  assertValid(trimmed)
-  return trimmed
+  return checked(trimmed)
 }
 
 /** How a point was measured, if it lies on the sketch's last fix. */
@@ -92,18 +96,21 @@ const observationFor = (
 }
 
 /** A neighbour that was invalid already may stay so, and one that was edited since is left alone. */
-const neighbourEdits = (
+const neighbourEdits = async (
   { neighbours }: Sketch,
   stored: Feature[]
-): FeatureEdit[] =>
-  neighbours.flatMap(({ id, geometry, fingerprint }): FeatureEdit[] => {
+): Promise<FeatureEdit[]> => {
+  const edits: FeatureEdit[] = []
+  for (const { id, geometry, fingerprint } of neighbours) {
     const before = stored.find(feature => feature.id === id)?.geometry
-    if (!before || fingerprintOf(before) !== fingerprint) return []
-    const problem = validateGeometry(geometry)
-    if (problem && !validateGeometry(before))
+    if (!before || fingerprintOf(before) !== fingerprint) continue
+    const problem = await problemOf(geometry)
+    if (problem && !(await problemOf(before)))
       throw new GeometryProblem('editing.refused.breaksNeighbour', problem.at)
-    return [{ action: 'update', id, values: { geometry } }]
-  })
+    edits.push({ action: 'update', id, values: { geometry } })
+  }
+  return edits
+}
 
 /** A copy or a piece has its source's values, except those that identify one feature. */
 const inheritedProps = ({ table }: FeatureLayer, { props }: Feature): Props =>
@@ -123,8 +130,8 @@ export const saveShape = async (
   { replacesNewer = false } = {}
 ): Promise<number> => {
   const sketch = currentSketch(timeline)
-  const geometry = validShape(sketch)
-  sketch.pieces.forEach(assertValid)
+  const geometry = await validShape(sketch)
+  for (const piece of sketch.pieces) await checked(piece)
 
   const stored = await readFeatures(layer, [
     id,
@@ -164,7 +171,11 @@ export const saveShape = async (
       : 'shape'
   const [saved = id] = await commitEdits(
     layer,
-    [own, ...sketch.pieces.map(copyAs), ...neighbourEdits(sketch, stored)],
+    [
+      own,
+      ...sketch.pieces.map(copyAs),
+      ...(await neighbourEdits(sketch, stored))
+    ],
     {
       label: { key: `editing.labels.${name}` },
       draftId

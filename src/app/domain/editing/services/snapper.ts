@@ -18,6 +18,8 @@ import {
 import { distanceBetween } from '/geo/geometry/segments'
 import type { Box, Geometry, LonLat, Position } from '/geo/types'
 
+import { exceptSql } from './neighbours'
+
 export const SNAP_RADIUS = 16
 /** In screen points. A wide read serves many frames of a drag; dense data gets a narrower one. */
 const REACHES = [96, SNAP_RADIUS, 3]
@@ -49,24 +51,16 @@ interface Patch {
 }
 
 /** Unsaved shapes stand in for their stored selves. A shape snaps to itself only from a trace. */
-const withUnsaved = (
-  stored: { id: number; geometry: Geometry }[],
-  { featureId, sketch }: SnapScene
-): Geometry[] => {
-  const replaced = [
-    sketch.isCopy ? null : featureId,
-    ...sketch.neighbours.map(({ id }) => id)
-  ]
-  return [
-    ...stored.filter(({ id }) => !replaced.includes(id)),
-    ...sketch.neighbours
-  ]
-    .map(({ geometry }) => geometry)
-    .concat(
-      sketch.pieces,
-      sketch.trace && sketch.geometry ? [sketch.geometry] : []
-    )
-}
+const unsavedShapes = ({
+  neighbours,
+  pieces,
+  trace,
+  geometry
+}: Sketch): Geometry[] => [
+  ...neighbours.map(neighbour => neighbour.geometry),
+  ...pieces,
+  ...(trace && geometry ? [geometry] : [])
+]
 
 const edgesOf = (
   shapes: Geometry[],
@@ -103,22 +97,23 @@ const readPatch = async (
     centre[0] + reach,
     centre[1] + reach
   ]
+  const isEdited = target.id === scene.layer.id
   const stored = await readFeaturesInBox(
     target,
     groundBox(scene.view, square),
     {
       limit: MOST_FEATURES,
       fieldIds: [],
-      whereSql: target.table.filter?.sql
+      whereSql: `(${target.table.filter?.sql ?? 1}\n) AND ${isEdited ? exceptSql(scene.featureId, scene.sketch) : 1}`
     }
   )
   if (stored.length === MOST_FEATURES && narrower.length > 0)
     return readPatch(scene, target, centre, narrower)
 
-  const shapes =
-    target.id === scene.layer.id
-      ? withUnsaved(stored, scene)
-      : stored.map(({ geometry }) => geometry)
+  const shapes = [
+    ...stored.map(({ geometry }) => geometry),
+    ...(isEdited ? unsavedShapes(scene.sketch) : [])
+  ]
   return { centre, reach, edges: edgesOf(shapes, target, scene.view, square) }
 }
 
