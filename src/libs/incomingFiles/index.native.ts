@@ -22,17 +22,20 @@ const filesInLink = (url: string): OfferedFile[] => {
   ]
 }
 
-let isLaunchLinkTaken = false
+/** Android can start a new activity, with a new launch link, under JavaScript that is still running. */
+const takenLinks = new Set<string>()
 
 export const incomingFiles: IncomingFiles = {
   listen: ({ onFiles, onError }) => {
-    const receive = async (url: string | null): Promise<void> => {
-      const offered = url ? filesInLink(url) : []
+    const receive = async (url: string): Promise<void> => {
+      takenLinks.add(url)
+      const offered = filesInLink(url)
       if (offered.length > 0)
         onFiles(await Promise.all(offered.map(stageOfferedFile)))
     }
-    if (!isLaunchLinkTaken) Linking.getInitialURL().then(receive).catch(onError)
-    isLaunchLinkTaken = true
+    Linking.getInitialURL()
+      .then(url => (url && !takenLinks.has(url) ? receive(url) : undefined))
+      .catch(onError)
 
     const links = Linking.addEventListener('url', ({ url }) => {
       receive(url).catch(onError)

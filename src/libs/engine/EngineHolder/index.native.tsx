@@ -19,11 +19,11 @@ const styles = StyleSheet.create({
 const EnginePage = ({ page }: { page: Page }): ReactElement => {
   const view = useRef<WebView>(null)
 
-  useEffect(
-    () =>
-      page.attach(order => view.current?.postMessage(JSON.stringify(order))),
-    [page]
-  )
+  useEffect(() => {
+    page.attach(order => view.current?.postMessage(JSON.stringify(order)))
+    // Android unmounts the app with its activity, and keeps this JavaScript for the next one.
+    return page.end
+  }, [page])
 
   return (
     <View aria-hidden pointerEvents="none" style={styles.hidden}>
