@@ -35,6 +35,8 @@ export const IconButton = ({
     <Touchable
       aria-label={label}
       aria-pressed={active}
+      // Phones have no `aria-pressed`.
+      accessibilityState={{ selected: active }}
       disabled={disabled}
       onPress={() => onPress()}
       style={[

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react'
+import { Platform } from 'react-native'
 
 import { t } from '/locales/translate'
 import { TextField, type TextFieldProps } from '/ui/TextField'
@@ -12,6 +13,10 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
 }
 
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i
+
+/** The number pads of iOS have no minus, and Android lacks this keypad of iOS. */
+const SIGNED_KEYPAD =
+  Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation'
 
 export const NumberField = ({
   value,
@@ -44,8 +49,7 @@ export const NumberField = ({
 
   return (
     <TextField
-      // The decimal keypad of iOS has no minus.
-      keyboardType={min >= 0 ? 'decimal-pad' : 'numbers-and-punctuation'}
+      keyboardType={min >= 0 ? 'decimal-pad' : SIGNED_KEYPAD}
       {...field}
       value={typing?.text ?? String(value ?? '')}
       error={typing?.problem ?? error}

@@ -56,6 +56,8 @@ export const Slider = ({
         />
         <NativeSlider
           aria-label={label}
+          // The native slider does not read `aria-label`.
+          accessibilityLabel={label}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 
@@ -63,13 +63,16 @@ const config: ToastConfig = {
 export const toast = (
   message: string,
   options: Omit<ToastContent, 'message'> = {}
-): void =>
+): void => {
+  // Phones do not speak a `status` by themselves.
+  AccessibilityInfo.announceForAccessibility(message)
   Toast.show({
     type: 'card',
     autoHide: !options.isBusy,
     visibilityTime: options.action || options.tone === 'error' ? 6000 : 2500,
     props: { message, ...options }
   })
+}
 
 /** Shows that slow work is going on, for as long as it does. */
 export const toastWhile = <Result,>(

@@ -68,7 +68,8 @@ export const Handles = ({
 
   return (
     <>
-      <View style={[styles.layer, drag && styles.unseen]}>
+      {/* Were it flattened, its opacity would move the held handle to a new native parent. */}
+      <View collapsable={false} style={[styles.layer, drag && styles.unseen]}>
         {dots}
         {knob && (
           <HandleTarget

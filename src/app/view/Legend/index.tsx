@@ -53,7 +53,7 @@ export const Legend = (): ReactElement | null => {
         <Text variant="label">{t('styling.legend')}</Text>
         <Icon glyph={ChevronDown} size={20} color="textSecondary" />
       </Touchable>
-      <ScrollView contentContainerStyle={styles.body}>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
         {shown.map(layer => (
           <LayerKey key={layer.id} layer={layer} />
         ))}

@@ -21,6 +21,8 @@ export const makeStyles = (colors: Colors) =>
       justifyContent: 'space-between',
       gap: space.s
     },
+    // On phones a growing list would stretch the card to its limit.
+    scroller: { flexGrow: 0 },
     body: { paddingBottom: space.xs },
     layerName: { paddingHorizontal: 12, paddingTop: space.xs },
     row: {
