@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useStyles, useTheme } from '/app/theme'
 import { Overlay } from '/libs/overlay'
 import { Header } from '/ui/Header'
+import { Scroller } from '/ui/Scroller'
 
 import { makeStyles } from './styles'
 
@@ -30,13 +31,9 @@ export const Dialog = ({
       <View style={styles.margin}>
         <View style={styles.dialog}>
           <Header title={title} onClose={onClose} />
-          <ScrollView
-            style={styles.scroller}
-            contentContainerStyle={styles.body}
-            keyboardShouldPersistTaps="handled"
-          >
+          <Scroller style={styles.scroller} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </Scroller>
           {actions && <View style={styles.foot}>{actions}</View>}
         </View>
       </View>

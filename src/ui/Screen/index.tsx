@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '/app/theme'
 import { Header, type HeaderProps } from '/ui/Header'
+import { Scroller } from '/ui/Scroller'
 
 import { makeStyles } from './styles'
 
@@ -45,13 +46,12 @@ export const Screen = ({
       {fill ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
+        <Scroller
           style={styles.fill}
           contentContainerStyle={[styles.body, column]}
-          keyboardShouldPersistTaps="handled"
         >
           {children}
-        </ScrollView>
+        </Scroller>
       )}
       <View style={[!!footer && styles.foot, { paddingBottom: bottom }]}>
         {footer && <View style={[styles.buttons, column]}>{footer}</View>}

@@ -7,13 +7,14 @@ import {
   use,
   useState
 } from 'react'
-import { ScrollView, View } from 'react-native'
+import { type ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useIsWide, useStyles } from '/app/theme'
 import { t } from '/locales/translate'
 import { Header, type HeaderProps } from '/ui/Header'
 import { IconButton } from '/ui/IconButton'
+import { Scroller } from '/ui/Scroller'
 
 import { DockContext } from './dock'
 import { makeStyles } from './styles'
@@ -100,13 +101,9 @@ export const Sheet = ({
         {fill ? (
           children
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            contentContainerStyle={styles.body}
-            keyboardShouldPersistTaps="handled"
-          >
+          <Scroller ref={scrollRef} contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
       </View>
       {footer && <View style={styles.foot}>{footer}</View>}
