@@ -17,31 +17,13 @@ export interface LevelPoints {
   limit: number
 }
 
-const gridFor = (
-  { needs }: Drawable,
-  level: Level,
-  capacity: number
-): PointGrid =>
+/** In world units: the side of a dot's cell, or a cluster's radius. */
+const spacingAt = ({ needs }: Drawable, level: Level): number =>
   needs.clusterRadius === null
-    ? new DotGrid(
-        (needs.asPoints ? HEAT_CELL : DOT_CELL) * level.detail,
-        capacity
-      )
-    : new ClusterGrid(needs.clusterRadius * unitsPerPoint(level.zoom), capacity)
+    ? (needs.asPoints ? HEAT_CELL : DOT_CELL) * level.detail
+    : needs.clusterRadius * unitsPerPoint(level.zoom)
 
-const countBetween = (
-  sizes: Int32Array,
-  least: number,
-  limit: number
-): number => {
-  let count = 0
-  for (let shape = 0; shape < sizes.length; shape++) {
-    if (sizes[shape]! >= least && sizes[shape]! < limit) count++
-  }
-  return count
-}
-
-/** Starts from the points of the next zoom in, where there are any, which are far fewer than the shapes. */
+/** Takes over the points of the next zoom in, where there are any, which are far fewer than the shapes. */
 export const levelPoints = (
   drawable: Drawable,
   level: Level,
@@ -56,12 +38,10 @@ export const levelPoints = (
     least > shapes.largestSize ? 0 : shapes.length
   )
 
-  const grid = gridFor(
-    drawable,
-    level,
-    countBetween(sizes, least, limit) + (finer?.grid.length ?? 0)
-  )
-  if (finer) grid.addAll(finer.grid)
+  const spacing = spacingAt(drawable, level)
+  const Grid = needs.clusterRadius === null ? DotGrid : ClusterGrid
+  finer?.grid.widen(spacing)
+  const grid = finer?.grid ?? new Grid(spacing, shapes.length)
   const [x, y] = [shapes.x.values, shapes.y.values]
   for (let shape = 0; shape < sizes.length; shape++) {
     if (sizes[shape]! < least || sizes[shape]! >= limit) continue

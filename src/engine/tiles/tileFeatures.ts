@@ -119,7 +119,12 @@ const addPoints = (
   const valueAt = drawable.values[0]?.valueAt
   const isGrouped = indexes.length > GROUPED_FROM && canGroup(drawable)
   const standsApart = isGrouped ? apartnessTest(look, indexes) : () => true
-  const groups = new Map<FieldValue | undefined, Map<number, Group>>()
+  // By count first, since there may be as many values as points.
+  const groups = new Map<number, Map<FieldValue | undefined, Group>>()
+  const groupOf = (first: number): Group => ({
+    first,
+    path: [x[first]!, y[first]!]
+  })
   const add = ({ first, path }: Group): void => {
     const isOne = path.length === 2 && count[first] === 1
     const id = isOne ? drawable.shapes.idOf(member[first]!) : null
@@ -136,21 +141,21 @@ const addPoints = (
       standsApart(index) ||
       !(look.isCrowded || roleOf(drawable, look, index) === 'dot')
     ) {
-      add({ first: index, path: [x[index]!, y[index]!] })
+      add(groupOf(index))
       continue
     }
     const value = valueAt?.(features[member[index]!]!)
-    let byCount = groups.get(value)
-    if (!byCount) groups.set(value, (byCount = new Map()))
-    let group = byCount.get(count[index]!)
-    if (!group) byCount.set(count[index]!, (group = { first: index, path: [] }))
-    if (group.path.push(x[index]!, y[index]!) === 2 * GROUP_SIZE) {
+    let byValue = groups.get(count[index]!)
+    if (!byValue) groups.set(count[index]!, (byValue = new Map()))
+    const group = byValue.get(value)
+    if (!group) byValue.set(value, groupOf(index))
+    else if (group.path.push(x[index]!, y[index]!) === 2 * GROUP_SIZE) {
       add(group)
-      byCount.delete(count[index]!)
+      byValue.delete(value)
     }
   }
-  for (const byCount of groups.values()) {
-    for (const group of byCount.values()) add(group)
+  for (const byValue of groups.values()) {
+    for (const group of byValue.values()) add(group)
   }
 }
 

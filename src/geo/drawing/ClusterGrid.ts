@@ -6,13 +6,18 @@ export class ClusterGrid extends PointGrid {
   private readonly sumY: Float64Array
 
   constructor(
-    private readonly radius: number,
+    private radius: number,
     capacity: number
   ) {
     // With cells this wide, a circle meets four of them at most.
     super(2 * radius, capacity)
     this.sumX = new Float64Array(capacity)
     this.sumY = new Float64Array(capacity)
+  }
+
+  override widen(radius: number): void {
+    this.radius = radius
+    super.widen(2 * radius)
   }
 
   /** Moves each cluster from its founder to its centre. */
@@ -48,6 +53,8 @@ export class ClusterGrid extends PointGrid {
   }
 
   protected joined(index: number, x: number, y: number, count: number): void {
+    const isFounder = this.count[index] === count
+    if (isFounder) this.sumX[index] = this.sumY[index] = 0
     this.sumX[index]! += x * count
     this.sumY[index]! += y * count
   }

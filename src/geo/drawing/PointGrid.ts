@@ -18,7 +18,7 @@ export abstract class PointGrid {
   private readonly heads: Int32Array
   private readonly links: Int32Array
   private readonly hashShift: number
-  private readonly cellsPerUnit: number
+  private cellsPerUnit: number
 
   constructor(cellSize: number, capacity: number) {
     const hashBits = Math.max(1, Math.ceil(Math.log2(capacity + 1)))
@@ -49,6 +49,8 @@ export abstract class PointGrid {
       this.x[index] = x
       this.y[index] = y
       this.member[index] = member
+      this.count[index] = 0
+      if (this.weight[index] !== 0) this.weight[index] = 0
     }
     this.count[index]! += count
     // Memory that is never written is never taken, and most layers have no weights.
@@ -56,14 +58,18 @@ export abstract class PointGrid {
     this.joined(index, x, y, count, member)
   }
 
-  addAll(points: PointGrid): void {
-    const { x, y, count, weight, member } = points
-    for (let at = 0; at < points.length; at++) {
+  /** Merges its points anew in wider cells. That needs no more memory, since they only get fewer. */
+  widen(cellSize: number): void {
+    const { x, y, count, weight, member, length } = this
+    this.cellsPerUnit = 1 / cellSize
+    this.heads.fill(0)
+    this.length = 0
+    for (let at = 0; at < length; at++) {
       this.add(x[at]!, y[at]!, count[at]!, weight[at]!, member[at]!)
     }
   }
 
-  /** Call once, after the last point is added. */
+  /** Call after the last point is added. */
   finish(): this {
     return this
   }
