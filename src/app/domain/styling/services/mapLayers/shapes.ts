@@ -24,15 +24,17 @@ interface Stroke {
   color: string | Expression
   width: number | Expression
   opacity: number | Expression
+  /** Farther out it is not seen, so the map need not build it. */
+  fromZoom?: number
 }
 
 /** The dash is in the id, because Android keeps a paint key that is no longer given. */
 const stroke = (
-  { base, style: { dash } }: DrawingPlan,
+  { base, style: { dash, zoomRange } }: DrawingPlan,
   family: 'line' | 'polygon',
-  { color, width, opacity }: Stroke
+  { color, width, opacity, fromZoom = 0 }: Stroke
 ): MapLayer => ({
-  ...base(`${family}-${dash}`, isShape(family)),
+  ...base(`${family}-${dash}`, isShape(family), [fromZoom, zoomRange[1]]),
   type: 'line',
   layout: {
     'line-cap': dash === 'solid' ? 'round' : 'butt',
@@ -65,6 +67,7 @@ export const polygonLayers = (plan: DrawingPlan): MapLayer[] => {
     stroke(plan, 'polygon', {
       color: ownColor(plan, 'stroke', style.outlineColor) ?? style.outlineColor,
       width: style.outlineWidth,
+      fromZoom: fades ? roomy - 1 : 0,
       opacity: fades
         ? [
             'interpolate',
