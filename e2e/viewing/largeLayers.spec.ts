@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test'
 import { PNG } from 'pngjs'
 
 import {
-  addData,
   button,
   createProject,
   expect,
@@ -10,6 +9,7 @@ import {
   mapDrawn,
   openLayer,
   openProject,
+  pickFiles,
   review,
   tap,
   test
@@ -123,12 +123,39 @@ const framesAskedFor = (page: Page) =>
     return count
   })
 
-test('a large layer shows whole, answers taps, zooms with no gap, shows edits and reopens with no engine', async ({
+/** Keeps storage from opening any more files, so that no import can end, until `release` is called. */
+const holdNewDatabases = (page: Page) =>
+  page.evaluateHandle(() => {
+    const post = Worker.prototype.postMessage
+    const held: (() => void)[] = []
+    Worker.prototype.postMessage = function (message, options: any) {
+      const send = () => post.call(this, message, options)
+      if (message.methodName === 'open') held.push(send)
+      else send()
+    }
+    const release = () => {
+      Worker.prototype.postMessage = post
+      for (const send of held) send()
+    }
+    return { release }
+  })
+
+test('a large layer shows before its import ends, shows whole, answers taps, zooms with no gap, shows edits and reopens with no engine', async ({
   device
 }) => {
   let { page } = device
   await createProject(page)
-  await addData(page, region())
+  const storage = await holdNewDatabases(page)
+  const addDataSheet = page.getByRole('region', { name: 'Add Data' })
+  await tap(page, 'Add Data')
+  await pickFiles(page, 'Choose files', region())
+  await expect
+    .poll(async () => inkOf(await page.screenshot()).length)
+    .toBeGreaterThan(5000)
+  await expect(addDataSheet.getByRole('progressbar')).toBeVisible()
+  await storage.evaluate(({ release }) => release())
+  await expect(addDataSheet).toBeHidden()
+
   await tap(page, 'Layers')
   await expect(page.getByText(/features$/)).toBeVisible()
   await tap(page, 'Close')
