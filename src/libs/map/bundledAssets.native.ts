@@ -7,6 +7,7 @@ import {
 import { Platform } from 'react-native'
 
 import contents from '/assets/map/contents.json'
+import { createQueue } from '/libs/async/queue'
 import { files } from '/libs/files'
 import { nativePath, vacateNativePath } from '/libs/files/nativePath'
 
@@ -37,7 +38,7 @@ const unbundledRanges = (): string[] =>
  * Android crashes on an archive inside the app's package, so the map's files are copied out.
  * Every other range of glyphs becomes an empty file, since a missing one blanks its whole source.
  */
-export const installBundledAssets = async (): Promise<void> => {
+const install = async (): Promise<void> => {
   if ((await files.size(INSTALLED)) !== null) return
 
   await files.remove(BUNDLED_FOLDER)
@@ -49,6 +50,10 @@ export const installBundledAssets = async (): Promise<void> => {
   )
   await files.write(INSTALLED, new Uint8Array())
 }
+
+const inTurn = createQueue()
+
+export const installBundledAssets = (): Promise<void> => inTurn(install)
 
 export const fileUrl = (path: string): string =>
   `file://${encodeURI(nativePath(path))}`

@@ -1,8 +1,15 @@
 import 'maplibre-gl/dist/maplibre-gl.css'
 
-import { MapLibreMap, prewarm, setWorkerCount, setWorkerUrl } from 'maplibre-gl'
+import {
+  type CameraOptions,
+  MapLibreMap,
+  prewarm,
+  setWorkerCount,
+  setWorkerUrl
+} from 'maplibre-gl'
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url'
 
+import type { Camera } from '/geo/camera'
 import { longitudeNear } from '/geo/geometry/longitude'
 import type { LonLat } from '/geo/types'
 
@@ -13,7 +20,7 @@ import { mountedLayerIds, nextMounts } from './mounts'
 import { watchPresses } from './presses.web'
 import { BUNDLED_ASSETS, registerProtocols } from './protocols.web'
 import { type Scene, syncScene } from './syncScene.web'
-import type { MapController, MapViewProps, Viewport } from './types'
+import type { MapController, MapScene, MapViewProps, Viewport } from './types'
 import { squareAround, toViewport } from './viewport'
 
 setWorkerUrl(workerUrl)
@@ -23,6 +30,10 @@ prewarm()
 
 export interface BrowserMap {
   controller: MapController
+  /** Starts afresh inside another element, with the graphics, workers and basemap that it has. */
+  moveInto: (host: HTMLElement, props: MapViewProps) => void
+  /** Drops its owner's sources and listeners, and waits inside `host`. */
+  park: (host: HTMLElement) => void
   update: (props: MapViewProps) => void
   remove: () => void
 }
@@ -68,15 +79,27 @@ const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
   }
 })
 
+const cameraOptions = ({ lon, lat, ...angles }: Camera): CameraOptions => ({
+  ...angles,
+  center: [lon, lat]
+})
+
+const withoutListeners = ({
+  initialCamera,
+  basemap,
+  scheme,
+  sources
+}: MapViewProps): MapScene => ({ initialCamera, basemap, scheme, sources })
+
 export const createMap = (
-  container: HTMLElement,
+  host: HTMLElement,
   firstProps: MapViewProps
 ): BrowserMap => {
-  const { lon, lat, ...angles } = firstProps.initialCamera
+  const container = host.appendChild(document.createElement('div'))
+  container.style.height = '100%'
   const map = new MapLibreMap({
-    ...angles,
+    ...cameraOptions(firstProps.initialCamera),
     container,
-    center: [lon, lat],
     style: baseStyle(BUNDLED_ASSETS),
     minZoom: 0,
     maxZoom: MAX_CAMERA_ZOOM,
@@ -110,13 +133,14 @@ export const createMap = (
     if (mounts.length < scene.mounts.length) show({ ...scene, mounts })
   }
   const setBusy = (busy: boolean): void =>
-    container.setAttribute('aria-busy', String(busy))
+    container.parentElement?.setAttribute('aria-busy', String(busy))
+  const settle = (): void => props.onSettle?.(viewportOf(map))
 
   setBusy(true)
   map.once('style.load', () => {
     hasStyle = true
     showProps()
-    props.onSettle?.(viewportOf(map))
+    settle()
   })
   map.on('sourcedata', ({ tile, sourceId }) => {
     if (tile) retireReplaced(id => id === sourceId && map.isSourceLoaded(id))
@@ -131,7 +155,7 @@ export const createMap = (
   map.on('move', ({ originalEvent }) =>
     props.onMove?.(viewportOf(map), originalEvent !== undefined)
   )
-  map.on('moveend', () => props.onSettle?.(viewportOf(map)))
+  map.on('moveend', settle)
   // A tile that fails is drawn as missing; whoever added its source reports why.
   map.on('error', event => {
     if (!('tile' in event)) console.error(event.error)
@@ -140,6 +164,23 @@ export const createMap = (
 
   return {
     controller: controllerOf(map, () => scene),
+    moveInto: (nextHost, next) => {
+      // Neither the last owner nor the next hears of the jump.
+      props = withoutListeners(next)
+      nextHost.append(container)
+      map.resize().jumpTo(cameraOptions(next.initialCamera))
+      props = next
+      if (!hasStyle) return
+      showProps()
+      // By then its owner holds the controller.
+      queueMicrotask(settle)
+    },
+    park: nextHost => {
+      props = { ...withoutListeners(props), sources: [] }
+      nextHost.append(container)
+      map.stop()
+      if (hasStyle) showProps()
+    },
     update: next => {
       const changed = (['sources', 'basemap', 'scheme'] as const).some(
         key => next[key] !== props[key]

@@ -9,12 +9,16 @@ import { StyleSheet, View } from 'react-native'
 
 import { BUNDLED_FOLDER, groundLayers } from './basemap'
 import { BASE_LAYER_ID, baseStyle } from './baseStyle'
-import { fileUrl } from './bundledAssets.native'
+import { fileUrl, installBundledAssets } from './bundledAssets.native'
 import { MAX_CAMERA_ZOOM } from './framing'
 import { MountedSource } from './MountedSource.native'
 import { mountedLayerId } from './mounts'
-import type { MapViewProps } from './types'
+import type { MapScene, MapViewProps } from './types'
 import { useNativeMap } from './useNativeMap.native'
+
+/** The phone's map cannot change owner, so only its files are made ready. */
+export const prepareMap: (sample: MapScene) => Promise<void> =
+  installBundledAssets
 
 /** Fills its parent. */
 export const MapView = (props: MapViewProps): ReactElement => {

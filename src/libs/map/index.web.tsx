@@ -5,8 +5,11 @@ import {
   useRef
 } from 'react'
 
-import { type BrowserMap, createMap } from './createMap.web'
+import type { BrowserMap } from './createMap.web'
+import { giveBackMap, takeMap } from './spareMap.web'
 import type { MapController, MapViewProps } from './types'
+
+export { prepareMap } from './spareMap.web'
 
 const FILL = { position: 'absolute', inset: 0 } as const
 
@@ -17,12 +20,11 @@ export const MapView = (props: MapViewProps): ReactElement => {
 
   useLayoutEffect(() => {
     if (map.current) map.current.update(props)
-    else if (container.current)
-      map.current = createMap(container.current, props)
+    else if (container.current) map.current = takeMap(container.current, props)
   })
   useLayoutEffect(
     () => () => {
-      map.current?.remove()
+      if (map.current) giveBackMap(map.current)
       map.current = null
     },
     []

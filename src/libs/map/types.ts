@@ -80,13 +80,16 @@ export interface MapController {
   ) => Promise<GeoJSON.Feature[]>
 }
 
-export interface MapViewProps {
-  ref?: Ref<MapController>
+export interface MapScene {
   initialCamera: Camera
   basemap: 'world' | 'none'
   scheme: 'light' | 'dark'
   /** In draw order, bottom first. */
   sources: MapSource[]
+}
+
+export interface MapViewProps extends MapScene {
+  ref?: Ref<MapController>
   onPress?: (press: MapPress) => void
   onLongPress?: (press: MapPress) => void
   /** On every frame of a move. */

@@ -40,5 +40,8 @@ export const viewingRoutes: Routes<ViewingPanels, ViewingScreens> = {
   },
   mapCompanions: [
     lazyView(() => import('/app/view/Map/LayerDrawing'), 'LayerDrawing')
+  ],
+  appCompanions: [
+    lazyView(() => import('/app/view/Map/MapWarmUp'), 'MapWarmUp')
   ]
 }
