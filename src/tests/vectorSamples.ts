@@ -3,8 +3,9 @@ import path from 'node:path'
 
 import { unzipSync } from 'fflate'
 
+import { resolveCrs } from '/geo/crs/resolve'
 import { transformFor } from '/geo/crs/transform'
-import { forEachPosition } from '/geo/geometry/positions'
+import { boundingBox, forEachPosition } from '/geo/geometry/positions'
 import { distanceAndBearing } from '/geo/measure'
 import type { Box, Geometry, Position } from '/geo/types'
 import {
@@ -23,7 +24,10 @@ const EXTRA_FIELDS = [
   'end_time',
   'marker-color',
   'stroke',
-  'fill'
+  'fill',
+  'Text',
+  'Entity',
+  'Block'
 ]
 
 export interface ExpectedLayer {
@@ -31,6 +35,8 @@ export interface ExpectedLayer {
   count: number
   geometryTypes: string[]
   bboxWgs84?: Box
+  /** In place of that, for a drawing with no CRS. */
+  bboxNative?: Box
   vertexCount?: number
   withoutGeometry?: number
   holeCount?: number
@@ -42,6 +48,7 @@ export interface ExpectedLayer {
     index: number
     props: Record<string, unknown>
     firstVertexWgs84?: Position
+    firstVertexNative?: Position
     firstVertexZ?: number
   }[]
 }
@@ -128,7 +135,13 @@ const expectLayer = (
   if (wanted.withoutGeometry) {
     expect(wanted.count - drawn.length).toBe(wanted.withoutGeometry)
   }
-  if (wanted.vertexCount) {
+  if (wanted.bboxNative) {
+    const box = boundingBox({
+      type: 'GeometryCollection',
+      geometries: drawn as Geometry[]
+    })
+    expect(box).toEqual(wanted.bboxNative.map(edge => expect.closeTo(edge, 2)))
+  } else if (wanted.vertexCount) {
     expect(layer.vertexCount).toBe(wanted.vertexCount)
     const holes = drawn.reduce((sum, shape) => sum + holesIn(shape), 0)
     expect(holes).toBe(wanted.holeCount ?? 0)
@@ -147,12 +160,18 @@ const expectLayer = (
     index,
     props,
     firstVertexWgs84,
+    firstVertexNative,
     firstVertexZ
   } of wanted.probes) {
     const { geometry, values } = layer.features[index]!
     for (const [name, value] of Object.entries(props)) {
       const { type } = layer.fields.find(field => field.name === name)!
       expectValue(values[name], value, type)
+    }
+    if (firstVertexNative) {
+      expect(positionsOf(geometry)[0]!.slice(0, 2)).toEqual(
+        firstVertexNative.map(value => expect.closeTo(value, 5))
+      )
     }
     if (!firstVertexWgs84) continue
     const first = transformFor(layer.crs).toWgs84(positionsOf(geometry)[0]!)
@@ -173,7 +192,10 @@ export const describeSamples = (format: string): void => {
     JSON.parse(fs.readFileSync(list, 'utf8')) as Sample[]
   ).filter(({ id, kind }) => kind === 'vector' && id.startsWith(`${format}/`))
   it.each(samples)('reads $id as GDAL does', async sample => {
-    const layers = await importTestFiles(sampleFiles(sample))
+    const layers = await importTestFiles(
+      sampleFiles(sample),
+      format === 'dxf' ? { crs: await resolveCrs(3857) } : undefined
+    )
     expect(layers.map(({ name }) => name).sort()).toEqual(
       sample.layers.map(({ name }) => name).sort()
     )

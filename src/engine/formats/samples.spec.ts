@@ -8,5 +8,6 @@ describe.each([
   'gpx',
   'csv',
   'flatgeobuf',
-  'geoparquet'
+  'geoparquet',
+  'dxf'
 ])('%s', describeSamples)

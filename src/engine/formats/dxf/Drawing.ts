@@ -1,5 +1,7 @@
+import { arrowheadOf } from '/engine/formats/dxf/arrowhead'
 import { radians } from '/engine/formats/dxf/curves'
 import type { Entity } from '/engine/formats/dxf/Entity'
+import { type Definitions, nameIn } from '/engine/formats/dxf/readEntities'
 import { fromOwnPlane, type Move, shapeOf } from '/engine/formats/dxf/shapes'
 import { textOf } from '/engine/formats/dxf/text'
 import { UserError } from '/errors/UserError'
@@ -47,17 +49,19 @@ function* placements(insert: Entity, block: Entity): Generator<Move> {
 }
 
 /** Turns entities into shapes, with blocks drawn where they are inserted. */
-export class Drawing {
+export class Drawing implements Definitions {
   readonly blocks = new Map<string, Entity>()
+  readonly blockNames = new Map<string, string>()
+  readonly dimensionStyles = new Map<string, Entity>()
   /** The types of entity that were left out. */
   readonly skipped = new Set<string>()
   private expansion = 0
 
-  /** A block's lines become one piece, and so do its fills and its points. Each text stays apart. */
+  /** As in GDAL, an inserted block's lines become one piece, and so do its fills and its points. All else stays apart. */
   piecesOf(entity: Entity): Piece[] {
     this.expansion = 0
     const pieces = this.expand(entity, position => position, 0)
-    if (pieces.length < 2) return pieces
+    if (pieces.length < 2 || entity.type !== 'INSERT') return pieces
     const drawn = pieces
       .filter(({ text }) => text === undefined)
       .map(({ geometry }) => geometry)
@@ -79,13 +83,16 @@ export class Drawing {
       return this.expandBlock(entity, move, depth)
     const shape = shapeOf(entity)
     if (!shape && !SILENT.includes(entity.type)) this.skipped.add(entity.type)
-    return shape
-      ? [{ geometry: mapPositions(shape, move), text: textOf(entity) }]
-      : []
+    if (!shape) return []
+    const arrowhead = entity.type === 'LEADER' && arrowheadOf(entity, this)
+    return [
+      { geometry: mapPositions(shape, move), text: textOf(entity) },
+      ...(arrowhead ? this.expandBlock(arrowhead, move, depth) : [])
+    ]
   }
 
   private expandBlock(entity: Entity, move: Move, depth: number): Piece[] {
-    const block = this.blocks.get(entity.text(2)?.toUpperCase() ?? '')
+    const block = this.blocks.get(nameIn(entity))
     // Attributes, and the block that draws a dimension, are in place already.
     const inPlace = [
       ...entity.members,

@@ -20,7 +20,7 @@ const withoutZeroHeights = (geometry: Geometry): Geometry =>
 const readDrawing = (file: InputFile, sink: FeatureSink): void => {
   for (const name of FIELDS) sink.addField(name, 'string')
   const drawing = new Drawing()
-  for (const entity of readEntities(file, drawing.blocks, sink.progress)) {
+  for (const entity of readEntities(file, drawing, sink.progress)) {
     const layer = unescapeUnicode(entity.text(8)?.trim() ?? '0')
     const block = entity.type === 'INSERT' ? entity.text(2) : null
     for (const { geometry, text } of drawing.piecesOf(entity)) {

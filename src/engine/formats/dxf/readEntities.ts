@@ -1,10 +1,11 @@
 import { Entity } from '/engine/formats/dxf/Entity'
 import { MAX_FEATURE_MB } from '/engine/formats/limits'
 import { detectEncoding } from '/engine/formats/text/detectEncoding'
-import { textChunks } from '/engine/formats/text/textChunks'
+import { isKnownEncoding, textChunks } from '/engine/formats/text/textChunks'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 
+const FIRST_UTF8_VERSION = 1021
 const ASIAN_PAGES: Record<string, string> = {
   932: 'shift_jis',
   936: 'gbk',
@@ -14,10 +15,12 @@ const ASIAN_PAGES: Record<string, string> = {
 
 /** Drawings from before 2007 name their code page; later ones are UTF-8 whatever they name. */
 const encodingOf = (file: InputFile): string => {
-  const page = /ANSI_(\d+)/i.exec(
-    new TextDecoder().decode(file.read(0, 4096))
-  )?.[1]
-  return detectEncoding(file, page && (ASIAN_PAGES[page] ?? `windows-${page}`))
+  const head = new TextDecoder().decode(file.read(0, 4096))
+  if (Number(/\bAC(\d{4})/.exec(head)?.[1]) >= FIRST_UTF8_VERSION)
+    return 'utf-8'
+  const page = /ANSI_(\d+)/i.exec(head)?.[1]
+  const named = page && (ASIAN_PAGES[page] ?? `windows-${page}`)
+  return named && isKnownEncoding(named) ? named : detectEncoding(file)
 }
 
 function* records(
@@ -57,10 +60,20 @@ function* records(
   yield record
 }
 
-/** The entities of the model space. `blocks` is filled on the way, by upper-case name. */
+/** What entities refer to, by upper-case name. A block's record goes by its handle. */
+export interface Definitions {
+  blocks: Map<string, Entity>
+  blockNames: Map<string, string>
+  dimensionStyles: Map<string, Entity>
+}
+
+export const nameIn = (entity: Entity, code = 2): string =>
+  entity.text(code)?.trim().toUpperCase() ?? ''
+
+/** The entities of the model space. The definitions are filled on the way. */
 export function* readEntities(
   file: InputFile,
-  blocks: Map<string, Entity>,
+  { blocks, blockNames, dimensionStyles }: Definitions,
   progress: (fraction: number) => void
 ): Generator<Entity> {
   let section: string | undefined
@@ -75,8 +88,10 @@ export function* readEntities(
     last = undefined
     if (type === 'SECTION') section = record.text(2)?.trim()
     else if (type === 'ENDSEC' && section === 'ENTITIES') return
-    else if (type === 'BLOCK')
-      blocks.set(record.text(2)?.toUpperCase() ?? '', (block = record))
+    else if (type === 'BLOCK') blocks.set(nameIn(record), (block = record))
+    else if (type === 'BLOCK_RECORD')
+      blockNames.set(nameIn(record, 5), nameIn(record))
+    else if (type === 'DIMSTYLE') dimensionStyles.set(nameIn(record), record)
     else if (type === 'ENDBLK' || type === 'ENDSEC') block = undefined
     else block?.members.push(record)
     if (!['SECTION', 'BLOCK', 'ENDBLK', 'ENDSEC'].includes(type)) last = record

@@ -72,10 +72,16 @@ const polyline = (entity: Entity): Geometry | null => {
     : shape
 }
 
+/** Clockwise, as GDAL and QGIS give it. */
 const arc = (entity: Entity): Geometry | null => {
   const [start, end] = [radians(entity.number(50)), radians(entity.number(51))]
   return line(
-    arcPath(entity.point(), entity.number(40), start, sweepBetween(start, end))
+    arcPath(
+      entity.point(),
+      entity.number(40),
+      start,
+      sweepBetween(start, end)
+    ).reverse()
   )
 }
 
