@@ -2,7 +2,7 @@ import { Parser } from 'htmlparser2'
 
 import { MAX_FEATURE_MB, MAX_NESTING } from '/engine/formats/limits'
 import { detectEncoding } from '/engine/formats/text/detectEncoding'
-import { textChunks } from '/engine/formats/text/textChunks'
+import { isKnownEncoding, textChunks } from '/engine/formats/text/textChunks'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 
@@ -52,7 +52,10 @@ export const streamElements = (
   progress: (fraction: number) => void
 ): void => {
   const head = new TextDecoder().decode(file.read(0, 200))
-  const encoding = detectEncoding(file, /encoding=["']([\w-]+)/.exec(head)?.[1])
+  // Many files claim Unicode whatever they hold, so only a named code page is believed.
+  const named = /encoding=["']((?!utf)[\w-]+)/i.exec(head)?.[1]
+  const encoding =
+    named && isKnownEncoding(named) ? named : detectEncoding(file)
   const open: XmlElement[] = []
   let wantedDepth = 0
   let proseDepth = 0
