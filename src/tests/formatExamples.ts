@@ -1,3 +1,6 @@
+import fs from 'node:fs'
+import path from 'node:path'
+
 export const KML = `<?xml version="1.0"?>
 <k:kml xmlns:k="http://www.opengis.net/kml/2.2"><Document><name>Site</name>
   <Style id="red"><LineStyle><color>ff0000ff</color></LineStyle></Style>
@@ -38,4 +41,9 @@ export const DXF = dxfOf(
    0 LINE 67 1 10 0 20 0 11 1 21 1
    0 3DSOLID`,
   '0 BLOCK 2 TREE 10 1 20 0 0 LINE 10 1 20 0 11 2 21 0 0 ENDBLK'
+)
+
+/** Written by `ogr2ogr -lco GEOMETRY_ENCODING=GEOARROW`: a 3D polygon, and a row of nulls. */
+export const GEOARROW = fs.readFileSync(
+  path.join(__dirname, 'fixtures/geoarrow.parquet')
 )

@@ -91,7 +91,7 @@ const geometries = (hasZ: boolean): fc.Arbitrary<Geometry> => {
 }
 const text = fc.oneof(
   fc.string({ unit: 'grapheme' }),
-  fc.constantFrom('007', '=1+1', "'-5", ' a;b\t', '"\r\n,', '<b>')
+  fc.constantFrom('', '007', '=1+1', "'-5", ' a;b\t', '"\r\n,', '<b>')
 )
 const maybe = <Value>(value: fc.Arbitrary<Value>) =>
   fc.option(value, { freq: 4 })
@@ -142,6 +142,7 @@ it('keeps shapes and values through CSV, and changes nothing in a layer that cam
           values['Höhe "m"'],
           values.checked,
           values.nested,
+          values.geom === '' || values.geom === null ? values.geom : 'text',
           values.note
         ])
       expect(kept(table)).toEqual(kept(layer))
@@ -159,6 +160,9 @@ it('keeps days and instants, and writes formulas as text and negative numbers as
     `\ufefflat,lon,'=name,day,at\r\n50,-1.5,'=SUM(A1),2026-03-01,2026-07-01T12:30:00.000Z\r\n51,-2.0,"'@x;-1",,\r\n`
   )
   expect(contentOf(await roundTrip(layer, 'gpkg'))).toEqual(contentOf(layer))
+  expect(contentOf(await roundTrip(layer, 'csv'))).toEqual(contentOf(layer))
+  // JSON has no type for them, so they come back as the same ISO text.
+  expect((await roundTrip(layer, 'geojson')).features).toEqual(layer.features)
 })
 
 const inBritain = () =>
@@ -186,6 +190,13 @@ it('writes only what the filter shows, in WGS 84', async () => {
     }
   ])
 })
+
+const blobs = (file: string, table: string) => {
+  const db = new BetterSqlite(file, { readonly: true })
+  const rows = db.prepare(`SELECT geom FROM ${table}`).all()
+  db.close()
+  return rows
+}
 
 const PYTHON = '/usr/bin/python3'
 const withGdal = fs.existsSync('/usr/lib/python3/dist-packages/osgeo')
@@ -220,12 +231,6 @@ withGdal(
       await imported('features.csv', 'WKT\n"LINESTRING M (0 0 1, 1 1 2)"')
     ]
     const path = await exported('gpkg', [layer, ...others])
-    const blobs = (file: string, table: string) => {
-      const db = new BetterSqlite(file, { readonly: true })
-      const rows = db.prepare(`SELECT geom FROM ${table}`).all()
-      db.close()
-      return rows
-    }
     expect(blobs(path, '"Plots ""A"""')).toEqual(
       blobs(layer.database.path, 'features')
     )
@@ -241,3 +246,25 @@ withGdal(
     ).toBe('27700 Point [1, 4]\n')
   }
 )
+
+const WRITE_EMPTY_POINT = `
+import sys
+from osgeo import ogr, osr
+system = osr.SpatialReference()
+system.ImportFromEPSG(4326)
+package = ogr.GetDriverByName('GPKG').CreateDataSource(sys.argv[1])
+layer = package.CreateLayer('t', system, ogr.wkbPoint)
+feature = ogr.Feature(layer.GetLayerDefn())
+feature.SetGeometry(ogr.CreateGeometryFromWkt('POINT EMPTY'))
+layer.CreateFeature(feature)
+layer = package = None`
+
+// GDAL's validator refuses these bytes in its own files too: it reads the flag from the wrong bit.
+withGdal('writes an empty point byte for byte as GDAL does', async () => {
+  const source = `${testFolder}/empty.gpkg`
+  execFileSync(PYTHON, ['-c', WRITE_EMPTY_POINT, source])
+  const layer = await imported('a.gpkg', fs.readFileSync(source))
+  expect(blobs(await exported('gpkg', [layer]), 't')).toEqual(
+    blobs(source, 't')
+  )
+})

@@ -10,9 +10,9 @@ const BATCH_ROWS = 500
 const asText = (text: string): string =>
   /^'*\s*[=+\-@\t\r]/.test(text) ? `'${text}` : text
 
-/** Quoted also at other separators, so that a spreadsheet set to those finds no new cell inside. */
-const lines = (rows: string[][]): string =>
-  `${Papa.unparse(rows, { quotes: (cell: string) => /[;\t|]/.test(cell) })}\r\n`
+/** Quoted also at other separators, so that a spreadsheet set to those finds no new cell inside. Empty text is `""`, and a null nothing. */
+const lines = (rows: (string | null)[][]): string =>
+  `${Papa.unparse(rows, { quotes: (cell: string) => /^$|[;\t|]/.test(cell) })}\r\n`
 
 /** UTF-8 with a byte-order mark, which Excel needs to show accents. */
 export const writeCsv = (
@@ -25,13 +25,13 @@ export const writeCsv = (
     `\ufeff${lines([[...leading, ...columns].map(({ name }) => asText(name))])}`
   )
 
-  const batch: string[][] = []
+  const batch: (string | null)[][] = []
   let written = 0
   for (const { geometry, cells } of rows.features(layer)) {
     batch.push([
-      ...leading.map(({ text }) => (geometry ? text(geometry) : '')),
+      ...leading.map(({ text }) => (geometry ? text(geometry) || null : null)),
       ...cells.map((cell, index) => {
-        if (cell === null) return ''
+        if (cell === null) return null
         return typeof cell === 'string'
           ? asText(cell)
           : cellText(cell, columns[index]!.type)

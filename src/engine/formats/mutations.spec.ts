@@ -6,7 +6,7 @@ import { WGS84 } from '/geo/crs/wgs84'
 import { FLAT } from '/geo/gpkg/wkbTypes'
 import { writeWkb } from '/geo/gpkg/writeWkb'
 import type { Geometry } from '/geo/types'
-import { DXF, GPX, KML } from '/tests/formatExamples'
+import { DXF, GEOARROW, GPX, KML } from '/tests/formatExamples'
 import { blobSql, geoPackageOf } from '/tests/geoPackages'
 import { importTestFiles, type TestFiles } from '/tests/importing'
 import { dbf, partsRecord, shapefileOf } from '/tests/shapefiles'
@@ -59,6 +59,7 @@ const FLATGEOBUF = serialize({
 })
 
 const VALID: [string, TestFiles][] = [
+  ['GeoParquet', { 'a.parquet': GEOARROW }],
   [
     'GeoJSON',
     {

@@ -47,20 +47,31 @@ const readMonthFirst = localDay(false)
 const MONTH_FIRST: Reading = text =>
   text.includes('.') ? undefined : readMonthFirst(text)
 
+/** GDAL and QGIS write `2026/07/01`. */
+const withHyphens = (text: string): string =>
+  text.replace(/^(\d{4})\/(\d\d)\/(\d\d)/, '$1-$2-$3')
+
 const readIsoDay: Reading = text => {
-  const iso = text.replace(/^(\d{4})\/(\d\d)\/(\d\d)$/, '$1-$2-$3')
+  const iso = withHyphens(text)
   return isDay(iso) ? iso : undefined
 }
 
 /** In order of preference. A time with no zone is no instant, so it stays text. */
 const readingsFor = (mark: string): [FieldType, Reading][] => {
   const otherMark = mark === '.' ? ',' : '.'
-  const grouped = new RegExp(`^-?[1-9]\\d{0,2}([${SPACES}${otherMark}]\\d{3})+$`)
+  const grouped = new RegExp(
+    `^-?[1-9]\\d{0,2}([${SPACES}${otherMark}]\\d{3})+$`
+  )
   return [
-    ['boolean',
+    [
+      'boolean',
       text => (/^(true|false)$/i.test(text) ? text.length === 4 : undefined)
     ],
-    ['integer', text => readInteger(grouped.test(text) ? text.replace(/[^-\d]/g, '') : text)],
+    [
+      'integer',
+      text =>
+        readInteger(grouped.test(text) ? text.replace(/[^-\d]/g, '') : text)
+    ],
     ['number', numberReading(mark, SPACES + otherMark)],
     ['number', numberReading(otherMark, '')],
     ['date', readIsoDay],
@@ -68,7 +79,8 @@ const readingsFor = (mark: string): [FieldType, Reading][] => {
     ['date', MONTH_FIRST],
     [
       'datetime',
-      text => (ZONED_TIME.test(text) && toInstant(text)) || undefined
+      text =>
+        (ZONED_TIME.test(text) && toInstant(withHyphens(text))) || undefined
     ]
   ]
 }

@@ -1,3 +1,5 @@
+import iconv from 'iconv-lite'
+
 import { CHUNK_BYTES } from '/engine/formats/text/textChunks'
 import type { ReadOptions } from '/engine/jobs/types/importing'
 import { resolveCrs } from '/geo/crs/resolve'
@@ -80,22 +82,52 @@ it('knows a table that was saved as .txt', async () => {
 })
 
 it.each([
-  ['Plzeò Tøebíè', 'Plzeň Třebíč'],
-  ['£ód\x9f Gdañsk', 'Łódź Gdańsk'],
-  ['Þanlýurfa Muðla Çeþme', 'Şanlıurfa Muğla Çeşme'],
-  ['Forêt 5\x80 Tromsø São', 'Forêt 5€ Tromsø São'],
+  ['windows-1252', 'Forêt de la Côte, entrée à 5€'],
   [
-    'Ìîñêâà Íîâîñèáèðñê Åêàòåðèíáóðã Êàçàíü Ñàìàðà',
-    'Москва Новосибирск Екатеринбург Казань Самара'
-  ]
-])('finds the code page in which %s is %s', async (stored, text) => {
-  expect((await read(bytes(`id,v\n1,${stored}`))).features[0]!.values.v).toBe(
-    text
-  )
+    'windows-1250',
+    'Stará lípa u kostela, která roste na návsi při cestě do Třebíče'
+  ],
+  [
+    'windows-1250',
+    'Stary dąb przy drodze do Łodzi, który rośnie na skraju wsi'
+  ],
+  ['windows-1254', 'Şanlıurfa yolu üzerinde bulunan yaşlı bir çınar ağacı'],
+  [
+    'windows-1251',
+    'Старый дуб на дороге в Москву, который растет на краю села'
+  ],
+  ['utf-8', 'The oldest of the trees in the park, at the end of the café']
+])('finds %s in "%s"', async (encoding, text) => {
+  const { features } = await read(iconv.encode(`id;v\n1;${text}`, encoding))
+  expect(features[0]!.values.v).toBe(text)
+})
+
+it('reads text in the encoding that the user names', async () => {
+  for (const encoding of ['windows-1250', 'utf-16le']) {
+    const content = iconv.encode('id,v\n1,Plzeň', encoding)
+    expect((await read(content, { encoding })).features[0]!.values.v).toBe(
+      'Plzeň'
+    )
+  }
+})
+
+it('tells quoted empty text from a null', async () => {
+  expect(await column(['""', '', '"a;"";b"', '""'])).toEqual([
+    'string',
+    '',
+    null,
+    'a;";b',
+    ''
+  ])
+  expect(await column(['""', '5'])).toEqual(['integer', null, 5])
 })
 
 it.each([
-  [['1 200', '−3', 'n/a'], ['integer', 1200, -3, null]],
+  [['2026/07/01 14:30:00+02'], ['datetime', '2026-07-01T12:30:00.000Z']],
+  [
+    ['1 200', '−3', 'n/a'],
+    ['integer', 1200, -3, null]
+  ],
   [
     ['7', '007'],
     ['string', '7', '007']

@@ -1,4 +1,4 @@
-import { forEachRow } from '/engine/formats/csv/csvRows'
+import { forEachRow, type RowVisitor } from '/engine/formats/csv/csvRows'
 import { namedAxes, readShape } from '/engine/formats/csv/geometryColumns'
 import { openTable, type Table } from '/engine/formats/csv/openTable'
 import { TableProfile } from '/engine/formats/csv/TableProfile'
@@ -49,11 +49,7 @@ const readTable = (
   dayFirst: boolean | undefined,
   sink: FeatureSink
 ): void => {
-  const pass = (
-    visit: (cells: string[]) => void,
-    from: number,
-    share: number
-  ): void =>
+  const pass = (visit: RowVisitor, from: number, share: number): void =>
     forEachRow(
       textChunks(file, encoding),
       dialect,
@@ -74,12 +70,17 @@ const readTable = (
   }
 
   // The header shows whether a space after each separator is only the writer's habit.
-  const isSpaced = header.length > 1 && header.slice(1).every(name => name.startsWith(' '))
+  const isSpaced =
+    header.length > 1 && header.slice(1).every(name => name.startsWith(' '))
   let unplaced = 0
-  const addRow = (cells: string[]): void => {
+  const addRow: RowVisitor = (cells, isEmptyText) => {
     const shape = readShape(cells, layout.geometry)
     if (!shape && layout.geometry.kind !== 'none') unplaced++
-    const values = columns.map(({ read }, index) => read((isSpaced ? cells[index]?.trimStart() : cells[index]) ?? ''))
+    const values = columns.map(({ type, read }, index) =>
+      type === 'string' && isEmptyText(index)
+        ? ''
+        : read((isSpaced ? cells[index]?.trimStart() : cells[index]) ?? '')
+    )
     sink.add(shape?.geometry ?? null, values, shape?.thirdIsM)
   }
   pass(addRow, PROFILING, 1 - PROFILING)

@@ -96,13 +96,38 @@ const readHeader = (window: FileWindow): Meta => {
   return { ...meta, name: header.name(), start }
 }
 
+const MIDNIGHT = /^\d{4}-\d\d-\d\d(T00:00:00)?$/
+
+/** The format has no type for days, so GDAL stores them as midnight with no zone. */
+const findDayColumns = (window: FileWindow, meta: Meta): number[] => {
+  const columns = meta.columns ?? []
+  let days = columns.flatMap((column, index) =>
+    fieldTypeOf(column) === 'datetime' ? [index] : []
+  )
+  for (let at = meta.start; at < window.file.size && days.length > 0;) {
+    const record = readRecord(window, at)
+    const feature = Feature.getSizePrefixedRootAsFeature(record)
+    const values = readProperties(feature.propertiesArray(), columns)
+    days = days.filter(
+      index => !values[index] || MIDNIGHT.test(values[index] as string)
+    )
+    at += record.capacity()
+  }
+  return days
+}
+
 const readFeatures = (
   window: FileWindow,
   meta: Meta,
   sink: FeatureSink
 ): void => {
   const columns = meta.columns ?? []
-  for (const column of columns) sink.addField(column.name, fieldTypeOf(column))
+  const days = findDayColumns(window, meta)
+  for (const [index, column] of columns.entries())
+    sink.addField(
+      column.name,
+      days.includes(index) ? 'date' : fieldTypeOf(column)
+    )
 
   let count = 0
   for (let offset = meta.start; offset < window.file.size; count++) {
@@ -117,7 +142,10 @@ const readFeatures = (
         meta,
         record.capacity()
       )
-    sink.add(null, readProperties(feature.propertiesArray(), columns))
+    const values = readProperties(feature.propertiesArray(), columns)
+    for (const index of days)
+      values[index] &&= (values[index] as string).slice(0, 10)
+    sink.add(null, values)
     offset += record.capacity()
     sink.progress(offset / window.file.size)
   }

@@ -3,6 +3,7 @@ import type { FileMetaData, SchemaTree } from 'hyparquet'
 import { sourceCrsOf } from '/engine/formats/sourceCrs'
 import type { SourceCrs } from '/engine/formats/types'
 import { WGS84 } from '/geo/crs/wgs84'
+import { readWkt } from '/geo/geometry/wkt'
 import type { Geometry, Position } from '/geo/types'
 
 interface GeoMetadata {
@@ -75,15 +76,24 @@ const ARROW_TYPES = [
 type Nested = Position | Nested[]
 
 const coordinatesOf = (value: unknown): Nested => {
-  if (Array.isArray(value)) return value.map(coordinatesOf)
+  if (Array.isArray(value))
+    return typeof value[0] === 'number'
+      ? (value as Position)
+      : value.map(coordinatesOf)
   const { x, y, z } = value as { x: number; y: number; z?: number }
   return z === undefined ? [x, y] : [x, y, z]
 }
 
-/** GeoArrow keeps positions as structs in nested lists. */
+/** WKT, or GeoArrow, which keeps positions as structs or lists in nested lists. */
 export const arrowGeometry = (value: unknown, encoding: string): Geometry => {
+  if (typeof value === 'string') {
+    const shape = readWkt(value)
+    if (!shape) throw new TypeError('a geometry is not valid WKT')
+    return shape.geometry
+  }
   const type = ARROW_TYPES.find(
-    name => name.toLowerCase() === encoding.toLowerCase()
+    name =>
+      name.toLowerCase() === encoding.toLowerCase().replace('geoarrow.', '')
   )
   if (!type) throw new TypeError(`unknown geometry encoding ${encoding}`)
   return { type, coordinates: coordinatesOf(value) } as Geometry

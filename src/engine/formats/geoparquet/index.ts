@@ -9,6 +9,7 @@ import {
   type GeoColumn
 } from '/engine/formats/geoparquet/geoColumn'
 import { MAX_FEATURES } from '/engine/formats/limits'
+import { damagedPart } from '/engine/formats/shapefile/FileWindow'
 import type {
   FeatureSink,
   SourceValue,
@@ -35,6 +36,16 @@ const bufferOf = (file: InputFile): AsyncBuffer => ({
     return file.read(start, end - start).slice().buffer
   }
 })
+
+/** What the library says of a broken file means nothing to its reader. */
+const orDamaged = <Result>(
+  reading: Promise<Result>,
+  file: InputFile
+): Promise<Result> =>
+  reading.catch((error: unknown) => {
+    console.warn(error)
+    throw damagedPart(file)
+  })
 
 const valueAt = (row: object, { path, type }: Column): SourceValue => {
   const value = path.reduce<unknown>(
@@ -74,10 +85,10 @@ const readRows = async (
       parsers: PARSERS,
       utf8: false
     }
-    for (const row of await parquetReadObjects({
-      file: bufferOf(file),
-      ...options
-    })) {
+    for (const row of await orDamaged(
+      parquetReadObjects({ file: bufferOf(file), ...options }),
+      file
+    )) {
       const shape: unknown = geo && row[geo.name]
       if (shape instanceof Uint8Array) sink.wkb.append(shape)
       sink.add(
@@ -101,10 +112,13 @@ export const geoParquet: VectorFormat = {
   streams: false,
   open: async file => {
     const { parquetMetadataAsync, parquetSchema } = await import('hyparquet')
-    const metadata = await parquetMetadataAsync(bufferOf(file), {
-      parsers: PARSERS,
-      geoparquet: false
-    })
+    const metadata = await orDamaged(
+      parquetMetadataAsync(bufferOf(file), {
+        parsers: PARSERS,
+        geoparquet: false
+      }),
+      file
+    )
     if (metadata.num_rows > MAX_FEATURES) {
       throw new UserError('importing.tooManyFeatures', { limit: MAX_FEATURES })
     }
