@@ -35,19 +35,22 @@ tieTimersToPower()
 /** A module of the running app. After a restart, one imported at the top belongs to the killed app. */
 export const fromApp = <Module = any,>(name: string): Module => require(name)
 
-/** Starts the real app on the phone's disk as it is, and waits for Projects. */
-export const renderApp = async (): Promise<void> => {
+/** Starts the real app on the phone's disk as it is, and waits for Projects or for `firstText`. */
+export const renderApp = async (firstText?: RegExp): Promise<void> => {
   nativeMap.bundleAssets()
   // React Navigation reads it, and React Native warns of that at each start.
   Object.defineProperty(fromApp('react-native'), 'InteractionManager', {
-    value: fromApp('react-native/Libraries/Interaction/InteractionManager').default
+    value: fromApp('react-native/Libraries/Interaction/InteractionManager')
+      .default
   })
   const { App } = fromApp('/app/view/App')
   isRunning = true
   render(<App />)
   // Storage and the engine answer when they will, as on a phone. Wait with `findBy`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
-  await screen.findByRole('button', { name: 'New Project' }, PATIENCE)
+  await (firstText
+    ? see(firstText)
+    : screen.findByRole('button', { name: 'New Project' }, PATIENCE))
 }
 
 /** Storage goes first, so that nothing is saved on the way out. */

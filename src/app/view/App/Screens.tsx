@@ -4,9 +4,15 @@ import {
   NavigationContainer
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { type ComponentType, type ReactElement, useEffect } from 'react'
+import {
+  type ComponentType,
+  type ReactElement,
+  useEffect,
+  useState
+} from 'react'
 
 import { useTheme } from '/app/theme'
+import { Companions } from '/app/view/App/Companions'
 import { CrashNotice } from '/app/view/App/CrashNotice'
 import { goBack, navigation } from '/app/view/navigation'
 import { routes } from '/app/view/routes'
@@ -40,6 +46,8 @@ const crashScreen = (reason: string, retry: () => void): ReactElement => (
 export const Screens = (): ReactElement => {
   const { scheme, colors } = useTheme()
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme
+  // A file that started the app opens a map at once, which needs the navigator.
+  const [isReady, setIsReady] = useState(false)
   // While the user looks for a project.
   useEffect(
     () => preloadViews([routes.screens.map, ...routes.mapCompanions]),
@@ -47,27 +55,34 @@ export const Screens = (): ReactElement => {
   )
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      documentTitle={{ enabled: false }}
-      theme={{ ...base, colors: { ...base.colors, background: colors.ground } }}
-    >
-      {/* The map stays attached under the table, so that it is there at once on the way back. */}
-      <Stack.Navigator
-        initialRouteName="projects"
-        screenOptions={OPTIONS}
-        detachInactiveScreens={false}
+    <>
+      <NavigationContainer
+        ref={navigation}
+        onReady={() => setIsReady(true)}
+        documentTitle={{ enabled: false }}
+        theme={{
+          ...base,
+          colors: { ...base.colors, background: colors.ground }
+        }}
       >
-        {screens.map(([name, Content]) => (
-          <Stack.Screen key={name} name={name}>
-            {({ route }) => (
-              <CrashBoundary fallback={crashScreen}>
-                <Content {...route.params} />
-              </CrashBoundary>
-            )}
-          </Stack.Screen>
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+        {/* The map stays attached under the table, so that it is there at once on the way back. */}
+        <Stack.Navigator
+          initialRouteName="projects"
+          screenOptions={OPTIONS}
+          detachInactiveScreens={false}
+        >
+          {screens.map(([name, Content]) => (
+            <Stack.Screen key={name} name={name}>
+              {({ route }) => (
+                <CrashBoundary fallback={crashScreen}>
+                  <Content {...route.params} />
+                </CrashBoundary>
+              )}
+            </Stack.Screen>
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      {isReady && <Companions of={routes.appCompanions} />}
+    </>
   )
 }

@@ -8,14 +8,12 @@ import { PersistGate } from 'redux-persist/integration/react'
 
 import { useTheme } from '/app/theme'
 import { queryClient } from '/app/view/data/queryClient'
-import { routes } from '/app/view/routes'
 import { StorageGate } from '/app/view/StorageGate'
 import { EngineHolder } from '/libs/engine/EngineHolder'
 import { persistor, store } from '/redux/store'
 import { PromptOutlet } from '/ui/Dialog/prompts'
 import { ToastOutlet } from '/ui/Toast'
 
-import { Companions } from './Companions'
 import { PreparedStorage } from './PreparedStorage'
 import { Screens } from './Screens'
 
@@ -34,7 +32,6 @@ export const App = (): ReactElement => {
               <PersistGate persistor={persistor}>
                 <PreparedStorage>
                   <Screens />
-                  <Companions of={routes.appCompanions} />
                 </PreparedStorage>
               </PersistGate>
             </StorageGate>
