@@ -5,7 +5,8 @@ import type { Box, Crs, Geometry, Position } from '/geo/types'
 import { longitudeNear, wrapLongitude } from './longitude'
 import { pathsOf } from './paths'
 
-const widthOf = ([west, , east]: Box): number =>
+/** In degrees. */
+export const widthOf = ([west, , east]: Box): number =>
   east >= west ? east - west : east - west + 360
 
 /** The narrowest WGS 84 extent around all of these, which may cross the antimeridian. */

@@ -27,6 +27,8 @@ interface SheetProps extends HeaderProps {
   footer?: ReactNode
   /** The content scrolls by itself, as a virtual list does. */
   fill?: boolean
+  /** Keeps its height whatever it holds, so that tabs stay under the finger. */
+  steady?: boolean
   scrollRef?: Ref<ScrollView>
   children: ReactNode
 }
@@ -36,6 +38,7 @@ export const Sheet = ({
   size: initialSize = 'half',
   footer,
   fill,
+  steady,
   scrollRef,
   actions,
   children,
@@ -61,7 +64,10 @@ export const Sheet = ({
       style={[
         wide
           ? [styles.side, { marginTop: insets.top, paddingLeft: insets.left }]
-          : [styles.sheet, !folded && { maxHeight }],
+          : [
+              styles.sheet,
+              !folded && (steady ? { height: maxHeight } : { maxHeight })
+            ],
         { paddingBottom: insets.bottom }
       ]}
       onLayout={({ nativeEvent: { layout } }) => {

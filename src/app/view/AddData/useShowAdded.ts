@@ -1,9 +1,11 @@
+import { useWindowDimensions } from 'react-native'
+
 import type { Layer } from '/app/domain/layers/models/Layer'
+import { framedExtent } from '/app/domain/layers/services/framedExtent'
 import { useStage } from '/app/view/Map/stage/contexts'
 import { openScreen } from '/app/view/navigation'
-import { combineExtents } from '/geo/geometry/extent'
 import { t } from '/locales/translate'
-import { toast } from '/ui/Toast'
+import { toast, toastError } from '/ui/Toast'
 
 /** The sheet is about to close, and only the toolbar will then cover the map. */
 const TOOLBAR_HEIGHT = 96
@@ -19,12 +21,16 @@ export const addedText = (layers: Layer[]): string =>
 
 export const useShowAdded = (): ShowAdded => {
   const { map, panels, insets } = useStage()
+  const screen = useWindowDimensions()
 
   return {
     zoomTo: layers => {
-      const extent = combineExtents(layers.map(layer => layer.extent))
       const uncovered = { ...insets.get(), left: 0, bottom: TOOLBAR_HEIGHT }
-      if (extent) map.fitBounds(extent, { durationMs: 0, insets: uncovered })
+      framedExtent(layers, screen).then(
+        extent =>
+          extent && map.fitBounds(extent, { durationMs: 0, insets: uncovered }),
+        toastError
+      )
     },
     leaveFor: layers => {
       const [first] = layers

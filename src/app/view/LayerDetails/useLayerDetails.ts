@@ -1,15 +1,19 @@
+import { useWindowDimensions } from 'react-native'
+
 import type { Layer } from '/app/domain/layers/models/Layer'
 import {
   duplicateLayer,
   removeLayer,
   unsentEdits
 } from '/app/domain/layers/services'
+import { framedExtent } from '/app/domain/layers/services/framedExtent'
 import { changeLayer, type Task, useTask } from '/app/view/data'
 import { arrangeLayers } from '/app/view/data/layerChanges'
 import { useMap, useOpenProject, usePanels } from '/app/view/Map/stage'
 import { t } from '/locales/translate'
 import { askText, confirm } from '/ui/Dialog/prompts'
 import type { Fact } from '/ui/Facts'
+import { toastError } from '/ui/Toast'
 
 interface LayerDetails {
   task: Task
@@ -62,6 +66,7 @@ const agreesToRemove = async (layer: Layer): Promise<boolean> => {
 export const useLayerDetails = (layer: Layer): LayerDetails => {
   const task = useTask()
   const map = useMap()
+  const screen = useWindowDimensions()
   const panels = usePanels()
   const { layers } = useOpenProject()
   const { extent, name } = layer
@@ -86,7 +91,13 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
   return {
     task,
     facts: factsOf(layer),
-    zoomTo: extent && (() => map.fitBounds(extent)),
+    zoomTo:
+      extent &&
+      (() =>
+        void framedExtent([layer], screen).then(
+          box => map.fitBounds(box ?? extent),
+          toastError
+        )),
     raise: above
       ? () =>
           arrangeLayers(layer.projectId, [

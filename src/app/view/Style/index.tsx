@@ -29,6 +29,7 @@ const StyleSheet = ({ layer }: { layer: FeatureLayer }): ReactElement => {
 
   return (
     <Sheet
+      steady
       title={t('styling.title')}
       subtitle={layer.name}
       actions={<UndoButtons undo={undo} redo={redo} />}

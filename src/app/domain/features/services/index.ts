@@ -22,3 +22,4 @@ export {
   readFeaturesInBox
 } from './readFeaturesInBox'
 export { type FieldSource, setField } from './setField'
+export { samplePlaces } from './samplePlaces'

@@ -82,6 +82,8 @@ export const styleSchema = z.object({
   heatIntensity: z.number().positive().default(1),
   /** What one feature adds to the heatmap at intensity 1, worked out from the data. */
   heatScale: z.number().positive().default(1),
+  /** How much closer the points lie than an even spread over the extent, worked out from the data. */
+  heatCrowding: z.number().min(1).default(1),
   clusterRadius: z.number().min(20).max(160).default(60),
   zoomRange: zoomRange.default([0, MAX_ZOOM]),
   labelField: z.string().nullable().default(null),

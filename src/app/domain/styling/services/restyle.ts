@@ -1,3 +1,4 @@
+import { samplePlaces } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Style } from '/app/domain/styling/models/Style'
 import { fieldsFor } from '/app/domain/styling/services/activeStyle'
@@ -11,9 +12,12 @@ import {
   readDistribution,
   readValueCounts
 } from '/app/domain/styling/services/fieldValues'
+import { crowding } from '/geo/geometry/spread'
 
-/** Works out from the whole layer what a style's renderer and field call for. */
-export const fitToData = async (
+/** Leaves the usual point about halfway up the ramp. */
+const HEAT_HEADROOM = 3
+
+const fitToField = async (
   layer: FeatureLayer,
   style: Style,
   signal?: AbortSignal
@@ -42,6 +46,18 @@ export const fitToData = async (
     ...style,
     heatScale: distribution && distribution.mean > 0 ? 1 / distribution.mean : 1
   }
+}
+
+/** Works out from the whole layer what a style's renderer and field call for. */
+export const fitToData = async (
+  layer: FeatureLayer,
+  style: Style,
+  signal?: AbortSignal
+): Promise<Style> => {
+  const fitted = await fitToField(layer, style, signal)
+  if (style.renderer !== 'heatmap' || !layer.extent) return fitted
+  const times = crowding(layer.extent, await samplePlaces(layer))
+  return { ...fitted, heatCrowding: Math.max(1, times / HEAT_HEADROOM) }
 }
 
 /** Another layer's look on this one. Fields are matched by name; categories and breaks carry over. */

@@ -20,7 +20,10 @@ export const heatmapLayer = ({ base, layer, style }: DrawingPlan): MapLayer => {
     .copy({ opacity: 0 })
     .formatRgb()
   // Farther out than this, points pile up fourfold with each zoom, and would saturate the ramp.
-  const apart = zoomForSpacing(layer, style.heatRadius * 1.4)
+  const apart = zoomForSpacing(
+    layer,
+    style.heatRadius * 1.4 * Math.sqrt(style.heatCrowding)
+  )
   const intensity = style.heatIntensity
 
   return {
