@@ -23,8 +23,9 @@ export interface TileContents {
   row: number
   /** In draw order. A number is a whole shape. */
   shapes: (number | Piece)[]
-  /** Indexes into the level's points. */
-  points: number[]
+  pointCount: number
+  /** An index into the level's points, from which `pointsOf` finds the others. */
+  lastPoint: number
   anchors: Anchor[]
 }
 
@@ -37,9 +38,11 @@ export class Level {
   private readonly buffer: number
   private readonly side: number
 
+  /** `earlierPoints` has room for every point. Levels share it, since lists for each tile would be garbage by the million. */
   constructor(
     readonly zoom: number,
-    isDeepest: boolean
+    isDeepest: boolean,
+    private readonly earlierPoints: Int32Array
   ) {
     // The deepest zoom is also shown magnified.
     this.detail = unitsPerPoint(isDeepest ? zoom + 1 : zoom)
@@ -53,6 +56,24 @@ export class Level {
       Math.floor(x / this.tileSize),
       Math.floor(y / this.tileSize)
     )
+  }
+
+  /** Gives the number of points that its tile now has. */
+  addPoint(index: number, x: number, y: number): number {
+    const tile = this.tileAt(x, y)
+    this.earlierPoints[index] = tile.lastPoint
+    tile.lastPoint = index
+    return ++tile.pointCount
+  }
+
+  /** In the order in which they were added. */
+  pointsOf({ pointCount, lastPoint }: TileContents): number[] {
+    const indexes = new Array<number>(pointCount)
+    for (let at = pointCount - 1, index = lastPoint; at >= 0; at--) {
+      indexes[at] = index
+      index = this.earlierPoints[index]!
+    }
+    return indexes
   }
 
   /** Adds a shape, unclipped, to each tile that its box meets. False for one that must be clipped. */
@@ -136,7 +157,14 @@ export class Level {
     const key = column * this.side + row
     let tile = this.tiles.get(key)
     if (!tile) {
-      tile = { column, row, shapes: [], points: [], anchors: [] }
+      tile = {
+        column,
+        row,
+        shapes: [],
+        pointCount: 0,
+        lastPoint: -1,
+        anchors: []
+      }
       this.tiles.set(key, tile)
     }
     return tile

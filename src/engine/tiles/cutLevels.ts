@@ -72,18 +72,17 @@ export interface Cut {
 /** Every feature is in every level: as its shape, or counted in exactly one point. */
 export const cutLevels = (drawable: Drawable, cut: Cut): void => {
   const encoder = new TileEncoder()
+  const earlierPoints = new Int32Array(drawable.shapes.length)
   let finer: LevelPoints | null = null
   let isCrowded = false
 
   for (let zoom = cut.zooms[1]; zoom >= cut.zooms[0]; zoom--) {
-    const level = new Level(zoom, zoom === cut.deepestZoom)
+    const level = new Level(zoom, zoom === cut.deepestZoom, earlierPoints)
     finer = levelPoints(drawable, level, finer)
     const { grid: points, limit } = finer
     addShapes(drawable, level, limit)
     for (let index = 0; index < points.length; index++) {
-      const held = level
-        .tileAt(points.x[index]!, points.y[index]!)
-        .points.push(index)
+      const held = level.addPoint(index, points.x[index]!, points.y[index]!)
       if (held > CROWDED_TILE) isCrowded = true
     }
 
@@ -98,7 +97,12 @@ export const cutLevels = (drawable: Drawable, cut: Cut): void => {
     for (const tile of level.tiles.values()) {
       const place = { left: tile.column * size, top: tile.row * size, size }
       const bytes = encoder.encode(place, () =>
-        addTileFeatures(drawable, look, tile, encoder)
+        addTileFeatures(
+          drawable,
+          look,
+          { ...tile, points: level.pointsOf(tile) },
+          encoder
+        )
       )
       for (const archive of cut.archives)
         archive.add(zoom, tile.column, tile.row, bytes)

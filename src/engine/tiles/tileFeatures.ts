@@ -162,7 +162,7 @@ const addPoints = (
 export const addTileFeatures = (
   drawable: Drawable,
   look: LevelLook,
-  tile: TileContents,
+  tile: TileContents & { points: number[] },
   encoder: TileEncoder
 ): void => {
   const { shapes } = drawable
