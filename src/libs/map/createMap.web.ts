@@ -49,6 +49,11 @@ const viewportOf = (map: MapLibreMap): Viewport => {
   })
 }
 
+const cameraOptions = ({ lon, lat, ...angles }: Camera): CameraOptions => ({
+  ...angles,
+  center: [lon, lat]
+})
+
 const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
   ...cameraControls({
     size: () => ({
@@ -56,8 +61,8 @@ const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
       height: map.getContainer().clientHeight
     }),
     camera: () => viewportOf(map).camera,
-    ease: ({ lon, lat, ...rest }, duration) =>
-      void map.easeTo({ ...rest, center: [lon, lat], duration })
+    ease: (camera, duration) =>
+      void map.easeTo({ ...cameraOptions(camera), duration })
   }),
   project: async ([lon, lat]) => {
     const { x, y } = map.project([longitudeNear(lon, map.getCenter().lng), lat])
@@ -77,11 +82,6 @@ const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
         properties
       }))
   }
-})
-
-const cameraOptions = ({ lon, lat, ...angles }: Camera): CameraOptions => ({
-  ...angles,
-  center: [lon, lat]
 })
 
 const withoutListeners = ({
