@@ -35,7 +35,7 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
     <View style={styles.row}>
       <ListItem
         title={name}
-        subtitle={[layerSummary(layer), status].filter(Boolean).join(' · ')}
+        subtitle={[layerSummary(layer), status].filter(Boolean).join('\n')}
         leading={<LayerSwatch layer={layer} />}
         onPress={() => open('layer', { layerId: layer.id })}
         trailing={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { errorText, t } from '/locales/translate'
@@ -13,7 +13,9 @@ export const DrawingFault = ({
   layer: Layer
 }): ReactElement | null => {
   const status = useDrawingStatus(layer.id)
-  if (status.state !== 'failed') return null
+  // It covers the map, which may still be all that the work needs. The layer's row goes on saying it.
+  const [closedError, setClosedError] = useState<unknown>()
+  if (status.state !== 'failed' || status.error === closedError) return null
 
   return (
     <Notice
@@ -21,6 +23,11 @@ export const DrawingFault = ({
       title={t('drawing.failedTitle', { name: layer.name })}
       message={errorText(status.error)}
     >
+      <Button
+        variant="text"
+        label={t('common.close')}
+        onPress={() => setClosedError(status.error)}
+      />
       <Button
         variant="secondary"
         label={t('common.retry')}
