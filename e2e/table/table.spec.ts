@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs'
 
+import { Site } from '../editing/Site'
 import {
   button,
   expect,
   geojsonFile,
   openLayer,
   openProject,
+  pixelsOf,
   review,
   tap,
   test
@@ -24,10 +26,16 @@ import {
 
 const SPECIES = ['Oak', 'Ash', 'Érable', '', null]
 
+const LAYER_COLOR = '#e0561b'
+
+/** Each species stands in a row of its own. */
 const trees = geojsonFile(
   'trees',
   Array.from({ length: 120 }, (_, index) => ({
-    geometry: { type: 'Point', coordinates: [10 + index / 100, 50] },
+    geometry: {
+      type: 'Point',
+      coordinates: [10 + index / 100, 50 + (index % 5) / 10]
+    },
     properties: {
       species: SPECIES[index % 5],
       height: index === 0 ? null : index + 0.5,
@@ -125,14 +133,28 @@ test('rows are paged, sorted, searched and filtered, and lead to the map and bac
     await expect(page.getByText('24 of 120 rows')).toBeVisible()
   })
 
-  await test.step('the map shows a badge until its filter is cleared', async () => {
+  await test.step('the map shows a badge and fewer features until its filter is cleared', async () => {
     await tap(page, 'Back')
     await review(page, 'map-badge')
+    await tap(page, 'Close')
+    await openLayer(page, 'trees', 'Zoom To')
+    const rowsDrawn = async () => {
+      const [pixels] = await pixelsOf(page, [LAYER_COLOR])
+      return pixels.filter(
+        ([, y], at) => at === 0 || y - pixels[at - 1][1] > 10
+      ).length
+    }
+    await expect.poll(rowsDrawn).toBe(1)
     await tap(page, 'Filtered: trees')
-    await expect(textbox(page, 'Filter expression')).toHaveValue("species = 'Ash'")
+    await expect(textbox(page, 'Filter expression')).toHaveValue(
+      "species = 'Ash'"
+    )
     await tap(page, 'Clear')
-    await expect(button(page, 'Layers').or(button(page, 'Show in Table')).first()).toBeVisible()
+    await expect(
+      button(page, 'Layers').or(button(page, 'Show in Table')).first()
+    ).toBeVisible()
     await expect(button(page, 'Filtered: trees')).toBeHidden()
+    await expect.poll(rowsDrawn).toBe(5)
   })
 })
 
@@ -146,11 +168,21 @@ test('cells and fields are edited, calculated and undone, and every digit is kep
       properties: { tag, depth: 1.5 },
       geometry: {
         type: 'Polygon',
-        coordinates: [[[x, 0], [x + 1, 0], [x + 1, 1], [x, 1], [x, 0]]]
+        coordinates: [
+          [
+            [x, 0],
+            [x + 1, 0],
+            [x + 1, 1],
+            [x, 1],
+            [x, 0]
+          ]
+        ]
       }
     }))
   )
-  file.buffer = Buffer.from(String(file.buffer).replace('"BIG"', '9007199254740993'))
+  file.buffer = Buffer.from(
+    String(file.buffer).replace('"BIG"', '9007199254740993')
+  )
   await page.setViewportSize({ width: 700, height: 844 })
   await openTableOf(page, 'plots', file)
 
@@ -173,7 +205,7 @@ test('cells and fields are edited, calculated and undone, and every digit is kep
     await fieldMenu(page, 'depth', 'Field Statistics')
     await expectFigures(page, { Count: '2', Nulls: '1', Mean: '5' })
     await tap(page, 'Back')
-    await setCell(page, 'tag', 1, '3000000000')
+    await setCell(page, 'tag', 1, '4000000000')
   })
 
   const odd = `km² "x"; 'é'`
@@ -205,7 +237,11 @@ test('cells and fields are edited, calculated and undone, and every digit is kep
   page = await device.restart({ viewport: { width: 700, height: 844 } })
   await openProject(page)
   await openLayer(page, 'plots', 'Attribute Table')
-  await expect(column(page, 'tag')).toHaveText(['9007199254740993', '3000000000', '3'])
+  await expect(column(page, 'tag')).toHaveText([
+    '9007199254740993',
+    '4000000000',
+    '3'
+  ])
   await tap(page, 'Undo')
   await expect(column(page, 'size')).toHaveText(['null', '12308.8', '12318.8'])
   await tap(page, 'Undo')
@@ -213,6 +249,26 @@ test('cells and fields are edited, calculated and undone, and every digit is kep
   await tap(page, 'Undo')
   await expect(column(page, odd)).toHaveText(['null', 'null', 'null'])
 
+  page =
+    await test.step('a new row takes a number beyond 32 bits', async () => {
+      const page = await device.restart()
+      await openProject(page)
+      await new Site(page).draw('plots')
+      for (const [x, y] of [
+        [100, 200],
+        [250, 200],
+        [250, 300]
+      ])
+        await page.touchscreen.tap(x, y)
+      await expect(page.getByText(/3 vertices/)).toBeVisible()
+      await tap(page, 'Save')
+      await textbox(page, 'tag').fill('3000000000')
+      await tap(page, 'Save')
+      await expect(textbox(page, 'tag')).toBeHidden()
+      return page
+    })
+
+  await openLayer(page, 'plots', 'Attribute Table')
   await filterBy(page, 'tag > 3')
   await tableMenu(page, 'Export these rows')
   await page.getByRole('radio', { name: /^CSV/ }).tap()
@@ -222,6 +278,7 @@ test('cells and fields are edited, calculated and undone, and every digit is kep
   expect(csv.trim().split('\n')).toEqual([
     expect.stringContaining('tag'),
     expect.stringContaining('9007199254740993'),
+    expect.stringContaining('4000000000'),
     expect.stringContaining('3000000000')
   ])
 })

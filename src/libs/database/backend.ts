@@ -1,4 +1,4 @@
-import type { SqlRow, SqlValue, Statement } from './types'
+import type { ScanOptions, SqlRow, SqlValue, Statement } from './types'
 
 /** One open database, as a platform's SQLite gives it. */
 export interface Driver {
@@ -14,7 +14,7 @@ export interface Driver {
   scan: (
     sql: string,
     params: SqlValue[],
-    signal?: AbortSignal
+    options?: ScanOptions
   ) => Promise<SqlRow[]>
   close: () => Promise<void>
 }

@@ -5,6 +5,7 @@ import type { Driver } from './backend'
 import type {
   Database,
   Queryable,
+  ScanOptions,
   SqlValue,
   Statement,
   Transaction
@@ -98,11 +99,8 @@ export const prepareConnection = async (
     query,
     transaction,
     batch: statements => inTurn(() => direct.batch(statements)),
-    scan: <Row>(
-      sql: string,
-      params: SqlValue[] = [],
-      { signal }: { signal?: AbortSignal } = {}
-    ) => driver.scan(sql, params, signal) as Promise<Row[]>,
+    scan: <Row>(sql: string, params: SqlValue[] = [], options?: ScanOptions) =>
+      driver.scan(sql, params, options) as Promise<Row[]>,
     whileFrozen: read =>
       inFreezeTurn(async () => {
         await query('PRAGMA wal_autocheckpoint = 0')

@@ -23,7 +23,8 @@ const connect: Backend['connect'] = async path => {
     run: (sql, params, before = []) =>
       callStorage('run', path, { sql, params }, before),
     runAll: statements => callStorage('runAll', path, statements),
-    scan: (sql, params, signal) => scanStorage(path, { sql, params }, signal),
+    scan: (sql, params, options = {}) =>
+      scanStorage(path, { sql, params }, options),
     close: () => callStorage('close', path)
   }
 }

@@ -61,7 +61,7 @@ export const openNativeDriver = (path: string): Driver => {
       return rowsOf(writer, sql, params)
     },
     runAll,
-    scan: async (sql, params, signal) => {
+    scan: async (sql, params, { signal } = {}) => {
       throwIfCancelled(signal)
       if (isClosed) throw new Error(`The database at ${path} is closed`)
       const reader = idleReaders.pop() ?? openReader()

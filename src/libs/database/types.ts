@@ -22,6 +22,10 @@ export interface Transaction extends Queryable {
 export interface ScanOptions {
   /** Interrupts the statement, which then rejects with `Cancelled`. */
   signal?: AbortSignal
+  /** Where a scan shares a connection with writes: its parameters after it gave way, so that it can ask for less. */
+  retryWith?: () => SqlValue[]
+  /** Likewise: it starts only in a pause of other work, and so not between the steps of a save. */
+  waitsForQuiet?: boolean
 }
 
 export interface Database extends Queryable {

@@ -8,7 +8,7 @@ export const mbtiles: MbtilesFiles = {
     const driver = openNativeDriver(path)
     try {
       return await work(
-        <Row>(sql: string) => driver.scan(sql, [], signal) as Promise<Row[]>
+        <Row>(sql: string) => driver.scan(sql, [], { signal }) as Promise<Row[]>
       )
     } finally {
       await driver.close()

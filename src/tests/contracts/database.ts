@@ -232,5 +232,26 @@ export const slowScanContract: Contract = {
       return [await scan, await sumIn(db)]
     },
     expected: ['cancelled', 63]
-  }
+  },
+  'finishes a scan under steady writes, by asking for less each time it gives way':
+    {
+      observe: async (adapters, folder) => {
+        const db = await numbersAt(adapters, `${folder}/a.sqlite`)
+        const writes = setInterval(
+          () =>
+            void db.transaction(tx =>
+              tx.query('INSERT INTO numbers VALUES (0)')
+            ),
+          200
+        )
+        const counted = await db.scan(
+          'WITH RECURSIVE c(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM c LIMIT ?) SELECT count(*) AS n FROM c',
+          [-1],
+          { retryWith: () => [5] }
+        )
+        clearInterval(writes)
+        return counted
+      },
+      expected: [{ n: 5 }]
+    }
 }

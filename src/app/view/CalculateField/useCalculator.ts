@@ -10,7 +10,7 @@ import {
 } from '/app/domain/table/services/calculate'
 import { valueOfEntry } from '/app/domain/table/services/editCell'
 import { compileFormula } from '/app/domain/table/services/expression/compile'
-import { countRows } from '/app/domain/table/services/scanRows'
+import { countRows } from '/app/domain/table/services/scanInParts'
 import { type Task, useLayerQuery, useTask } from '/app/view/data'
 import { useTableView } from '/app/view/Table/useTableView'
 import { countText } from '/app/view/Table/valueText'

@@ -26,7 +26,7 @@ export const useTable = (layer: FeatureLayer, featureId?: number): Table => {
   const view = useTableView(layer)
   const found = useTableRows(layer, view)
   const [cell, setCell] = useState<OpenCell | null>(null)
-  const isSeeking = useSoughtRow(featureId, view, found.orders)
+  const isSeeking = useSoughtRow(featureId, view, found)
 
   // The handlers never change, or each change of the view would draw every cell again.
   const latest = useRef({ layer, view })

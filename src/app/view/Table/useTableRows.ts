@@ -7,11 +7,12 @@ import { readRows } from '/app/domain/table/services/readRows'
 import {
   readFirstRows,
   readLastRows,
-  readWholeOrder,
   type RowOrder
 } from '/app/domain/table/services/rowOrder'
+import type { WholeOrder } from '/app/domain/table/services/wholeOrder'
 import { useLayerQuery } from '/app/view/data'
 
+import { useMiddleRows } from './useMiddleRows'
 import type { TableView } from './useTableView'
 
 /** Work that ends sooner shows no progress, which would only flicker. */
@@ -19,15 +20,15 @@ const SLOW_MS = 300
 
 const STAGES = {
   firstRows: readFirstRows,
-  lastRows: readLastRows,
-  wholeOrder: readWholeOrder
+  lastRows: readLastRows
 }
 
 export interface TableRows {
   /** Undefined until the first page is read. */
   rows: TableRow[] | undefined
-  /** The stretches of the order that are known so far. */
+  /** The first and last rows, once they are known. */
   orders: RowOrder[]
+  whole: WholeOrder | undefined
   /** Null while it is being counted. */
   total: number | null
   page: number
@@ -94,29 +95,30 @@ export const useTableRows = (
   const goesOn =
     first.leavesMore && (shownRequest === request || wantedPage > 0)
   const last = useStage(goesOn ? layer : undefined, 'lastRows', view)
-  const whole = useStage(
-    last.leavesMore ? layer : undefined,
-    'wholeOrder',
-    view
-  )
-  // After an edit the ends are found again sooner than the whole order, so they come first.
+
   const orders = useMemo(
-    () => [first.order, last.order, whole.order].filter(order => !!order),
-    [first.order, last.order, whole.order]
+    () => [first.order, last.order].filter(order => !!order),
+    [first.order, last.order]
   )
 
   const known = first.order?.total ?? last.order?.total ?? null
   const total = whereSql ? known : layer.table.featureCount
   const lastPage = Math.ceil((total ?? Infinity) / PAGE_SIZE) - 1
   const page = Math.max(0, Math.min(wantedPage, lastPage))
-  const ids = orders
-    .map(order => order.idsAt(page * PAGE_SIZE, PAGE_SIZE))
-    .find(Boolean)
+  const idsIn = (order?: RowOrder): number[] | undefined =>
+    order?.idsAt(page * PAGE_SIZE, PAGE_SIZE)
+  const idsAtAnEnd = orders.map(idsIn).find(Boolean)
+  const middle = useMiddleRows(
+    last.leavesMore ? layer : undefined,
+    view,
+    idsAtAnEnd ? null : page
+  )
+  const ids = idsAtAnEnd ?? idsIn(middle.order)
 
   const shown = useLayerQuery(ids && layer, ['rows', ids], () =>
     readRows(layer, ids ?? [])
   )
-  const queries = [first.query, last.query, whole.query, shown]
+  const queries = [first.query, last.query, ...middle.queries, shown]
   const error = queries.find(query => query.error)?.error ?? null
   const isStale = !ids || shown.isPlaceholderData || !shown.data
   if (!isStale && shownRequest !== request) setShownRequest(request)
@@ -125,6 +127,7 @@ export const useTableRows = (
   return {
     rows: shown.data,
     orders,
+    whole: middle.whole,
     total,
     page,
     isStale,

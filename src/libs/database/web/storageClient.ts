@@ -6,7 +6,7 @@ import { delay } from '/libs/async/delay'
 import { createQueue } from '/libs/async/queue'
 import { type Call, createCaller } from '/workers/calls'
 
-import type { SqlRow, Statement } from '../types'
+import type { ScanOptions, SqlRow, Statement } from '../types'
 import type { StorageMethods } from './storageMethods'
 import { trip } from './tripwire'
 
@@ -67,22 +67,25 @@ const attemptScan = async (
   }
 }
 
-const untilQuiet = async (): Promise<void> => {
-  do await delay(QUIET_MS)
-  while (callsInFlight > 0 || performance.now() - lastCallEndedAt < QUIET_MS)
-}
+const isQuiet = (): boolean =>
+  callsInFlight === 0 && performance.now() - lastCallEndedAt >= QUIET_MS
 
 const scanUntilDone = async (
   path: string,
-  statement: Statement,
-  signal?: AbortSignal
+  { sql, params }: Statement,
+  { signal, retryWith, waitsForQuiet }: ScanOptions
 ): Promise<SqlRow[]> => {
+  while (waitsForQuiet && !isQuiet()) await delay(QUIET_MS)
   for (;;) {
-    const rows = await inScanTurn(() => attemptScan(path, statement, signal))
+    const rows = await inScanTurn(() =>
+      attemptScan(path, { sql, params }, signal)
+    )
     if (rows) return rows
-    await untilQuiet()
+    params = retryWith?.() ?? params
+    do await delay(QUIET_MS)
+    while (!isQuiet())
   }
 }
 
-export const scanStorage: typeof scanUntilDone = (path, statement, signal) =>
-  cancellable(scanUntilDone(path, statement, signal), signal)
+export const scanStorage: typeof scanUntilDone = (path, statement, options) =>
+  cancellable(scanUntilDone(path, statement, options), options.signal)

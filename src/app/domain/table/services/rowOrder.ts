@@ -1,12 +1,12 @@
+import { JSON_LIST } from '/app/domain/storage/services/sql'
 import type { Sort } from '/app/domain/table/models/TableView'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 
-import { countRows, fromSql, type Rows, scanOne } from './scanRows'
+import { countRows, scanRanges } from './scanInParts'
+import { type Rows, scanOne } from './scanRows'
 
 /** Ten pages. */
 const ROWS_AT_AN_END = 500
-/** With no limit SQLite sorts in one step, which nothing can interrupt for a save. */
-const NO_LIMIT = 2 ** 31 - 1
 
 /** A stretch of the table's rows in order. Places count from the table's first row. */
 export interface RowOrder {
@@ -18,14 +18,13 @@ export interface RowOrder {
   placeOf: (id: number) => number | undefined
 }
 
-/**
- * Ids as one text, since unpacking a million would block the UI. Each is a 1, then its distance
- * from `least` padded with zeros, then a comma: all are equally long, so any is found at once.
- */
-interface PackedIds {
-  text: string
-  least: number
+export interface IdList {
+  /** JSON. */
+  ids: string
 }
+
+export const parseIds = ({ ids }: IdList): number[] =>
+  JSON.parse(ids) as number[]
 
 const orderSql = (sort: Sort | null, isBackwards: boolean): string => {
   const way = (isDescending: boolean): string =>
@@ -36,70 +35,76 @@ const orderSql = (sort: Sort | null, isBackwards: boolean): string => {
     : byId
 }
 
-const readIds = (
+/** Gives an `IdList`. Only with a limit can SQLite be interrupted while it sorts. */
+export const sortedIdsSql = (
+  fromSql: string,
+  sort: Sort | null,
+  { isBackwards = false, limit = 0 } = {}
+): string =>
+  `SELECT json_group_array(fid) AS ids FROM (
+    SELECT fid ${fromSql} ORDER BY ${orderSql(sort, isBackwards)} ${limit ? `LIMIT ${limit}` : ''})`
+
+export const sortIds = async (
   rows: Rows,
-  order: string,
-  limit: number
-): Promise<PackedIds> =>
-  scanOne(
-    rows,
-    `WITH ends (least, most) AS (SELECT (SELECT min(fid) FROM ${FEATURE_TABLE}), (SELECT max(fid) FROM ${FEATURE_TABLE})),
-      shift (amount) AS (SELECT CAST(substr('1000000000000000000', 1, 1 + length(most - least)) AS INTEGER) - least FROM ends)
-    SELECT coalesce(group_concat(fid + (SELECT amount FROM shift)), '') AS text, (SELECT least FROM ends) AS least
-    FROM (SELECT fid ${fromSql(rows)} ORDER BY ${order} LIMIT ${limit})`
+  sort: Sort | null,
+  ids: number[]
+): Promise<number[]> =>
+  parseIds(
+    await scanOne(
+      rows,
+      sortedIdsSql(`FROM ${FEATURE_TABLE} WHERE fid IN ${JSON_LIST}`, sort, {
+        limit: ids.length
+      }),
+      [JSON.stringify(ids)]
+    )
   )
 
-const strideOf = (text: string): number =>
-  text.indexOf(',') + 1 || text.length + 1
-
-const countIn = ({ text }: PackedIds): number =>
-  text ? (text.length + 1) / strideOf(text) : 0
-
-const stretchOf = (
-  ids: PackedIds,
+export const stretchOf = (
+  ids: number[],
   start: number,
   total: number | null
 ): RowOrder => {
-  const { text, least } = ids
-  const stride = strideOf(text)
-  const end = start + countIn(ids)
-
+  const end = start + ids.length
   return {
     total,
     isComplete: start === 0 && end === total,
     idsAt: (place, count) =>
       place < start || (place + count > end && end !== total)
         ? undefined
-        : text
-            .slice((place - start) * stride, (place - start + count) * stride)
-            .split(',')
-            .flatMap(code => (code ? least + Number(code.slice(1)) : [])),
-    placeOf: id => {
-      const at = text.indexOf(
-        `1${String(id - least).padStart(stride - 2, '0')}`
-      )
-      return at < 0 ? undefined : start + at / stride
-    }
+        : ids.slice(place - start, place - start + count),
+    placeOf: id => (ids.includes(id) ? start + ids.indexOf(id) : undefined)
   }
+}
+
+/** In the table's order. SQLite keeps only the best rows, which is many times faster than sorting all. */
+const readEnd = async (
+  rows: Rows,
+  sort: Sort | null,
+  isBackwards: boolean
+): Promise<number[]> => {
+  const lists = await scanRanges<IdList>(
+    rows,
+    from => sortedIdsSql(from, sort, { isBackwards, limit: ROWS_AT_AN_END }),
+    found =>
+      !sort && !isBackwards && found.flatMap(parseIds).length >= ROWS_AT_AN_END
+  )
+  const best = lists.flatMap(parseIds)
+  if (lists.length <= 1) return isBackwards ? best.reverse() : best
+  const sorted = await sortIds(rows, sort, best)
+  return isBackwards
+    ? sorted.slice(-ROWS_AT_AN_END)
+    : sorted.slice(0, ROWS_AT_AN_END)
 }
 
 type ReadOrder = (rows: Rows, sort: Sort | null) => Promise<RowOrder>
 
-const readFromStart =
-  (limit: number): ReadOrder =>
-  async (rows, sort) => {
-    const ids = await readIds(rows, orderSql(sort, false), limit)
-    return stretchOf(ids, 0, countIn(ids) < limit ? countIn(ids) : null)
-  }
-
-/** For an end SQLite keeps only the best rows, which is many times faster than sorting all. */
-export const readFirstRows = readFromStart(ROWS_AT_AN_END)
+export const readFirstRows: ReadOrder = async (rows, sort) => {
+  const ids = await readEnd(rows, sort, false)
+  return stretchOf(ids, 0, ids.length < ROWS_AT_AN_END ? ids.length : null)
+}
 
 export const readLastRows: ReadOrder = async (rows, sort) => {
   const total = await countRows(rows)
-  const ids = await readIds(rows, orderSql(sort, true), ROWS_AT_AN_END)
-  const text = ids.text.split(',').reverse().join()
-  return stretchOf({ ...ids, text }, total - countIn(ids), total)
+  const ids = await readEnd(rows, sort, true)
+  return stretchOf(ids, total - ids.length, total)
 }
-
-export const readWholeOrder = readFromStart(NO_LIMIT)

@@ -5,7 +5,7 @@ import type { FieldType, FieldValue } from '/geo/fields'
 import { fresh, newSurvey, save } from '/tests/survey'
 
 import { compileFilter } from '../expression/compile'
-import { countRows } from '../scanRows'
+import { countRows } from '../scanInParts'
 import { readStatistics } from '.'
 
 /** Also checks that the bars cover every row, and that each bar's filter finds its count. */
@@ -17,7 +17,10 @@ const statisticsOf = async (
   const survey = await newSurvey({ fields: [field] })
   await save(
     survey,
-    ...values.map(f1 => ({ action: 'create' as const, values: { props: { f1 } } }))
+    ...values.map(f1 => ({
+      action: 'create' as const,
+      values: { props: { f1 } }
+    }))
   )
   const layer = await fresh(survey)
   const statistics = await readStatistics({ layer }, field)
@@ -25,7 +28,10 @@ const statisticsOf = async (
   let covered = 0
   for (const { filterText, count } of statistics.bars) {
     const whereSql = compileFilter(filterText, [field])!.sql
-    expect([filterText, await countRows({ layer, whereSql })]).toEqual([filterText, count])
+    expect([filterText, await countRows({ layer, whereSql })]).toEqual([
+      filterText,
+      count
+    ])
     covered += count
   }
   expect(covered).toBe(values.length)
@@ -60,7 +66,10 @@ it('agrees with exact arithmetic, also for large values with a small spread', ()
   fc.assert(
     fc.asyncProperty(
       fc.constantFrom(0, 1e9, -4e12),
-      fc.array(fc.integer({ min: -300, max: 300 }), { minLength: 2, maxLength: 60 }),
+      fc.array(fc.integer({ min: -300, max: 300 }), {
+        minLength: 2,
+        maxLength: 60
+      }),
       async (base, steps) => {
         // Multiples of 1/256 are exact in a double.
         const wholes = steps.map(step => BigInt(base * 256 + step))
@@ -79,17 +88,20 @@ it('agrees with exact arithmetic, also for large values with a small spread', ()
 it.each([
   ['', { min: '9007199254740993', max: '9007199254740998' }],
   ['-', { min: '-9007199254740998', max: '-9007199254740993' }]
-])('keeps every digit of integers that no double holds (%s)', async (sign, ends) => {
-  const values = [3, 4, 5, 8].map(last => `${sign}900719925474099${last}`)
-  const { spread, ...totals } = await statisticsOf('integer', values)
+])(
+  'keeps every digit of integers that no double holds (%s)',
+  async (sign, ends) => {
+    const values = [3, 4, 5, 8].map(last => `${sign}900719925474099${last}`)
+    const { spread, ...totals } = await statisticsOf('integer', values)
 
-  expect(totals).toMatchObject({ ...ends, unique: 4 })
-  expect(spread).toEqual({
-    mean: `${sign}9007199254740995`,
-    median: `${sign}9007199254740994.5`,
-    deviation: expect.closeTo(Math.sqrt(14 / 3), 12)
-  })
-})
+    expect(totals).toMatchObject({ ...ends, unique: 4 })
+    expect(spread).toEqual({
+      mean: `${sign}9007199254740995`,
+      median: `${sign}9007199254740994.5`,
+      deviation: expect.closeTo(Math.sqrt(14 / 3), 12)
+    })
+  }
+)
 
 it('gives one value no deviation, and no values no figures', async () => {
   expect((await statisticsOf('integer', [4])).spread).toEqual({
@@ -105,20 +117,35 @@ it('gives one value no deviation, and no values no figures', async () => {
 })
 
 it('bins days by the calendar, and instants by the clock', async () => {
-  const days = await statisticsOf('date', ['2026-01-30', '2026-03-01', '2026-05-30'])
+  const days = await statisticsOf('date', [
+    '2026-01-30',
+    '2026-03-01',
+    '2026-05-30'
+  ])
   const instants = await statisticsOf('datetime', [
     '2026-07-01T12:30:00.000Z',
     '2026-07-01T15:00:00.000Z'
   ])
 
-  expect(days.spread).toMatchObject({ mean: '2026-03-21', median: '2026-03-01' })
-  expect(days.bars[1]).toMatchObject({ from: '2026-02-01', below: '2026-03-01' })
+  expect(days.spread).toMatchObject({
+    mean: '2026-03-21',
+    median: '2026-03-01'
+  })
+  expect(days.bars[1]).toMatchObject({
+    from: '2026-02-01',
+    below: '2026-03-01'
+  })
   expect(instants.spread!.mean).toBe('2026-07-01T13:45:00.000Z')
   expect(instants.bars.map(bar => bar.count)).toEqual([1, 0, 0, 1])
 })
 
 it('counts categories, with empty text apart from null', async () => {
-  const { bars, unique } = await statisticsOf('string', ["it's", '', "it's", null])
+  const { bars, unique } = await statisticsOf('string', [
+    "it's",
+    '',
+    "it's",
+    null
+  ])
   const flags = await statisticsOf('boolean', [true, false, true])
 
   expect(unique).toBe(2)
