@@ -1,7 +1,7 @@
 import { throwIfCancelled } from './cancellable'
 import { delay } from './delay'
 
-const SLICE_MS = 20
+const SLICE_MS = 16
 
 /** Takes steps for as long as the UI can wait. */
 export const runSlice = <Result>(

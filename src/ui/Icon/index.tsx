@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 
 import { type Colors, useTheme } from '/app/theme'
 
@@ -11,10 +11,9 @@ interface IconProps {
   size?: number
 }
 
-export const Icon = ({
-  glyph: Drawing,
-  color = 'text',
-  size = 24
-}: IconProps): ReactElement => (
-  <Drawing aria-hidden color={useTheme().colors[color]} size={size} />
+/** Memoized, since an icon is a tree of SVG elements and a screen has dozens. */
+export const Icon = memo(
+  ({ glyph: Drawing, color = 'text', size = 24 }: IconProps): ReactElement => (
+    <Drawing aria-hidden color={useTheme().colors[color]} size={size} />
+  )
 )

@@ -1,3 +1,5 @@
+import { useEffect } from 'react'
+
 import { discardDraft } from '/app/domain/drafts/services'
 import type { EditSession } from '/app/domain/editing/models/Sketch'
 import { hasWork, storeDraft } from '/app/domain/editing/services/draftKeeper'
@@ -8,6 +10,7 @@ import {
   ShapeOvertaken
 } from '/app/domain/editing/services/saveSketch'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
+import { problemOf } from '/app/domain/editing/services/shapeChecks'
 import { currentSketch } from '/app/domain/editing/services/timeline'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings } from '/app/view/data'
@@ -23,6 +26,8 @@ interface Ending {
   discard: () => void
   deleteFeature: () => void
 }
+
+const CHECK_AFTER_MS = 400
 
 const stay = (): boolean => false
 
@@ -57,6 +62,21 @@ export const useEnding = (
 
   // A save ends by closing the top panel, which must still be this one.
   useLeaveGuard(isEnding ? stay : null)
+
+  // Checked in a pause, a large shape is ready when Save is pressed.
+  const { geometry: unsaved } = currentSketch(session.timeline)
+  useEffect(() => {
+    if (!unsaved) return
+    const stop = new AbortController()
+    const timer = setTimeout(
+      () => void problemOf(unsaved, stop.signal).catch(() => undefined),
+      CHECK_AFTER_MS
+    )
+    return () => {
+      clearTimeout(timer)
+      stop.abort()
+    }
+  }, [unsaved])
 
   const leave = async (): Promise<void> => {
     await discardDraft(layer, draftId)

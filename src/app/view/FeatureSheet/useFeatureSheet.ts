@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
-import type { Feature } from '/app/domain/features/models/Feature'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
+import type { Feature } from '/app/domain/features/models/Feature'
 import { shapeFacts } from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
 import { useSettings } from '/app/view/data'
+import { saveWithUndo } from '/app/view/History/savedEdits'
 import {
   useMap,
   useMapInsets,
@@ -13,13 +14,13 @@ import {
   useMapSources,
   usePanels
 } from '/app/view/Map/stage'
+import { useMeasures } from '/app/view/useMeasures'
 import { transformFor } from '/geo/crs/transform'
 import { wgs84Extent } from '/geo/geometry/extent'
 import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
 import { mapPositions } from '/geo/geometry/positions'
 import type { Box, LonLat } from '/geo/types'
 import { t } from '/locales/translate'
-import { saveWithUndo } from '/app/view/History/savedEdits'
 import type { Fact } from '/ui/Facts'
 import { toastError } from '/ui/Toast'
 
@@ -50,6 +51,7 @@ export const useFeatureSheet = (
   const format = useCoordinateFormat()
   const { crs, hasZ } = layer.table
 
+  const measured = useMeasures(geometry, crs)
   const place = useMemo(() => {
     const shape = geometry && mapPositions(geometry, transformFor(crs).toWgs84)
     const extent = shape && wgs84Extent(shape)
@@ -87,8 +89,10 @@ export const useFeatureSheet = (
   return {
     measures: useMemo(
       () =>
-        place ? shapeFacts(place.shape, hasZ, place.middle, units, format) : [],
-      [place, hasZ, units, format]
+        place
+          ? shapeFacts(place.shape, measured, hasZ, place.middle, units, format)
+          : [],
+      [place, measured, hasZ, units, format]
     ),
     middle: place?.middle ?? null,
     zoomTo,

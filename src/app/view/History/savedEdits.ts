@@ -1,7 +1,7 @@
 import type { Direction } from '/app/domain/changes/services/undo'
 import { stepWithChildren } from '/app/domain/editing/services/mergedChildren'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
-import { readFeatureLayer } from '/app/domain/layers/services'
+import { layerRevision } from '/app/domain/layers/services'
 import { useShortcuts } from '/libs/shortcuts'
 import { messageText, t } from '/locales/translate'
 import { createSignal } from '/ui/signal'
@@ -29,19 +29,16 @@ export const stepSavedEdit = (layer: LayerRef, direction: Direction): void => {
     .finally(() => isStepping.set(false))
 }
 
-const revisionOf = async ({ projectId, id }: LayerRef): Promise<number> =>
-  (await readFeatureLayer(projectId, id)).table.revision
-
 /** Saves, then offers to take that back, which is why no question comes before it. */
 export const saveWithUndo = async <Result>(
   layer: LayerRef,
   message: string,
   save: () => Promise<Result>
 ): Promise<Result> => {
-  const before = await revisionOf(layer)
+  const before = await layerRevision(layer)
   const result = await save()
   // A save that changed nothing is not logged, and Undo would take back the edit before it.
-  if ((await revisionOf(layer)) === before)
+  if ((await layerRevision(layer)) === before)
     toast(t('editing.unchanged'), { tone: 'info' })
   else
     toast(message, {

@@ -6,7 +6,8 @@ import {
   valuesList
 } from '/app/domain/storage/services/sql'
 import { combineExtents, wgs84Extent } from '/geo/geometry/extent'
-import { boundingBox, forEachPosition } from '/geo/geometry/positions'
+import { countPositions } from '/geo/geometry/paths'
+import { boundingBox } from '/geo/geometry/positions'
 import { decodeGeometry } from '/geo/gpkg/blob'
 import { FEATURE_TABLE, RTREE_TABLE } from '/geo/gpkg/layout'
 import { DELETED_TABLE } from '/geo/gpkg/logLayout'
@@ -35,12 +36,11 @@ interface ShapeFacts {
 const factsOf = (blob: Uint8Array | null, crs: Crs): ShapeFacts => {
   if (!blob) return { box: null, extent: null, vertices: 0 }
   const geometry = decodeGeometry(blob, FLAT)
-  let vertices = 0
-  forEachPosition(geometry, () => vertices++)
+
   return {
     box: boundingBox(geometry),
     extent: wgs84Extent(geometry, crs),
-    vertices
+    vertices: countPositions(geometry)
   }
 }
 

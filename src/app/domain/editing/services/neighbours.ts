@@ -7,7 +7,7 @@ import {
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { UserError } from '/errors/UserError'
 import { wgs84Extent } from '/geo/geometry/extent'
-import { forEachPosition } from '/geo/geometry/positions'
+import { pathsOf } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
 
 const MOST_NEIGHBOURS = 500
@@ -19,15 +19,17 @@ export const fingerprintOf = (geometry: Geometry): number => {
   const number = new Float64Array(1)
   const words = new Int32Array(number.buffer)
   let hash = 0
-  forEachPosition(geometry, position => {
-    for (const ordinate of position) {
-      number[0] = ordinate
-      hash = Math.imul(
-        Math.imul(hash ^ (words[0] as number), 16777619) ^ (words[1] as number),
-        16777619
-      )
+  for (const path of pathsOf(geometry))
+    for (const position of path) {
+      for (let axis = 0; axis < position.length; axis++) {
+        number[0] = position[axis] as number
+        hash = Math.imul(
+          Math.imul(hash ^ (words[0] as number), 16777619) ^
+            (words[1] as number),
+          16777619
+        )
+      }
     }
-  })
   return hash
 }
 

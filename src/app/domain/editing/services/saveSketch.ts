@@ -14,11 +14,11 @@ import { trimOverlaps, whyNotTrim } from '/geo/edits/trimOverlaps'
 import { GEOJSON_ID_FIELD } from '/geo/geoJsonId'
 import { isSamePlace } from '/geo/geometry/paths'
 import { mapPositions } from '/geo/geometry/positions'
-import { findProblem, GeometryProblem } from '/geo/geometry/validateGeometry'
+import { GeometryProblem } from '/geo/geometry/validateGeometry'
 import type { Geometry } from '/geo/types'
-import { inSlices } from '/libs/async/slices'
 
 import { fingerprintOf, readNeighbours, shapeFingerprint } from './neighbours'
+import { checked, problemOf } from './shapeChecks'
 import { currentSketch } from './timeline'
 import { finishTrace } from './trace'
 
@@ -27,15 +27,6 @@ export class ShapeOvertaken extends UserError {
   constructor() {
     super('editing.overtaken.message')
   }
-}
-
-const problemOf = (geometry: Geometry): Promise<GeometryProblem | null> =>
-  inSlices(findProblem(geometry))
-
-const checked = async (geometry: Geometry): Promise<Geometry> => {
-  const problem = await problemOf(geometry)
-  if (problem) throw problem
-  return geometry
 }
 
 const validShape = async (sketch: Sketch): Promise<Geometry> => {

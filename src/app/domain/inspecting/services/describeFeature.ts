@@ -4,7 +4,8 @@ import type { Feature } from '/app/domain/features/models/Feature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Settings } from '/app/domain/settings/models/Settings'
 import { type CoordinateFormat, formatCoordinates } from '/geo/coordinates'
-import { areaOf, formatArea, formatLength, lengthOf } from '/geo/measure'
+import { formatArea, formatLength } from '/geo/measure'
+import type { Measures } from '/geo/measure/runningMeasures'
 import type { Geometry, LonLat } from '/geo/types'
 import { t } from '/locales/translate'
 
@@ -44,16 +45,15 @@ export const attributeFacts = (
     }
   })
 
-/** Takes a WGS 84 shape, its middle, and how to show them. */
+/** Takes a WGS 84 shape, its measures and middle, and how to show them. */
 export const shapeFacts = (
   shape: Geometry,
+  { area, length }: Measures,
   hasZ: boolean,
   middle: LonLat,
   units: Settings['units'],
   format: CoordinateFormat
 ): Fact[] => {
-  const area = areaOf(shape)
-  const length = lengthOf(shape)
   const isPoint = shape.type === 'Point'
   const height = isPoint && hasZ ? shape.coordinates[2] : undefined
 

@@ -6,7 +6,7 @@ export {
   type NewFeatureLayer,
   type NewSourceLayer
 } from './addLayers'
-export { layerDatabase, layerJobFile } from './layerFile'
+export { layerDatabase, layerJobFile, layerRevision } from './layerFile'
 export { listLayers, readFeatureLayer, readLayer } from './readLayers'
 export { removeLayer } from './removeLayer'
 export { markSent, unsentEdits } from './unsentEdits'

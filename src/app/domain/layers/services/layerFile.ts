@@ -49,15 +49,23 @@ export const inLayerTransaction = <Result>(
 ): Promise<Result> =>
   inLayerTurn(layer, async () => (await layerDatabase(layer)).transaction(work))
 
+const readRevision = async (db: Database): Promise<number> =>
+  (
+    await queryRow<{ revision: number }>(
+      db,
+      `SELECT summary ->> 'revision' AS revision FROM ${STATE_TABLE}`
+    )
+  ).revision
+
+export const layerRevision = async (layer: LayerRef): Promise<number> =>
+  readRevision(await layerDatabase(layer))
+
 /** The layer as an engine job's input. Its copy holds at least `revision`. */
 export const layerJobFile = async (
   layer: LayerRef
 ): Promise<JobFile & { revision: number }> => {
   const path = await layerPath(layer)
-  const { revision } = await queryRow<{ revision: number }>(
-    await openLayerFile(path),
-    `SELECT summary ->> 'revision' AS revision FROM ${STATE_TABLE}`
-  )
+  const revision = await readRevision(await openLayerFile(path))
   return {
     name: `${layer.id}.gpkg`,
     path,
