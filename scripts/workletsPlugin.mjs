@@ -29,7 +29,7 @@ export const workletsPlugin = {
   name: 'worklets',
   transform: {
     filter: {
-      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler|reorderable-list)\/.*\.js$/,
+      id: /node_modules\/react-native-(reanimated|worklets|gesture-handler|reorderable-list|zoom-toolkit)\/.*\.js$/,
       code: /worklet|useAnimated|useDerivedValue|Gesture\./
     },
     handler: async (code, filename) => {

@@ -44,7 +44,8 @@ export const Photo = ({ projectId, name, size }: PhotoProps): ReactElement => {
           source={{ uri }}
           alt={size ? undefined : t('collecting.photos.full')}
           resizeMode={size ? 'cover' : 'contain'}
-          resizeMethod="resize"
+          // Android would otherwise decode only as many pixels as the unzoomed view has.
+          resizeMethod={size ? 'resize' : 'none'}
           style={styles.image}
           onError={() => setBrokenPath(path)}
         />

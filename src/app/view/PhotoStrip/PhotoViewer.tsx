@@ -14,7 +14,7 @@ import { IconButton } from '/ui/IconButton'
 import { Notice } from '/ui/Notice'
 import { Screen } from '/ui/Screen'
 
-import { Photo } from './Photo'
+import { ZoomablePhoto } from './ZoomablePhoto'
 
 interface PhotoViewerProps {
   projectId: string
@@ -85,7 +85,7 @@ export const PhotoViewer = ({
           </>
         }
       >
-        <Photo projectId={projectId} name={name} />
+        <ZoomablePhoto key={name} projectId={projectId} name={name} />
         {task.error && <Notice tone="error" message={task.error} />}
         {savedName === name && (
           <Notice tone="success" message={t('collecting.photos.inGallery')} />

@@ -12,5 +12,6 @@ export const makeStyles = (colors: Colors) =>
       backgroundColor: colors.muted
     },
     image: { width: '100%', height: '100%' },
+    zoom: { flex: 1, overflow: 'hidden', backgroundColor: colors.ground },
     stage: { flex: 1, backgroundColor: colors.ground }
   })
