@@ -67,7 +67,10 @@ type Description = Omit<
   'name' | 'format' | 'database' | 'warnings'
 >
 
-/** Puts a layer on top. `writeFile` makes its file first, which a failure or a crash removes again. */
+/**
+ * Puts a layer of features on top, and tiles beneath all features, which they would hide.
+ * `writeFile` makes the layer's file first, which a failure or a crash removes again.
+ */
 const addLayer = (
   projectId: string,
   {
@@ -87,7 +90,8 @@ const addLayer = (
       for (const path of paths) await writeFile?.(path, replicaId)
       await db.transaction(async tx => {
         const others = await readRecords(tx)
-        const top = others.at(-1)
+        const lowest = writeFile ? -1 : others.findIndex(other => other.fileId)
+        const raised = lowest < 0 ? [] : others.slice(lowest)
         const record: LayerRecord = {
           visible: true,
           editable: Boolean(writeFile),
@@ -104,7 +108,7 @@ const addLayer = (
               others,
               table?.fields
             ),
-          order: (top?.order ?? -1) + 1,
+          order: raised[0]?.order ?? (others.at(-1)?.order ?? -1) + 1,
           fileId: writeFile ? id : null,
           presence: 1,
           removedAt: {},
@@ -112,6 +116,9 @@ const addLayer = (
         }
         await tx.batch([
           writeRecord(record),
+          ...raised.map(other =>
+            writeRecord({ ...other, order: other.order + 1 })
+          ),
           touchProject(),
           ...paths.map(unmarkDiscard)
         ])

@@ -14,6 +14,7 @@ import { files } from '/libs/files'
 import { nativePath } from '/libs/files/nativePath'
 import { errorText } from '/locales/translate'
 import { device } from '/tests/device'
+import { addTrees } from '/tests/survey'
 import { LoopbackServer, TileServer } from '/tests/tileServer'
 
 import { checkAddress, guessUrlType } from './address'
@@ -43,6 +44,17 @@ const add = async (
   const [offer] = await discoverLayers(type, request)
   return addUrlLayer(projectId, type, request, offer!)
 }
+
+it('puts tiles above other tiles and beneath the features that they would hide', async () => {
+  const first = await add('/xyz/{z}/{x}/{y}.png')
+  const trees = await addTrees(projectId)
+  const plots = await addTrees(projectId, { name: 'Plots' })
+  const second = await add('/xyz/{z}/{x}/{y}.png')
+
+  expect((await listLayers(projectId)).map(({ id }) => id)).toEqual(
+    [first, second, trees, plots].map(({ id }) => id)
+  )
+})
 
 describe('addresses', () => {
   it.each([
