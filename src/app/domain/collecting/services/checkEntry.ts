@@ -1,3 +1,5 @@
+import { RE2JS } from 're2js'
+
 import type {
   Answer,
   Entry,
@@ -9,10 +11,13 @@ import { parseValue } from '/app/domain/collecting/services/parseValue'
 import { hasPattern, hasRange } from '/app/domain/collecting/services/widgets'
 import type { Message } from '/errors/UserError'
 
-/** Null for a pattern that is not a regular expression. */
-export const compilePattern = (pattern: string): RegExp | null => {
+/**
+ * Null for a pattern that is not a regular expression. It runs on the UI thread at every key, and
+ * RE2 takes linear time where a `RegExp` such as `(\w+ ?)*` can take hours.
+ */
+export const compilePattern = (pattern: string): RE2JS | null => {
   try {
-    return new RegExp(`^(?:${new RegExp(pattern).source})$`)
+    return RE2JS.compile(pattern)
   } catch {
     return null
   }
@@ -41,7 +46,7 @@ const brokenRule = (question: Question, value: Entry): Message | null => {
     return outside ? rangeMessage(question) : null
   }
   if (hasPattern(widget) && pattern) {
-    if (compilePattern(pattern)?.test(String(value)) === false) {
+    if (compilePattern(pattern)?.matches(String(value)) === false) {
       const values = { expected: hint || pattern }
       return { key: 'collecting.errors.pattern', values }
     }

@@ -172,6 +172,13 @@ it('refuses a design that nobody could answer', () => {
 
   expect(problemsOf(tag, {})).toEqual([])
   expect(problemsOf(tag, { pattern: 'a)(b' })).toEqual(['pattern'])
+  expect(
+    problemsOf(tag, {
+      pattern: '(\\w+ ?)*',
+      defaultKind: 'value',
+      defaultValue: `${'a'.repeat(200)}!`
+    })
+  ).toEqual(['defaultValue'])
   expect(problemsOf(height, { min: 200 })).toEqual(['max'])
   expect(
     problemsOf(height, { defaultKind: 'value', defaultValue: '-1' })

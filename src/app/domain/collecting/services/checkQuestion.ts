@@ -41,7 +41,7 @@ export const questionProblems = ({
   if (hasRange(widget) && (min ?? -Infinity) > (max ?? Infinity)) {
     problems.max = { key: 'collecting.designer.emptyRange' }
   }
-  if (hasPattern(widget) && !compilePattern(pattern)) {
+  if (hasPattern(widget) && pattern && !compilePattern(pattern)) {
     problems.pattern = { key: 'collecting.designer.badPattern' }
   }
   if (defaultKind === 'value') {
