@@ -7,6 +7,7 @@ import {
   usualLayerId
 } from '/app/domain/collecting/services/collectLayers'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { currentRecording } from '/app/domain/position/services/recorder'
 import { useOpenProject } from '/app/view/Map/stage'
 
 interface Collect {
@@ -22,7 +23,12 @@ export const useCollect = (givenId: string | undefined): Collect => {
   const [chosenId, setChosenId] = useState<string | null | undefined>(givenId)
   const usual = useQuery({
     queryKey: ['usualLayer', useId()],
-    queryFn: () => usualLayerId(layers)
+    queryFn: () => {
+      // Collect beside a running track is for the things along it.
+      const walkedId = currentRecording()?.track.layer.id
+      const others = layers.filter(({ id }) => id !== walkedId)
+      return usualLayerId(others.length > 0 ? others : layers)
+    }
   })
   const layerId = chosenId === undefined ? usual.data : chosenId
 

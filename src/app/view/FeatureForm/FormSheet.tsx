@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import type { FormState } from '/app/domain/collecting/models/FormState'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { space } from '/app/theme'
+import { useParent } from '/app/view/ChildRecords/useParent'
 import { t } from '/locales/translate'
 import { IconButton } from '/ui/IconButton'
 import { Sheet } from '/ui/Sheet'
@@ -15,7 +16,6 @@ import { PhotoSection } from './PhotoSection'
 import { PlaceBar } from './PlaceBar'
 import { PositionCard } from './PositionCard'
 import { PHOTOS_ITEM, useForm } from './useForm'
-import { useParentTitle } from './useParentTitle'
 
 export interface FormSheetProps {
   layer: FeatureLayer
@@ -30,10 +30,7 @@ export const FormSheet = ({
 }: FormSheetProps): ReactElement => {
   const { state, draftError, scroll, position, photos, saving, setEntry } =
     useForm(layer, opened)
-  const parentTitle = useParentTitle(
-    layer,
-    state.stored?.parentKey ?? state.parentKey
-  )
+  const parent = useParent(layer, state.stored?.parentKey ?? state.parentKey)
   if (position.isPlacing) return <PlaceBar position={position} />
 
   return (
@@ -44,7 +41,8 @@ export const FormSheet = ({
           : layer.name
       }
       subtitle={
-        parentTitle ?? (layer.visible ? undefined : t('collecting.form.hidden'))
+        parent?.title ??
+        (layer.visible ? undefined : t('collecting.form.hidden'))
       }
       scrollRef={scroll.scrollRef}
       actions={

@@ -15,6 +15,7 @@ import {
 } from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { ChildRecords } from '/app/view/ChildRecords'
+import { ParentLink } from '/app/view/ChildRecords/ParentLink'
 import { useLayerQuery } from '/app/view/data'
 import { useFeatureLayer, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
@@ -93,6 +94,9 @@ const FeatureView = ({
         </>
       }
     >
+      {feature.parentKey && (
+        <ParentLink layer={layer} parentKey={feature.parentKey} />
+      )}
       <PhotoStrip projectId={projectId} names={feature.photos} />
       {attributes.length > 0 && <Facts facts={attributes} />}
       <ChildRecords layer={layer} feature={feature} />

@@ -1,8 +1,12 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
+import { countVisits } from '/app/domain/collecting/services/visits'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
 import type { Feature } from '/app/domain/features/models/Feature'
-import { shapeFacts } from '/app/domain/inspecting/services/describeFeature'
+import {
+  hasKnownHeight,
+  shapeFacts
+} from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
 import { useSettings } from '/app/view/data'
@@ -12,6 +16,7 @@ import {
   useMapInsets,
   useMapSize,
   useMapSources,
+  useOpenProject,
   usePanels
 } from '/app/view/Map/stage'
 import { useMeasures } from '/app/view/useMeasures'
@@ -40,7 +45,7 @@ const middleOf = ([west, south, east, north]: Box): LonLat => [
 
 export const useFeatureSheet = (
   layer: FeatureLayer,
-  { id, geometry }: Feature,
+  feature: Feature,
   zoom = false
 ): FeatureSheetState => {
   const map = useMap()
@@ -49,7 +54,10 @@ export const useFeatureSheet = (
   const size = useMapSize()
   const { units } = useSettings()
   const format = useCoordinateFormat()
-  const { crs, hasZ } = layer.table
+  const { layers } = useOpenProject()
+  const { id, geometry } = feature
+  const { crs } = layer.table
+  const hasZ = layer.table.hasZ && hasKnownHeight(feature)
 
   const measured = useMeasures(geometry, crs)
   const place = useMemo(() => {
@@ -80,9 +88,12 @@ export const useFeatureSheet = (
   useEffect(() => void bringIntoView(), [id, insets.bottom, insets.left])
 
   const remove = async (): Promise<void> => {
-    await saveWithUndo(layer, t('editing.deleted', { count: 1 }), () =>
-      deleteFeatures(layer, [id])
-    )
+    const count = await countVisits(layers, layer, feature)
+    const message =
+      count > 0
+        ? t('collecting.visits.kept', { count })
+        : t('editing.deleted', { count: 1 })
+    await saveWithUndo(layer, message, () => deleteFeatures(layer, [id]))
     panels.closeAll()
   }
 

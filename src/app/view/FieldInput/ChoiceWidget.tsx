@@ -1,3 +1,5 @@
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
 import { type ReactElement, useState } from 'react'
 
 import {
@@ -7,6 +9,7 @@ import {
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Chip } from '/ui/Chip'
+import type { Glyph } from '/ui/Icon'
 import { OptionsDialog } from '/ui/Select/OptionsDialog'
 import { PickerField } from '/ui/Select/PickerField'
 
@@ -26,6 +29,9 @@ export const ChoiceWidget = (props: WidgetProps): ReactElement => {
   // A stored value stays on offer even if the list no longer has it.
   const offered = [...new Set([...choices, ...chosen])]
 
+  const boxOf = (choice: string): Glyph =>
+    chosen.includes(choice) ? SquareCheck : Square
+
   const choose = (choice: string): void => {
     if (isMultiple) return onChange(toggleChoice(entry, choice, offered))
     setListOpen(false)
@@ -39,6 +45,7 @@ export const ChoiceWidget = (props: WidgetProps): ReactElement => {
           <Chip
             key={choice}
             role={isMultiple ? 'checkbox' : 'radio'}
+            icon={isMultiple ? boxOf(choice) : undefined}
             label={choice}
             selected={chosen.includes(choice)}
             onPress={() => choose(choice)}

@@ -33,12 +33,13 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
   const { task, facts, zoomTo, raise, rename, duplicate, remove } =
     useLayerDetails(layer)
   const { open } = usePanels()
+  const { layers } = useOpenProject()
   const { id: layerId, projectId, table } = layer
   const isDrawn = table?.geometryFamily !== 'none'
   const error = task.error ?? layer.source.error
 
   return (
-    <Sheet title={layer.name} subtitle={layerSummary(layer)}>
+    <Sheet title={layer.name} subtitle={layerSummary(layer, layers)}>
       {error !== null && <Notice tone="error" message={error} />}
       <TileLayerStatus layer={layer} />
       {task.running && <Progress label={t('projects.working')} />}

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native'
 
+import { childTables } from '/app/domain/collecting/services/collectLayers'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import {
   duplicateLayer,
@@ -50,14 +51,21 @@ const factsOf = ({ source, table, extent }: Layer): Fact[] => [
   }
 ]
 
-const agreesToRemove = async (layer: Layer): Promise<boolean> => {
+const agreesToRemove = async (
+  layer: Layer,
+  layers: Layer[]
+): Promise<boolean> => {
   const count = layer.table ? await unsentEdits(layer) : 0
   return confirm({
     title: t('layers.removeTitle', { name: layer.name }),
-    message:
+    message: [
       count > 0
         ? t('layers.removeUnsent', { count })
         : t('layers.removeMessage'),
+      ...childTables(layers, layer).map(({ name }) =>
+        t('collecting.visits.tableKept', { name })
+      )
+    ].join(' '),
     action: t('common.remove'),
     danger: true
   })
@@ -83,7 +91,7 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
     if (typed !== null) changeLayer(layer, { name: typed })
   }
   const remove = async (): Promise<void> => {
-    if (!(await agreesToRemove(layer))) return
+    if (!(await agreesToRemove(layer, layers))) return
     await removeLayer(layer)
     panels.close()
   }

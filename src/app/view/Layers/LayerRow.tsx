@@ -13,7 +13,7 @@ import {
   statusText,
   useDrawingStatus
 } from '/app/view/Map/LayerDrawing/drawingStatus'
-import { usePanels } from '/app/view/Map/stage'
+import { useOpenProject, usePanels } from '/app/view/Map/stage'
 import { TileLayerBadge } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
@@ -28,6 +28,7 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
   const styles = useStyles(makeStyles)
   const drag = useReorderableDrag()
   const { open } = usePanels()
+  const { layers } = useOpenProject()
   const status = statusText(useDrawingStatus(layer.id))
   const { name, visible } = layer
 
@@ -35,7 +36,9 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
     <View style={styles.row}>
       <ListItem
         title={name}
-        subtitle={[layerSummary(layer), status].filter(Boolean).join('\n')}
+        subtitle={[layerSummary(layer, layers), status]
+          .filter(Boolean)
+          .join('\n')}
         leading={<LayerSwatch layer={layer} />}
         onPress={() => open('layer', { layerId: layer.id })}
         trailing={

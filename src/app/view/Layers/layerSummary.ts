@@ -2,10 +2,15 @@ import type { Layer } from '/app/domain/layers/models/Layer'
 import { t } from '/locales/translate'
 
 /** What a layer holds and the state that it is in, on one line. */
-export const layerSummary = ({ table, source, editable }: Layer): string => {
+export const layerSummary = (
+  { table, source, editable }: Layer,
+  layers: Layer[]
+): string => {
   if (!table)
     return source.type === 'file' && source.error ? source.error : source.format
+  const parent = layers.find(({ id }) => id === table.parentLayerId)
   return [
+    parent && t('collecting.visits.of', { name: parent.name }),
     t(
       table.geometryFamily === 'none'
         ? 'layers.rowCount'

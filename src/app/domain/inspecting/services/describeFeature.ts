@@ -16,7 +16,10 @@ interface Fact {
 
 const NAMING_FIELD = /^(name|title|label|nom|nombre|naam|nome)$/i
 
-/** What people would call a feature: its label, its name, its first text, or else its number. */
+/**
+ * What people would call a feature: its label, its name, its first text, or else its id.
+ * A running number comes first, since a survey has many an "Oak".
+ */
 export const featureTitle = (
   { table, style }: FeatureLayer,
   { id, props }: Feature
@@ -27,10 +30,18 @@ export const featureTitle = (
     ...fields.filter(({ name }) => NAMING_FIELD.test(name)),
     ...fields.filter(({ type }) => type === 'string')
   ]
-  const title = candidates
-    .map(field => formatValue(field.type, props[field.id] ?? null).trim())
-    .find(Boolean)
-  return title?.slice(0, 120) ?? t('layers.featureNumber', { id })
+  const counted = formFields(table)
+    .filter(({ question }) => question.defaultKind === 'next')
+    .map(({ field }) => field)
+  const firstText = (among: typeof fields): string | undefined =>
+    among
+      .map(field => formatValue(field.type, props[field.id] ?? null).trim())
+      .find(Boolean)
+  const parts = new Set([firstText(counted), firstText(candidates)])
+  return (
+    [...parts].filter(Boolean).join(' · ').slice(0, 120) ||
+    t('layers.featureNumber', { id })
+  )
 }
 
 export const attributeFacts = (
@@ -44,6 +55,13 @@ export const attributeFacts = (
       value: value === null ? null : formatValue(formField.field.type, value)
     }
   })
+
+/** False for the 0 that stands in where a point was collected with no altitude. */
+export const hasKnownHeight = ({ geometry, observation }: Feature): boolean =>
+  geometry?.type === 'Point' &&
+  (geometry.coordinates[2] !== 0 ||
+    !observation ||
+    typeof observation.altitudeM === 'number')
 
 /** Takes a WGS 84 shape, its measures and middle, and how to show them. */
 export const shapeFacts = (
