@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { childTables } from '/app/domain/collecting/services/collectLayers'
 import { listLayerPhotos } from '/app/domain/exchange/services/zipWithPhotos'
 import {
   type ExportOutcome,
@@ -18,7 +19,7 @@ interface Choices {
   layerId: string | undefined
   format: ExportFormat
   isFiltered: boolean
-  /** Until the user says, photos go along if there are any. */
+  /** Until the user says, on if there are photos, or visits: only this export holds their keys. */
   withPhotos: boolean | undefined
 }
 
@@ -60,7 +61,8 @@ export const useExport = ({
     layer ? (await listLayerPhotos(layer, whereSql)).length : 0
   )
   const photoCount = photos.data ?? 0
-  const withPhotos = choices.withPhotos ?? photoCount > 0
+  const hasVisits = !!layer && (!!layer.table.parentLayerId || childTables(layers ?? [], layer).length > 0)
+  const withPhotos = choices.withPhotos ?? (photoCount > 0 || hasVisits)
   const { format } = choices
 
   const start = async (): Promise<void> => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react'
+import { useMemo } from 'react'
 
 import { countVisits } from '/app/domain/collecting/services/visits'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
@@ -13,8 +13,6 @@ import { useSettings } from '/app/view/data'
 import { saveWithUndo } from '/app/view/History/savedEdits'
 import {
   useMap,
-  useMapInsets,
-  useMapSize,
   useMapSources,
   useOpenProject,
   usePanels
@@ -22,14 +20,14 @@ import {
 import { useMeasures } from '/app/view/useMeasures'
 import { transformFor } from '/geo/crs/transform'
 import { wgs84Extent } from '/geo/geometry/extent'
-import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
 import { mapPositions } from '/geo/geometry/positions'
-import type { Box, LonLat } from '/geo/types'
+import type { LonLat } from '/geo/types'
 import { t } from '/locales/translate'
 import type { Fact } from '/ui/Facts'
 import { toastError } from '/ui/Toast'
 
 import { highlightSource } from './highlight'
+import { FEATURE_ZOOM, middleOf, useInView } from './useInView'
 
 interface FeatureSheetState {
   measures: Fact[]
@@ -38,11 +36,6 @@ interface FeatureSheetState {
   remove: () => void
 }
 
-const middleOf = ([west, south, east, north]: Box): LonLat => [
-  wrapLongitude((west + east + (east < west ? 360 : 0)) / 2),
-  (south + north) / 2
-]
-
 export const useFeatureSheet = (
   layer: FeatureLayer,
   feature: Feature,
@@ -50,8 +43,6 @@ export const useFeatureSheet = (
 ): FeatureSheetState => {
   const map = useMap()
   const panels = usePanels()
-  const insets = useMapInsets()
-  const size = useMapSize()
   const { units } = useSettings()
   const format = useCoordinateFormat()
   const { layers } = useOpenProject()
@@ -71,21 +62,8 @@ export const useFeatureSheet = (
   )
 
   const zoomTo =
-    place && ((): void => map.fitBounds(place.extent, { maxZoom: 18 }))
-  const bringIntoView = useEffectEvent(async () => {
-    if (!place) return
-    if (zoom) return zoomTo?.()
-    const [west, south, east, north] = place.extent
-    const [[, top], [right]] = await Promise.all([
-      map.project([west, north]),
-      map.project([longitudeNear(east, west), south])
-    ])
-    const [lon, lat] = place.middle
-    if (top > size.height - insets.bottom - 16 || right < insets.left + 16)
-      map.moveTo({ lon, lat })
-  })
-  // Once the sheet has its size, so that the feature lands in the part of the map that is left.
-  useEffect(() => void bringIntoView(), [id, insets.bottom, insets.left])
+    place && ((): void => map.fitBounds(place.extent, FEATURE_ZOOM))
+  useInView(id, place?.extent ?? null, zoom)
 
   const remove = async (): Promise<void> => {
     const count = await countVisits(layers, layer, feature)

@@ -4,6 +4,7 @@ import Heading from 'lucide-react-native/icons/heading'
 import type { ReactElement } from 'react'
 
 import { moveItem } from '/app/domain/collecting/services/designForm'
+import { itemSummary } from '/app/domain/collecting/services/itemSummary'
 import { formOf, itemId } from '/app/domain/collecting/services/layerForm'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { openScreen } from '/app/view/navigation'
@@ -14,7 +15,6 @@ import { Row } from '/ui/Stack'
 import { Text } from '/ui/Text'
 import { toastError } from '/ui/Toast'
 
-import { itemSummary } from './itemSummary'
 import { WIDGET_ICONS } from './WidgetChips'
 
 export const ItemList = ({ layer }: { layer: FeatureLayer }): ReactElement => {

@@ -21,6 +21,8 @@ export const makeStyles = (colors: Colors) =>
       pointerEvents: 'box-none'
     },
     titleBar: {
+      // A tall sheet pushes the scale bar up, and it passes beneath.
+      zIndex: 1,
       maxWidth: 440,
       flexDirection: 'row',
       alignItems: 'center',

@@ -14,6 +14,7 @@ import { Notice } from '/ui/Notice'
 import { Progress } from '/ui/Progress'
 import { Screen } from '/ui/Screen'
 import { Section } from '/ui/Section'
+import { Text } from '/ui/Text'
 
 import { ContentOptions } from './ContentOptions'
 import { useSharePackage } from './useSharePackage'
@@ -64,6 +65,11 @@ export const SharePackageScreen = ({
       )}
       {facts && (
         <ContentOptions {...facts} options={options} onChange={change} />
+      )}
+      {facts && facts.remoteNames.length > 0 && (
+        <Text variant="small" color="textSecondary">
+          {t('exchange.share.addresses', { count: facts.remoteNames.length, names: facts.remoteNames.join(', ') })}
+        </Text>
       )}
       <Section title={t('exchange.share.receive')}>
         <List>

@@ -11,6 +11,7 @@ import {
   type WrittenPackage
 } from '/app/domain/exchange/services'
 import { sharePackage } from '/app/domain/exchange/services/sharePackage'
+import { listLayers } from '/app/domain/layers/services'
 import type { ProjectSummary } from '/app/domain/projects/models/Project'
 import { readProjectSummary } from '/app/domain/projects/services'
 import { type Task, useProjectQuery, useTask } from '/app/view/data'
@@ -24,6 +25,8 @@ interface Facts {
   project: ProjectSummary
   milestones: Milestone[]
   fileBytes: number
+  /** The layers whose server's address goes along. */
+  remoteNames: string[]
   lastMerge: LastMerge | null
 }
 
@@ -50,6 +53,7 @@ const readFacts = async (projectId: string): Promise<Facts> => ({
   project: await readProjectSummary(projectId),
   milestones: await listMilestones(projectId),
   fileBytes: await largeFilesSize(projectId),
+  remoteNames: (await listLayers(projectId)).filter(({ source }) => /^https?:/i.test(source.uri)).map(({ name }) => name),
   lastMerge: await readLastMerge(projectId)
 })
 

@@ -63,7 +63,8 @@ export const openForm = async (
   layer: FeatureLayer,
   { featureId, shape, parentKey, draftId, mode = 'settling' }: FormRequest
 ): Promise<FormState> => {
-  const left = (await listFormDrafts(layer)).find(({ id, draft }) =>
+  const drafts = await listFormDrafts(layer)
+  const left = drafts.find(({ id, draft }) =>
     draftId ? id === draftId : draft && draft.featureId === featureId
   )
   if (left?.draft) return resumeForm(layer, left.id, left.draft)
@@ -77,7 +78,7 @@ export const openForm = async (
     shape: shape ?? null,
     positioning:
       !stored && !shape && takesPoints(layer) ? startPositioning(mode) : null,
-    entries: stored ? {} : await readDefaults(layer),
+    entries: stored ? {} : await readDefaults(layer, drafts),
     photos: stored?.photos ?? [],
     isChanged: Boolean(shape)
   }

@@ -1,5 +1,6 @@
 import type { Entries } from '/app/domain/collecting/models/Answer'
-import { defaultEntries } from '/app/domain/collecting/services/defaults'
+import { defaultEntries, nextNumber } from '/app/domain/collecting/services/defaults'
+import type { LeftForm } from '/app/domain/collecting/services/formDrafts'
 import { formFields } from '/app/domain/collecting/services/layerForm'
 import {
   decodeValue,
@@ -27,8 +28,15 @@ const readHighest = async (
   return [id, decodeValue(field, row?.value)]
 }
 
+/** Counts past the numbers that drafts hold, which would otherwise be saved twice. */
+const pastDrafts = ([id, highest]: [string, FieldValue], drafts: LeftForm[]): [string, FieldValue] => {
+  const next = nextNumber(highest)
+  const isHeld = next !== highest && drafts.some(({ draft }) => String(draft?.entries[id]) === String(next))
+  return isHeld ? pastDrafts([id, next], drafts) : [id, highest]
+}
+
 /** What a new form of this layer starts with. */
-export const readDefaults = async (layer: FeatureLayer): Promise<Entries> => {
+export const readDefaults = async (layer: FeatureLayer, drafts: LeftForm[] = []): Promise<Entries> => {
   const counted = formFields(layer.table).filter(
     ({ question }) => question.defaultKind === 'next'
   )
@@ -40,6 +48,6 @@ export const readDefaults = async (layer: FeatureLayer): Promise<Entries> => {
     now: new Date(),
     collectorName: readSettings().collectorName,
     last: latest?.props ?? {},
-    highest: Object.fromEntries(highest)
+    highest: Object.fromEntries(highest.map(one => pastDrafts(one, drafts)))
   })
 }

@@ -1,3 +1,4 @@
+import type { Form } from '/app/domain/collecting/models/Form'
 import type { Versions } from '/app/domain/changes/models/Versions'
 import type { Feature } from '/app/domain/features/models/Feature'
 import type { LayerRecord } from '/app/domain/layers/models/LayerRecord'
@@ -33,8 +34,8 @@ export type Conflict =
       { slot: string; fields: FieldDefinition[] }
     >
   | Between<'field', FieldRecord>
-  /** The number of questions, or null for the form made from the fields. */
-  | Between<'form', number | null>
+  /** Null for the form made from the fields. */
+  | Between<'form', Form | null>
   | Between<'name', string>
   | Between<'style', LayerRecord['style']>
   /** Whether the layer is in the project. */

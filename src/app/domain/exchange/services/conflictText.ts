@@ -1,4 +1,5 @@
 import { EXISTS_SLOT, GEOMETRY_SLOT } from '/app/domain/changes/models/slots'
+import { formDifferences } from '/app/domain/collecting/services/formDifferences'
 import { formatValue } from '/app/domain/collecting/services/formatValue'
 import { summarizeProps } from '/app/domain/collecting/services/summarizeProps'
 import { describeShape } from '/app/domain/editing/services/readout'
@@ -90,10 +91,11 @@ export const versionText = (
         ? t('exchange.conflicts.deleted')
         : conflict[side].value.name
     case 'form': {
-      const count = conflict[side].value
-      return count === null
-        ? t('exchange.conflicts.plainForm')
-        : t('exchange.conflicts.questions', { count })
+      const form = conflict[side].value
+      const other = conflict[side === 'mine' ? 'theirs' : 'mine'].value
+      return form
+        ? formDifferences(form, other, context.table?.fields ?? []).join('\n')
+        : t('exchange.conflicts.plainForm')
     }
     case 'name':
       return conflict[side].value

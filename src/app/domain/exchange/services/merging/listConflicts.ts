@@ -70,13 +70,9 @@ const layerConflict = (id: string, row: ConflictRow): Conflict => {
   const [mine, theirs] = [row.mine, row.theirs].map(
     value => JSON.parse(String(value)) as unknown
   )
-  const questions = (form: unknown): number | null =>
-    formSchema
-      .nullable()
-      .parse(form)
-      ?.items.filter(item => item.kind === 'field').length ?? null
+  const form = formSchema.nullable()
   return row.slot === FORM_SLOT
-    ? { id, kind: 'form', ...sides(row, questions(mine), questions(theirs)) }
+    ? { id, kind: 'form', ...sides(row, form.parse(mine), form.parse(theirs)) }
     : {
         id,
         kind: 'field',

@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent } from 'react'
+
+import { useMap, useMapInsets, useMapSize } from '/app/view/Map/stage'
+import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
+import type { Box, LonLat } from '/geo/types'
+
+const MARGIN = 16
+export const FEATURE_ZOOM = { maxZoom: 18 }
+
+export const middleOf = ([west, south, east, north]: Box): LonLat => [
+  wrapLongitude((west + east + (east < west ? 360 : 0)) / 2),
+  (south + north) / 2
+]
+
+/** Brings a WGS 84 extent out from under the sheet, or with `zoom` fits the map to it. Anew for each `id`. */
+export const useInView = (id: number | string, extent: Box | null, zoom = false): void => {
+  const map = useMap()
+  const insets = useMapInsets()
+  const size = useMapSize()
+
+  const bringIntoView = useEffectEvent(async () => {
+    if (!extent) return
+    if (zoom) return map.fitBounds(extent, FEATURE_ZOOM)
+    const [west, south, east, north] = extent
+    const [[, top], [right]] = await Promise.all([
+      map.project([west, north]),
+      map.project([longitudeNear(east, west), south])
+    ])
+    const [lon, lat] = middleOf(extent)
+    if (top > size.height - insets.bottom - MARGIN || right < insets.left + MARGIN)
+      map.moveTo({ lon, lat })
+  })
+  // Once the sheet has its size, so that the feature lands in the part of the map that is left.
+  useEffect(() => void bringIntoView(), [id, insets.bottom, insets.left])
+}
