@@ -13,6 +13,8 @@ interface IconButtonProps {
   onPress: () => void
   /** Shows the label under the icon, as in a toolbar. */
   captioned?: boolean
+  /** Gives up its margins, for a row on a small phone. */
+  narrow?: boolean
   /** Stands by itself over the map. */
   floating?: boolean
   active?: boolean
@@ -24,6 +26,7 @@ export const IconButton = ({
   label,
   onPress,
   captioned,
+  narrow,
   floating,
   active,
   disabled
@@ -42,6 +45,7 @@ export const IconButton = ({
       style={[
         styles.button,
         captioned && styles.captioned,
+        narrow && styles.narrow,
         floating && styles.floating,
         active && styles.active
       ]}

@@ -18,6 +18,7 @@ export const makeStyles = (colors: Colors) =>
       borderRadius: radius.list,
       gap: 2
     },
+    narrow: { minWidth: TOUCH_TARGET, paddingHorizontal: 2 },
     floating: {
       minWidth: 48,
       minHeight: 48,

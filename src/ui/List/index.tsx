@@ -36,6 +36,8 @@ export interface ListItemProps {
   icon?: Glyph
   /** In place of an icon, such as a swatch. */
   leading?: ReactNode
+  /** Under the texts, where it takes none of their width. */
+  badge?: ReactNode
   /** Beside the tappable part, so it may hold buttons of its own. */
   trailing?: ReactNode
   onPress?: () => void
@@ -50,6 +52,7 @@ export const ListItem = ({
   subtitle,
   icon,
   leading,
+  badge,
   trailing,
   onPress,
   selected,
@@ -74,6 +77,7 @@ export const ListItem = ({
             {subtitle}
           </Text>
         )}
+        {badge}
       </View>
     </>
   )

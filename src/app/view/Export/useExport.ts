@@ -61,7 +61,9 @@ export const useExport = ({
     layer ? (await listLayerPhotos(layer, whereSql)).length : 0
   )
   const photoCount = photos.data ?? 0
-  const hasVisits = !!layer && (!!layer.table.parentLayerId || childTables(layers ?? [], layer).length > 0)
+  const hasVisits =
+    !!layer &&
+    (!!layer.table.parentLayerId || childTables(layers ?? [], layer).length > 0)
   const withPhotos = choices.withPhotos ?? (photoCount > 0 || hasVisits)
   const { format } = choices
 

@@ -3,8 +3,8 @@ import { useCallback, useMemo } from 'react'
 import type { Entry } from '/app/domain/collecting/models/Answer'
 import type { FormState } from '/app/domain/collecting/models/FormState'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
-import { useMapSources } from '/app/view/Map/stage'
 import { useInView } from '/app/view/FeatureSheet/useInView'
+import { useMapSources } from '/app/view/Map/stage'
 import { markerSource } from '/app/view/Position/markerSource'
 import { transformFor } from '/geo/crs/transform'
 import { wgs84Extent } from '/geo/geometry/extent'
@@ -38,9 +38,18 @@ export const useForm = (layer: FeatureLayer, opened: FormState): FormView => {
   const saving = useSaving(layer, store, position, scroll)
 
   const geometry = (state.shape ?? state.stored)?.geometry
-  const shape = useMemo(() => geometry && mapPositions(geometry, transformFor(crs).toWgs84), [geometry, crs])
-  useMapSources('tools', useMemo(() => (shape ? [markerSource('form-shape', [shape])] : []), [shape]))
-  useInView(state.draftId, useMemo(() => (shape ? wgs84Extent(shape) : null), [shape]))
+  const shape = useMemo(
+    () => geometry && mapPositions(geometry, transformFor(crs).toWgs84),
+    [geometry, crs]
+  )
+  useMapSources(
+    'tools',
+    useMemo(() => (shape ? [markerSource('form-shape', [shape])] : []), [shape])
+  )
+  useInView(
+    state.draftId,
+    useMemo(() => (shape ? wgs84Extent(shape) : null), [shape])
+  )
 
   const setEntry = useCallback<FormView['setEntry']>(
     (fieldId, entry) =>

@@ -13,7 +13,11 @@ export const middleOf = ([west, south, east, north]: Box): LonLat => [
 ]
 
 /** Brings a WGS 84 extent out from under the sheet, or with `zoom` fits the map to it. Anew for each `id`. */
-export const useInView = (id: number | string, extent: Box | null, zoom = false): void => {
+export const useInView = (
+  id: number | string,
+  extent: Box | null,
+  zoom = false
+): void => {
   const map = useMap()
   const insets = useMapInsets()
   const size = useMapSize()
@@ -27,7 +31,10 @@ export const useInView = (id: number | string, extent: Box | null, zoom = false)
       map.project([longitudeNear(east, west), south])
     ])
     const [lon, lat] = middleOf(extent)
-    if (top > size.height - insets.bottom - MARGIN || right < insets.left + MARGIN)
+    if (
+      top > size.height - insets.bottom - MARGIN ||
+      right < insets.left + MARGIN
+    )
       map.moveTo({ lon, lat })
   })
   // Once the sheet has its size, so that the feature lands in the part of the map that is left.

@@ -16,7 +16,7 @@ import { askText } from '/ui/Dialog/prompts'
 import { Progress } from '/ui/Progress'
 import { Screen } from '/ui/Screen'
 import { Segmented } from '/ui/Segmented'
-import { toastError } from '/ui/Toast'
+import { toast, toastError } from '/ui/Toast'
 
 import { FormPreview } from './FormPreview'
 import { ItemList } from './ItemList'
@@ -25,13 +25,19 @@ import { VisitTables } from './VisitTables'
 
 const TABS = ['design', 'preview'] as const
 
+/** The end of a long form is out of sight. */
+const sayAdded = (name: string): void =>
+  toast(t('collecting.designer.added', { name }))
+
 const askForSection = async (layer: FeatureLayer): Promise<void> => {
   const label = await askText({
     title: t('collecting.designer.addSection'),
     label: t('collecting.designer.sectionTitle'),
     action: t('common.add')
   })
-  if (label) await addSection(layer, label)
+  if (!label) return
+  await addSection(layer, label)
+  sayAdded(label)
 }
 
 /** Every change is stored as it is made. */
@@ -91,7 +97,10 @@ export const FormDesignerScreen = ({
             <NewFieldDialog
               others={designed.table.fields}
               onAdd={plan =>
-                void addPlannedField(designed, plan).catch(toastError)
+                void addPlannedField(designed, plan).then(
+                  () => sayAdded(plan.name),
+                  toastError
+                )
               }
               onClose={() => setAdding(false)}
             />

@@ -40,10 +40,10 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
           .filter(Boolean)
           .join('\n')}
         leading={<LayerSwatch layer={layer} />}
+        badge={<TileLayerBadge layer={layer} />}
         onPress={() => open('layer', { layerId: layer.id })}
         trailing={
           <>
-            <TileLayerBadge layer={layer} />
             {layer.table?.geometryFamily !== 'none' && (
               <IconButton
                 icon={visible ? Eye : EyeOff}

@@ -15,34 +15,40 @@ import { useStage } from './stage/contexts'
 import { makeStyles } from './styles'
 
 const ROOM_FOR_ICON = 385
+const ROOM_FOR_MARGINS = 360
 
 export const Toolbar = (): ReactElement => {
   const styles = useStyles(makeStyles)
   const { start } = useStage().panels
   const { width, fontScale } = useWindowDimensions()
+  const narrow = width / fontScale < ROOM_FOR_MARGINS
 
   return (
     <View role="toolbar" aria-label={t('map.toolbar')} style={styles.toolbar}>
       <IconButton
         captioned
+        narrow={narrow}
         icon={Layers}
         label={t('layers.title')}
         onPress={() => start('layers', {})}
       />
       <IconButton
         captioned
+        narrow={narrow}
         icon={FilePlus}
         label={t('map.addData')}
         onPress={() => start('addData', {})}
       />
       <IconButton
         captioned
+        narrow={narrow}
         icon={PenTool}
         label={t('map.draw')}
         onPress={() => start('editShape', {})}
       />
       <IconButton
         captioned
+        narrow={narrow}
         icon={Ellipsis}
         label={t('map.more')}
         onPress={() => start('menu', {})}

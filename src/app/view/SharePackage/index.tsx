@@ -68,7 +68,10 @@ export const SharePackageScreen = ({
       )}
       {facts && facts.remoteNames.length > 0 && (
         <Text variant="small" color="textSecondary">
-          {t('exchange.share.addresses', { count: facts.remoteNames.length, names: facts.remoteNames.join(', ') })}
+          {t('exchange.share.addresses', {
+            count: facts.remoteNames.length,
+            names: facts.remoteNames.join(', ')
+          })}
         </Text>
       )}
       <Section title={t('exchange.share.receive')}>

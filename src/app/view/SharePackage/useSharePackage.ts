@@ -53,7 +53,9 @@ const readFacts = async (projectId: string): Promise<Facts> => ({
   project: await readProjectSummary(projectId),
   milestones: await listMilestones(projectId),
   fileBytes: await largeFilesSize(projectId),
-  remoteNames: (await listLayers(projectId)).filter(({ source }) => /^https?:/i.test(source.uri)).map(({ name }) => name),
+  remoteNames: (await listLayers(projectId))
+    .filter(({ source }) => /^https?:/i.test(source.uri))
+    .map(({ name }) => name),
   lastMerge: await readLastMerge(projectId)
 })
 

@@ -1,5 +1,8 @@
 import type { Entries } from '/app/domain/collecting/models/Answer'
-import { defaultEntries, nextNumber } from '/app/domain/collecting/services/defaults'
+import {
+  defaultEntries,
+  nextNumber
+} from '/app/domain/collecting/services/defaults'
 import type { LeftForm } from '/app/domain/collecting/services/formDrafts'
 import { formFields } from '/app/domain/collecting/services/layerForm'
 import {
@@ -29,14 +32,22 @@ const readHighest = async (
 }
 
 /** Counts past the numbers that drafts hold, which would otherwise be saved twice. */
-const pastDrafts = ([id, highest]: [string, FieldValue], drafts: LeftForm[]): [string, FieldValue] => {
+const pastDrafts = (
+  [id, highest]: [string, FieldValue],
+  drafts: LeftForm[]
+): [string, FieldValue] => {
   const next = nextNumber(highest)
-  const isHeld = next !== highest && drafts.some(({ draft }) => String(draft?.entries[id]) === String(next))
+  const isHeld =
+    next !== highest &&
+    drafts.some(({ draft }) => String(draft?.entries[id]) === String(next))
   return isHeld ? pastDrafts([id, next], drafts) : [id, highest]
 }
 
 /** What a new form of this layer starts with. */
-export const readDefaults = async (layer: FeatureLayer, drafts: LeftForm[] = []): Promise<Entries> => {
+export const readDefaults = async (
+  layer: FeatureLayer,
+  drafts: LeftForm[] = []
+): Promise<Entries> => {
   const counted = formFields(layer.table).filter(
     ({ question }) => question.defaultKind === 'next'
   )

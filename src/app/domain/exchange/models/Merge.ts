@@ -1,5 +1,5 @@
-import type { Form } from '/app/domain/collecting/models/Form'
 import type { Versions } from '/app/domain/changes/models/Versions'
+import type { Form } from '/app/domain/collecting/models/Form'
 import type { Feature } from '/app/domain/features/models/Feature'
 import type { LayerRecord } from '/app/domain/layers/models/LayerRecord'
 import type { FieldRecord } from '/app/domain/layers/models/LayerState'

@@ -1,6 +1,6 @@
 import { EXISTS_SLOT, GEOMETRY_SLOT } from '/app/domain/changes/models/slots'
-import { formDifferences } from '/app/domain/collecting/services/formDifferences'
 import { formatValue } from '/app/domain/collecting/services/formatValue'
+import { formDifferences } from '/app/domain/collecting/services/formDifferences'
 import { summarizeProps } from '/app/domain/collecting/services/summarizeProps'
 import { describeShape } from '/app/domain/editing/services/readout'
 import type { Conflict, Side } from '/app/domain/exchange/models/Merge'
