@@ -21,10 +21,10 @@ const describe = file => {
   }
 }
 
-const withFile = (file, flags, use) => {
+const withFile = (file, flags, work) => {
   const descriptor = fs.openSync(local(file), flags)
   try {
-    return use(descriptor)
+    return work(descriptor)
   } finally {
     fs.closeSync(descriptor)
   }

@@ -16,11 +16,11 @@ test.skip(
   'Failing writes are injected with LD_PRELOAD'
 )
 
-test('no kind of fault loses anything, on either storage adapter', () => {
+test('no kind of fault loses anything, on either storage adapter @long', () => {
   expect(runFaults('--rounds', '14')).toMatch(/\n14 rounds, 0 lost$/)
 })
 
-test('the fault test catches commits that are not atomic', () => {
+test('the fault test catches commits that are not atomic @long', () => {
   const output = runFaults(
     '--rounds',
     '60',

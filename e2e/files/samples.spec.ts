@@ -4,7 +4,7 @@ import { button, expect, pickFiles, tap, test } from '../support'
 import { chooseCrs, SAMPLES, vectorSamples } from './support'
 
 // Positions, fields and values are checked on the same engine in src/engine/formats/samples.spec.ts.
-test('opens every published sample through Add Data', async ({
+test('opens every published sample through Add Data @long', async ({
   device: { page }
 }) => {
   test.skip(vectorSamples.length === 0, `No samples in ${SAMPLES}`)

@@ -25,7 +25,7 @@ const csvOf = () => {
   return [`word,rank,${others.join()},lon,lat`, ...lines].join('\n')
 }
 
-test('300,000 rows of 30 fields sort, and quick typing shows only the last search', async ({
+test('300,000 rows of 30 fields sort, and quick typing shows only the last search @long', async ({
   device: { page }
 }, testInfo) => {
   mkdirSync(testInfo.outputDir, { recursive: true })

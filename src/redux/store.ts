@@ -19,11 +19,13 @@ const kept = <State>(slice: {
     slice.reducer
   ) as Reducer<State>
 
+const reducer = {
+  settings: kept(settingsSlice),
+  projects: kept(projectsSlice)
+}
+
 export const store = configureStore({
-  reducer: {
-    settings: kept(settingsSlice),
-    projects: kept(projectsSlice)
-  },
+  reducer,
   middleware: defaults => defaults({ serializableCheck: false })
 })
 
