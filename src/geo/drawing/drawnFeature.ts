@@ -45,3 +45,6 @@ export const PLAIN_NEEDS: DrawingNeeds = {
   asPoints: false,
   clusterRadius: null
 }
+
+/** The `fill` of a polygon that its file draws as an outline only. */
+export const NO_FILL = 'transparent'

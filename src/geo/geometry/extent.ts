@@ -1,6 +1,6 @@
 import { transformFor } from '/geo/crs/transform'
 import { WGS84 } from '/geo/crs/wgs84'
-import type { Box, Crs, Geometry, Position } from '/geo/types'
+import type { Box, Crs, Geometry, LonLat, Position } from '/geo/types'
 
 import { longitudeNear, wrapLongitude } from './longitude'
 import { pathsOf } from './paths'
@@ -8,6 +8,11 @@ import { pathsOf } from './paths'
 /** In degrees. */
 export const widthOf = ([west, , east]: Box): number =>
   east >= west ? east - west : east - west + 360
+
+export const middleOf = (box: Box): LonLat => [
+  wrapLongitude(box[0] + widthOf(box) / 2),
+  (box[1] + box[3]) / 2
+]
 
 /** The narrowest WGS 84 extent around all of these, which may cross the antimeridian. */
 export const combineExtents = (extents: (Box | null)[]): Box | null => {

@@ -18,6 +18,12 @@ export interface Fact {
 /** Laying out more would stall the screen. Copying still takes the whole value. */
 const LONGEST_SHOWN = 2000
 
+/** A line never breaks between a coordinate and its hemisphere. */
+const shown = (value: string): string =>
+  value.length > LONGEST_SHOWN
+    ? `${value.slice(0, LONGEST_SHOWN)}…`
+    : value.replace(/([°″]) ([NSEW])\b/g, '$1\u00a0$2')
+
 const copy = ({ label, value }: Fact): void =>
   void clipboard
     .copy(value ?? '')
@@ -41,11 +47,7 @@ export const Facts = ({ facts }: { facts: Fact[] }): ReactElement => (
           color={fact.value === null ? 'textSecondary' : 'text'}
           style={styles.value}
         >
-          {fact.value === null
-            ? '—'
-            : fact.value.length > LONGEST_SHOWN
-              ? `${fact.value.slice(0, LONGEST_SHOWN)}…`
-              : fact.value}
+          {fact.value === null ? '—' : shown(fact.value)}
         </Text>
       </Touchable>
     ))}

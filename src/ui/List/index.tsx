@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check'
 import {
   Children,
   isValidElement,
@@ -79,6 +80,7 @@ export const ListItem = ({
         )}
         {badge}
       </View>
+      {selected && <Icon glyph={Check} color="primary" />}
     </>
   )
 

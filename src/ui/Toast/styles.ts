@@ -14,6 +14,8 @@ export const makeStyles = (colors: Colors) =>
       alignItems: 'center',
       gap: space.s,
       borderRadius: radius.sheet + 8,
+      borderWidth: 1,
+      borderColor: colors.border,
       backgroundColor: colors.paper,
       boxShadow: FLOATING_SHADOW
     },

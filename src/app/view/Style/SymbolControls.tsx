@@ -84,8 +84,12 @@ const CopyStyleButton = ({
     })
     if (!target) return
     historyOf(target).record(target.style, 'copy')
-    changeLayer(target, { style: adoptStyle(layer, target) })
-    toast(t('styling.copied', { name: target.name }))
+    const style = adoptStyle(layer, target)
+    changeLayer(target, { style })
+    const { name } = target
+    if (style.renderer === layer.style.renderer)
+      toast(t('styling.copied', { name }))
+    else toast(t('styling.copiedPlain', { name }), { tone: 'warning' })
   }
 
   return others.length === 0 ? null : (

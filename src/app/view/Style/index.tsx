@@ -13,6 +13,7 @@ import { LabelControls } from './LabelControls'
 import { RendererControls } from './RendererControls'
 import { SymbolControls } from './SymbolControls'
 import { useStyleEditor } from './useStyleEditor'
+import { useUncoveredLayer } from './useUncoveredLayer'
 
 const TABS = {
   renderer: RendererControls,
@@ -23,6 +24,7 @@ type Tab = keyof typeof TABS
 
 const StyleSheet = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   const editor = useStyleEditor(layer)
+  useUncoveredLayer(layer)
   const [tab, setTab] = useState<Tab>('renderer')
   const Controls = TABS[tab]
   const { undo, redo, task } = editor

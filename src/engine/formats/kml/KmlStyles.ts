@@ -5,6 +5,7 @@ import {
   childText,
   type XmlElement
 } from '/engine/formats/xml/streamElements'
+import { NO_FILL } from '/geo/drawing/drawnFeature'
 import { partsOf, type ShapeKind } from '/geo/geometry/paths'
 import type { Geometry } from '/geo/types'
 
@@ -17,8 +18,11 @@ const COLOR_FIELDS: [field: string, style: string, kinds: ShapeKind[]][] = [
 
 /** KML writes alpha, blue, green, red. On an icon, white means no tint. */
 const colorOf = (style: XmlElement | undefined): string | undefined => {
-  const [, blue, green, red] =
-    /^#?\w\w(..)(..)(..)$/.exec(childText(style, 'color') ?? '') ?? []
+  const [, alpha, blue, green, red] =
+    /^#?(\w\w)(..)(..)(..)$/.exec(childText(style, 'color') ?? '') ?? []
+  const isHollow =
+    alpha === '00' || /^(0|false)$/.test(childText(style, 'fill') ?? '')
+  if (style?.name === 'PolyStyle' && isHollow) return NO_FILL
   const color = `#${red}${green}${blue}`.toLowerCase()
   const isUntinted = style?.name === 'IconStyle' && color === '#ffffff'
   return /^#[0-9a-f]{6}$/.test(color) && !isUntinted ? color : undefined

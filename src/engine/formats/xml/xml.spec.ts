@@ -91,3 +91,9 @@ it.each([
 ])('refuses a broken document with its reason (%#)', async (text, reason) => {
   expect(await importError({ 'a.kml': text })).toMatch(reason)
 })
+
+it('leaves a KML polygon unfilled where its style says so', async () => {
+  const hollow = KML.replace('<PolyStyle>', '<PolyStyle><fill>0</fill>')
+  const [, plots] = await importTestFiles({ 'a.kml': hollow })
+  expect(plots!.features[0]!.values.fill).toBe('transparent')
+})

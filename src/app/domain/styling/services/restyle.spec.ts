@@ -118,7 +118,10 @@ it('suggests repeating text for categories and a varying number for classes', as
 it('matches fields by name when a style is copied', async () => {
   const from = {
     ...(await newSurvey()),
-    style: styled('graduated', HEIGHT, { labelField: SPECIES })
+    style: styled('graduated', HEIGHT, {
+      labelField: SPECIES,
+      breaks: [0, 5, 9]
+    })
   }
   const to = await newSurvey({
     fields: [{ id: 'f7', name: 'HEIGHT', type: 'number' }]
@@ -127,5 +130,17 @@ it('matches fields by name when a style is copied', async () => {
     renderer: 'graduated',
     field: 'f7',
     labelField: null
+  })
+})
+
+it('copies to polygons only what polygons can show', async () => {
+  const from = {
+    ...(await newSurvey()),
+    style: styled('heatmap', HEIGHT, { varies: 'size' })
+  }
+  const to = await newSurvey({ geometryFamily: 'polygon' })
+  expect(adoptStyle(from, to)).toMatchObject({
+    renderer: 'single',
+    varies: 'color'
   })
 })

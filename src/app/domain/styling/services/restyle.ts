@@ -1,7 +1,10 @@
 import { samplePlaces } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Style } from '/app/domain/styling/models/Style'
-import { fieldsFor } from '/app/domain/styling/services/activeStyle'
+import {
+  activeStyle,
+  fieldsFor
+} from '/app/domain/styling/services/activeStyle'
 import {
   FIRST_CATEGORIES,
   recolor,
@@ -60,7 +63,10 @@ export const fitToData = async (
   return { ...fitted, heatCrowding: Math.max(1, times / HEAT_HEADROOM) }
 }
 
-/** Another layer's look on this one. Fields are matched by name; categories and breaks carry over. */
+/**
+ * Another layer's look on this one. Fields are matched by name; categories and breaks carry over.
+ * A renderer that this layer has no shapes or field for becomes Single.
+ */
 export const adoptStyle = (from: FeatureLayer, to: FeatureLayer): Style => {
   const counterpart = (id: string | null): string | null => {
     const name = from.table.fields
@@ -72,10 +78,13 @@ export const adoptStyle = (from: FeatureLayer, to: FeatureLayer): Style => {
     )
   }
   const { style } = from
-  return {
-    ...style,
-    field: counterpart(style.field),
-    labelField: counterpart(style.labelField),
-    ownColors: style.ownColors && to.style.ownColors
-  }
+  return activeStyle({
+    ...to,
+    style: {
+      ...style,
+      field: counterpart(style.field),
+      labelField: counterpart(style.labelField),
+      ownColors: style.ownColors && to.style.ownColors
+    }
+  })
 }

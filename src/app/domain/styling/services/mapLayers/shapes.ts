@@ -1,5 +1,6 @@
 import type { Style } from '/app/domain/styling/models/Style'
 import { MARKER_IMAGE_SIZE } from '/constants/markers'
+import { NO_FILL } from '/geo/drawing/drawnFeature'
 import type { MapLayer } from '/libs/map/types'
 
 import {
@@ -48,12 +49,19 @@ const stroke = (
   }
 })
 
+/** Where each polygon's fill comes from its file, and so may be none. */
+const ownFillField = ({ style }: DrawingPlan): string | null =>
+  (style.renderer === 'single' && style.ownColors?.fill) || null
+
 export const polygonLayers = (plan: DrawingPlan): MapLayer[] => {
   const { base, layer, style } = plan
   // Far out, outlines would cover the fill of small polygons, and with it their class.
   const roomy = zoomForSpacing(layer, 24)
   const fades =
-    layer.table.featureCount > 1000 && style.fillOpacity >= 0.3 && roomy > 1
+    layer.table.featureCount > 1000 &&
+    !ownFillField(plan) &&
+    style.fillOpacity >= 0.3 &&
+    roomy > 1
 
   return [
     {
@@ -161,11 +169,20 @@ const byDensity = (lone: number, densest: number): Expression => [
 /** Features too small or too crowded for their symbol. The denser the place, the stronger the dot. */
 export const dotLayer = (plan: DrawingPlan): MapLayer => {
   const { opacity, table } = plan.layer
+  const color = symbolColor(plan, DOT_COLOR[table.geometryFamily])
+  const fill = ownFillField(plan)
   return {
     ...plan.base('dot', hasRole('dot')),
     type: 'circle',
     paint: {
-      'circle-color': symbolColor(plan, DOT_COLOR[table.geometryFamily]),
+      'circle-color': fill
+        ? [
+            'case',
+            ['==', ['get', fill], NO_FILL],
+            symbolColor(plan, 'stroke'),
+            color
+          ]
+        : color,
       // The map blurs a whole pixel of the edge, so a smaller dot would hardly show.
       'circle-radius': byDensity(1.5, 2.4),
       'circle-opacity': byDensity(0.7 * opacity, opacity)
