@@ -2,16 +2,16 @@ import type { EngineHost } from '/engine/host/types'
 import { forEachWkb } from '/engine/importing/batch'
 import type { BatchStore } from '/engine/importing/BatchStore'
 import type { StagedOverview } from '/engine/jobs/types/drawing'
+import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { cutFirstPicture } from '/engine/tiles/firstPicture'
 import { ShapeReader } from '/engine/tiles/ShapeReader'
-import type { Crs } from '/geo/types'
 
 export const cutPicture = (
   store: BatchStore,
-  crs: Crs,
+  layer: Pick<ImportedLayer, 'crs' | 'featureCount' | 'vertexCount'>,
   host: Pick<EngineHost, 'createFile'>
 ): Promise<StagedOverview | null> => {
-  const shapes = new ShapeReader(crs)
+  const shapes = new ShapeReader(layer.crs, layer)
   let firstId = 1
   for (const batch of store.read('geometries')) {
     firstId = forEachWkb(batch, firstId, (id, view, offset) => {

@@ -65,7 +65,7 @@ const importOnce = async (
 
   const overview =
     onPicture && !isSmallLayer(described)
-      ? await cutPicture(store, described.crs, host)
+      ? await cutPicture(store, described, host)
       : null
   if (overview) onPicture?.(overview)
 

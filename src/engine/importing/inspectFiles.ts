@@ -16,6 +16,7 @@ const inspectSource = async (
   const fileName = source.file.name
   const unread: InspectedSource = {
     fileName,
+    sizeBytes: source.file.size,
     format: source.format?.name ?? null,
     error: null,
     layers: [],

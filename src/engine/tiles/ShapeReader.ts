@@ -3,7 +3,7 @@ import { WKB_CODES } from '/geo/gpkg/wkbTypes'
 import type { Crs } from '/geo/types'
 
 import { Projector } from './Projector'
-import { LINE, POLYGON, Shapes } from './Shapes'
+import { type ExpectedSize, LINE, POLYGON, Shapes } from './Shapes'
 
 /** By the thousands of an ISO type code: XY, XYZ, XYM, XYZM. */
 const POSITION_BYTES = [16, 24, 24, 32]
@@ -13,12 +13,13 @@ const toUnits = (value: number, least: number, most: number): number =>
 
 /** Projects ISO WKB straight into flat arrays, making no object for a feature. */
 export class ShapeReader {
-  readonly shapes = new Shapes()
+  readonly shapes: Shapes
   private readonly projector: Projector
   /** Where the last path ended, so that a hole stays on the same copy of the world as its ring. */
   private lastX = NaN
 
-  constructor(crs: Crs) {
+  constructor(crs: Crs, expected?: ExpectedSize) {
+    this.shapes = new Shapes(expected)
     this.projector = new Projector(crs)
   }
 

@@ -12,6 +12,11 @@ export type ShapeKind = typeof POINT | typeof LINE | typeof POLYGON
 const KIND_BITS = 3
 const MAIN_PART = 4
 
+export interface ExpectedSize {
+  featureCount?: number
+  vertexCount?: number
+}
+
 /**
  * A whole layer in world units, in flat arrays. A shape is one part of a feature, so that the
  * small islands of a large feature become dots of their own.
@@ -20,18 +25,30 @@ export class Shapes {
   featureCount = 0
   largestSize = 0
   /** By feature. */
-  readonly ids = new IntList()
+  readonly ids: IntList
   /** The rest are by shape: its feature, the centre of its box and the box's longer side. */
-  readonly features = new IntList()
-  readonly x = new IntList()
-  readonly y = new IntList()
-  readonly sizes = new IntList()
+  readonly features: IntList
+  readonly x: IntList
+  readonly y: IntList
+  readonly sizes: IntList
 
-  private readonly flags = new IntList()
-  private readonly lastPaths = new IntList()
-  private readonly pathEnds = new IntList()
-  private readonly ordinates = new IntList()
+  private readonly flags: IntList
+  private readonly lastPaths: IntList
+  private readonly pathEnds: IntList
+  private readonly ordinates: IntList
   private mainPart = -1
+
+  constructor({ featureCount, vertexCount }: ExpectedSize = {}) {
+    this.ids = new IntList(featureCount)
+    this.features = new IntList(featureCount)
+    this.x = new IntList(featureCount)
+    this.y = new IntList(featureCount)
+    this.sizes = new IntList(featureCount)
+    this.flags = new IntList(featureCount)
+    this.lastPaths = new IntList(featureCount)
+    this.pathEnds = new IntList(featureCount)
+    this.ordinates = new IntList(vertexCount && 2 * vertexCount)
+  }
 
   get length(): number {
     return this.sizes.length

@@ -17,10 +17,10 @@ const ROWS_PER_REPORT = 16_384
 export const readDrawable = (
   sqlite: Sqlite3Static,
   db: Database,
-  { crs, needs, fields, filterSql }: OverviewRequest,
+  { crs, featureCount, needs, fields, filterSql }: OverviewRequest,
   onRows: (count: number) => void
 ): Drawable => {
-  const reader = new ShapeReader(crs)
+  const reader = new ShapeReader(crs, { featureCount })
   const columns = fields.map((): FieldValue[] => [])
   const rows = new RowReader(
     sqlite,

@@ -40,11 +40,13 @@ export const offerFiles = async <Handler extends Pick<LayerHandler, 'accepts'>>(
   handle: (handler: Handler, file: NamedFile) => unknown
 ): Promise<NamedFile[]> => {
   const left: NamedFile[] = []
-  for (const file of offered) {
-    const answers = await Promise.all(
-      handlers.map(({ accepts }) => accepts(file))
+  const answers = await Promise.all(
+    offered.map(file =>
+      Promise.all(handlers.map(({ accepts }) => accepts(file)))
     )
-    const handler = handlers[answers.indexOf(true)]
+  )
+  for (const [index, file] of offered.entries()) {
+    const handler = handlers[answers[index]!.indexOf(true)]
     if (handler) await handle(handler, file)
     else left.push(file)
   }

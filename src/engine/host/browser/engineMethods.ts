@@ -12,7 +12,7 @@ import { memoryScratch } from './memoryScratch'
 import type { ScratchBytes } from './scratch'
 import { receive } from './transfer'
 
-const PROGRESS_INTERVAL_MS = 80
+const PROGRESS_INTERVAL_MS = 200
 
 export type AnyJob = (
   files: InputFile[],

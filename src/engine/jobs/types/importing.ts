@@ -53,6 +53,7 @@ export interface InspectedLayer {
 /** A file that holds layers. The other parts of a Shapefile are not sources of their own. */
 export interface InspectedSource {
   fileName: string
+  sizeBytes: number
   /** Null for a file of no known format. */
   format: string | null
   /** Why it cannot be read; it then has no layers. */

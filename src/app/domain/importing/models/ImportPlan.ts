@@ -5,7 +5,6 @@ import type { NamedFile } from '/libs/files/types'
 export interface PlannedSource extends InspectedSource {
   options: ReadOptions
   chosenLayers: string[]
-  sizeBytes: number
 }
 
 export interface ImportPlan {

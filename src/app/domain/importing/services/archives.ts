@@ -51,9 +51,12 @@ export const unpackArchives = async (
 ): Promise<NamedFile[]> => {
   const unpacked: NamedFile[] = []
   const folders: NamedFile[] = []
+  const heads = await Promise.all(
+    picked.map(({ path }) => files.read(path, { offset: 0, length: 4 }))
+  )
   try {
-    for (const file of picked) {
-      if (!isZip(await files.read(file.path, { offset: 0, length: 4 }))) {
+    for (const [index, file] of picked.entries()) {
+      if (!isZip(heads[index]!)) {
         unpacked.push(file)
         continue
       }

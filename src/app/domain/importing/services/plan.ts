@@ -10,7 +10,6 @@ import {
 } from '/engine/jobs/types/importing'
 import { UserError } from '/errors/UserError'
 import { engine } from '/libs/engine'
-import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
 
 const layerNames = ({ layers }: InspectedSource): string[] =>
@@ -22,20 +21,13 @@ export const planImport = async (
   { signal }: WorkControls
 ): Promise<ImportPlan> => {
   const { sources } = await engine.run('inspectFiles', unpacked, {}, { signal })
-  const planSource = async (
-    source: InspectedSource
-  ): Promise<PlannedSource> => {
-    const file = unpacked.find(({ name }) => name === source.fileName)
-    return {
-      ...source,
-      options: {},
-      chosenLayers: layerNames(source),
-      sizeBytes: (file && (await files.size(file.path))) ?? 0
-    }
-  }
   return {
     files: unpacked,
-    sources: await Promise.all(sources.map(planSource))
+    sources: sources.map(source => ({
+      ...source,
+      options: {},
+      chosenLayers: layerNames(source)
+    }))
   }
 }
 
