@@ -4,6 +4,7 @@ import { defineConfig } from 'vite'
 
 import { serviceWorkerPlugin } from './scripts/serviceWorkerPlugin.mjs'
 import { rootedImport, sourceFolder } from './scripts/sourceRoots.cjs'
+import { workerBuild } from './scripts/workerBuild.mjs'
 import { workletsPlugin } from './scripts/workletsPlugin.mjs'
 
 export default defineConfig({
@@ -34,10 +35,7 @@ export default defineConfig({
       '.json'
     ]
   },
-  worker: {
-    format: 'es',
-    rolldownOptions: { checks: { pluginTimings: false } }
-  },
+  worker: workerBuild,
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,

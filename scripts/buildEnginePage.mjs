@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url'
 import { build } from 'vite'
 
 import { rootedImport, sourceFolder } from './sourceRoots.cjs'
+import { workerBuild } from './workerBuild.mjs'
 
 export const buildEnginePage = ({ outDir, alias = [] }) =>
   build({
@@ -19,7 +20,7 @@ export const buildEnginePage = ({ outDir, alias = [] }) =>
         { find: rootedImport, replacement: `${sourceFolder}/$1` }
       ]
     },
-    worker: { format: 'es' },
+    worker: workerBuild,
     build: { outDir, emptyOutDir: true, modulePreload: false }
   })
 
