@@ -7,13 +7,11 @@ import { useStyles, useTheme } from '/app/theme'
 import { errorText } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Icon } from '/ui/Icon'
+import { SLOW_MS } from '/ui/Progress/slow'
 import { Text } from '/ui/Text'
 import { type Tone, TONES } from '/ui/tones'
 
 import { makeStyles } from './styles'
-
-/** Work that ends sooner shows no progress, which would only flicker. */
-const SLOW_MS = 300
 
 interface ToastContent {
   message: string

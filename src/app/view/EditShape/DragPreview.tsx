@@ -2,7 +2,6 @@ import { type ReactElement, useCallback, useMemo } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 
-import { visibleIndexes } from '/app/domain/editing/services/shapeOnScreen'
 import { useStyles, useTheme } from '/app/theme'
 
 import type { HandlesProps } from './Handles'
@@ -39,14 +38,10 @@ export const DragPreview = ({
     () =>
       (movesShape ? parts.flatMap(part => part.paths) : [])
         .map(path =>
-          pathData(
-            visibleIndexes(path, view).map(
-              index => path.pixels[index] as number[]
-            )
-          )
+          pathData(path.visible.map(index => path.pixels[index] as number[]))
         )
         .join(''),
-    [movesShape, parts, view]
+    [movesShape, parts]
   )
   const lines = movesShape
     ? outline

@@ -11,12 +11,10 @@ import {
 } from '/app/domain/table/services/rowOrder'
 import type { WholeOrder } from '/app/domain/table/services/wholeOrder'
 import { useLayerQuery } from '/app/view/data'
+import { SLOW_MS } from '/ui/Progress/slow'
 
 import { useMiddleRows } from './useMiddleRows'
 import type { TableView } from './useTableView'
-
-/** Work that ends sooner shows no progress, which would only flicker. */
-const SLOW_MS = 300
 
 const STAGES = {
   firstRows: readFirstRows,

@@ -36,7 +36,7 @@ interface HandleOptions {
 }
 
 const pathHandles = (
-  { stored, lonLats, pixels }: ScreenPath,
+  { stored, lonLats, pixels, visible }: ScreenPath,
   isRing: boolean,
   place: Omit<VertexRef, 'index'>,
   { view, transform, selected, midpoints }: HandleOptions
@@ -51,7 +51,12 @@ const pathHandles = (
   const handles: Handle[] = []
   let [x, y] = [Infinity, Infinity]
 
-  for (let index = 0; index < count; index++) {
+  // An edge long enough for a midpoint ends at a vertex that is drawn, but may start at one that is not.
+  const indexes = new Set<number>()
+  for (const index of visible) indexes.add(index - 1).add(index)
+
+  for (const index of indexes.add(chosen)) {
+    if (index < 0 || index >= count) continue
     const pixel = pixels[index] as Pixel
     const next = pixels[index + 1]
     const isApart = Math.abs(pixel[0] - x) + Math.abs(pixel[1] - y) >= SPACING

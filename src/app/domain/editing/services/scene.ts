@@ -85,8 +85,8 @@ export const createSceneBuilder = (
     )
 
     const features = [
-      ...sketchFeatures(outlineOf(passive, view), 'passive'),
-      ...sketchFeatures(outlineOf(parts, view), 'active'),
+      ...sketchFeatures(outlineOf(passive), 'passive'),
+      ...sketchFeatures(outlineOf(parts), 'active'),
       ...handles.flatMap(({ role, isSelected, lonLat }) =>
         sketchFeatures(
           [{ type: 'Point', coordinates: lonLat.slice(0, 2) }],

@@ -13,6 +13,8 @@ export interface ScreenPath {
   stored: Position[]
   lonLats: Position[]
   pixels: Pixel[]
+  /** The indexes worth drawing. */
+  visible: number[]
 }
 
 export interface ScreenPart {
@@ -47,6 +49,21 @@ const mapChanged = <Result>(
     )
 }
 
+/** A point apart on screen, and ever fewer farther off it. */
+const visibleIndexes = (pixels: Pixel[], view: ScreenView): number[] => {
+  if (pixels.length < THIN_FROM) return pixels.map((_, index) => index)
+  const kept = [0]
+  let last = pixels[0] as Pixel
+  for (let index = 1; index < pixels.length - 1; index++) {
+    const pixel = pixels[index] as Pixel
+    const apart = Math.abs(pixel[0] - last[0]) + Math.abs(pixel[1] - last[1])
+    if (apart < 2 || apart < distanceOffScreen(view, pixel) / 20) continue
+    kept.push(index)
+    last = pixel
+  }
+  return [...kept, pixels.length - 1]
+}
+
 export type ShapeProjector = (
   geometry: Geometry | null,
   view: ScreenView
@@ -64,6 +81,7 @@ export const createShapeProjector = ({
         kind,
         paths: paths.map((stored, path): ScreenPath => {
           const known = last.parts[part]?.paths[path]
+          if (known?.stored === stored && last.view === view) return known
           const lonLats = mapChanged(
             stored,
             toWgs84,
@@ -71,15 +89,17 @@ export const createShapeProjector = ({
             known?.lonLats
           )
           const drawn = last.view === view ? known : undefined
+          const pixels = mapChanged(
+            lonLats,
+            view.toScreen,
+            drawn?.lonLats,
+            drawn?.pixels
+          )
           return {
             stored,
             lonLats,
-            pixels: mapChanged(
-              lonLats,
-              view.toScreen,
-              drawn?.lonLats,
-              drawn?.pixels
-            )
+            pixels,
+            visible: visibleIndexes(pixels, view)
           }
         })
       })
@@ -89,36 +109,13 @@ export const createShapeProjector = ({
   }
 }
 
-/** The indexes worth drawing: a point apart on screen, and ever fewer farther off it. */
-export const visibleIndexes = (
-  { pixels }: ScreenPath,
-  view: ScreenView
-): number[] => {
-  const kept: number[] = []
-  let [x, y] = [Infinity, Infinity]
-  pixels.forEach((pixel, index) => {
-    const apart = Math.abs(pixel[0] - x) + Math.abs(pixel[1] - y)
-    const isNeeded =
-      pixels.length < THIN_FROM ||
-      index === pixels.length - 1 ||
-      (apart >= 2 && apart >= distanceOffScreen(view, pixel) / 20)
-    if (!isNeeded) return
-    kept.push(index)
-    x = pixel[0]
-    y = pixel[1]
-  })
-  return kept
-}
-
 /** A WGS 84 geometry for the map, light enough to send again after every step. */
-export const outlineOf = (parts: ScreenPart[], view: ScreenView): Geometry[] =>
+export const outlineOf = (parts: ScreenPart[]): Geometry[] =>
   parts.map(({ kind, paths }) =>
     singleShape({
       kind,
       paths: paths.map(path =>
-        visibleIndexes(path, view).map(index =>
-          (path.lonLats[index] as Position).slice(0, 2)
-        )
+        path.visible.map(index => (path.lonLats[index] as Position).slice(0, 2))
       )
     })
   )
