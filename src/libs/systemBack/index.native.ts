@@ -1,6 +1,6 @@
 import { BackHandler } from 'react-native'
 
-import type { OnSystemBack } from './types'
+import type { OnSystemBack, OnUnhandledBack } from './types'
 
 export const onSystemBack: OnSystemBack = handler => {
   const subscription = BackHandler.addEventListener(
@@ -9,3 +9,6 @@ export const onSystemBack: OnSystemBack = handler => {
   )
   return () => subscription.remove()
 }
+
+/** On phones the navigator hears it by itself. */
+export const onUnhandledBack: OnUnhandledBack = () => () => undefined

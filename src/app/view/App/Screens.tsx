@@ -17,6 +17,7 @@ import { CrashNotice } from '/app/view/App/CrashNotice'
 import { goBack, navigation } from '/app/view/navigation'
 import { routes } from '/app/view/routes'
 import { preloadViews } from '/app/view/routes/lazyView'
+import { onUnhandledBack } from '/libs/systemBack'
 import { t } from '/locales/translate'
 import { CrashBoundary } from '/ui/CrashBoundary'
 import { Screen } from '/ui/Screen'
@@ -43,11 +44,18 @@ const crashScreen = (reason: string, retry: () => void): ReactElement => (
   </Screen>
 )
 
+const leaveScreen = (): boolean => {
+  const canLeave = navigation.canGoBack()
+  if (canLeave) goBack()
+  return canLeave
+}
+
 export const Screens = (): ReactElement => {
   const { scheme, colors } = useTheme()
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme
   // A file that started the app opens a map at once, which needs the navigator.
   const [isReady, setIsReady] = useState(false)
+  useEffect(() => onUnhandledBack(leaveScreen), [])
   // While the user looks for a project.
   useEffect(
     () => preloadViews([routes.screens.map, ...routes.mapCompanions]),
