@@ -16,31 +16,33 @@ import { readSettings } from '/app/domain/settings/services/settings'
 import type { FieldDefinition, FieldValue } from '/geo/fields'
 import { FEATURE_TABLE, ID_COLUMN } from '/geo/gpkg/layout'
 
-/** Codes such as `T-009` have no reliable order, so text counts on from the latest one. */
+const RECENT_CODES = 200
+
+/**
+ * What a field counts on from. Codes such as `T-009` have no reliable order, so text counts on from
+ * the latest one. It passes those that drafts and recent features hold, which would be saved twice.
+ */
 const readHighest = async (
   layer: FeatureLayer,
-  field: FieldDefinition
+  field: FieldDefinition,
+  drafts: LeftForm[]
 ): Promise<[string, FieldValue]> => {
   const db = await layerDatabase(layer)
   const { id } = field
-  const [row] = await db.scan(
+  const rows = await db.scan(
     field.type === 'string'
-      ? `SELECT ${id} AS value FROM ${FEATURE_TABLE} WHERE ${id} <> '' ORDER BY ${ID_COLUMN} DESC LIMIT 1`
+      ? `SELECT ${id} AS value FROM ${FEATURE_TABLE} WHERE ${id} <> '' ORDER BY ${ID_COLUMN} DESC LIMIT ${RECENT_CODES}`
       : `SELECT ${exactSql(`max(${id})`)} AS value FROM ${FEATURE_TABLE}`
   )
-  return [id, decodeValue(field, row?.value)]
-}
-
-/** Counts past the numbers that drafts hold, which would otherwise be saved twice. */
-const pastDrafts = (
-  [id, highest]: [string, FieldValue],
-  drafts: LeftForm[]
-): [string, FieldValue] => {
-  const next = nextNumber(highest)
-  const isHeld =
-    next !== highest &&
-    drafts.some(({ draft }) => String(draft?.entries[id]) === String(next))
-  return isHeld ? pastDrafts([id, next], drafts) : [id, highest]
+  const held = new Set(
+    [
+      ...rows.map(row => row.value),
+      ...drafts.map(({ draft }) => draft?.entries[id])
+    ].map(String)
+  )
+  let highest = decodeValue(field, rows[0]?.value)
+  while (held.delete(String(nextNumber(highest)))) highest = nextNumber(highest)
+  return [id, highest]
 }
 
 /** What a new form of this layer starts with. */
@@ -53,12 +55,12 @@ export const readDefaults = async (
   )
   const [[latest], highest] = await Promise.all([
     listObservations(layer, { limit: 1 }),
-    Promise.all(counted.map(({ field }) => readHighest(layer, field)))
+    Promise.all(counted.map(({ field }) => readHighest(layer, field, drafts)))
   ])
   return defaultEntries(layer.table, {
     now: new Date(),
     collectorName: readSettings().collectorName,
     last: latest?.props ?? {},
-    highest: Object.fromEntries(highest.map(one => pastDrafts(one, drafts)))
+    highest: Object.fromEntries(highest)
   })
 }
