@@ -1,0 +1,2 @@
+// Its gestures run on the native worklet runtime.
+exports.ResumableZoom = ({ children }) => children
