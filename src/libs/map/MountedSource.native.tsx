@@ -9,7 +9,7 @@ import { memo, type ReactElement, useMemo, useState } from 'react'
 
 import { fileUrl } from './bundledAssets.native'
 import { exactLayer } from './exactLayer.native'
-import { GEOJSON_MAX_ZOOM, type Mount, mountedLayerId } from './mounts'
+import { GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
 import type { MapLayer } from './types'
 
 interface StackedLayerProps {
@@ -43,8 +43,8 @@ const shapeOf = (layer: MapLayer): string =>
 
 interface MountedSourceProps {
   mount: Mount
-  /** The id of the layer under this source's first. */
-  below: string
+  /** The ids of the layers under this source's first shape and its first label. */
+  below: { shapes: string; labels: string }
 }
 
 export const MountedSource = ({
@@ -57,13 +57,19 @@ export const MountedSource = ({
     () => (data.type === 'geojson' ? JSON.stringify(data.features) : ''),
     [data]
   )
-  const ids = mount.layers.map(layer => mountedLayerId(mount, layer))
+  const idsBelow = mount.layers.map((layer, index) => {
+    const previous = mount.layers
+      .slice(0, index)
+      .filter(other => isLabel(other) === isLabel(layer))
+      .pop()
+    return previous && mountedLayerId(mount, previous)
+  })
   const layers = mount.layers.map((layer, index) => (
     <StackedLayer
-      key={[layer.id, layer.type, ids[index - 1], shapeOf(layer)].join(' ')}
+      key={[layer.id, layer.type, idsBelow[index], shapeOf(layer)].join(' ')}
       id={mountedLayerId(mount, layer)}
       layer={layer}
-      below={ids[index - 1] ?? below}
+      below={idsBelow[index] ?? below[isLabel(layer) ? 'labels' : 'shapes']}
     />
   ))
 

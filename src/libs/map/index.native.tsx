@@ -12,9 +12,16 @@ import { BASE_LAYER_ID, baseStyle } from './baseStyle'
 import { fileUrl, installBundledAssets } from './bundledAssets.native'
 import { MAX_CAMERA_ZOOM } from './framing'
 import { MountedSource } from './MountedSource.native'
-import { mountedLayerId } from './mounts'
+import { isLabel, mountedLayerId } from './mounts'
 import type { MapScene, MapViewProps } from './types'
 import { useNativeMap } from './useNativeMap.native'
+
+/** Shapes go in under it and labels over it, so that no layer waits for a later source. */
+const LABEL_FLOOR = {
+  id: 'label-floor',
+  type: 'background',
+  layout: { visibility: 'none' }
+} as const
 
 /** The phone's map cannot change owner, so only its files are made ready. */
 export const prepareMap: (sample: MapScene) => Promise<void> =
@@ -30,11 +37,15 @@ export const MapView = (props: MapViewProps): ReactElement => {
   const [{ lon, lat, ...angles }] = useState(props.initialCamera)
   const [ground, grid] = groundLayers(props)
 
-  const topLayerBefore = (index: number): string =>
+  const topLayerBefore = (index: number, amongLabels: boolean): string =>
     mounts
       .slice(0, index)
-      .flatMap(mount => mount.layers.map(layer => mountedLayerId(mount, layer)))
-      .pop() ?? grid.id
+      .flatMap(mount =>
+        mount.layers
+          .filter(layer => isLabel(layer) === amongLabels)
+          .map(layer => mountedLayerId(mount, layer))
+      )
+      .pop() ?? (amongLabels ? LABEL_FLOOR : grid).id
 
   return (
     <View
@@ -59,11 +70,15 @@ export const MapView = (props: MapViewProps): ReactElement => {
           />
           <Layer {...(ground as LayerProps)} afterId={BASE_LAYER_ID} />
           <Layer {...(grid as LayerProps)} afterId={ground.id} />
+          <Layer {...LABEL_FLOOR} afterId={grid.id} />
           {mounts.map((mount, index) => (
             <MountedSource
               key={mount.mountId}
               mount={mount}
-              below={topLayerBefore(index)}
+              below={{
+                shapes: topLayerBefore(index, false),
+                labels: topLayerBefore(index, true)
+              }}
             />
           ))}
         </Map>

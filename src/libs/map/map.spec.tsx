@@ -83,6 +83,27 @@ it('draws the world from files on the phone, with a file for every script and an
   ).toEqual([])
 })
 
+it('draws labels over the shapes of higher sources', async () => {
+  const source = (id: string): MapSource => ({
+    id,
+    data: {
+      type: 'geojson',
+      features: { type: 'FeatureCollection', features: [] }
+    },
+    layers: [
+      { id: `${id}-fill`, type: 'fill' },
+      { id: `${id}-label`, type: 'symbol', metadata: { isLabel: true } }
+    ]
+  })
+  await newHarness().show({ sources: [source('low'), source('high')] })
+  expect(
+    nativeMap
+      .layers()
+      .filter(layer => layer.source)
+      .map(({ id }) => id.split('@')[0])
+  ).toEqual(['low-fill', 'high-fill', 'low-label', 'high-label'])
+})
+
 it('keeps an archive through a change of colour, and shows it until its replacement has drawn', async () => {
   const archive = (path: string, color: string): MapSource[] => [
     {
@@ -106,7 +127,9 @@ it('keeps an archive through a change of colour, and shows it until its replacem
 
   await show({ sources: archive('a.pmtiles', '#0000ff') })
   expect(nativeMap.sources()).toMatchObject([{ id }])
-  expect(nativeMap.layers().at(-1)!.paint).toEqual({ 'fill-color': '#0000ff' })
+  expect(nativeMap.layers().find(({ type }) => type === 'fill')!.paint).toEqual(
+    { 'fill-color': '#0000ff' }
+  )
 
   const shown = show({ sources: archive('b.pmtiles', '#0000ff') })
   expect(mounted()).toEqual(['a.pmtiles', 'b.pmtiles'])

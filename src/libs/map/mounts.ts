@@ -45,6 +45,10 @@ export const nextMounts = (mounts: Mount[], sources: MapSource[]): Mount[] => {
 export const mountedLayerId = (mount: Mount, layer: MapLayer): string =>
   `${layer.id}@${mount.mountId}`
 
+/** Labels lie over the shapes of every source, so that no higher layer cuts through them. */
+export const isLabel = ({ metadata }: Pick<MapLayer, 'metadata'>): boolean =>
+  (metadata as { isLabel?: boolean } | undefined)?.isLabel === true
+
 export const mountedLayerIds = (
   mounts: Mount[],
   layerIds: string[]

@@ -5,7 +5,7 @@ import type {
   SourceSpecification
 } from 'maplibre-gl'
 
-import { GEOJSON_MAX_ZOOM, type Mount, mountedLayerId } from './mounts'
+import { GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
 import { closeArchive, openArchive } from './protocols.web'
 
 const sourceSpec = ({ mountId, data }: Mount): SourceSpecification => {
@@ -30,16 +30,18 @@ const sourceSpec = ({ mountId, data }: Mount): SourceSpecification => {
 }
 
 const layerSpecs = (mounts: Mount[]): LayerSpecification[] =>
-  mounts.flatMap(mount =>
-    mount.layers.map(
-      layer =>
-        ({
-          ...layer,
-          id: mountedLayerId(mount, layer),
-          source: mount.mountId
-        }) as LayerSpecification
+  mounts
+    .flatMap(mount =>
+      mount.layers.map(
+        layer =>
+          ({
+            ...layer,
+            id: mountedLayerId(mount, layer),
+            source: mount.mountId
+          }) as LayerSpecification
+      )
     )
-  )
+    .sort((a, b) => Number(isLabel(a)) - Number(isLabel(b)))
 
 /** With the keys that were dropped, as undefined. The map itself skips values that are equal. */
 const entriesSince = (before = {}, after = {}): [never, never][] =>

@@ -9,7 +9,7 @@ type WithoutSource<Layer> = Layer extends { source: string }
   ? Omit<Layer, 'source'>
   : never
 
-/** A style-spec layer. Its id is unique on the map; the adapter adds its source. */
+/** A style-spec layer. Its id is unique on the map; the adapter adds its source. `metadata.isLabel` draws it on top. */
 export type MapLayer = WithoutSource<LayerSpecification>
 
 export type MapData =

@@ -18,7 +18,7 @@ import { Scroller } from '/ui/Scroller'
 
 import { DockContext } from './dock'
 import { makeStyles } from './styles'
-import { type SheetSize, useSheetHeight } from './useSheetHeight'
+import { HALF_SHARE, type SheetSize, useSheetHeight } from './useSheetHeight'
 
 interface SheetProps extends HeaderProps {
   /** How far it opens at first. */
@@ -54,8 +54,7 @@ export const Sheet = ({
   )
   const [height, setHeight] = useState(0)
   const folded = !wide && size === 'peek'
-  const canResize =
-    !wide && (folded || height >= maxHeight - 1 || size === 'full')
+  const canResize = !wide && (folded || height >= dock.height * HALF_SHARE - 1)
 
   return (
     <View

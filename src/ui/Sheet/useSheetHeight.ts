@@ -7,6 +7,8 @@ import {
 
 export type SheetSize = 'peek' | 'half' | 'full'
 
+export const HALF_SHARE = 0.56
+
 const SIZES: SheetSize[] = ['peek', 'half', 'full']
 const DRAG_START = 6
 const DRAG_STEP = 40
@@ -27,7 +29,7 @@ export const useSheetHeight = (
   const [typing, setTyping] = useState(false)
   const [dragged, setDragged] = useState(0)
   const size = typing ? 'full' : chosen
-  const limits = { peek: 80, half: available * 0.56, full: available }
+  const limits = { peek: 80, half: available * HALF_SHARE, full: available }
   const latest = useRef({ size, limits })
   latest.current = { size, limits }
 

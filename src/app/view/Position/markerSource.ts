@@ -30,6 +30,19 @@ export const markerSource = (id: string, shapes: Geometry[]): MapSource => ({
   layers: [
     line(`${id}-casing`, CASING, 7),
     line(`${id}-line`, INK, 4),
+    // A ring tells the point from a saved one of the same colour.
+    {
+      id: `${id}-ring`,
+      type: 'circle',
+      filter: ['==', ['geometry-type'], 'Point'],
+      paint: {
+        'circle-radius': 16,
+        'circle-color': CASING,
+        'circle-opacity': 0.5,
+        'circle-stroke-color': INK,
+        'circle-stroke-width': 2
+      }
+    },
     {
       id: `${id}-point`,
       type: 'circle',

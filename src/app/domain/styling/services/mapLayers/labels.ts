@@ -44,6 +44,7 @@ export const labelLayer = (
       style.labelZoomRange
     ),
     type: 'symbol',
+    metadata: { isLabel: true },
     layout: {
       'text-field': ['get', 'label'],
       'text-font': ['Inter-Regular'],
