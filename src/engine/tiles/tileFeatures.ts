@@ -12,6 +12,8 @@ import type { TileEncoder } from './TileEncoder'
 const GROUPED_FROM = 500
 /** A tap fetches a whole feature from the map, so none may be huge. */
 const GROUP_SIZE = 256
+/** Values that hardly repeat make a group of each point, and those are not worth holding in memory. */
+const MOST_OPEN_GROUPS = 4096
 /** A tile is split into this many patches a side. One with few dots keeps their ids. */
 const PATCHES = 32
 const SPARSE_PATCH = 4
@@ -136,6 +138,13 @@ const addPoints = (
     })
   }
 
+  let opened = 0
+  const closeGroups = (): void => {
+    for (const byValue of groups.values()) byValue.forEach(add)
+    groups.clear()
+    opened = 0
+  }
+
   for (const index of indexes) {
     if (
       standsApart(index) ||
@@ -148,15 +157,15 @@ const addPoints = (
     let byValue = groups.get(count[index]!)
     if (!byValue) groups.set(count[index]!, (byValue = new Map()))
     const group = byValue.get(value)
-    if (!group) byValue.set(value, groupOf(index))
-    else if (group.path.push(x[index]!, y[index]!) === 2 * GROUP_SIZE) {
+    if (!group) {
+      byValue.set(value, groupOf(index))
+      if (++opened === MOST_OPEN_GROUPS) closeGroups()
+    } else if (group.path.push(x[index]!, y[index]!) === 2 * GROUP_SIZE) {
       add(group)
       byValue.delete(value)
     }
   }
-  for (const byValue of groups.values()) {
-    for (const group of byValue.values()) add(group)
-  }
+  closeGroups()
 }
 
 export const addTileFeatures = (
