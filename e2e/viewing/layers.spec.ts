@@ -6,6 +6,7 @@ import {
   createProject,
   expect,
   geojsonFile,
+  mapDrawn,
   openLayer,
   openProject,
   pixelsOf,
@@ -56,7 +57,7 @@ test('layers are reordered, hidden, faded, renamed, copied, locked and removed',
   await tap(page, 'Duplicate')
   await page.getByText('Gates copy').tap()
   await tap(page, 'Remove')
-  await tap(page, 'Remove')
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).tap()
   await expect(page.getByText('Gates copy')).toBeHidden()
 
   page = await device.restart()
@@ -70,6 +71,18 @@ test('layers are reordered, hidden, faded, renamed, copied, locked and removed',
   await expect(button(page, 'Basemap: None')).toBeVisible()
   await page.getByText('Gates').tap()
   await expect(page.getByText('95%')).toBeVisible()
+
+  // Projects share one map, and each finds it at its own place.
+  const scaleBar = page.getByRole('img', { name: /^Scale bar/ })
+  await tap(page, 'Close')
+  await tap(page, 'Projects')
+  await createProject(page, 'Empty')
+  await mapDrawn(page)
+  await expect(scaleBar).toHaveAccessibleName(/km$/)
+  await tap(page, 'Projects')
+  await openProject(page)
+  await expect(scaleBar).toHaveAccessibleName(/ m$/)
+  await expect.poll(() => has(page, ORANGE)).toBe(true)
 })
 
 test('a tap lists overlapping features, and the sheet shows, copies and deletes one', async ({
