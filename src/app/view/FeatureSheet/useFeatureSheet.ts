@@ -19,7 +19,7 @@ import {
 } from '/app/view/Map/stage'
 import { useMeasures } from '/app/view/useMeasures'
 import { transformFor } from '/geo/crs/transform'
-import { wgs84Extent } from '/geo/geometry/extent'
+import { middleOf, wgs84Extent } from '/geo/geometry/extent'
 import { mapPositions } from '/geo/geometry/positions'
 import type { LonLat } from '/geo/types'
 import { t } from '/locales/translate'
@@ -27,7 +27,7 @@ import type { Fact } from '/ui/Facts'
 import { toastError } from '/ui/Toast'
 
 import { highlightSource } from './highlight'
-import { FEATURE_ZOOM, middleOf, useInView } from './useInView'
+import { FEATURE_ZOOM, useInView } from './useInView'
 
 interface FeatureSheetState {
   measures: Fact[]

@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent } from 'react'
 
 import { useMap, useMapInsets, useMapSize } from '/app/view/Map/stage'
-import { longitudeNear, wrapLongitude } from '/geo/geometry/longitude'
-import type { Box, LonLat } from '/geo/types'
+import { middleOf } from '/geo/geometry/extent'
+import { longitudeNear } from '/geo/geometry/longitude'
+import type { Box } from '/geo/types'
 
 const MARGIN = 16
 export const FEATURE_ZOOM = { maxZoom: 18 }
-
-export const middleOf = ([west, south, east, north]: Box): LonLat => [
-  wrapLongitude((west + east + (east < west ? 360 : 0)) / 2),
-  (south + north) / 2
-]
 
 /** Brings a WGS 84 extent out from under the sheet, or with `zoom` fits the map to it. Anew for each `id`. */
 export const useInView = (

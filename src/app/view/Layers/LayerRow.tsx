@@ -13,7 +13,7 @@ import {
   statusText,
   useDrawingStatus
 } from '/app/view/Map/LayerDrawing/drawingStatus'
-import { useOpenProject, usePanels } from '/app/view/Map/stage'
+import { useOpenProject, usePanels, useViewport } from '/app/view/Map/stage'
 import { TileLayerBadge } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
@@ -21,7 +21,7 @@ import { IconButton } from '/ui/IconButton'
 import { ListItem } from '/ui/List'
 import { Touchable } from '/ui/Touchable'
 
-import { layerSummary } from './layerSummary'
+import { layerSummary, zoomStatus } from './layerSummary'
 import { makeStyles } from './styles'
 
 export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
@@ -30,13 +30,14 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
   const { open } = usePanels()
   const { layers } = useOpenProject()
   const status = statusText(useDrawingStatus(layer.id))
+  const zoom = useViewport()?.camera.zoom
   const { name, visible } = layer
 
   return (
     <View style={styles.row}>
       <ListItem
         title={name}
-        subtitle={[layerSummary(layer, layers), status]
+        subtitle={[layerSummary(layer, layers), zoomStatus(layer, zoom), status]
           .filter(Boolean)
           .join('\n')}
         leading={<LayerSwatch layer={layer} />}

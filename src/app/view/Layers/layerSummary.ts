@@ -23,3 +23,13 @@ export const layerSummary = (
     .filter(Boolean)
     .join(' · ')
 }
+
+/** Why a layer that is switched on is not on the map. */
+export const zoomStatus = (
+  { visible, style }: Layer,
+  zoom: number | undefined
+): string | null => {
+  if (!visible || zoom === undefined) return null
+  if (zoom < style.zoomRange[0]) return t('layers.zoomInToSee')
+  return zoom >= style.zoomRange[1] ? t('layers.zoomOutToSee') : null
+}

@@ -11,6 +11,7 @@ import { Row } from '/ui/Stack'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
+import { LayerSwatch } from './LayerSwatch'
 import { RampStrip } from './RampStrip'
 import { makeStyles } from './styles'
 import { Swatch } from './Swatch'
@@ -27,11 +28,7 @@ export const LayerKey = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   if (style.renderer === 'single' || style.renderer === 'cluster') {
     return (
       <View style={styles.row}>
-        <Swatch
-          family={family}
-          style={style}
-          rule={{ color: style.color, scale: 1 }}
-        />
+        <LayerSwatch layer={layer} />
         <Text variant="small" numberOfLines={1} style={styles.label}>
           {layer.name}
         </Text>
