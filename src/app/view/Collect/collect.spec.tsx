@@ -121,7 +121,7 @@ it('keeps a point with two photos, offline and over a kill behind the camera', a
   await see('Not exported')
   await press(/^1 · Oak/)
   await press('Add to Inspections')
-  await see('Trees · Oak')
+  await see('Trees · 1 · Oak')
   await press('Poor', 'radio')
   await saveForm()
   await see('Inspections (1)')
