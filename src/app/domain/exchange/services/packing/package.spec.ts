@@ -224,7 +224,7 @@ it('holds no secrets, and brings large files only by choice', async () => {
       Buffer.from(bytes).includes('hunter2')
     )
   ).toBe(false)
-  const [, address, archive] = await listLayers(await open(small.file))
+  const [address, archive] = await listLayers(await open(small.file))
   expect(address!.source.uri).toBe(
     'https://example.org/{z}/{x}/{y}?style=a&api_key='
   )
