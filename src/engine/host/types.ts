@@ -20,7 +20,7 @@ export interface ScratchFile {
 export interface InputFile {
   name: string
   size: number
-  /** Short only at the end of the file. Each call has a fixed cost, so read large pieces. */
+  /** A new array, short only at the end of the file. Each call has a fixed cost, so read large pieces. */
   read: (offset: number, length: number) => Uint8Array
   /** Opens the file with SQLite. Only a `writable` one is a private copy that can be staged. */
   openDatabase: (options?: { writable?: boolean }) => Promise<ScratchDatabase>

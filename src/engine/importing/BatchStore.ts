@@ -1,6 +1,7 @@
 import type { Database } from '@sqlite.org/sqlite-wasm'
 
 import { MAX_HELD_MB } from '/engine/formats/limits'
+import { release } from '/engine/formats/release'
 import type { Batch } from '/engine/importing/batch'
 
 type Stream = 'geometries' | 'cells'
@@ -43,10 +44,14 @@ export class BatchStore {
   }
 
   *read(stream: Stream): Generator<Batch> {
-    for (const entry of this.entries[stream]) yield this.batchOf(entry)
+    for (const entry of this.entries[stream]) {
+      const batch = this.batchOf(entry)
+      yield batch
+      if (entry.row) release(batch.bytes)
+    }
   }
 
-  /** The last pass. Each batch is let go as it is given, and its pages go to the features. */
+  /** The last pass. Each batch is freed when the next is asked for, and its pages go to the features. */
   *drain(stream: Stream): Generator<Batch> {
     for (let entry; (entry = this.entries[stream].shift());) {
       const batch = this.batchOf(entry)
@@ -56,6 +61,7 @@ export class BatchStore {
         })
       }
       yield batch
+      release(batch.bytes)
     }
   }
 

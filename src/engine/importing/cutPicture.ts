@@ -11,12 +11,12 @@ export const cutPicture = (
   layer: Pick<ImportedLayer, 'crs' | 'featureCount' | 'vertexCount'>,
   host: Pick<EngineHost, 'createFile'>
 ): Promise<StagedOverview | null> => {
-  const shapes = new ShapeReader(layer.crs, layer)
+  const reader = new ShapeReader(layer.crs, layer)
   let firstId = 1
   for (const batch of store.read('geometries')) {
     firstId = forEachWkb(batch, firstId, (id, view, offset) => {
-      shapes.addWkb(id, view, offset)
+      reader.addWkb(id, view, offset)
     })
   }
-  return cutFirstPicture(shapes, host)
+  return cutFirstPicture(reader, host).finally(() => reader.shapes.release())
 }

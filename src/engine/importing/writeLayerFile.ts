@@ -1,6 +1,7 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 
 import type { ByteWriter } from '/engine/formats/ByteWriter'
+import { release } from '/engine/formats/release'
 import type { BatchStore } from '/engine/importing/BatchStore'
 import type { GeometrySummary } from '/engine/importing/GeometrySummary'
 import { writeFeatures } from '/engine/importing/writeFeatures'
@@ -39,6 +40,7 @@ export const writeLayerFile = (
     new Uint32Array(...words(ids)),
     new Float32Array(...words(boxes))
   )
+  for (const { bytes } of [ids, boxes]) release(bytes)
   if (box) {
     db.exec({
       sql: 'UPDATE gpkg_contents SET min_x = ?, min_y = ?, max_x = ?, max_y = ?',

@@ -1,6 +1,7 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 import Flatbush from 'flatbush'
 
+import { release } from '/engine/formats/release'
 import { RowInserter } from '/engine/importing/RowInserter'
 import { RTREE_TABLE } from '/geo/gpkg/layout'
 
@@ -87,6 +88,7 @@ export const writeRtree = (
     insertNode.bind([node, data]).stepReset()
   }
   insertNode.finalize()
+  release(sorted)
 
   insertPairs(
     new RowInserter(sqlite, db, `${RTREE_TABLE}_rowid`, ['rowid', 'nodeno']),

@@ -1,3 +1,4 @@
+import { release } from '/engine/formats/release'
 import type { FlatPath } from '/geo/drawing/flatPaths'
 import { WORLD, wrapUnits } from '/geo/drawing/worldUnits'
 
@@ -151,6 +152,12 @@ export class Shapes {
       paths.push(path)
     }
     return paths
+  }
+
+  /** Nothing can be read afterwards. */
+  release(): void {
+    for (const list of Object.values(this))
+      if (list instanceof IntList) release(list.values)
   }
 
   private addShape(kind: ShapeKind, x: number, y: number, size: number): void {

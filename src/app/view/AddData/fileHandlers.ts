@@ -40,13 +40,14 @@ export const offerFiles = async <Handler extends Pick<LayerHandler, 'accepts'>>(
   handle: (handler: Handler, file: NamedFile) => unknown
 ): Promise<NamedFile[]> => {
   const left: NamedFile[] = []
-  const answers = await Promise.all(
-    offered.map(file =>
-      Promise.all(handlers.map(({ accepts }) => accepts(file)))
-    )
+  const offers = await Promise.all(
+    offered.map(async file => ({
+      file,
+      answers: await Promise.all(handlers.map(({ accepts }) => accepts(file)))
+    }))
   )
-  for (const [index, file] of offered.entries()) {
-    const handler = handlers[answers[index]!.indexOf(true)]
+  for (const { file, answers } of offers) {
+    const handler = handlers[answers.indexOf(true)]
     if (handler) await handle(handler, file)
     else left.push(file)
   }

@@ -1,5 +1,6 @@
 import { unicodeEncoding } from '/engine/formats/codePages'
 import { MAX_FEATURE_MB } from '/engine/formats/limits'
+import { release } from '/engine/formats/release'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 
@@ -55,6 +56,7 @@ export class ByteWindow {
       this.bytes = grown
     }
     this.bytes.set(chunk, kept)
+    release(chunk)
     this.bytes[this.end] = 0
     this.at -= from
     if (this.mark >= 0) this.mark = 0

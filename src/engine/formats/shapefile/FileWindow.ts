@@ -1,3 +1,4 @@
+import { release } from '/engine/formats/release'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 
@@ -16,7 +17,7 @@ export class FileWindow {
 
   constructor(readonly file: InputFile) {}
 
-  /** Gives the index in `bytes` and `view` at which this range of the file starts. */
+  /** Gives the index in `bytes` and `view` at which this range of the file starts. Earlier ones are void. */
   load(offset: number, length: number): number {
     const at = offset - this.start
     if (at >= 0 && at + length <= this.bytes.length) return at
@@ -24,6 +25,7 @@ export class FileWindow {
 
     const isInOrder = at >= 0 && at <= this.bytes.length + JUMP_BYTES
     this.ahead = isInOrder ? Math.min(this.ahead * 4, CHUNK_BYTES) : JUMP_BYTES
+    release(this.bytes)
     const bytes = this.file.read(offset, Math.max(length, this.ahead))
     this.bytes = bytes
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)

@@ -1,3 +1,4 @@
+import { release } from '/engine/formats/release'
 import type { ByteStore } from '/engine/host/storeVfs'
 import { readBlobSync } from '/workers/opfs'
 
@@ -20,7 +21,11 @@ export const blobStore = (blob: Blob): Readable => {
   const keep = (start: number, block: Uint8Array): void => {
     blocks.delete(start)
     blocks.set(start, block)
-    if (blocks.size > CACHED_BLOCKS) blocks.delete(blocks.keys().next().value!)
+    if (blocks.size <= CACHED_BLOCKS) return
+    const [oldestStart, oldest] = blocks.entries().next().value!
+    blocks.delete(oldestStart)
+    if ([...blocks.values()].every(({ buffer }) => buffer !== oldest.buffer))
+      release(oldest)
   }
 
   // While the blob is read in order, each trip fetches twice as much as the last.

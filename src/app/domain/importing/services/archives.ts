@@ -51,12 +51,14 @@ export const unpackArchives = async (
 ): Promise<NamedFile[]> => {
   const unpacked: NamedFile[] = []
   const folders: NamedFile[] = []
-  const heads = await Promise.all(
-    picked.map(({ path }) => files.read(path, { offset: 0, length: 4 }))
+  const areZips = await Promise.all(
+    picked.map(({ path }) =>
+      files.read(path, { offset: 0, length: 4 }).then(isZip)
+    )
   )
   try {
     for (const [index, file] of picked.entries()) {
-      if (!isZip(heads[index]!)) {
+      if (!areZips[index]) {
         unpacked.push(file)
         continue
       }
