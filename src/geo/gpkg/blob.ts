@@ -16,13 +16,17 @@ export interface BlobFormat extends Dimensions {
   srsId: number
 }
 
-/** Where the WKB starts in a GeoPackage geometry blob. */
-export const wkbOffset = (blob: Uint8Array): number => {
-  const envelopeBytes = ENVELOPE_BYTES[(blob[3]! >> 1) & 7]
+/** Where the WKB starts in a GeoPackage geometry blob, counted from the blob's `start`. */
+export const wkbOffset = (
+  bytes: Uint8Array,
+  start = 0,
+  length = bytes.length
+): number => {
+  const envelopeBytes = ENVELOPE_BYTES[(bytes[start + 3]! >> 1) & 7]
   if (
-    ((blob[0]! << 8) | blob[1]!) !== MAGIC ||
+    ((bytes[start]! << 8) | bytes[start + 1]!) !== MAGIC ||
     envelopeBytes === undefined ||
-    blob.length <= FIXED_BYTES + envelopeBytes
+    length <= FIXED_BYTES + envelopeBytes
   ) {
     throw new UserError('storage.geometryDamaged')
   }

@@ -21,6 +21,8 @@ export const geoPackage: VectorFormat = {
     const { db } = await file.openDatabase()
     // The file is a stranger's: its views may call only harmless functions.
     db.exec('PRAGMA trusted_schema = OFF; PRAGMA cell_size_check = ON')
+    // A scan reads each page once, and SQLite's memory never shrinks.
+    db.exec('PRAGMA cache_size = -1000')
     if (!hasTable(db, 'gpkg_contents')) {
       throw new UserError('importing.notGeoPackage')
     }

@@ -57,7 +57,7 @@ export const readRows = (
     if (length === 0) return
     const start = locate(value)
     const end = start + length
-    sink.wkb.append(heap, start + wkbOffset(heap.subarray(start, end)), end)
+    sink.wkb.append(heap, start + wkbOffset(heap, start, length), end)
   }
 
   // Qualified, since SQLite would take an unknown name in double quotes for text.
