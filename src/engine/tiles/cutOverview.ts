@@ -1,27 +1,31 @@
+import type { Database } from '@sqlite.org/sqlite-wasm'
+
+import type { EngineHost } from '/engine/host/types'
 import type { Job } from '/engine/jobs/jobList'
+import type { Jobs } from '/engine/jobs/types'
 import type { StagedOverview } from '/engine/jobs/types/drawing'
 import { PLAIN_NEEDS } from '/geo/drawing/drawnFeature'
 
 import { ArchiveWriter } from './ArchiveWriter'
 import { cutLevels } from './cutLevels'
+import type { Drawable } from './Drawable'
 import { readDrawable } from './readDrawable'
 import { withSpareValues } from './spareValues'
 import { surveyShapes } from './survey'
+
+type CutJob = Jobs['cutOverview']
 
 const READING_SHARE = 0.2
 /** A row that the filter turns away costs this much of one that is drawn. */
 const FILTERED_LOAD = 0.05
 
-export const cutOverview: Job<'cutOverview'> = async (
-  [file],
-  request,
-  host
-) => {
+const cutArchives = async (
+  db: Database,
+  drawable: Drawable,
+  request: CutJob['params'],
+  host: EngineHost<CutJob['event']>
+): Promise<CutJob['result']> => {
   const { featureCount, firstZoom, spareFields } = request
-  const { db } = await file!.openDatabase()
-  const drawable = readDrawable(host.sqlite, db, request, rows =>
-    host.progress((READING_SHARE * rows) / featureCount)
-  )
   const { shapes } = drawable
   const loadFactor = Math.max(
     1,
@@ -81,4 +85,19 @@ export const cutOverview: Job<'cutOverview'> = async (
     ...result,
     spare: { overview: await finish(spare, wholeZoom), fieldIds }
   }
+}
+
+export const cutOverview: Job<'cutOverview'> = async (
+  [file],
+  request,
+  host
+) => {
+  const { db } = await file!.openDatabase()
+  const drawable = readDrawable(host.sqlite, db, request, rows =>
+    host.progress((READING_SHARE * rows) / request.featureCount)
+  )
+  // An idle worker collects no garbage, so the next cut would lie on top of this one's shapes.
+  return cutArchives(db, drawable, request, host).finally(() =>
+    drawable.shapes.release()
+  )
 }
