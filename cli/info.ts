@@ -12,13 +12,20 @@ export interface FileInfo {
     count: number | null
     extent: Box | null
     /** For a tile archive. */
-    tiles?: { format: string; minZoom: number; maxZoom: number; vectorLayers: string[] }
+    tiles?: {
+      format: string
+      minZoom: number
+      maxZoom: number
+      vectorLayers: string[]
+    }
   }[]
   warnings: string[]
 }
 
 /** For files that the vector readers do not take. Each gives null for a file that is not its own. */
-const describers: ((file: string) => Promise<FileInfo | null>)[] = [describeTileArchive]
+const describers: ((file: string) => Promise<FileInfo | null>)[] = [
+  describeTileArchive
+]
 
 export const describeFile = async (input: Input): Promise<FileInfo> => {
   for (const describe of describers) {

@@ -85,7 +85,9 @@ test('a commit outlives a killed browser, and an open transaction does not', asy
 
 test('a second tab waits for the first to close, then takes over its data', async () => {
   const open = `databases.open('shared.sqlite', { create: true })`
-  await device.page.evaluate(`${open}.then(db => db.query('CREATE TABLE t (n)'))`)
+  await device.page.evaluate(
+    `${open}.then(db => db.query('CREATE TABLE t (n)'))`
+  )
   const second = await device.context.newPage()
   await second.goto(device.url)
   await expect
@@ -112,5 +114,7 @@ test('a window with no lasting storage says so and takes no data', async () => {
   )
 
   expect(refusal).toBe('platform.notLasting.message')
-  expect(await device.page.evaluate('storageStatus.current()')).toBe('notLasting')
+  expect(await device.page.evaluate('storageStatus.current()')).toBe(
+    'notLasting'
+  )
 })

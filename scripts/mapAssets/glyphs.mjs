@@ -11,7 +11,9 @@ export const FONTS = {
 }
 
 /** Latin with its extensions, Greek, Cyrillic, punctuation, currencies, units and mathematics. */
-const RANGE_STARTS = [0, 256, 512, 768, 1024, 1280, 7680, 7936, 8192, 8448, 8704]
+const RANGE_STARTS = [
+  0, 256, 512, 768, 1024, 1280, 7680, 7936, 8192, 8448, 8704
+]
 
 /** fontnik is a native module that only this script needs, so it stays out of package.json. */
 const loadFontnik = () => {
@@ -23,11 +25,16 @@ const loadFontnik = () => {
 export const buildGlyphs = async folder => {
   const range = promisify(loadFontnik().range)
   for (const [name, file] of Object.entries(FONTS)) {
-    const font = readFileSync(path.join(projectRoot, 'node_modules/@expo-google-fonts/inter', file))
+    const font = readFileSync(
+      path.join(projectRoot, 'node_modules/@expo-google-fonts/inter', file)
+    )
     mkdirSync(path.join(folder, 'glyphs', name), { recursive: true })
     for (const start of RANGE_STARTS) {
       const end = start + 255
-      writeFileSync(path.join(folder, 'glyphs', name, `${start}-${end}.pbf`), await range({ font, start, end }))
+      writeFileSync(
+        path.join(folder, 'glyphs', name, `${start}-${end}.pbf`),
+        await range({ font, start, end })
+      )
     }
   }
 }

@@ -23,7 +23,9 @@ const signedDistances = ({ outline, cell, ratio, margin }) => {
   const shape = document.createElementNS('http://www.w3.org/2000/svg', 'path')
   shape.setAttribute('d', outline)
   const samples = Array.from({ length: 2000 }, (_, index) => {
-    const { x, y } = shape.getPointAtLength((shape.getTotalLength() * index) / 2000)
+    const { x, y } = shape.getPointAtLength(
+      (shape.getTotalLength() * index) / 2000
+    )
     return [x, y]
   })
   const canvas = document.createElement('canvas').getContext('2d')
@@ -31,7 +33,9 @@ const signedDistances = ({ outline, cell, ratio, margin }) => {
   return Array.from({ length: cell * cell }, (_, index) => {
     const x = ((index % cell) + 0.5) / ratio - margin
     const y = (Math.floor(index / cell) + 0.5) / ratio - margin
-    const distance = Math.min(...samples.map(point => Math.hypot(point[0] - x, point[1] - y)))
+    const distance = Math.min(
+      ...samples.map(point => Math.hypot(point[0] - x, point[1] - y))
+    )
     return canvas.isPointInPath(filled, x, y) ? -distance : distance
   })
 }
@@ -39,7 +43,10 @@ const signedDistances = ({ outline, cell, ratio, margin }) => {
 const paint = (sheet, { x, y, width, height }, colorAt) => {
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      sheet.data.set(colorAt(column, row), 4 * ((y + row) * sheet.width + x + column))
+      sheet.data.set(
+        colorAt(column, row),
+        4 * ((y + row) * sheet.width + x + column)
+      )
     }
   }
 }
@@ -50,14 +57,36 @@ export const buildSprite = async folder => {
   const page = await browser.newPage()
   const outlines = Object.entries(MARKER_PATHS)
   const sheet = new PNG({ width: outlines.length * CELL, height: CELL + GRID })
-  const index = { grid: { x: 0, y: CELL, width: GRID, height: GRID, pixelRatio: PIXEL_RATIO } }
-  paint(sheet, index.grid, (x, y) => [128, 132, 140, x < PIXEL_RATIO || y < PIXEL_RATIO ? 26 : 0])
+  const index = {
+    grid: { x: 0, y: CELL, width: GRID, height: GRID, pixelRatio: PIXEL_RATIO }
+  }
+  paint(sheet, index.grid, (x, y) => [
+    128,
+    132,
+    140,
+    x < PIXEL_RATIO || y < PIXEL_RATIO ? 26 : 0
+  ])
 
   for (const [position, [name, outline]] of outlines.entries()) {
-    const image = { x: position * CELL, y: 0, width: CELL, height: CELL, pixelRatio: PIXEL_RATIO, sdf: true }
-    const distances = await page.evaluate(signedDistances, { outline, cell: CELL, ratio: PIXEL_RATIO, margin: MARGIN })
+    const image = {
+      x: position * CELL,
+      y: 0,
+      width: CELL,
+      height: CELL,
+      pixelRatio: PIXEL_RATIO,
+      sdf: true
+    }
+    const distances = await page.evaluate(signedDistances, {
+      outline,
+      cell: CELL,
+      ratio: PIXEL_RATIO,
+      margin: MARGIN
+    })
     paint(sheet, image, (x, y) => {
-      const alpha = Math.min(1, Math.max(0, EDGE - distances[y * CELL + x] / SPREAD))
+      const alpha = Math.min(
+        1,
+        Math.max(0, EDGE - distances[y * CELL + x] / SPREAD)
+      )
       return [0, 0, 0, Math.round(255 * alpha)]
     })
     index[`marker-${name}`] = image
@@ -67,6 +96,9 @@ export const buildSprite = async folder => {
   // The maps ask for one name or the other, by the screen's density.
   for (const name of ['sprite', 'sprite@2x']) {
     writeFileSync(path.join(folder, `${name}.png`), PNG.sync.write(sheet))
-    writeFileSync(path.join(folder, `${name}.json`), JSON.stringify(index, null, 2) + '\n')
+    writeFileSync(
+      path.join(folder, `${name}.json`),
+      JSON.stringify(index, null, 2) + '\n'
+    )
   }
 }

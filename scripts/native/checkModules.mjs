@@ -2,13 +2,16 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs'
 
 import { reactNative, run } from './run.mjs'
 
-const manifestOf = folder => JSON.parse(readFileSync(`${folder}/package.json`, 'utf8'))
+const manifestOf = folder =>
+  JSON.parse(readFileSync(`${folder}/package.json`, 'utf8'))
 
 const nativeLibraries = () =>
   Object.keys(manifestOf('.').dependencies).filter(
     name =>
       name !== 'react-native' &&
-      ['build.gradle', 'build.gradle.kts'].some(file => existsSync(`node_modules/${name}/android/${file}`))
+      ['build.gradle', 'build.gradle.kts'].some(file =>
+        existsSync(`node_modules/${name}/android/${file}`)
+      )
   )
 
 export const checkAutolinking = async () => {
@@ -18,7 +21,8 @@ export const checkAutolinking = async () => {
     const platforms = dependencies[name]?.platforms
     return !platforms?.android || !platforms.ios
   })
-  if (unlinked.length > 0) throw new Error(`Not linked on both platforms: ${unlinked.join(', ')}`)
+  if (unlinked.length > 0)
+    throw new Error(`Not linked on both platforms: ${unlinked.join(', ')}`)
   return `${libraries.length} native libraries`
 }
 
@@ -29,8 +33,11 @@ export const checkCodegen = async folder => {
     ...['-p', '.', '-t', 'all', '-o', output]
   ])
   const generated = readdirSync(output, { recursive: true }).join('\n')
-  const specs = nativeLibraries().flatMap(name => manifestOf(`node_modules/${name}`).codegenConfig?.name ?? [])
+  const specs = nativeLibraries().flatMap(
+    name => manifestOf(`node_modules/${name}`).codegenConfig?.name ?? []
+  )
   const missing = specs.filter(spec => !generated.includes(spec))
-  if (missing.length > 0) throw new Error(`Codegen wrote nothing for ${missing.join(', ')}`)
+  if (missing.length > 0)
+    throw new Error(`Codegen wrote nothing for ${missing.join(', ')}`)
   return `${specs.length} specs`
 }

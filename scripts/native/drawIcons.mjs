@@ -1,9 +1,11 @@
-// Draws the app's icon for Android, iOS and the browser. CHROMIUM names the browser that draws the one bitmap.
+// Draws the app's icon for Android, iOS and the browser.
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { dirname } from 'node:path'
 
 import { chromium } from '@playwright/test'
 import { PNG } from 'pngjs'
+
+import { launchOptions } from '../system/browser.mjs'
 
 const BLUE = '#0061c8'
 
@@ -92,7 +94,7 @@ for (const [path, content] of Object.entries(outputs)) {
   writeFileSync(path, content)
 }
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM })
+const browser = await chromium.launch(launchOptions())
 const page = await browser.newPage()
 await page.setContent(svg(SQUARE, 1024))
 const picture = PNG.sync.read(await page.locator('svg').screenshot())

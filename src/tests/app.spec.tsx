@@ -1,7 +1,10 @@
 import { press, renderApp, restartApp, see, type } from './app'
 
 it('keeps a project over a restart, without what Hermes lacks', async () => {
-  expect([typeof TextDecoder, typeof WebAssembly]).toEqual(['undefined', 'undefined'])
+  expect([typeof TextDecoder, typeof WebAssembly]).toEqual([
+    'undefined',
+    'undefined'
+  ])
   await renderApp()
   await press('New Project')
   await type('Project name', 'Hedges')

@@ -11,6 +11,8 @@ let folderCount = 0
 export const keepsContract = (contract: Contract): void =>
   Object.entries(contract).forEach(([name, { observe, expected }]) =>
     it(name, async () => {
-      expect(await observe(nativeAdapters, `case${folderCount++}`)).toEqual(expected)
+      expect(await observe(nativeAdapters, `case${folderCount++}`)).toEqual(
+        expected
+      )
     })
   )

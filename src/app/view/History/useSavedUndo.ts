@@ -13,12 +13,7 @@ export const useSavedUndo = (layer: FeatureLayer): UndoActions => {
   const isReady = !useSignal(isStepping) && layer.editable
   return {
     undo:
-      isReady && data?.undo
-        ? () => stepSavedEdit(layer, 'undo')
-        : undefined,
-    redo:
-      isReady && data?.redo
-        ? () => stepSavedEdit(layer, 'redo')
-        : undefined
+      isReady && data?.undo ? () => stepSavedEdit(layer, 'undo') : undefined,
+    redo: isReady && data?.redo ? () => stepSavedEdit(layer, 'redo') : undefined
   }
 }

@@ -88,10 +88,7 @@ const Table = ({ layer, featureId }: TableProps): ReactElement => {
       {(hasFailed || isEmpty) && <NoRows view={view} found={found} />}
       {found.isSlow && (
         <View style={styles.progress}>
-          <Progress
-            label={t('table.finding')}
-            onCancel={found.stop}
-          />
+          <Progress label={t('table.finding')} onCancel={found.stop} />
         </View>
       )}
       {!hasFailed && !isEmpty && (

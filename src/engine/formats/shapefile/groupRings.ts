@@ -16,7 +16,12 @@ interface Ring extends Part {
 }
 
 /** Positive when clockwise; 0 where it cannot be told. */
-const turnAt = (view: DataView, at: number, firstAt: number, lastAt: number): number => {
+const turnAt = (
+  view: DataView,
+  at: number,
+  firstAt: number,
+  lastAt: number
+): number => {
   if (at < firstAt || at >= lastAt) return 0
   const before = at === firstAt ? lastAt - 16 : at - 16
   const step = (to: number, axis: number): number =>
@@ -91,7 +96,8 @@ export const groupRings = (
   const largest = rings.reduce((a, b) =>
     Math.abs(b.area) > Math.abs(a.area) ? b : a
   )
-  const isHole = (ring: Ring): boolean => ring !== largest && ring.turn * largest.area < 0
+  const isHole = (ring: Ring): boolean =>
+    ring !== largest && ring.turn * largest.area < 0
   const shells = rings.filter(ring => !isHole(ring))
   if (shells.length === rings.length) return parts.map(part => [part])
 

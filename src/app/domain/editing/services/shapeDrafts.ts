@@ -1,5 +1,9 @@
 import { listDrafts } from '/app/domain/drafts/services'
-import { SHAPE_DRAFT, type ShapeDraft, shapeDraftSchema } from '/app/domain/editing/models/ShapeDraft'
+import {
+  SHAPE_DRAFT,
+  type ShapeDraft,
+  shapeDraftSchema
+} from '/app/domain/editing/models/ShapeDraft'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 
 export interface StoredShape {
@@ -10,7 +14,13 @@ export interface StoredShape {
 }
 
 /** The latest first. */
-export const listShapeDrafts = async (layer: FeatureLayer): Promise<StoredShape[]> =>
+export const listShapeDrafts = async (
+  layer: FeatureLayer
+): Promise<StoredShape[]> =>
   (await listDrafts(layer, SHAPE_DRAFT))
-    .map(({ id, content }) => ({ id, layer, draft: shapeDraftSchema.safeParse(content).data ?? null }))
+    .map(({ id, content }) => ({
+      id,
+      layer,
+      draft: shapeDraftSchema.safeParse(content).data ?? null
+    }))
     .reverse()

@@ -28,11 +28,21 @@ export const kindOf = ({ trace, geometry }: Sketch): ShapeKind =>
   (geometry && partsOf(geometry)[0]?.kind) ?? trace?.kind ?? 'point'
 
 const TOOLS = {
-  move: { kinds: ALL, run: sketch => ({ ...sketch, isMoving: true, selected: null }) },
+  move: {
+    kinds: ALL,
+    run: sketch => ({ ...sketch, isMoving: true, selected: null })
+  },
   continue: {
     kinds: ['line'],
-    whyNot: ({ geometry, selected }) => whyNotContinueLine(geometry, endToContinue(geometry, selected)),
-    run: sketch => startTrace(sketch, 'continue', 'line', endToContinue(sketch.geometry, sketch.selected))
+    whyNot: ({ geometry, selected }) =>
+      whyNotContinueLine(geometry, endToContinue(geometry, selected)),
+    run: sketch =>
+      startTrace(
+        sketch,
+        'continue',
+        'line',
+        endToContinue(sketch.geometry, sketch.selected)
+      )
   },
   split: {
     kinds: ['line', 'polygon'],
@@ -53,20 +63,37 @@ const TOOLS = {
   removeHole: {
     kinds: ['polygon'],
     whyNot: ({ geometry, selected }) => whyNotRemoveHole(geometry, selected),
-    run: sketch => ({ ...sketch, selected: null, geometry: removeHole(sketch.geometry, sketch.selected) })
+    run: sketch => ({
+      ...sketch,
+      selected: null,
+      geometry: removeHole(sketch.geometry, sketch.selected)
+    })
   },
-  addPart: { kinds: ALL, run: sketch => startTrace(sketch, 'part', kindOf(sketch)) },
+  addPart: {
+    kinds: ALL,
+    run: sketch => startTrace(sketch, 'part', kindOf(sketch))
+  },
   removePart: {
     kinds: ALL,
     whyNot: ({ geometry, selected }) => whyNotRemovePart(geometry, selected),
-    run: sketch => ({ ...sketch, selected: null, geometry: removePart(sketch.geometry, sketch.selected) })
+    run: sketch => ({
+      ...sketch,
+      selected: null,
+      geometry: removePart(sketch.geometry, sketch.selected)
+    })
   },
   duplicate: {
     kinds: ALL,
     needsFeature: true,
     whyNot: ({ isCopy, pieces, neighbours }) =>
-      isCopy || pieces.length + neighbours.length > 0 ? 'editing.refused.saveFirst' : null,
-    run: ({ geometry }) => ({ ...sketchOf(geometry), isCopy: true, isMoving: true })
+      isCopy || pieces.length + neighbours.length > 0
+        ? 'editing.refused.saveFirst'
+        : null,
+    run: ({ geometry }) => ({
+      ...sketchOf(geometry),
+      isCopy: true,
+      isMoving: true
+    })
   }
 } satisfies Record<string, ShapeTool>
 
@@ -75,10 +102,15 @@ export type ToolName = keyof typeof TOOLS
 /** A new shape's trace is finished on the way, so that a tool needs no step before it. */
 const finished = (sketch: Sketch): Finished => finishTrace(sketch) as Finished
 
-const whyNotTool = (name: ToolName, sketch: Sketch, isStored: boolean): Refusal => {
+const whyNotTool = (
+  name: ToolName,
+  sketch: Sketch,
+  isStored: boolean
+): Refusal => {
   const tool: ShapeTool = TOOLS[name]
   if (tool.needsFeature && !isStored) return 'editing.refused.saveFirst'
-  if (sketch.trace && sketch.trace.purpose !== 'shape') return 'editing.refused.finishFirst'
+  if (sketch.trace && sketch.trace.purpose !== 'shape')
+    return 'editing.refused.finishFirst'
   try {
     const ready = finished(sketch)
     return tool.whyNot?.(ready) ?? null
@@ -88,12 +120,19 @@ const whyNotTool = (name: ToolName, sketch: Sketch, isStored: boolean): Refusal 
 }
 
 /** The tools for this kind of shape, each with the reason why it is unavailable, if it is. */
-export const listTools = (sketch: Sketch, isStored: boolean): { name: ToolName; refusal: Refusal }[] =>
+export const listTools = (
+  sketch: Sketch,
+  isStored: boolean
+): { name: ToolName; refusal: Refusal }[] =>
   (Object.keys(TOOLS) as ToolName[])
     .filter(name => (TOOLS[name] as ShapeTool).kinds.includes(kindOf(sketch)))
     .map(name => ({ name, refusal: whyNotTool(name, sketch, isStored) }))
 
-export const runTool = (name: ToolName, sketch: Sketch, isStored: boolean): Sketch => {
+export const runTool = (
+  name: ToolName,
+  sketch: Sketch,
+  isStored: boolean
+): Sketch => {
   refuseIf(whyNotTool(name, sketch, isStored))
   return TOOLS[name].run(finished(sketch))
 }

@@ -3,7 +3,8 @@ import { replaceAt } from '/geo/edits/parts'
 
 const MOST_STEPS = 200
 
-export const currentSketch = ({ steps, at }: Timeline): Sketch => steps[at] as Sketch
+export const currentSketch = ({ steps, at }: Timeline): Sketch =>
+  steps[at] as Sketch
 
 const isSameWork = (a: Sketch, b: Sketch): boolean =>
   a.geometry === b.geometry && a.trace === b.trace && a.isCopy === b.isCopy
@@ -13,7 +14,8 @@ export const record = (timeline: Timeline, next: Sketch): Timeline => {
   const { steps, at } = timeline
   const current = currentSketch(timeline)
   if (next === current) return timeline
-  if (isSameWork(current, next)) return { steps: replaceAt(steps, at, next), at }
+  if (isSameWork(current, next))
+    return { steps: replaceAt(steps, at, next), at }
 
   // The first step always stays, so that undoing everything gives back the stored shape.
   const kept = steps.slice(0, at + 1)
@@ -22,7 +24,8 @@ export const record = (timeline: Timeline, next: Sketch): Timeline => {
 }
 
 export const canUndoStep = ({ at }: Timeline): boolean => at > 0
-export const canRedoStep = ({ steps, at }: Timeline): boolean => at < steps.length - 1
+export const canRedoStep = ({ steps, at }: Timeline): boolean =>
+  at < steps.length - 1
 
 export const undoStep = (timeline: Timeline): Timeline =>
   canUndoStep(timeline) ? { ...timeline, at: timeline.at - 1 } : timeline

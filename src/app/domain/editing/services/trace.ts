@@ -1,4 +1,8 @@
-import type { Sketch, Trace, TracePurpose } from '/app/domain/editing/models/Sketch'
+import type {
+  Sketch,
+  Trace,
+  TracePurpose
+} from '/app/domain/editing/models/Sketch'
 import { addHole } from '/geo/edits/addHole'
 import { addPart } from '/geo/edits/addPart'
 import { continueLine } from '/geo/edits/continueLine'
@@ -7,7 +11,11 @@ import { closeRing, vertexAt, type VertexRef } from '/geo/edits/parts'
 import { reshape } from '/geo/edits/reshape'
 import { splitShape } from '/geo/edits/splitShape'
 import { isSamePlace, type ShapeKind } from '/geo/geometry/paths'
-import { assertValid, FEWEST_VERTICES, GeometryProblem } from '/geo/geometry/validateGeometry'
+import {
+  assertValid,
+  FEWEST_VERTICES,
+  GeometryProblem
+} from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
 
 export const sketchOf = (geometry: Geometry | null): Sketch => ({
@@ -38,7 +46,11 @@ export const startTrace = (
   }
 })
 
-export const cancelTrace = (sketch: Sketch): Sketch => ({ ...sketch, trace: null, selected: null })
+export const cancelTrace = (sketch: Sketch): Sketch => ({
+  ...sketch,
+  trace: null,
+  selected: null
+})
 
 /** The trace as it looks so far: a polygon closes itself from its third vertex on. */
 export const traceGeometry = ({ kind, vertices }: Trace): Geometry | null => {
@@ -66,7 +78,9 @@ const APPLY: Record<
   Exclude<TracePurpose, 'shape'>,
   (geometry: Geometry, trace: Trace, drawn: Geometry) => Geometry[]
 > = {
-  continue: (geometry, { from, vertices }) => [continueLine(geometry, from as VertexRef, vertices.slice(1))],
+  continue: (geometry, { from, vertices }) => [
+    continueLine(geometry, from as VertexRef, vertices.slice(1))
+  ],
   hole: (geometry, { vertices }) => [addHole(geometry, vertices)],
   part: (geometry, _, drawn) => [addPart(geometry, drawn)],
   split: (geometry, { vertices }) => splitShape(geometry, vertices),
@@ -83,6 +97,12 @@ export const finishTrace = (sketch: Sketch): Sketch => {
   assertValid(drawn)
 
   const [geometry = drawn, ...pieces] =
-    trace.purpose === 'shape' || !sketch.geometry ? [] : APPLY[trace.purpose](sketch.geometry, trace, drawn)
-  return { ...cancelTrace(sketch), geometry, pieces: [...sketch.pieces, ...pieces] }
+    trace.purpose === 'shape' || !sketch.geometry
+      ? []
+      : APPLY[trace.purpose](sketch.geometry, trace, drawn)
+  return {
+    ...cancelTrace(sketch),
+    geometry,
+    pieces: [...sketch.pieces, ...pieces]
+  }
 }

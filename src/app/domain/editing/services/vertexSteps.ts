@@ -3,17 +3,28 @@ import { deleteVertex, whyNotDeleteVertex } from '/geo/edits/deleteVertex'
 import { insertVertex } from '/geo/edits/insertVertex'
 import { moveShape } from '/geo/edits/moveShape'
 import { moveVertex } from '/geo/edits/moveVertex'
-import { type Refusal, refuseIf, type VertexRef, verticesOf } from '/geo/edits/parts'
+import {
+  type Refusal,
+  refuseIf,
+  type VertexRef,
+  verticesOf
+} from '/geo/edits/parts'
 import { partsOf } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
 
 import { traceGeometry } from './trace'
 
 /** What the handles are on: the trace while there is one. */
-export const activeShape = ({ trace, geometry }: Pick<Sketch, 'trace' | 'geometry'>): Geometry | null =>
+export const activeShape = ({
+  trace,
+  geometry
+}: Pick<Sketch, 'trace' | 'geometry'>): Geometry | null =>
   trace ? traceGeometry(trace) : geometry
 
-const changeActiveShape = (sketch: Sketch, change: (shape: Geometry) => Geometry): Sketch => {
+const changeActiveShape = (
+  sketch: Sketch,
+  change: (shape: Geometry) => Geometry
+): Sketch => {
   const shape = activeShape(sketch)
   if (!shape) return sketch
   const changed = change(shape)
@@ -37,29 +48,48 @@ export const selectNextVertex = (sketch: Sketch, direction: 1 | -1): Sketch => {
   const part = shape && partsOf(shape)[ref.part]
   if (!part) return sketch
   const count = verticesOf(part, ref.path).length
-  return { ...sketch, selected: { ...ref, index: (ref.index + direction + count) % count } }
+  return {
+    ...sketch,
+    selected: { ...ref, index: (ref.index + direction + count) % count }
+  }
 }
 
 /** While tracing nothing stays selected, so that the next tap or fix adds a vertex. */
-export const moveVertexStep = (sketch: Sketch, ref: VertexRef, to: Position): Sketch => ({
+export const moveVertexStep = (
+  sketch: Sketch,
+  ref: VertexRef,
+  to: Position
+): Sketch => ({
   ...changeActiveShape(sketch, shape => moveVertex(shape, ref, to)),
   selected: sketch.trace ? null : ref
 })
 
-export const insertVertexStep = (sketch: Sketch, edge: VertexRef): Sketch & { selected: VertexRef } => ({
+export const insertVertexStep = (
+  sketch: Sketch,
+  edge: VertexRef
+): Sketch & { selected: VertexRef } => ({
   ...changeActiveShape(sketch, shape => insertVertex(shape, edge)),
   selected: { ...edge, index: edge.index + 1 }
 })
 
-export const moveShapeStep = (sketch: Sketch, from: Position, to: Position): Sketch =>
-  changeActiveShape(sketch, shape => moveShape(shape, from, to))
+export const moveShapeStep = (
+  sketch: Sketch,
+  from: Position,
+  to: Position
+): Sketch => changeActiveShape(sketch, shape => moveShape(shape, from, to))
 
-export const whyNotDeleteSelected = ({ trace, geometry, selected }: Sketch): Refusal => {
+export const whyNotDeleteSelected = ({
+  trace,
+  geometry,
+  selected
+}: Sketch): Refusal => {
   if (trace) {
     const index = selected?.index ?? trace.vertices.length - 1
     return index < (trace.from ? 1 : 0) ? 'editing.refused.selectVertex' : null
   }
-  return geometry && selected ? whyNotDeleteVertex(geometry, selected) : 'editing.refused.selectVertex'
+  return geometry && selected
+    ? whyNotDeleteVertex(geometry, selected)
+    : 'editing.refused.selectVertex'
 }
 
 /** With nothing selected in a trace, its last vertex goes. */
@@ -67,7 +97,12 @@ export const deleteVertexStep = (sketch: Sketch): Sketch => {
   refuseIf(whyNotDeleteSelected(sketch))
   const { trace, selected } = sketch
   if (!trace)
-    return { ...changeActiveShape(sketch, shape => deleteVertex(shape, selected as VertexRef)), selected: null }
+    return {
+      ...changeActiveShape(sketch, shape =>
+        deleteVertex(shape, selected as VertexRef)
+      ),
+      selected: null
+    }
 
   const doomed = selected?.index ?? trace.vertices.length - 1
   const vertices = trace.vertices.filter((_, index) => index !== doomed)

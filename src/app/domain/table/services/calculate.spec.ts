@@ -1,14 +1,30 @@
 import { undo } from '/app/domain/changes/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Geometry } from '/geo/types'
-import { allFeatures, fresh, HEIGHT, newSurvey, save, SPECIES, TAG } from '/tests/survey'
+import {
+  allFeatures,
+  fresh,
+  HEIGHT,
+  newSurvey,
+  save,
+  SPECIES,
+  TAG
+} from '/tests/survey'
 
 import { calculateField, fillField, previewFormula } from './calculate'
 
 // One degree square at the equator, whose area on the ellipsoid GeographicLib gives.
 const SQUARE: Geometry = {
   type: 'Polygon',
-  coordinates: [[[0, 0], [1, 0], [1, 1], [0, 1], [0, 0]]]
+  coordinates: [
+    [
+      [0, 0],
+      [1, 0],
+      [1, 1],
+      [0, 1],
+      [0, 0]
+    ]
+  ]
 }
 const SQUARE_KM2 = 12308.778
 
@@ -18,7 +34,10 @@ beforeEach(async () => {
   const survey = await newSurvey({ geometryFamily: 'polygon' })
   await save(
     survey,
-    { action: 'create', values: { geometry: SQUARE, props: { [SPECIES]: '12', [HEIGHT]: 7 } } },
+    {
+      action: 'create',
+      values: { geometry: SQUARE, props: { [SPECIES]: '12', [HEIGHT]: 7 } }
+    },
     { action: 'create', values: { props: { [SPECIES]: 'ash', [HEIGHT]: 1 } } }
   )
   layer = await fresh(survey)
@@ -52,8 +71,12 @@ it("converts a measure to the field's type", async () => {
 })
 
 it('changes only the filtered rows', async () => {
-  expect(await calculateField(into(HEIGHT, `${HEIGHT} > 5`), 'Height / 2')).toBe(1)
-  expect(await fillField(into(TAG, `${HEIGHT} < 2`), '9007199254740993')).toBe(1)
+  expect(
+    await calculateField(into(HEIGHT, `${HEIGHT} > 5`), 'Height / 2')
+  ).toBe(1)
+  expect(await fillField(into(TAG, `${HEIGHT} < 2`), '9007199254740993')).toBe(
+    1
+  )
 
   expect(await column(HEIGHT)).toEqual([3.5, 1])
   expect(await column(TAG)).toEqual([null, '9007199254740993'])

@@ -153,7 +153,10 @@ export const readPackage = async (
     return received
   } catch (error) {
     await discardPackage({ folder })
-    if (!(error instanceof UserError && error.key === 'device.zipDamaged')) throw error
-    throw diskFault(error.values?.reason) ?? new UserError('exchange.errors.torn')
+    if (!(error instanceof UserError && error.key === 'device.zipDamaged'))
+      throw error
+    throw (
+      diskFault(error.values?.reason) ?? new UserError('exchange.errors.torn')
+    )
   }
 }

@@ -58,16 +58,14 @@ const anyStyle = fc.record({
   labelField: fc.constantFrom(null, 'f1', 'f9'),
   breaks: fc.constantFrom([], [4, 4], [0, 25, 50, 100], [0, 9, 9]),
   hiddenClasses: fc.subarray([0, 1, 2]),
-  categories: fc
-    .subarray(['a', '', 3, 1.5, true])
-    .map(values =>
-      values.map((value, index) => ({
-        value,
-        label: 'x',
-        color: '#112233',
-        visible: index !== 1
-      }))
-    ),
+  categories: fc.subarray(['a', '', 3, 1.5, true]).map(values =>
+    values.map((value, index) => ({
+      value,
+      label: 'x',
+      color: '#112233',
+      visible: index !== 1
+    }))
+  ),
   varies: fc.constantFrom('color', 'size'),
   marker: fc.constantFrom(...MARKERS),
   dash: fc.constantFrom(...DASHES),
