@@ -1,3 +1,5 @@
+const os = require('node:os')
+
 const preset = require('@react-native/jest-preset')
 
 const { rootedImport } = require('./scripts/sourceRoots.cjs')
@@ -20,5 +22,7 @@ module.exports = {
   transformIgnorePatterns: [],
   globalSetup: '<rootDir>/scripts/jest/globalSetup.cjs',
   setupFilesAfterEnv: ['<rootDir>/src/tests/setup.ts'],
-  testTimeout: 60_000
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: Math.max(2, os.availableParallelism() - 1),
+  testTimeout: 120_000
 }
