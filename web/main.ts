@@ -14,3 +14,20 @@ if ('serviceWorker' in navigator) {
     () => void navigator.serviceWorker.register('./serviceWorker.js')
   )
 }
+
+// Chromium starts an unseen fling after a quick drag, even under `touch-action: none`, and spends
+// the next tap on stopping it. Only a cancelled move prevents that.
+document.addEventListener(
+  'touchmove',
+  event => {
+    const ownsGesture = event
+      .composedPath()
+      .some(
+        node =>
+          node instanceof Element &&
+          getComputedStyle(node).touchAction === 'none'
+      )
+    if (ownsGesture && event.cancelable) event.preventDefault()
+  },
+  { passive: false }
+)
