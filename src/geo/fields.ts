@@ -23,3 +23,6 @@ export interface FieldDefinition {
   name: string
   type: FieldType
 }
+
+export const isNumeric = ({ type }: Pick<FieldDefinition, 'type'>): boolean =>
+  type === 'number' || type === 'integer'

@@ -63,11 +63,6 @@ export const sendFix = (
     })
   )
 
-export const loseSignal = (): void =>
-  device.receivers.forEach(({ onError }) =>
-    onError({ code: 2, PERMISSION_DENIED: 1 })
-  )
-
 export const sendHeading = (heading: number): void =>
   device.onHeading?.({ heading })
 

@@ -17,6 +17,3 @@ export const EDITED_SQL = `fid IN (SELECT fid FROM ${CHANGES_TABLE})`
 /** The edits made here that no package or export has taken off the device. */
 export const UNSENT_REVISIONS_SQL = `SELECT revision FROM ${EDITS_TABLE}
   WHERE is_local AND revision > (SELECT sent_revision FROM ${STATE_TABLE})`
-
-/** A condition on the feature table: the `dirty` flag. */
-export const DIRTY_SQL = `fid IN (SELECT fid FROM ${CHANGES_TABLE} WHERE revision IN (${UNSENT_REVISIONS_SQL}))`

@@ -4,6 +4,7 @@ import { sourceCrsOf } from '/engine/formats/sourceCrs'
 import type { SourceCrs } from '/engine/formats/types'
 import { findCrs } from '/geo/crs/resolve'
 import type { FieldType } from '/geo/fields'
+import { quoteName } from '/geo/gpkg/quoteName'
 import type { GeometryFamily } from '/geo/types'
 
 export interface GeometryColumn {
@@ -36,9 +37,6 @@ const FAMILIES: [RegExp, GeometryFamily][] = [
   [/POLYGON|SURFACE/i, 'polygon'],
   [/STRING|CURVE/i, 'line']
 ]
-
-export const quoted = (name: string): string =>
-  `"${name.replaceAll('"', '""')}"`
 
 export const hasTable = (db: Database, name: string): boolean =>
   db.selectValue(
@@ -130,7 +128,7 @@ export const countRows = (
     name
   )
   return Number(
-    noted?.count ?? db.selectValue(`SELECT count(*) FROM ${quoted(name)}`)
+    noted?.count ?? db.selectValue(`SELECT count(*) FROM ${quoteName(name)}`)
   )
 }
 

@@ -1,10 +1,11 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 
 import { decodeUtf8, decodeWestern, isUtf8 } from '/engine/formats/codePages'
-import { quoted, type Table } from '/engine/formats/geopackage/describeTables'
+import type { Table } from '/engine/formats/geopackage/describeTables'
 import { rawSqlite } from '/engine/formats/rawSqlite'
 import type { FeatureSink } from '/engine/formats/types'
 import { wkbOffset } from '/geo/gpkg/blob'
+import { quoteName } from '/geo/gpkg/quoteName'
 
 const [INTEGER, FLOAT, TEXT, BLOB] = [1, 2, 3, 4]
 const ROW = 100
@@ -62,11 +63,11 @@ export const readRows = (
 
   // Qualified, since SQLite would take an unknown name in double quotes for text.
   const selected = [geometry, ...columns].map(column =>
-    column ? `t.${quoted(column.name)}` : 'NULL'
+    column ? `t.${quoteName(column.name)}` : 'NULL'
   )
   const query = db.prepare(
-    `SELECT ${selected.join()} FROM ${quoted(name)} AS t
-     ${key ? `ORDER BY t.${quoted(key)}` : ''}`
+    `SELECT ${selected.join()} FROM ${quoteName(name)} AS t
+     ${key ? `ORDER BY t.${quoteName(key)}` : ''}`
   )
   try {
     const statement = query.pointer!

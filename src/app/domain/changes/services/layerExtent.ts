@@ -1,6 +1,6 @@
 import type { LayerSummary } from '/app/domain/layers/models/LayerState'
 import { queryRow } from '/app/domain/storage/services/sql'
-import { combineExtents, wgs84Extent } from '/geo/geometry/extent'
+import { combineExtents, wgs84Extent, widthOf } from '/geo/geometry/extent'
 import { decodeGeometry } from '/geo/gpkg/blob'
 import { boxOutline } from '/geo/gpkg/boxes'
 import { FEATURE_TABLE, RTREE_TABLE } from '/geo/gpkg/layout'
@@ -14,9 +14,6 @@ const EXACT_LIMITS = { features: 500, vertices: 10_000 }
 const EDGE_SHARE = 0.02
 /** A float32 box, as the index holds, is this near in degrees. */
 const EDGE_DEGREES = 1e-4
-
-const widthOf = ([west, , east]: Box): number =>
-  (east - west + 360) % 360 || east - west
 
 export const reachesEdge = (shape: Box | null, layer: Box | null): boolean => {
   if (!shape || !layer) return false

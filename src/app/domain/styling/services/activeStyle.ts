@@ -4,6 +4,7 @@ import {
   RENDERERS,
   type Style
 } from '/app/domain/styling/models/Style'
+import { isNumeric } from '/geo/fields'
 import type { GeometryFamily } from '/geo/types'
 
 /** All that drawing needs to know of a layer, so that one still being imported can be drawn too. */
@@ -17,9 +18,6 @@ export interface StyledLayer extends Pick<
 }
 
 export type StyleField = StyledLayer['table']['fields'][number]
-
-export const isNumeric = ({ type }: StyleField): boolean =>
-  type === 'number' || type === 'integer'
 
 export const renderersFor = (family: GeometryFamily): Renderer[] =>
   RENDERERS.filter(

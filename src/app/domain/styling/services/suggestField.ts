@@ -2,9 +2,9 @@ import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
 import {
   fieldsFor,
-  isNumeric,
   type StyleField
 } from '/app/domain/styling/services/activeStyle'
+import { isNumeric } from '/geo/fields'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 
 const ROWS_TO_JUDGE = 300

@@ -4,13 +4,12 @@ import { createContext, memo, type ReactElement, useContext } from 'react'
 import { Text } from 'react-native'
 
 import type { TableRow } from '/app/domain/table/models/TableView'
-import type { FieldDefinition } from '/geo/fields'
+import { type FieldDefinition, isNumeric } from '/geo/fields'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
 import { Touchable } from '/ui/Touchable'
 
 import { absenceText, cellText } from '../valueText'
-import { isNumeric } from './layout'
 import type { GridStyles } from './styles'
 
 export const RowContext = createContext<TableRow>({ id: 0, cells: {} })

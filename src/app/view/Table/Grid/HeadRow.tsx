@@ -5,14 +5,14 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { Sort } from '/app/domain/table/models/TableView'
-import type { FieldDefinition } from '/geo/fields'
+import { type FieldDefinition, isNumeric } from '/geo/fields'
 import { Pinned } from '/libs/gridScroller'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
-import { type GridLayout, isNumeric } from './layout'
+import type { GridLayout } from './layout'
 
 const MARKS = { none: ChevronDown, ascending: ArrowUp, descending: ArrowDown }
 

@@ -1,5 +1,3 @@
-import type { FieldDefinition } from '/geo/fields'
-
 import type { Column } from './columns'
 import type { GridStyles } from './styles'
 
@@ -11,6 +9,3 @@ export interface GridLayout {
   rowHeight: number
   styles: GridStyles
 }
-
-export const isNumeric = ({ type }: FieldDefinition): boolean =>
-  type === 'number' || type === 'integer'
