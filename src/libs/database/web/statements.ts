@@ -5,6 +5,7 @@ import type {
 } from '@sqlite.org/sqlite-wasm'
 
 import type { SqlRow, SqlValue, Statement } from '../types'
+import { withPrepared } from './prepared'
 
 /** Numbers are bound and read as op-sqlite does it, so that both platforms store the same values. */
 const bind = (
@@ -23,19 +24,18 @@ export const readRows = (
   db: Database,
   { sql, params = [] }: Statement,
   { readOnly = false } = {}
-): SqlRow[] => {
-  const { capi } = sqlite
-  const statement = db.prepare(sql)
-  const pointer = statement.pointer as number
-  const valueAt = (column: number): SqlValue => {
-    const type = capi.sqlite3_column_type(pointer, column)
-    if (type === capi.SQLITE_NULL) return null
-    if (type === capi.SQLITE_INTEGER || type === capi.SQLITE_FLOAT)
-      return capi.sqlite3_column_double(pointer, column)
-    return statement.get(column) as SqlValue
-  }
+): SqlRow[] =>
+  withPrepared(db, sql, statement => {
+    const { capi } = sqlite
+    const pointer = statement.pointer as number
+    const valueAt = (column: number): SqlValue => {
+      const type = capi.sqlite3_column_type(pointer, column)
+      if (type === capi.SQLITE_NULL) return null
+      if (type === capi.SQLITE_INTEGER || type === capi.SQLITE_FLOAT)
+        return capi.sqlite3_column_double(pointer, column)
+      return statement.get(column) as SqlValue
+    }
 
-  try {
     if (readOnly && !capi.sqlite3_stmt_readonly(pointer))
       throw new Error('attempt to write a readonly database')
     bind(sqlite, statement, params)
@@ -48,26 +48,16 @@ export const readRows = (
       rows.push(row)
     }
     return rows
-  } finally {
-    statement.finalize()
-  }
-}
+  })
 
 export const runStatements = (
   sqlite: Sqlite3Static,
   db: Database,
   statements: Statement[]
 ): void => {
-  const prepared = new Map<string, PreparedStatement>()
-  try {
-    for (const { sql, params = [] } of statements) {
-      const statement = prepared.get(sql) ?? db.prepare(sql)
-      prepared.set(sql, statement)
+  for (const { sql, params = [] } of statements)
+    withPrepared(db, sql, statement => {
       bind(sqlite, statement, params)
       while (statement.step());
-      statement.reset(true)
-    }
-  } finally {
-    for (const statement of prepared.values()) statement.finalize()
-  }
+    })
 }

@@ -11,11 +11,15 @@ import {
   CHANGES_TABLE,
   DELETED_TABLE,
   RECORDS_TABLE,
+  STATE_TABLE,
   VALUES_TABLE
 } from '/geo/gpkg/logLayout'
 import type { SqlValue, Statement } from '/libs/database/types'
 
 const ROWS_PER_STATEMENT = 2000
+
+/** The edit in the making. As SQL, so that every save has the same statements and they compile once. */
+export const OPEN_REVISION = `(SELECT (summary ->> 'revision') + 1 FROM ${STATE_TABLE})`
 
 /** SQL for what a slot holds now, in a living or a deleted feature. It vouches for the slot's name. */
 export const currentValueSql = (slot: string, fid: string): string => {
@@ -37,7 +41,6 @@ export const currentValueSql = (slot: string, fid: string): string => {
  * so they are exact and may be millions. One that is there already is left out, unless `always` is set.
  */
 export const logChanges = (
-  revision: number,
   slot: string,
   { sql, params }: Statement,
   { always = false } = {}
@@ -46,7 +49,7 @@ export const logChanges = (
   return {
     // The OFFSET keeps SQLite from working out `value` twice.
     sql: `INSERT INTO ${CHANGES_TABLE} (revision, slot, fid, old_value, new_value)
-      SELECT ${revision}, '${slot}', given.fid, ${current}, given.value
+      SELECT ${OPEN_REVISION}, '${slot}', given.fid, ${current}, given.value
       FROM (SELECT * FROM (${sql}) LIMIT -1 OFFSET 0) AS given
       ${always ? '' : `WHERE ${current} IS NOT +given.value`}`,
     params
@@ -55,29 +58,23 @@ export const logChanges = (
 
 /** `storedSql` turns a bound value into the one to store. */
 export const logValues = (
-  revision: number,
   slot: string,
   values: [fid: number, value: SqlValue][],
   storedSql: (bound: string) => string = bound => bound
 ): Statement[] =>
   inChunks(values, ROWS_PER_STATEMENT).map(chunk => {
     const { sql, params } = valuesList(chunk)
-    return logChanges(revision, slot, {
+    return logChanges(slot, {
       sql: `SELECT CAST(column1 AS INTEGER) AS fid, ${storedSql('column2')} AS value FROM (${sql})`,
       params
     })
   })
 
-export const logLayerValue = (
-  revision: number,
-  slot: string,
-  value: string | null
-): Statement =>
-  logChanges(revision, slot, {
+export const logLayerValue = (slot: string, value: string | null): Statement =>
+  logChanges(slot, {
     sql: `SELECT ${LAYER_ROW} AS fid, ? AS value`,
     params: [value]
   })
 
-/** A subquery with the `slot`, `fid` and `value` that one revision sets. */
-export const revisionValues = (revision: number): string =>
-  `(SELECT slot, fid, new_value AS value FROM ${CHANGES_TABLE} WHERE revision = ${revision})`
+/** A subquery with the `slot`, `fid` and `value` that the open edit sets. */
+export const OPEN_VALUES = `(SELECT slot, fid, new_value AS value FROM ${CHANGES_TABLE} WHERE revision = ${OPEN_REVISION})`

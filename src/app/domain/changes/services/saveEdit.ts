@@ -14,12 +14,12 @@ import {
 import { statementsOf } from '/app/domain/storage/services/sql'
 import type { Message } from '/errors/UserError'
 import { CHANGES_TABLE, EDITS_TABLE, UNDO_TABLE } from '/geo/gpkg/logLayout'
-import type { Statement, Transaction } from '/libs/database/types'
+import type { Transaction } from '/libs/database/types'
 
 import { applyValues } from './applyValues'
 import { announceChange } from './changeEvents'
 import { editAuthor } from './editAuthor'
-import { revisionValues } from './logChanges'
+import { OPEN_REVISION, OPEN_VALUES } from './logChanges'
 
 export interface EditOptions {
   /** What History and Undo call this edit. */
@@ -30,12 +30,11 @@ export interface EditOptions {
   isUndoable?: boolean
 }
 
-/** An edit in the making. Its maker logs changes under `revision`, and writes no feature. */
+/** An edit in the making. Its maker logs changes, and writes no feature. */
 export interface OpenEdit {
   tx: Transaction
   /** As stored at this moment. */
   state: LayerState
-  revision: number
   time: string
 }
 
@@ -44,43 +43,43 @@ export const openEdit = async (tx: Transaction): Promise<OpenEdit> => {
   return {
     tx,
     state,
-    revision: state.summary.revision + 1,
     time: new Date().toISOString()
   }
 }
 
-const pushUndo = (revision: number): Statement[] =>
-  statementsOf([
-    `DELETE FROM ${UNDO_TABLE} WHERE is_undone = 1`,
-    `INSERT INTO ${UNDO_TABLE} VALUES (${revision}, 0)`
-  ])
+const PUSH_UNDO = statementsOf([
+  `DELETE FROM ${UNDO_TABLE} WHERE is_undone = 1`,
+  `INSERT INTO ${UNDO_TABLE} VALUES (${OPEN_REVISION}, 0)`
+])
 
 /** Applies what was logged and signs it. An edit that logged nothing leaves no trace, and gives false. */
 export const closeEdit = async (
-  { tx, state, revision, time }: OpenEdit,
+  { tx, state, time }: OpenEdit,
   kind: EditKind,
   { key, values }: Message,
   isUndoable = kind === 'edit'
 ): Promise<boolean> => {
-  const summary = await applyValues(tx, state, revisionValues(revision))
+  const summary = await applyValues(tx, state, OPEN_VALUES)
   if (!summary) return false
 
   const seq = summary.seq + 1
   tx.defer([
     {
       sql: `INSERT INTO ${EDITS_TABLE}
-        SELECT ${revision}, ?, ${seq}, ?, ?, ?, ?, count(DISTINCT fid), 1
-        FROM ${CHANGES_TABLE} WHERE revision = ${revision} AND fid <> ${LAYER_ROW}`,
+        SELECT ${OPEN_REVISION}, ?, ?, ?, ?, ?, ?, count(DISTINCT fid), 1
+        FROM ${CHANGES_TABLE} WHERE revision = ${OPEN_REVISION} AND fid <> ${LAYER_ROW}`,
       params: [
         summary.replica,
+        seq,
         kind,
         JSON.stringify({ key, values }),
         time,
         editAuthor()
       ]
     },
-    writeSummary({ ...summary, revision, seq }),
-    ...(isUndoable ? pushUndo(revision) : [])
+    ...(isUndoable ? PUSH_UNDO : []),
+    // Last, since it moves the open revision on.
+    writeSummary({ ...summary, revision: summary.revision + 1, seq })
   ])
   return true
 }

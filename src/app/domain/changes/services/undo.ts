@@ -41,7 +41,6 @@ const oldValueSql = (slot: string): string => {
 
 /** A value that someone else has changed since is theirs, and stays. */
 const logReversal = (
-  revision: number,
   target: number,
   slot: string,
   direction: Direction
@@ -50,7 +49,7 @@ const logReversal = (
   const [wanted, expected] = direction === 'undo' ? sides : sides.reverse()
   const notCreated = `AND NOT EXISTS (SELECT 1 FROM ${CHANGES_TABLE}
     WHERE revision = ${target} AND slot = '${EXISTS_SLOT}' AND fid = change.fid AND old_value IS NULL)`
-  return logChanges(revision, slot, {
+  return logChanges(slot, {
     sql: `SELECT fid, ${wanted} AS value FROM ${CHANGES_TABLE} AS change
       WHERE revision = ${target} AND slot = '${slot}' AND ${currentValueSql(slot, 'change.fid')} IS ${expected}
       ${slot === EXISTS_SLOT ? '' : notCreated}`
@@ -70,9 +69,7 @@ export const step = async (
       `SELECT DISTINCT slot FROM ${CHANGES_TABLE} WHERE revision = ${target.revision}`
     )
     await tx.batch([
-      ...slots.map(({ slot }) =>
-        logReversal(edit.revision, target.revision, slot, direction)
-      ),
+      ...slots.map(({ slot }) => logReversal(target.revision, slot, direction)),
       {
         sql: `UPDATE ${UNDO_TABLE} SET is_undone = NOT is_undone WHERE revision = ${target.revision}`
       }

@@ -63,7 +63,7 @@ export const restoreVersion = (
   saveEdit(
     layer,
     { label: { key: 'storage.labels.restore' } },
-    async ({ tx, revision }) => {
+    async ({ tx }) => {
       const slots = await tx.query<{ slot: string; isBlank: number }>(
         `SELECT slot, value IS NULL AS isBlank FROM (${versionSql(version)})`
       )
@@ -77,17 +77,12 @@ export const restoreVersion = (
         ...slots
           .filter(({ slot }) => slot !== EXISTS_SLOT)
           .map(({ slot }) =>
-            logChanges(revision, slot, {
+            logChanges(slot, {
               sql: `SELECT fid, value FROM (${versionSql(version)}) WHERE slot = ?`,
               params: [slot]
             })
           ),
-        ...logValues(
-          revision,
-          EXISTS_SLOT,
-          [[version.featureId, 1]],
-          integerSql
-        )
+        ...logValues(EXISTS_SLOT, [[version.featureId, 1]], integerSql)
       ])
     }
   )

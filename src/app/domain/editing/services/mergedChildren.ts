@@ -37,8 +37,8 @@ const setParents = async (
   parents: Statement
 ): Promise<void> => {
   for (const table of childTables(await listLayers(layer.projectId), layer))
-    await saveEdit(table, { label, isUndoable: false }, ({ tx, revision }) =>
-      tx.batch([logChanges(revision, 'parent', parents)])
+    await saveEdit(table, { label, isUndoable: false }, ({ tx }) =>
+      tx.batch([logChanges('parent', parents)])
     )
 }
 

@@ -43,7 +43,7 @@ export const insertKeys = (
   })
 
 const logEdits = async (
-  { tx, state, revision, time }: OpenEdit,
+  { tx, state, time }: OpenEdit,
   edits: FeatureEdit[]
 ): Promise<number[]> => {
   const bySlot = new Map<string, Map<number, SqlValue>>()
@@ -73,12 +73,7 @@ const logEdits = async (
     ...[...bySlot].flatMap(([slot, values]) => {
       const type =
         slot === EXISTS_SLOT ? 'integer' : state.fields.get(slot)?.type
-      return logValues(
-        revision,
-        slot,
-        [...values],
-        type && storedValueSql(type)
-      )
+      return logValues(slot, [...values], type && storedValueSql(type))
     })
   ])
   return ids

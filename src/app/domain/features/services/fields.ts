@@ -23,13 +23,11 @@ export const liveField = (state: LayerState, fieldId: string): FieldRecord => {
 }
 
 const logField = (
-  { tx, revision }: OpenEdit,
+  { tx }: OpenEdit,
   fieldId: string,
   field: FieldRecord
 ): Promise<void> =>
-  tx.batch([
-    logLayerValue(revision, fieldSlot(fieldId), fieldRecordText(field))
-  ])
+  tx.batch([logLayerValue(fieldSlot(fieldId), fieldRecordText(field))])
 
 /** Gives the new field's id. */
 export const addField = (

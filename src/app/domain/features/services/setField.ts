@@ -1,4 +1,8 @@
-import { logChanges, logValues } from '/app/domain/changes/services/logChanges'
+import {
+  logChanges,
+  logValues,
+  OPEN_REVISION
+} from '/app/domain/changes/services/logChanges'
 import {
   type EditOptions,
   type OpenEdit,
@@ -76,7 +80,7 @@ const idRanges = async (tx: Queryable): Promise<string[]> => {
 }
 
 const planSteps = async (
-  { tx, revision }: OpenEdit,
+  { tx }: OpenEdit,
   fieldId: string,
   field: FieldRecord,
   source: FieldSource
@@ -86,7 +90,6 @@ const planSteps = async (
     return inChunks(source.values, ROWS_PER_STEP).map(
       chunk => () =>
         logValues(
-          revision,
           fieldId,
           chunk.map(([id, value]) => [id, encodeValue(field, value)]),
           stored
@@ -98,7 +101,7 @@ const planSteps = async (
       ? [stored('?'), [encodeValue(field, source.value)]]
       : [source.valueSql, []]
   return (await idRanges(tx)).map(range => () => [
-    logChanges(revision, fieldId, {
+    logChanges(fieldId, {
       sql: `SELECT fid, ${CONVERT_SQL[field.type] ?? 'raw'} AS value FROM (
         SELECT fid, (${rawSql}\n) AS raw FROM ${FEATURE_TABLE}
         WHERE ${range} AND (${source.whereSql ?? 1}\n) LIMIT -1 OFFSET 0)`,
@@ -115,7 +118,7 @@ export const setField = (
   { signal, onProgress, ...options }: SetFieldOptions
 ): Promise<number> =>
   saveEdit(layer, options, async edit => {
-    const { tx, state, revision } = edit
+    const { tx, state } = edit
     const field = liveField(state, fieldId)
     const steps = await planSteps(edit, fieldId, field, source)
     for (const [index, step] of steps.entries()) {
@@ -130,7 +133,7 @@ export const setField = (
     }>(
       tx,
       `SELECT count(*) AS count, min(new_value) FILTER (WHERE NOT (${FITS_SQL[field.type]})) AS misfit
-        FROM ${CHANGES_TABLE} WHERE revision = ${revision}`
+        FROM ${CHANGES_TABLE} WHERE revision = ${OPEN_REVISION}`
     )
     if (misfit !== null)
       throw wrongType(field, decodeValue({ type: 'string' }, misfit))

@@ -74,17 +74,10 @@ const withValues = (
 }
 
 const saveForm = (layer: LayerRef, form: Form | null): Promise<void> =>
-  saveEdit(
-    layer,
-    { label: { key: 'storage.labels.form' } },
-    ({ tx, revision }) =>
-      tx.batch([
-        logLayerValue(
-          revision,
-          FORM_SLOT,
-          form && JSON.stringify(formSchema.parse(form))
-        )
-      ])
+  saveEdit(layer, { label: { key: 'storage.labels.form' } }, ({ tx }) =>
+    tx.batch([
+      logLayerValue(FORM_SLOT, form && JSON.stringify(formSchema.parse(form)))
+    ])
   )
 
 /** What is left out stays as it is stored, whatever the caller's copy says. */

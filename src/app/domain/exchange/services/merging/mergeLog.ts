@@ -73,7 +73,6 @@ export const settleConflicts = async (
     },
     ...slots.map(({ slot }) =>
       logChanges(
-        edit.revision,
         slot,
         {
           sql: `SELECT fid, iif(choice = 'theirs', theirs, mine) AS value FROM ${CONFLICTS} WHERE slot = ?`,
