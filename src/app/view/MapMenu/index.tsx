@@ -1,4 +1,6 @@
+import BookOpen from 'lucide-react-native/icons/book-open'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Database from 'lucide-react-native/icons/database'
 import Footprints from 'lucide-react-native/icons/footprints'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Navigation from 'lucide-react-native/icons/navigation'
@@ -7,6 +9,8 @@ import Ruler from 'lucide-react-native/icons/ruler'
 import Settings from 'lucide-react-native/icons/settings'
 import Share from 'lucide-react-native/icons/share'
 import SquarePlus from 'lucide-react-native/icons/square-plus'
+import Video from 'lucide-react-native/icons/video'
+import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactElement } from 'react'
 
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
@@ -56,6 +60,26 @@ export const MapMenu = (): ReactElement => {
             icon: CloudOff,
             label: t('map.offlineMaps'),
             onPress: () => replace('offlineMaps', {})
+          },
+          {
+            icon: Database,
+            label: t('map.sql'),
+            onPress: () => leaveFor('sql', { projectId })
+          },
+          {
+            icon: Wrench,
+            label: t('map.tools'),
+            onPress: () => leaveFor('tools', { projectId })
+          },
+          {
+            icon: BookOpen,
+            label: t('map.story'),
+            onPress: () => replace('story', {})
+          },
+          {
+            icon: Video,
+            label: t('map.tour'),
+            onPress: () => replace('tours', {})
           },
           {
             icon: Share,

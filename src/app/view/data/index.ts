@@ -1,5 +1,5 @@
 export { changeLayer } from './layerChanges'
-export { useLayerQuery, useProjectQuery } from './queries'
+export { useLayerQuery, useProjectItems, useProjectQuery } from './queries'
 export { useLayer, useLayers } from './useLayers'
 export { useSettings } from './useSettings'
 export { type Task, type TaskControls, useTask } from './useTask'

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
+import type { ItemStore } from '/app/domain/projects/services/projectItems'
 
 type Read<Result> = (signal: AbortSignal) => Promise<Result>
 
@@ -41,4 +42,13 @@ export const useProjectQuery = <Result>(
     queryKey: [scope, projectId, ...key],
     queryFn: ({ signal }) => read(signal),
     placeholderData: keepPreviousData
+  })
+
+export const useProjectItems = <Item>(
+  store: ItemStore<Item>,
+  projectId: string
+): UseQueryResult<Item[]> =>
+  useQuery({
+    queryKey: ['items', projectId, store.kind],
+    queryFn: () => store.list(projectId)
   })

@@ -22,6 +22,7 @@ export const queryClient = new QueryClient({
 const staleKeys = (change: Change): unknown[][] => {
   const { topic, projectId } = change
   if (topic === 'projects') return [['project', projectId]]
+  if (topic === 'items') return [['items', projectId]]
   if (topic === 'drafts') return [['drafts', projectId]]
   return [
     ['layers', projectId],

@@ -1,3 +1,4 @@
+import { type AboutPanels, aboutRoutes, type AboutScreens } from './about'
 import {
   type CollectingPanels,
   collectingRoutes,
@@ -20,7 +21,18 @@ import {
   offlineRoutes,
   type OfflineScreens
 } from './offline'
+import { type PluginPanels, pluginRoutes, type PluginScreens } from './plugins'
+import { type RasterPanels, rasterRoutes, type RasterScreens } from './rasters'
+import { type ScenePanels, sceneRoutes, type SceneScreens } from './scene'
+import {
+  type ServicePanels,
+  serviceRoutes,
+  type ServiceScreens
+} from './services'
+import { type SqlPanels, sqlRoutes, type SqlScreens } from './sql'
+import { type StoryPanels, storyRoutes, type StoryScreens } from './stories'
 import { type TablePanels, tableRoutes, type TableScreens } from './table'
+import { type ToolPanels, toolRoutes, type ToolScreens } from './tools'
 import type { Routes } from './types'
 import {
   type ViewingPanels,
@@ -35,7 +47,15 @@ export type PanelProps = ViewingPanels &
   EditingPanels &
   TablePanels &
   OfflinePanels &
-  ExchangePanels
+  ExchangePanels &
+  RasterPanels &
+  ServicePanels &
+  ScenePanels &
+  SqlPanels &
+  ToolPanels &
+  StoryPanels &
+  PluginPanels &
+  AboutPanels
 export type ScreenProps = ViewingScreens &
   FilesScreens &
   FindScreens &
@@ -43,7 +63,15 @@ export type ScreenProps = ViewingScreens &
   EditingScreens &
   TableScreens &
   OfflineScreens &
-  ExchangeScreens
+  ExchangeScreens &
+  RasterScreens &
+  ServiceScreens &
+  SceneScreens &
+  SqlScreens &
+  ToolScreens &
+  StoryScreens &
+  PluginScreens &
+  AboutScreens
 
 export type PanelName = keyof PanelProps
 export type ScreenName = keyof ScreenProps
@@ -61,7 +89,15 @@ const areas: Routes<PanelProps, ScreenProps>[] = [
   editingRoutes,
   tableRoutes,
   offlineRoutes,
-  exchangeRoutes
+  exchangeRoutes,
+  rasterRoutes,
+  serviceRoutes,
+  sceneRoutes,
+  sqlRoutes,
+  toolRoutes,
+  storyRoutes,
+  pluginRoutes,
+  aboutRoutes
 ]
 
 export const routes: AppRoutes = {

@@ -3,8 +3,15 @@ import type { ExchangeJobs } from './exchange'
 import type { ExportJobs } from './exporting'
 import type { ImportJobs } from './importing'
 import type { OfflineJobs } from './offline'
+import type { PluginJobs } from './plugins'
+import type { RasterJobs } from './rasters'
+import type { SceneJobs } from './scene'
+import type { ServiceJobs } from './services'
+import type { SqlJobs } from './sql'
+import type { StoryJobs } from './stories'
 import type { StylingJobs } from './styling'
 import type { TableJobs } from './table'
+import type { ToolJobs } from './tools'
 
 /** A finished output in staging. The app moves or adopts it, or it is swept at the next start. */
 export interface StagedFile {
@@ -26,5 +33,12 @@ export type Jobs = ImportJobs &
   ExchangeJobs &
   OfflineJobs &
   StylingJobs &
-  TableJobs
+  TableJobs &
+  RasterJobs &
+  ServiceJobs &
+  SceneJobs &
+  SqlJobs &
+  ToolJobs &
+  StoryJobs &
+  PluginJobs
 export type JobName = keyof Jobs

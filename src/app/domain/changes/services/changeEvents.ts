@@ -4,6 +4,8 @@ export type Change =
   | { topic: 'projects'; projectId: string }
   /** The layer list, or a layer's own values. */
   | { topic: 'layers'; projectId: string }
+  /** Slides, tours, saved queries or tool runs. */
+  | { topic: 'items'; projectId: string }
   /** A layer's features or fields, and with them its counts, extent and revision. */
   | { topic: 'features'; projectId: string; layerId: string }
   | { topic: 'drafts'; projectId: string; layerId: string }

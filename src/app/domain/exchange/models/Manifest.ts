@@ -4,6 +4,7 @@ import { versionsSchema } from '/app/domain/changes/models/Versions'
 import { layerRecordSchema } from '/app/domain/layers/models/LayerRecord'
 import { PHOTO_NAME } from '/app/domain/photos/services/photoFiles'
 import { projectSchema } from '/app/domain/projects/models/Project'
+import { storedItemSchema } from '/app/domain/projects/services/projectItems'
 
 export const PACKAGE_FORMAT = 1
 export const MAX_MANIFEST_BYTES = 20e6
@@ -50,6 +51,8 @@ export const manifestSchema = z
     project: projectSchema.omit({ id: true, layerIds: true }),
     /** Bottom first. */
     layers: z.array(packedLayerSchema).max(MAX_PACKAGE_LAYERS),
+    /** Slides, tours, saved queries and tool runs. */
+    items: z.array(storedItemSchema).default([]),
     photos: z.array(z.string().regex(PHOTO_NAME)),
     files: z.array(z.string().regex(FILE_PATH))
   })

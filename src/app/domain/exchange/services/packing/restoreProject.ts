@@ -13,6 +13,7 @@ import {
   type Project
 } from '/app/domain/projects/models/Project'
 import { readProject } from '/app/domain/projects/services'
+import { writeItem } from '/app/domain/projects/services/projectItems'
 import { writeProjectRecord } from '/app/domain/projects/services/projectRecord'
 import {
   listProjectIds,
@@ -88,6 +89,7 @@ export const restoreProject = async (
       ...manifest.layers.map(({ record, data }) =>
         writeRecord(arrivedRecord(received, record, data && record.id))
       ),
+      ...manifest.items.map(writeItem),
       firstMilestone(milestone)
     ])
   })

@@ -25,6 +25,7 @@ import {
 } from '/app/domain/layers/models/LayerRecord'
 import { markSent, readLayer } from '/app/domain/layers/services'
 import { readAllRecords } from '/app/domain/layers/services/layerRecords'
+import { readAllItems } from '/app/domain/projects/services/projectItems'
 import { readProjectRecord } from '/app/domain/projects/services/projectRecord'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
@@ -160,6 +161,7 @@ const fillFolder = async (
     author: editAuthor().slice(0, 200),
     project: await readProjectRecord(db),
     layers: layers.map(({ record, data }) => ({ record, data })),
+    items: content.kind === 'project' ? await readAllItems(db) : [],
     photos,
     files: largeFiles
   }

@@ -1,0 +1,7 @@
+import type { Routes } from './types'
+
+export type ScenePanels = Record<never, never>
+
+export type SceneScreens = Record<never, never>
+
+export const sceneRoutes: Routes<ScenePanels, SceneScreens> = {}

@@ -1,0 +1,1 @@
+export type PluginJobs = Record<never, never>

@@ -1,0 +1,1 @@
+export type RasterJobs = Record<never, never>

@@ -1,0 +1,1 @@
+export type SceneJobs = Record<never, never>

@@ -1,0 +1,1 @@
+export type ServiceJobs = Record<never, never>

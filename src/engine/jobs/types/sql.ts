@@ -1,0 +1,1 @@
+export type SqlJobs = Record<never, never>

@@ -1,0 +1,1 @@
+export type StoryJobs = Record<never, never>

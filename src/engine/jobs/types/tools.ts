@@ -1,0 +1,1 @@
+export type ToolJobs = Record<never, never>
