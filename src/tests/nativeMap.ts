@@ -157,9 +157,6 @@ const current = (): StandInMap => {
   return map
 }
 
-const press = (event: string) => (lngLat: Pair) =>
-  current().fire(event, { lngLat, point: current().project(lngLat) })
-
 /** The map on the test's phone. Gestures change state, so wrap them in `act`. */
 export const nativeMap = {
   isShown: (): boolean => shown.length > 0,
@@ -171,8 +168,8 @@ export const nativeMap = {
   /** The GeoJSON features that pass the layers whose id contains `idPart`, once a layer. */
   features: (idPart = ''): Feature[] =>
     current().drawn(layer => layer.id.includes(idPart)),
-  tap: press('onPress'),
-  longPress: press('onLongPress'),
+  tap: (lngLat: Pair) =>
+    current().fire('onPress', { lngLat, point: current().project(lngLat) }),
   pan: (view: Partial<StandInMap['view']>): void =>
     current().easeTo(view, true),
   bundleAssets: (): void => {

@@ -17,7 +17,6 @@ import { basemapSources, groundLayers } from './basemap'
 import { baseStyle } from './baseStyle'
 import { cameraControls, MAX_CAMERA_ZOOM } from './framing'
 import { mountedLayerIds, nextMounts } from './mounts'
-import { watchPresses } from './presses.web'
 import { BUNDLED_ASSETS, registerProtocols } from './protocols.web'
 import { type Scene, syncScene } from './syncScene.web'
 import type { MapController, MapScene, MapViewProps, Viewport } from './types'
@@ -160,7 +159,12 @@ export const createMap = (
   map.on('error', event => {
     if (!('tile' in event)) console.error(event.error)
   })
-  watchPresses(map, () => props)
+  map.on('click', ({ lngLat, point }) =>
+    props.onPress?.({
+      lonLat: lngLat.wrap().toArray(),
+      point: [point.x, point.y]
+    })
+  )
 
   return {
     controller: controllerOf(map, () => scene),

@@ -91,7 +91,6 @@ export interface MapScene {
 export interface MapViewProps extends MapScene {
   ref?: Ref<MapController>
   onPress?: (press: MapPress) => void
-  onLongPress?: (press: MapPress) => void
   /** On every frame of a move. */
   onMove?: (viewport: Viewport, byUser: boolean) => void
   /** After a move, and once when the map is first ready. */

@@ -83,7 +83,7 @@ export const useNativeMap = (props: MapViewProps): NativeMapState => {
   const events: Partial<MapProps> = {
     onDidFinishLoadingStyle: () => void start(),
     onPress: event => props.onPress?.(toPress(event.nativeEvent)),
-    onLongPress: event => props.onLongPress?.(toPress(event.nativeEvent)),
+
     onRegionIsChanging: ({ nativeEvent }) => {
       const viewport = seen(nativeEvent)
       props.onMove?.(viewport, nativeEvent.userInteraction)
