@@ -1,7 +1,7 @@
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Style } from '/app/domain/styling/models/Style'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
-import { readLeftovers } from '/app/domain/styling/services/fieldValues'
+import { readLeftovers } from '/app/domain/styling/services/leftovers'
 import {
   type SymbolRule,
   symbolRules

@@ -7,7 +7,7 @@ import { MAX_CATEGORIES } from '/app/domain/styling/services/classify'
 import { type Distribution, distributionOf } from '/geo/classify/distribution'
 import { numbersSql } from '/geo/classify/numbersSql'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
-import type { SqlRow, SqlValue } from '/libs/database/types'
+import type { SqlRow } from '/libs/database/types'
 import { engine } from '/libs/engine'
 
 /** Above this, reading a whole column would be felt on the UI thread or by a save. */
@@ -98,37 +98,3 @@ export const readValueCounts = remembered(
     }
   }
 )
-
-/** Whether any feature has a null, and whether any has a value outside `values`. */
-export const readLeftovers = async (
-  layer: FeatureLayer,
-  fieldId: string,
-  values: Category['value'][] | null,
-  signal?: AbortSignal
-): Promise<{ missing: boolean; other: boolean }> => {
-  const database = await layerDatabase(layer)
-  const exists = async (
-    test: string,
-    params: SqlValue[] = []
-  ): Promise<boolean> =>
-    (
-      await database.scan(
-        `SELECT 1 FROM ${FEATURE_TABLE} WHERE ${test} LIMIT 1`,
-        params,
-        { signal }
-      )
-    ).length > 0
-  const listed = values?.map(value =>
-    typeof value === 'boolean' ? Number(value) : value
-  )
-
-  return {
-    missing: await exists(`${fieldId} IS NULL`),
-    other:
-      !!listed &&
-      (await exists(
-        `${fieldId} NOT NULL AND ${fieldId} NOT IN (${listed.map(() => '?').join()})`,
-        listed
-      ))
-  }
-}

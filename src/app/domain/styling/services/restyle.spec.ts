@@ -1,9 +1,7 @@
+import { undo } from '/app/domain/changes/services'
 import { styleSchema } from '/app/domain/styling/models/Style'
 import { withRenderer } from '/app/domain/styling/services/classify'
-import {
-  readLeftovers,
-  readValueCounts
-} from '/app/domain/styling/services/fieldValues'
+import { readValueCounts } from '/app/domain/styling/services/fieldValues'
 import { coverEdits } from '/app/domain/styling/services/followEdits'
 import { adoptStyle, fitToData } from '/app/domain/styling/services/restyle'
 import { suggestField } from '/app/domain/styling/services/suggestField'
@@ -17,6 +15,8 @@ import {
   SPECIES,
   TAG
 } from '/tests/survey'
+
+import { readLeftovers } from './leftovers'
 
 const surveyOf = async (rows: object[]) => {
   const layer = await newSurvey()
@@ -74,6 +74,18 @@ it('gives a value first collected later a colour of its own, and keeps the other
   expect(categories.slice(0, 2)).toEqual(style.categories)
   expect(categories.map(({ value }) => value)).toEqual(['Ash', 'Oak', 'Elm'])
   expect(new Set(categories.map(({ color }) => color)).size).toBe(3)
+})
+
+it('follows edits with the legend’s "Other" and "No value"', async () => {
+  const layer = await surveyOf([{ [SPECIES]: 'Oak' }])
+  const read = async () => readLeftovers(await fresh(layer), SPECIES, ['Oak'])
+  expect(await read()).toEqual({ other: false, missing: false })
+
+  await add(layer, { props: { [SPECIES]: 'Elm' } })
+  await add(layer, { props: {} })
+  expect(await read()).toEqual({ other: true, missing: true })
+  await undo(layer)
+  expect(await read()).toEqual({ other: true, missing: false })
 })
 
 it('widens the end classes for a new extreme', async () => {
