@@ -6,7 +6,7 @@ const manifestOf = folder =>
   JSON.parse(readFileSync(`${folder}/package.json`, 'utf8'))
 
 const nativeLibraries = () =>
-  Object.keys(manifestOf('.').dependencies).filter(
+  Object.keys(manifestOf('.').devDependencies).filter(
     name =>
       name !== 'react-native' &&
       ['build.gradle', 'build.gradle.kts'].some(file =>
