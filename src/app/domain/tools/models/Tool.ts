@@ -1,0 +1,43 @@
+import type { WorkOptions } from '/app/domain/exchange/models/Work'
+import type { Layer } from '/app/domain/layers/models/Layer'
+import type { LayerValues } from '/app/domain/layers/services'
+import type { StagedFile } from '/engine/jobs/types'
+import type { ImportedLayer } from '/engine/jobs/types/importing'
+import type { Message } from '/errors/UserError'
+
+import type { Inputs, Params } from './Param'
+
+export const TOOL_GROUPS = [
+  'vector',
+  'raster',
+  'spectral',
+  'network',
+  'geocoding',
+  'statistics'
+] as const
+
+/** Still in staging: the run adds it to the project, or discards it. */
+export type ToolOutput = (
+  { features: ImportedLayer } | { geoTiff: StagedFile }
+) & { warnings?: Message[] }
+
+export interface Tool<Declared extends Params = Params> {
+  /** The Python engine knows the tool and its parameters by the same names. */
+  id: string
+  group: (typeof TOOL_GROUPS)[number]
+  name: Message['key']
+  summary: Message['key']
+  /** In the order of the form. The first is the layer that the output is named after. */
+  params: Declared
+  onDevice: (
+    inputs: Inputs<Declared>,
+    options: WorkOptions
+  ) => Promise<ToolOutput>
+  /** How the new layer looks, wherever it was made. */
+  present?: (layer: Layer) => LayerValues
+}
+
+/** Gives `onDevice` the types of its own parameters. */
+export const defineTool = <const Declared extends Params>(
+  tool: Tool<Declared>
+): Tool => tool as unknown as Tool
