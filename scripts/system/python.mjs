@@ -20,6 +20,7 @@ export const ensurePython = () => {
     env: {
       ...process.env,
       PATH: `${bin}${path.delimiter}${process.env.PATH}`,
+      PYTHONPATH: path.join(pythonRoot, 'engine'),
       PROJ_DATA: path.join(folder, 'share', 'proj'),
       PROJ_NETWORK: 'OFF',
       GDAL_DATA: path.join(folder, 'share', 'gdal')
