@@ -1,0 +1,3 @@
+import { page } from '/locales/en/stories.json'
+
+export const pageTexts = page
