@@ -2,10 +2,11 @@ import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
 
-import type {
-  Conflict,
-  PreparedMerge,
-  Side
+import {
+  canKeepBoth,
+  type Choice,
+  type Conflict,
+  type PreparedMerge
 } from '/app/domain/exchange/models/Merge'
 import {
   conflictHeading,
@@ -16,6 +17,7 @@ import { useStyles } from '/app/theme'
 import { useSettings } from '/app/view/data'
 import { LayerSwatch } from '/app/view/Legend/LayerSwatch'
 import { t } from '/locales/translate'
+import { Chip } from '/ui/Chip'
 import { Icon } from '/ui/Icon'
 import { Row, Stack } from '/ui/Stack'
 import { Text } from '/ui/Text'
@@ -32,8 +34,8 @@ interface ConflictChoiceProps {
   prepared: PreparedMerge
   /** Absent for a layer that is not in the project. */
   layer: Layer | undefined
-  chosen: Side | undefined
-  onChoose: (side: Side) => void
+  chosen: Choice | undefined
+  onChoose: (choice: Choice) => void
 }
 
 /** Two versions side by side. */
@@ -105,6 +107,14 @@ export const ConflictChoice = ({
           </Touchable>
         ))}
       </Row>
+      {canKeepBoth(conflict) && (
+        <Chip
+          role="radio"
+          label={t('exchange.sides.both')}
+          selected={chosen === 'both'}
+          onPress={() => onChoose('both')}
+        />
+      )}
     </Stack>
   )
 }

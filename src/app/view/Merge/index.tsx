@@ -102,7 +102,8 @@ export const MergePanel = ({ received }: PanelProps['merge']): ReactElement => {
                   chosen={choiceFor(conflict.id, choices)}
                   onChoose={side => {
                     pick(conflict.id, side)
-                    showConflict(conflict, side, layer?.table?.crs)
+                    if (side !== 'both')
+                      showConflict(conflict, side, layer?.table?.crs)
                   }}
                 />
               ))}

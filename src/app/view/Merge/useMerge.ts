@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import type { ReceivedPackage } from '/app/domain/exchange/models/Manifest'
 import {
+  type Choice,
   type Choices,
   countUndecided,
   hasNews,
@@ -27,7 +28,7 @@ interface MergeState {
   task: Task
   choices: Choices
   undecided: number
-  pick: (conflictId: string, side: Side) => void
+  pick: (conflictId: string, choice: Choice) => void
   pickAll: (side: Side) => void
   prepare: () => void
   commit: () => void

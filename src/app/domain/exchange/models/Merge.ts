@@ -1,5 +1,6 @@
 import type { Versions } from '/app/domain/changes/models/Versions'
 import type { Form } from '/app/domain/collecting/models/Form'
+import { MAX_PHOTOS } from '/app/domain/collecting/models/Observation'
 import type { Feature } from '/app/domain/features/models/Feature'
 import type { LayerRecord } from '/app/domain/layers/models/LayerRecord'
 import type { FieldRecord } from '/app/domain/layers/models/LayerState'
@@ -10,6 +11,9 @@ import type { Geometry } from '/geo/types'
 import type { ReceivedPackage } from './Manifest'
 
 export type Side = 'mine' | 'theirs'
+
+/** Only two lists of photos can both be kept. */
+export type Choice = Side | 'both'
 
 export interface Version<Value> {
   value: Value
@@ -43,7 +47,7 @@ export type Conflict =
 
 /** `rest` settles every conflict that has no pick of its own, the unlisted ones included. */
 export interface Choices {
-  picks: Record<string, Side>
+  picks: Record<string, Choice>
   rest?: Side
 }
 
@@ -95,7 +99,14 @@ export const hasNews = ({ fileId, notes, conflicts }: LayerMerge): boolean =>
 export const choiceFor = (
   id: string,
   { picks, rest }: Choices
-): Side | undefined => picks[id] ?? rest
+): Choice | undefined => picks[id] ?? rest
+
+export const canKeepBoth = (conflict: Conflict): boolean =>
+  conflict.kind === 'feature' &&
+  conflict.slot === 'photos' &&
+  new Set(
+    [conflict.mine, conflict.theirs].flatMap(({ value }) => value?.photos ?? [])
+  ).size <= MAX_PHOTOS
 
 export const countUndecided = (
   { layers }: PreparedMerge,

@@ -69,6 +69,21 @@ const layerFiles = async (projectId: string) =>
 
 afterEach(() => jest.restoreAllMocks())
 
+it('keeps both photos that two people added to one feature, on both devices', async () => {
+  const { office, ana } = await twoCopies()
+  const bark = await takePhoto(office.projectId, 'bark')
+  const leaf = await takePhoto(ana.projectId, 'leaf')
+  await change(office, 1, { photos: [bark] })
+  await change(ana, 1, { photos: [leaf] })
+
+  await merge(office, await sendChanges(ana), ({ layers }) => ({
+    picks: { [layers[0]!.conflicts[0]!.id]: 'both' }
+  }))
+  await merge(ana, await send(office))
+  for (const copy of [office, ana])
+    expect((await readFeature(copy, 1))!.photos).toEqual([bark, leaf])
+})
+
 it('keeps each new point with its own photo, whichever way two copies are merged', async () => {
   const { office, ana } = await twoCopies()
   for (const [copy, text] of [

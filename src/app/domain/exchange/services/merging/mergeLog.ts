@@ -20,6 +20,10 @@ import { applyHeads, areHeadsGrounded, findHeads, placeByKey } from './heads'
 import { listConflicts, QUESTION_SQL } from './listConflicts'
 import { previewFeatures, previewFields } from './previewChanges'
 
+const BOTH_LISTS = `(SELECT json_group_array(value) FROM (
+  SELECT value FROM json_each(mine)
+  UNION ALL SELECT value FROM json_each(theirs) WHERE value NOT IN (SELECT value FROM json_each(mine))))`
+
 /** Adds what another log has to a copy of a layer file. The conflicts stay on its connection, to be settled. */
 export const mergeLog = async (
   tx: Transaction,
@@ -75,7 +79,7 @@ export const settleConflicts = async (
       logChanges(
         slot,
         {
-          sql: `SELECT fid, iif(choice = 'theirs', theirs, mine) AS value FROM ${CONFLICTS} WHERE slot = ?`,
+          sql: `SELECT fid, CASE choice WHEN 'theirs' THEN theirs WHEN 'both' THEN ${BOTH_LISTS} ELSE mine END AS value FROM ${CONFLICTS} WHERE slot = ?`,
           params: [slot]
         },
         { always: true }
