@@ -38,6 +38,7 @@ const passes = (layer: Props, feature: Feature, zoom: number): boolean =>
 export class StandInMap {
   props: Props = {}
   view = { center: [0, 0] as Pair, zoom: 0, bearing: 0, pitch: 0 }
+  moves: Props[] = []
   layers: Props[] = []
   sources = new Map<string, Props>()
   private frame?: ReturnType<typeof setTimeout>
@@ -100,7 +101,8 @@ export class StandInMap {
     return () => void this.sources.delete(source.id)
   }
 
-  easeTo({ duration, ...view }: Props, userInteraction = false): void {
+  easeTo({ duration, easing, ...view }: Props, userInteraction = false): void {
+    this.moves.push({ ...view, easing })
     Object.assign(this.view, view)
     const event = { ...this.viewState(), userInteraction, animated: !!duration }
     this.fire('onRegionIsChanging', event)
@@ -161,6 +163,8 @@ const current = (): StandInMap => {
 export const nativeMap = {
   isShown: (): boolean => shown.length > 0,
   view: () => current().view,
+  /** Every move that the camera has made, oldest first. */
+  moves: (): Props[] => current().moves,
   props: (): Props => current().props,
   sources: (): Props[] => [...current().sources.values()],
   /** As the native components got them, bottom first. */

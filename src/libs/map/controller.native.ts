@@ -33,8 +33,8 @@ export const nativeController = (native: NativeMap): MapController => {
   const controls = cameraControls({
     size: () => native.size,
     camera: () => native.camera,
-    ease: ({ lon, lat, ...rest }, duration) =>
-      native.mover?.easeTo({ ...rest, center: [lon, lat], duration })
+    ease: ({ lon, lat, ...rest }, duration, easing) =>
+      native.mover?.easeTo({ ...rest, center: [lon, lat], duration, easing })
   })
 
   return {

@@ -1,13 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css'
 
-import {
-  type CameraOptions,
-  MapLibreMap,
-  prewarm,
-  setWorkerCount,
-  setWorkerUrl
-} from 'maplibre-gl'
-import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?url'
+import { type CameraOptions, MapLibreMap } from 'maplibre-gl'
 
 import type { Camera } from '/geo/camera'
 import { longitudeNear } from '/geo/geometry/longitude'
@@ -17,15 +10,10 @@ import { basemapSources, groundLayers } from './basemap'
 import { baseStyle } from './baseStyle'
 import { cameraControls, MAX_CAMERA_ZOOM } from './framing'
 import { mountedLayerIds, nextMounts } from './mounts'
-import { BUNDLED_ASSETS, registerProtocols } from './protocols.web'
+import { BUNDLED_ASSETS } from './protocols.web'
 import { type Scene, syncScene } from './syncScene.web'
 import type { MapController, MapScene, MapViewProps, Viewport } from './types'
 import { squareAround, toViewport } from './viewport'
-
-setWorkerUrl(workerUrl)
-setWorkerCount(2)
-registerProtocols()
-prewarm()
 
 export interface BrowserMap {
   controller: MapController
@@ -60,8 +48,13 @@ const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
       height: map.getContainer().clientHeight
     }),
     camera: () => viewportOf(map).camera,
-    ease: (camera, duration) =>
-      void map.easeTo({ ...cameraOptions(camera), duration })
+    ease: (camera, duration, motion) => {
+      const move = { ...cameraOptions(camera), duration }
+      if (motion === 'fly') map.flyTo(move)
+      else if (motion === 'ease') map.easeTo(move)
+      // Steps of a path would be jumps if the device's wish for less motion applied to them.
+      else map.easeTo({ ...move, easing: share => share, essential: true })
+    }
   }),
   project: async ([lon, lat]) => {
     const { x, y } = map.project([longitudeNear(lon, map.getCenter().lng), lat])

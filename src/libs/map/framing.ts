@@ -10,14 +10,14 @@ import {
 import { wrapLongitude } from '/geo/geometry/longitude'
 import type { Box } from '/geo/types'
 
-import type { MapController, MapInsets } from './types'
+import type { MapController, MapInsets, Motion } from './types'
 
 export const MAX_CAMERA_ZOOM = 22
 const DEFAULT_FIT_ZOOM = 18
 const DEFAULT_DURATION_MS = 400
 const MARGIN = 24
 const SMALLEST_FRAME = 64
-const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 }
+export const NO_INSETS: MapInsets = { top: 0, right: 0, bottom: 0, left: 0 }
 
 export interface MapSize {
   width: number
@@ -28,7 +28,7 @@ export interface MapSize {
 export interface CameraDriver {
   size: () => MapSize
   camera: () => Camera
-  ease: (camera: Camera, durationMs: number) => void
+  ease: (camera: Camera, durationMs: number, motion: Motion) => void
 }
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180
@@ -46,6 +46,13 @@ const centredBetween = (camera: Camera, insets: MapInsets): Camera => {
   const y = mercatorY(camera.lat) + right * sine + down * cosine
   return { ...camera, lon: wrapLongitude(longitudeAt(x)), lat: latitudeAt(y) }
 }
+
+/** The camera of the part that nothing covers: `moveTo` it with those insets, and the map stays. */
+export const uncoveredCamera = (
+  camera: Camera,
+  { top, right, bottom, left }: MapInsets
+): Camera =>
+  centredBetween(camera, { top: bottom, right: left, bottom: top, left: right })
 
 const cameraAround = (
   bounds: Box,
@@ -74,12 +81,17 @@ export const cameraControls = (
   driver: CameraDriver
 ): Pick<MapController, 'moveTo' | 'fitBounds'> => ({
   moveTo: (change, options = {}) => {
-    const { durationMs = DEFAULT_DURATION_MS, insets = NO_INSETS } = options
+    const {
+      durationMs = DEFAULT_DURATION_MS,
+      insets = NO_INSETS,
+      motion = 'ease'
+    } = options
     const camera = { ...driver.camera(), ...change }
     const movesCentre = change.lon !== undefined || change.lat !== undefined
     driver.ease(
       movesCentre ? centredBetween(camera, insets) : camera,
-      durationMs
+      durationMs,
+      motion
     )
   },
   fitBounds: (bounds, options = {}) => {
@@ -95,6 +107,6 @@ export const cameraControls = (
     }
     const { bearing } = driver.camera()
     const camera = cameraAround(bounds, frame, { bearing, maxZoom })
-    driver.ease(centredBetween(camera, insets), durationMs)
+    driver.ease(centredBetween(camera, insets), durationMs, 'ease')
   }
 })

@@ -1,46 +1,29 @@
-/// <reference types="vite/client" />
 import { addProtocol, type SourceSpecification } from 'maplibre-gl'
-import { PMTiles } from 'pmtiles'
-
-import { readBlob } from '/libs/files/webFiles'
-
-import { BASEMAP_PATH } from './basemap'
+import { PMTiles, type Source } from 'pmtiles'
 
 export const BUNDLED_ASSETS = 'bundled://map'
 
-const assetUrls = import.meta.glob<string>('../../assets/map/**/*', {
-  query: '?url&no-inline',
-  import: 'default',
-  eager: true
-})
-
-/** A range of glyphs that is not bundled reads as empty: a failure would blank the whole tile. */
-const readAsset = async (name: string): Promise<Response> => {
-  const url = assetUrls[`../../assets/map/${name}`]
-  return url ? fetch(url) : new Response()
+/** Where a page keeps what its maps read. */
+export interface MapFiles {
+  /** A file of `assets/map`. A range of glyphs that is not there must read as empty: a failure would blank the whole tile. */
+  readAsset: (name: string) => Promise<Response>
+  openFile: (path: string) => Source
 }
 
-let basemap: Promise<Blob> | undefined
+let mapFiles: MapFiles
 
-const archiveBlob = (path: string): Promise<Blob> =>
-  path === BASEMAP_PATH
-    ? (basemap ??= readAsset('basemap.pmtiles').then(file => file.blob()))
-    : readBlob(path)
+export const blobSource = (path: string, blob: Promise<Blob>): Source => ({
+  getKey: () => path,
+  getBytes: async (offset, length) => ({
+    data: await (await blob).slice(offset, offset + length).arrayBuffer()
+  })
+})
 
 const archives = new Map<string, PMTiles>()
 
 /** The address of an archive's tiles, for as long as it is mounted. */
 export const openArchive = (mountId: string, path: string): string => {
-  const blob = archiveBlob(path)
-  archives.set(
-    mountId,
-    new PMTiles({
-      getKey: () => path,
-      getBytes: async (offset, length) => ({
-        data: await (await blob).slice(offset, offset + length).arrayBuffer()
-      })
-    })
-  )
+  archives.set(mountId, new PMTiles(mapFiles.openFile(path)))
   return `archive://${encodeURIComponent(mountId)}`
 }
 
@@ -60,9 +43,10 @@ const describe = async (
   }
 }
 
-export const registerProtocols = (): void => {
+export const registerProtocols = (files: MapFiles): void => {
+  mapFiles = files
   addProtocol('bundled', async ({ url, type }) => {
-    const file = await readAsset(url.slice(BUNDLED_ASSETS.length + 1))
+    const file = await files.readAsset(url.slice(BUNDLED_ASSETS.length + 1))
     return {
       data: (await (type === 'json'
         ? file.json()

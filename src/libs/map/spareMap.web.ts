@@ -1,3 +1,5 @@
+import './appMaps.web'
+
 import { type BrowserMap, createMap } from './createMap.web'
 import type { MapScene, MapViewProps } from './types'
 

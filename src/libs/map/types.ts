@@ -61,10 +61,13 @@ export interface MapInsets {
   left: number
 }
 
+/** `fly` rises and comes down again. `linear` keeps its speed, for one step of a longer path. */
+export type Motion = 'ease' | 'fly' | 'linear'
+
 export interface MapController {
   moveTo: (
     camera: Partial<Camera>,
-    options?: { durationMs?: number; insets?: MapInsets }
+    options?: { durationMs?: number; insets?: MapInsets; motion?: Motion }
   ) => void
   fitBounds: (
     bounds: Box,

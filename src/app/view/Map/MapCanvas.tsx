@@ -62,7 +62,7 @@ export const MapCanvas = (): ReactElement => {
           const isFirst = stage.settled.get() === null
           stage.moving.set({ viewport, byUser: false })
           stage.settled.set(viewport)
-          if (!isFirst)
+          if (!isFirst && !stage.presentation.get())
             updateProject(project.id, { camera: viewport.camera }).catch(
               toastError
             )

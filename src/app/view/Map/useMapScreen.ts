@@ -7,6 +7,7 @@ import { useLayers } from '/app/view/data'
 import type { ScreenProps } from '/app/view/routes'
 import { onSystemBack } from '/libs/systemBack'
 import { errorText } from '/locales/translate'
+import { useSignal } from '/ui/signal'
 
 import type { OpenProject } from './stage/contexts'
 import { createStage, type Stage } from './stage/createStage'
@@ -28,6 +29,17 @@ export const useMapScreen = ({
     queryFn: () => readProject(projectId)
   })
   const layers = useLayers(projectId)
+  const presentedIds = useSignal(stage.presentation)?.visibleLayerIds
+  const shownLayers = useMemo(
+    () =>
+      presentedIds
+        ? layers.data?.map(layer => {
+            const visible = presentedIds.includes(layer.id)
+            return visible === layer.visible ? layer : { ...layer, visible }
+          })
+        : layers.data,
+    [layers.data, presentedIds]
+  )
 
   useEffect(() => {
     if (panel) panels.start(panel.name, panel.props)
@@ -50,10 +62,10 @@ export const useMapScreen = ({
     stage,
     openProject: useMemo(
       () =>
-        project.data && layers.data
-          ? { project: project.data, layers: layers.data }
+        project.data && shownLayers
+          ? { project: project.data, layers: shownLayers }
           : null,
-      [project.data, layers.data]
+      [project.data, shownLayers]
     ),
     error: failure && errorText(failure)
   }

@@ -24,6 +24,11 @@ export type Slot = (typeof SLOTS)[number]
 /** Within a slot, a lower `order` is drawn first; equal ones keep their places. */
 export type OrderedSource = MapSource & { order?: number }
 
+export interface Presentation {
+  /** Null leaves the layers as the project has them. */
+  visibleLayerIds: string[] | null
+}
+
 type Contributions<Value> = Signal<Record<string, Value>>
 
 /** What the Map screen shares with the panels and companions that work on it. */
@@ -37,6 +42,8 @@ export interface Stage {
   idle: Signal<number>
   insets: Signal<MapInsets>
   size: Signal<{ width: number; height: number }>
+  /** Set while a story or tour has the map. Neither its layers nor its camera are saved. */
+  presentation: Signal<Presentation | null>
   sources: Contributions<{ slot: Slot; sources: OrderedSource[] }>
   overlays: Contributions<ReactNode>
   pressHandlers: Contributions<(press: MapPress) => void>
@@ -86,6 +93,7 @@ export const createStage = (): Stage => {
     idle: createSignal(0),
     insets,
     size: createSignal({ width: 0, height: 0 }),
+    presentation: createSignal<Presentation | null>(null),
     sources: createSignal({}),
     overlays: createSignal({}),
     pressHandlers: createSignal({})
