@@ -1,6 +1,21 @@
+import { readFileSync, writeFileSync } from 'node:fs'
+
+const FILE = 'ReactNativeBlobUtil-file://'
+
 // Real requests, behind the library's interface.
-const config = ({ followRedirect }: { followRedirect: boolean }) => ({
-  fetch: (method: string, url: string, allHeaders: Record<string, string>) => {
+const config = ({
+  followRedirect,
+  path
+}: {
+  followRedirect: boolean
+  path?: string
+}) => ({
+  fetch: (
+    method: string,
+    url: string,
+    allHeaders: Record<string, string>,
+    body?: string
+  ) => {
     const { 'RNFB-Response': encoding, ...headers } = allHeaders
     const request = new AbortController()
     let onProgress: (received: number, total: number) => void = () => undefined
@@ -8,14 +23,17 @@ const config = ({ followRedirect }: { followRedirect: boolean }) => ({
     const task = fetch(url, {
       method,
       headers,
+      body: body?.startsWith(FILE)
+        ? readFileSync(body.slice(FILE.length))
+        : body,
       signal: request.signal,
       redirect: followRedirect ? 'follow' : 'manual'
     }).then(async response => {
       onProgress(0, Number(response.headers.get('content-length') ?? -1))
+      const bytes = Buffer.from(await response.arrayBuffer())
+      if (path) writeFileSync(path, bytes)
       return {
-        data: Buffer.from(await response.arrayBuffer()).toString(
-          encoding as 'base64'
-        ),
+        data: path ?? bytes.toString(encoding as 'base64'),
         info: () => ({
           status: response.status,
           headers: Object.fromEntries(response.headers)
@@ -29,4 +47,4 @@ const config = ({ followRedirect }: { followRedirect: boolean }) => ({
   }
 })
 
-export default { config }
+export default { config, wrap: (path: string) => FILE + path }

@@ -11,6 +11,7 @@ import type {
 
 const MAX_REDIRECTS = 5
 const MAX_RESPONSE_BYTES = 32e6
+const MAX_FILE_BYTES = 2e9
 const DEFAULT_TIMEOUT_MS = 20_000
 
 export const isRedirect = (status: number): boolean =>
@@ -19,8 +20,8 @@ export const isRedirect = (status: number): boolean =>
 const exchange = async (
   transport: Transport,
   url: string,
-  { secret, range }: HttpOptions,
-  request: Pick<HopRequest, 'signal' | 'onSize'>
+  { secret, range, method = 'GET', body, toPath }: HttpOptions,
+  request: Pick<HopRequest, 'signal' | 'onSize' | 'timeoutMs'>
 ): Promise<HttpResponse> => {
   const { origin } = new URL(url)
   const hasSecret = secret?.origin === origin
@@ -28,28 +29,44 @@ const exchange = async (
     ...(range && {
       Range: `bytes=${range.offset}-${range.offset + range.length - 1}`
     }),
+    ...(body && {
+      'Content-Type':
+        'json' in body ? 'application/json' : 'application/octet-stream'
+    }),
     ...(hasSecret && { [secret.name]: secret.value })
   }
   for (let hops = 0, address = url; hops <= MAX_REDIRECTS; hops++) {
     const answer = await transport(address, {
       ...request,
+      method,
+      body,
+      toPath,
       headers,
-      follow: !hasSecret
+      follow: !hasSecret && method === 'GET'
     })
     if ('status' in answer) return answer
     const target =
       answer.redirectsTo === null ? null : new URL(answer.redirectsTo, address)
-    if (target?.origin !== origin) break
+    if (target?.origin !== origin || method !== 'GET') break
     address = target.href
   }
   throw new UserError('offline.reason.redirects')
 }
 
-export const createHttp = (
-  transport: Transport,
-  noAnswer: 'offline.reason.unreachable' | 'offline.reason.unreachableOrBlocked'
-): Http => ({
-  get: async (url, options = {}) => {
+type NoAnswer =
+  'offline.reason.unreachable' | 'offline.reason.unreachableOrBlocked'
+
+const tooLarge = ({ toPath, range }: HttpOptions): UserError => {
+  if (toPath) return new UserError('services.tooLargeFile')
+  return new UserError(
+    range ? 'offline.reason.noRanges' : 'offline.reason.tooLarge'
+  )
+}
+
+const sender =
+  (transport: Transport, noAnswer: NoAnswer): Http['send'] =>
+  async (url, options = {}) => {
+    const { toPath, onProgress, timeoutMs = DEFAULT_TIMEOUT_MS } = options
     throwIfCancelled(options.signal)
     const request = new AbortController()
     let stoppedBy: Error | undefined
@@ -58,23 +75,22 @@ export const createHttp = (
       request.abort()
     }
     const cancel = (): void => stop(new Cancelled())
-    const onSize = (bytes: number): void => {
-      if (bytes <= MAX_RESPONSE_BYTES) return
-      stop(
-        new UserError(
-          options.range ? 'offline.reason.noRanges' : 'offline.reason.tooLarge'
-        )
-      )
+    const timeOut = (): void => stop(new UserError('offline.reason.timedOut'))
+    let timer = setTimeout(timeOut, timeoutMs)
+    const onSize = (received: number, total: number): void => {
+      const limit = toPath ? MAX_FILE_BYTES : MAX_RESPONSE_BYTES
+      if (Math.max(received, total) > limit) stop(tooLarge(options))
+      // A compressed answer outgrows its stated length.
+      if (total > 0) onProgress?.(Math.min(1, received / total))
+      if (!toPath || request.signal.aborted) return
+      clearTimeout(timer)
+      timer = setTimeout(timeOut, timeoutMs)
     }
-    const timer = setTimeout(
-      () => stop(new UserError('offline.reason.timedOut')),
-      options.timeoutMs ?? DEFAULT_TIMEOUT_MS
-    )
     options.signal?.addEventListener('abort', cancel)
     try {
       const { signal } = request
       return await cancellable(
-        exchange(transport, url, options, { signal, onSize }),
+        exchange(transport, url, options, { signal, onSize, timeoutMs }),
         signal
       )
     } catch (error) {
@@ -87,4 +103,8 @@ export const createHttp = (
       options.signal?.removeEventListener('abort', cancel)
     }
   }
-})
+
+export const createHttp = (transport: Transport, noAnswer: NoAnswer): Http => {
+  const send = sender(transport, noAnswer)
+  return { send, get: send }
+}

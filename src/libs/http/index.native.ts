@@ -1,21 +1,55 @@
 import { toByteArray } from 'base64-js'
 import BlobUtil from 'react-native-blob-util'
 
+import { throwIfCancelled } from '/libs/async/cancellable'
+import { files } from '/libs/files'
+import { nativePath, vacateNativePath } from '/libs/files/nativePath'
+
 import { createHttp, isRedirect } from './createHttp'
-import type { Transport } from './types'
+import type { HttpBody, Transport } from './types'
+
+const MAX_ERROR_BYTES = 64_000
+
+const payload = (body: HttpBody): string =>
+  'json' in body
+    ? JSON.stringify(body.json)
+    : BlobUtil.wrap(nativePath(body.path))
+
+/** The library saves an answer whatever its status. */
+const savedError = async (
+  path: string,
+  status: number
+): Promise<Uint8Array> => {
+  if (status < 300) return new Uint8Array()
+  const bytes = await files.read(path, { offset: 0, length: MAX_ERROR_BYTES })
+  await files.remove(path)
+  return bytes
+}
 
 /** React Native's own `fetch` follows every redirect, and takes the headers along. */
 const transport: Transport = async (
   url,
-  { headers, follow, signal, onSize }
+  { method, body, toPath, timeoutMs, headers, follow, signal, onSize }
 ) => {
-  const task = BlobUtil.config({ followRedirect: follow }).fetch('GET', url, {
-    'User-Agent': 'GIS Map',
-    ...headers,
-    'RNFB-Response': 'base64'
-  })
+  const saving = toPath && { path: await vacateNativePath(toPath) }
+  throwIfCancelled(signal)
+  // Its own timeout is a minute unless set. Ours must come first, to give the reason.
+  const task = BlobUtil.config({
+    followRedirect: follow,
+    timeout: timeoutMs * 2,
+    ...saving
+  }).fetch(
+    method,
+    url,
+    {
+      'User-Agent': 'GIS Map',
+      ...headers,
+      'RNFB-Response': 'base64'
+    },
+    body && payload(body)
+  )
   void task.progress((received, total) =>
-    onSize(Math.max(Number(received), Number(total)))
+    onSize(Number(received), Number(total))
   )
   signal.addEventListener('abort', () => void task.cancel())
 
@@ -29,7 +63,9 @@ const transport: Transport = async (
     : {
         status: info.status,
         header,
-        bytes: toByteArray(response.data as string)
+        bytes: toPath
+          ? await savedError(toPath, info.status)
+          : toByteArray(response.data as string)
       }
 }
 

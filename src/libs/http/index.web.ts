@@ -1,3 +1,5 @@
+import { readBlob, writeBlob } from '/libs/files/webFiles'
+
 import { createHttp, isRedirect } from './createHttp'
 import type { Transport } from './types'
 
@@ -16,10 +18,14 @@ const findRedirect = async (
 
 const transport: Transport = async (
   url,
-  { headers, follow, signal, onSize }
+  { method, body, toPath, headers, follow, signal, onSize }
 ) => {
   const response = await fetch(url, {
     ...OPTIONS,
+    method,
+    body:
+      body &&
+      ('json' in body ? JSON.stringify(body.json) : await readBlob(body.path)),
     headers,
     signal,
     redirect: follow ? 'follow' : 'manual'
@@ -28,20 +34,24 @@ const transport: Transport = async (
     return { redirectsTo: await findRedirect(url, signal) }
   }
 
-  onSize(Number(response.headers.get('content-length')))
+  const total = Number(response.headers.get('content-length'))
+  onSize(0, total)
   let size = 0
   const counter = new TransformStream<Uint8Array, Uint8Array>({
     transform: (chunk, output) => {
-      onSize((size += chunk.length))
+      onSize((size += chunk.length), total)
       output.enqueue(chunk)
     }
   })
+  const stream = response.body?.pipeThrough(counter)
+  const isSaved = toPath && response.ok
+  if (isSaved) await writeBlob(toPath, stream ?? new Blob())
   return {
     status: response.status,
     header: name => response.headers.get(name),
-    bytes: new Uint8Array(
-      await new Response(response.body?.pipeThrough(counter)).arrayBuffer()
-    )
+    bytes: isSaved
+      ? new Uint8Array()
+      : new Uint8Array(await new Response(stream).arrayBuffer())
   }
 }
 

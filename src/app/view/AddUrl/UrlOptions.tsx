@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { USUAL_MAX_ZOOM } from '/app/domain/sources/services/discover/tileService'
 import { takesMaxZoom } from '/app/domain/sources/services/urlForm'
+import { urlType } from '/app/domain/sources/services/urlTypes'
 import { MAX_TILE_ZOOM } from '/geo/tiles/TileSet'
 import { t } from '/locales/translate'
 import { NumberField } from '/ui/NumberField'
@@ -44,27 +45,31 @@ export const UrlOptions = ({
       value={form.name}
       onChangeText={name => change({ name })}
     />
-    <TextField
-      label={t('offline.url.attribution')}
-      value={form.attribution}
-      onChangeText={attribution => change({ attribution })}
-    />
-    {takesMaxZoom(form) && (
-      <NumberField
-        label={t('offline.url.maxZoom')}
-        hint={t('offline.url.maxZoomHint', {
-          zoom: USUAL_MAX_ZOOM[form.type === 'xyz' ? 'raster' : 'vector']
-        })}
-        min={0}
-        max={MAX_TILE_ZOOM}
-        value={form.maxZoom}
-        onChange={maxZoom => change({ maxZoom })}
-      />
+    {urlType(form.type).isTiles && (
+      <>
+        <TextField
+          label={t('offline.url.attribution')}
+          value={form.attribution}
+          onChangeText={attribution => change({ attribution })}
+        />
+        {takesMaxZoom(form) && (
+          <NumberField
+            label={t('offline.url.maxZoom')}
+            hint={t('offline.url.maxZoomHint', {
+              zoom: USUAL_MAX_ZOOM[form.type === 'xyz' ? 'raster' : 'vector']
+            })}
+            min={0}
+            max={MAX_TILE_ZOOM}
+            value={form.maxZoom}
+            onChange={maxZoom => change({ maxZoom })}
+          />
+        )}
+        <Switch
+          label={t('offline.url.asBasemap')}
+          value={form.isBasemap}
+          onChange={isBasemap => change({ isBasemap })}
+        />
+      </>
     )}
-    <Switch
-      label={t('offline.url.asBasemap')}
-      value={form.isBasemap}
-      onChange={isBasemap => change({ isBasemap })}
-    />
   </>
 )

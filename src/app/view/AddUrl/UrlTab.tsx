@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
-import { URL_TYPES } from '/app/domain/sources/models/UrlSource'
+import { URL_TYPE_IDS, urlType } from '/app/domain/sources/services/urlTypes'
 import { useIsOffline } from '/app/view/TileLayers/useIsOffline'
-import { t } from '/locales/translate'
+import { messageText, t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Notice } from '/ui/Notice'
 import { Progress } from '/ui/Progress'
@@ -34,7 +34,7 @@ export const UrlTab = ({ projectId, onAdded }: UrlTabProps): ReactElement => {
       <TextField
         {...VERBATIM}
         label={t('offline.url.address')}
-        placeholder={t(`offline.url.example.${form.type}`)}
+        placeholder={`https://…/${urlType(form.type).example}`}
         inputMode="url"
         value={form.address}
         error={errors.address}
@@ -43,9 +43,9 @@ export const UrlTab = ({ projectId, onAdded }: UrlTabProps): ReactElement => {
       />
       <Select
         label={t('offline.url.type')}
-        options={URL_TYPES.map(value => ({
+        options={URL_TYPE_IDS.map(value => ({
           value,
-          label: t(`offline.url.types.${value}`)
+          label: messageText({ key: urlType(value).label })
         }))}
         value={form.type}
         onChange={type => change({ type })}
@@ -62,7 +62,11 @@ export const UrlTab = ({ projectId, onAdded }: UrlTabProps): ReactElement => {
       {hasOptions && <UrlOptions {...tab} />}
       {task.error && <Notice tone="error" message={task.error} />}
       {task.running ? (
-        <Progress label={t('offline.url.contacting')} onCancel={task.cancel} />
+        <Progress
+          label={t('offline.url.contacting')}
+          fraction={task.progress}
+          onCancel={task.cancel}
+        />
       ) : (
         <Button
           label={t('offline.url.add')}

@@ -2,8 +2,7 @@ import { useState } from 'react'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { updateProject } from '/app/domain/projects/services'
-import type { Offer } from '/app/domain/sources/models/UrlSource'
-import { guessUrlType } from '/app/domain/sources/services/address'
+import type { LayerOffer } from '/app/domain/sources/models/UrlType'
 import {
   addUrlLayer,
   discoverLayers
@@ -14,7 +13,8 @@ import {
   type UrlForm,
   type UrlFormErrors
 } from '/app/domain/sources/services/urlForm'
-import { type Task, useTask } from '/app/view/data/useTask'
+import { guessUrlType, urlType } from '/app/domain/sources/services/urlTypes'
+import { type Task, type TaskControls, useTask } from '/app/view/data/useTask'
 import { useViewport } from '/app/view/Map/stage'
 
 export interface UrlTabState {
@@ -22,9 +22,9 @@ export interface UrlTabState {
   errors: UrlFormErrors
   change: (values: Partial<UrlForm>) => void
   /** Set when the address offers several layers. */
-  offers: Offer[] | null
-  offer: Offer | null
-  choose: (offer: Offer) => void
+  offers: LayerOffer[] | null
+  offer: LayerOffer | null
+  choose: (offer: LayerOffer) => void
   task: Task
   submit: () => void
 }
@@ -36,8 +36,8 @@ export const useUrlTab = (
   const [form, setForm] = useState(EMPTY_URL_FORM)
   const [errors, setErrors] = useState<UrlFormErrors>({})
   const [choice, setChoice] = useState<{
-    offers: Offer[]
-    offer: Offer | null
+    offers: LayerOffer[]
+    offer: LayerOffer | null
   } | null>(null)
   const near = useViewport()?.camera ?? { lon: 0, lat: 0, zoom: 0 }
   const task = useTask()
@@ -51,22 +51,19 @@ export const useUrlTab = (
     if ('address' in values || 'type' in values) setChoice(null)
   }
 
-  const add = async (signal: AbortSignal): Promise<void> => {
+  const add = async (controls: TaskControls): Promise<void> => {
     const checked = checkUrlForm(form)
     if ('errors' in checked) return setErrors(checked.errors)
-    const request = { ...checked, near, signal }
+    const request = { ...checked, near, ...controls }
 
     const offers = choice?.offer
       ? [choice.offer]
       : await discoverLayers(form.type, request)
     const [offer] = offers
     if (!offer || offers.length > 1) return setChoice({ offers, offer: null })
-    const attribution = form.attribution.trim() || offer.tiles.attribution
-    const layer = await addUrlLayer(projectId, form.type, request, {
-      name: form.name.trim() || offer.name,
-      tiles: { ...offer.tiles, attribution }
-    })
-    if (form.isBasemap) await updateProject(projectId, { basemap: layer.id })
+    const layer = await addUrlLayer(projectId, request, offer, form)
+    if (form.isBasemap && urlType(form.type).isTiles)
+      await updateProject(projectId, { basemap: layer.id })
     onAdded(layer)
   }
 
@@ -78,6 +75,6 @@ export const useUrlTab = (
     offer: choice?.offer ?? null,
     choose: offer => setChoice(now => now && { ...now, offer }),
     task,
-    submit: () => void task.run(({ signal }) => add(signal))
+    submit: () => void task.run(add)
   }
 }

@@ -46,7 +46,6 @@ beforeEach(async () => {
   const [offer] = await discoverLayers('xyz', request)
   layer = (await addUrlLayer(
     (await createProject('Survey')).id,
-    'xyz',
     request,
     offer!
   )) as TileLayer

@@ -1,3 +1,5 @@
+import type { Connection } from '/app/domain/connections/models/Connection'
+
 export interface Settings {
   /** For new projects; each project then keeps its own. */
   basemap: 'world' | 'none'
@@ -13,6 +15,9 @@ export interface Settings {
   sharedBoundaries: boolean
   trimOverlaps: boolean
   legendOpen: boolean
+  /** Empty until the user gives one. */
+  geocoderUrl: string
+  connections: Connection[]
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -26,5 +31,7 @@ export const DEFAULT_SETTINGS: Settings = {
   snapping: true,
   sharedBoundaries: true,
   trimOverlaps: false,
-  legendOpen: true
+  legendOpen: true,
+  geocoderUrl: '',
+  connections: []
 }

@@ -2,14 +2,8 @@ import type { Camera } from '/geo/camera'
 import type { TileSet } from '/geo/tiles/TileSet'
 import type { SecretHeader } from '/libs/http/types'
 
-export const URL_TYPES = [
-  'xyz',
-  'vectortile',
-  'wms',
-  'pmtiles',
-  'vectortileserver'
-] as const
-export type UrlType = (typeof URL_TYPES)[number]
+export type TileUrlType =
+  'xyz' | 'vectortile' | 'wms' | 'pmtiles' | 'vectortileserver'
 
 export interface UrlRequest {
   /** Checked, with any subdomain filled in. */
@@ -20,6 +14,7 @@ export interface UrlRequest {
   /** For a bare template, which does not say how deep it goes. */
   maxZoom?: number
   signal?: AbortSignal
+  onProgress?: (fraction: number) => void
 }
 
 /** A layer that an address can give. A WMS has many. */

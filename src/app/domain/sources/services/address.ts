@@ -1,20 +1,8 @@
-import type { UrlType } from '/app/domain/sources/models/UrlSource'
 import { UserError } from '/errors/UserError'
 
-const GUESSES: [RegExp, UrlType][] = [
-  [/\.pmtiles(\?|$)/i, 'pmtiles'],
-  [/\/VectorTileServer\/?(\?|$)/i, 'vectortileserver'],
-  [/\.(pbf|mvt|json)(\?|$)/i, 'vectortile'],
-  [/{z}/i, 'xyz'],
-  [/wms|\/ows\b|mapserv|GetCapabilities/i, 'wms']
-]
-
 /** Browsers copy a template's braces escaped. */
-const withBraces = (text: string): string =>
+export const withBraces = (text: string): string =>
   text.trim().replace(/%7B/gi, '{').replace(/%7D/gi, '}')
-
-export const guessUrlType = (text: string): UrlType | null =>
-  GUESSES.find(([pattern]) => pattern.test(withBraces(text)))?.[1] ?? null
 
 export const isTemplate = (text: string): boolean =>
   /{z}/i.test(withBraces(text))
@@ -56,3 +44,14 @@ export const resolveTemplate = (link: string, base: string): string =>
 /** The address's host, as the name of a source that gives none. */
 export const hostOf = (address: string): string =>
   parseUrl(address)?.host ?? address
+
+export const isLoopback = (address: string): boolean =>
+  /^(localhost|127(\.\d+){3}|\[::1\])$/.test(parseUrl(address)?.hostname ?? '')
+
+/** For a server that gets credentials or the user's data. Plain HTTP may only stay on this device. */
+export const checkPrivateAddress = (text: string): string => {
+  const address = checkAddress(text)
+  if (/^http:/i.test(address) && !isLoopback(address))
+    throw new UserError('services.needsHttps')
+  return address
+}

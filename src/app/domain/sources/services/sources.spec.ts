@@ -9,7 +9,6 @@ import {
   duplicateProject,
   projectFolder
 } from '/app/domain/projects/services'
-import type { Offer } from '/app/domain/sources/models/UrlSource'
 import { files } from '/libs/files'
 import { nativePath } from '/libs/files/nativePath'
 import { errorText } from '/locales/translate'
@@ -17,11 +16,13 @@ import { device } from '/tests/device'
 import { addTrees } from '/tests/survey'
 import { LoopbackServer, TileServer } from '/tests/tileServer'
 
-import { checkAddress, guessUrlType } from './address'
+import { checkAddress } from './address'
 import { addUrlLayer, discoverLayers } from './addUrlLayer'
+import { discoverWms } from './discover/wms'
 import { importTileArchive, isTileArchive } from './importTileArchive'
 import { forgetUnusedSecrets, secretFor } from './secretHeaders'
 import { tileMapLayers } from './tileStyle'
+import { guessUrlType } from './urlTypes'
 
 const SAMPLES = path.resolve('../shared/samples')
 const near = { lon: 10, lat: 50, zoom: 8 }
@@ -42,7 +43,7 @@ const add = async (
   const request = { address: checkAddress(server.url + link), secret, near }
   const type = guessUrlType(request.address)!
   const [offer] = await discoverLayers(type, request)
-  return addUrlLayer(projectId, type, request, offer!)
+  return addUrlLayer(projectId, request, offer!)
 }
 
 it('puts tiles above other tiles and beneath the features that they would hide', async () => {
@@ -194,18 +195,16 @@ describe('adding from an address', () => {
     }
 
     const offers = await discoverLayers('wms', request)
-    const failure = await addUrlLayer(
-      projectId,
-      'wms',
-      request,
-      offers[0] as Offer
-    ).catch(errorText)
+    const described = await discoverWms(request)
+    const failure = await addUrlLayer(projectId, request, offers[0]!).catch(
+      errorText
+    )
     await wms.stop()
 
-    expect(offers).toMatchObject([
+    expect(described).toMatchObject([
       { name: 'Höhe', tiles: { bounds: [9, 49, 11, 51] } }
     ])
-    expect(offers[0]!.tiles.template).toMatch(
+    expect(described[0]!.tiles.template).toMatch(
       /\?map=x&SERVICE=WMS&VERSION=1.1.1&REQUEST=GetMap&LAYERS=a%20b&.*jpeg.*&SRS=EPSG%3A900913/
     )
     expect(failure).toBe('Höhe: The server reports “No such style”')

@@ -1,12 +1,13 @@
-import type { UrlRequest, UrlType } from '/app/domain/sources/models/UrlSource'
+import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import { errorText, t } from '/locales/translate'
 
 import { checkAddress, isTemplate } from './address'
 import { isHeaderName, isHeaderValue, secretFor } from './secretHeaders'
+import type { UrlTypeId } from './urlTypes'
 
 export interface UrlForm {
   address: string
-  type: UrlType
+  type: UrlTypeId
   /** These two replace what the source says, unless they are blank. */
   name: string
   attribution: string
