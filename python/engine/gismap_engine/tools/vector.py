@@ -1,0 +1,63 @@
+"""Clip, dissolve, intersect and centroid, in the CRS of the first layer."""
+
+from pathlib import Path
+from typing import Any
+
+import geopandas as gpd
+import numpy as np
+import pandas as pd
+import shapely
+
+from gismap_engine import params
+from gismap_engine.report import progress
+from gismap_engine.tools.features import Column, read_features, write_shaped
+from gismap_engine.tools.globe import centroids, of_dimension
+
+
+def repaired(shapes: gpd.GeoSeries) -> gpd.GeoSeries:
+    fixed = shapes.copy()
+    broken = ~shapes.is_valid
+    fixed[broken] = shapes[broken].make_valid(method="structure", keep_collapsed=False)
+    return fixed
+
+
+def overlaps(shapes: gpd.GeoSeries, others: gpd.GeoSeries) -> tuple[Any, Any, Any]:
+    """Each pair that meets: the two positions, and the piece that they share."""
+    shapes, others = repaired(shapes), repaired(others.to_crs(shapes.crs))
+    left, right = others.sindex.query(shapes, predicate="intersects", sort=True)
+    progress(0.4)
+    whole = shapes.to_numpy()[left]
+    cut = shapely.intersection(whole, others.to_numpy()[right])
+    pieces = list(map(of_dimension, cut, shapely.get_dimensions(whole)))
+    progress(0.8)
+    return left, right, gpd.GeoSeries(pieces, crs=shapes.crs)
+
+
+def clip(_: params.Clip) -> Path:
+    layer, mask = read_features("layer"), read_features("mask").shapes
+    crs = layer.shapes.crs
+    outline = gpd.GeoSeries([repaired(mask.to_crs(crs)).union_all()], crs=crs)
+    kept, _mask, pieces = overlaps(layer.shapes, outline)
+    return write_shaped(pieces, layer.rows(kept))
+
+
+def intersect(_: params.Intersect) -> Path:
+    layer, overlay = read_features("layer"), read_features("overlay")
+    left, right, pieces = overlaps(layer.shapes, overlay.shapes)
+    return write_shaped(pieces, layer.rows(left) + overlay.rows(right))
+
+
+def dissolve(given: params.Dissolve) -> Path:
+    layer = read_features("layer")
+    by = [] if given.field is None else [layer.column(given.field)]
+    keys = by[0].values if by else np.zeros(len(layer.shapes))
+    groups, _ = pd.factorize(keys, use_na_sentinel=False)
+    _, firsts, counts = np.unique(groups, return_index=True, return_counts=True)
+    merged = gpd.GeoDataFrame(geometry=repaired(layer.shapes)).dissolve(groups)
+    columns = layer._replace(columns=by).rows(firsts)
+    return write_shaped(merged.geometry, [*columns, Column("count", "INTEGER", counts)])
+
+
+def centroid(_: params.OfLayer) -> Path:
+    layer = read_features("layer")
+    return write_shaped(centroids(layer.shapes), layer.columns)
