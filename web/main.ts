@@ -1,6 +1,13 @@
+import './withoutEval'
+
+import i18next from 'i18next'
 import { AppRegistry } from 'react-native'
 
 import { App } from '/app/view/App'
+
+i18next.on('languageChanged', language => {
+  document.documentElement.lang = language
+})
 
 AppRegistry.registerComponent('GisMap', () => App)
 AppRegistry.runApplication('GisMap', {

@@ -7,6 +7,22 @@
   src: url('../src/assets/fonts/Inter-Bold.ttf');
 }
 
+/* Browsers try these small Latin cuts first, and fetch a whole font only for a letter that they lack. */
+@font-face {
+  font-family: Inter-Regular;
+  src: url('@fontsource/inter/files/inter-latin-400-normal.woff2');
+  unicode-range:
+    U+0000-00FF, U+0131, U+0152-0153, U+02BB-02BC, U+02C6, U+02DA, U+02DC,
+    U+2000-206F, U+20AC, U+2122, U+2212;
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('@fontsource/inter/files/inter-latin-700-normal.woff2');
+  unicode-range:
+    U+0000-00FF, U+0131, U+0152-0153, U+02BB-02BC, U+02C6, U+02DA, U+02DC,
+    U+2000-206F, U+20AC, U+2122, U+2212;
+}
+
 html,
 body,
 #root {

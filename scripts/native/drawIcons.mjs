@@ -100,4 +100,6 @@ await page.setContent(svg(SQUARE, 1024))
 const picture = PNG.sync.read(await page.locator('svg').screenshot())
 await browser.close()
 // The App Store refuses an icon with an alpha channel.
-writeFileSync(`${ios}/icon.png`, PNG.sync.write(picture, { colorType: 2 }))
+const opaque = PNG.sync.write(picture, { colorType: 2 })
+writeFileSync(`${ios}/icon.png`, opaque)
+writeFileSync('web/public/icon.png', opaque)

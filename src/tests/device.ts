@@ -17,6 +17,8 @@ const freshState = () => ({
   shared: [] as string[],
   gallery: [] as string[],
   clipboard: '',
+  /** The user's languages, the preferred one first. */
+  languages: ['en'],
   keychain: new Map<string, string>(),
   isConnected: true,
   isAwake: false,

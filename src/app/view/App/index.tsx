@@ -16,6 +16,7 @@ import { ToastOutlet } from '/ui/Toast'
 
 import { PreparedStorage } from './PreparedStorage'
 import { Screens } from './Screens'
+import { Translated } from './Translated'
 
 export const App = (): ReactElement => {
   const { scheme, colors } = useTheme()
@@ -28,13 +29,15 @@ export const App = (): ReactElement => {
       <SafeAreaProvider>
         <Provider store={store}>
           <QueryClientProvider client={queryClient}>
-            <StorageGate>
-              <PersistGate persistor={persistor}>
-                <PreparedStorage>
-                  <Screens />
-                </PreparedStorage>
-              </PersistGate>
-            </StorageGate>
+            <Translated>
+              <StorageGate>
+                <PersistGate persistor={persistor}>
+                  <PreparedStorage>
+                    <Screens />
+                  </PreparedStorage>
+                </PersistGate>
+              </StorageGate>
+            </Translated>
             <EngineHolder />
             <PromptOutlet />
             <ToastOutlet />
