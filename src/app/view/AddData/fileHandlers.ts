@@ -17,11 +17,21 @@ interface LayerHandler {
   ) => Promise<Layer>
 }
 
+/** Adds the layers that it finds among the files, and gives back the files that are not theirs. */
+type GroupHandler = (
+  projectId: string,
+  offered: NamedFile[],
+  controls: WorkControls
+) => Promise<{ layers: Layer[]; rest: NamedFile[] }>
+
 interface ProjectHandler {
   accepts: (file: NamedFile) => Promise<boolean>
   /** Shows its own screen, and owns the staged file from then on. */
   open: (file: NamedFile) => void | Promise<void>
 }
+
+/** For layers that are made of several files. They are offered after unzipping, before `layerHandlers`. */
+export const groupHandlers: GroupHandler[] = []
 
 /** Files that become a layer without the vector readers. They are offered after unzipping. */
 export const layerHandlers: LayerHandler[] = [

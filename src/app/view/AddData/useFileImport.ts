@@ -26,7 +26,12 @@ import { t } from '/locales/translate'
 import { confirm } from '/ui/Dialog/prompts'
 import { toastError } from '/ui/Toast'
 
-import { layerHandlers, offerFiles, openProjectFiles } from './fileHandlers'
+import {
+  groupHandlers,
+  layerHandlers,
+  offerFiles,
+  openProjectFiles
+} from './fileHandlers'
 import { useShowAdded } from './useShowAdded'
 
 export interface FileImport {
@@ -95,9 +100,15 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
     staged.current = await openProjectFiles(offered)
     const unpacked = await unpackArchives(staged.current, controls)
     staged.current.push(...unpacked)
+    let left = unpacked
+    for (const addGroups of groupHandlers) {
+      const { layers, rest } = await addGroups(projectId, left, controls)
+      handled.current.push(...layers)
+      left = rest
+    }
     const vectors = await offerFiles(
       layerHandlers,
-      unpacked,
+      left,
       async ({ add }, file) =>
         handled.current.push(await add(projectId, file, controls))
     )

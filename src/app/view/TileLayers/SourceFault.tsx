@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import type { TileLayer } from '/app/domain/sources/models/TileLayer'
+import type { Layer } from '/app/domain/layers/models/Layer'
 import type { SourceHealth } from '/app/domain/sources/services/checkSource'
 import {
   isHeaderValue,
@@ -16,10 +16,7 @@ import { toastError } from '/ui/Toast'
 import { recheckSource } from './useSourceHealth'
 
 /** For an expired token, or a project from another device. The question names the host that will get the value. */
-const askForHeader = async (
-  { source }: TileLayer,
-  name: string
-): Promise<void> => {
+const askForHeader = async ({ source }: Layer, name: string): Promise<void> => {
   const value = await askText({
     title: t('offline.status.headerTitle', { host: new URL(source.uri).host }),
     label: name,
@@ -33,7 +30,7 @@ const askForHeader = async (
 }
 
 interface SourceFaultProps {
-  layer: TileLayer
+  layer: Layer
   health: SourceHealth | null
 }
 

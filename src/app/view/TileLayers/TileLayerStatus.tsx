@@ -2,10 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
-import {
-  isRemoteLayer,
-  type TileLayer
-} from '/app/domain/sources/models/TileLayer'
+import { isLiveLayer } from '/app/domain/sources/models/TileLayer'
 import { t } from '/locales/translate'
 import { Badge } from '/ui/Badge'
 
@@ -17,7 +14,7 @@ const RemoteStatus = ({
   layer,
   isBrief
 }: {
-  layer: TileLayer
+  layer: Layer
   isBrief?: boolean
 }): ReactElement | null => {
   const health = useSourceHealth(layer)
@@ -43,7 +40,7 @@ export const TileLayerStatus = ({
 }: {
   layer: Layer
 }): ReactElement | null =>
-  isRemoteLayer(layer) ? <RemoteStatus layer={layer} /> : null
+  isLiveLayer(layer) ? <RemoteStatus layer={layer} /> : null
 
 /** The same in one word, for a row of a list. */
 export const TileLayerBadge = ({
@@ -51,4 +48,4 @@ export const TileLayerBadge = ({
 }: {
   layer: Layer
 }): ReactElement | null =>
-  isRemoteLayer(layer) ? <RemoteStatus isBrief layer={layer} /> : null
+  isLiveLayer(layer) ? <RemoteStatus isBrief layer={layer} /> : null

@@ -1,10 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
-import {
-  isRemoteLayer,
-  type TileLayer
-} from '/app/domain/sources/models/TileLayer'
+import type { Layer } from '/app/domain/layers/models/Layer'
+import { isLiveLayer } from '/app/domain/sources/models/TileLayer'
 import {
   checkSource,
   type SourceHealth
@@ -37,9 +35,9 @@ export const recheckSource = (sourceId: string, ageMs = 0): void => {
 }
 
 /** Null for a file, for a hidden layer, and until the first answer. Offline, every server is silent. */
-export const useSourceHealth = (layer: TileLayer): SourceHealth | null => {
+export const useSourceHealth = (layer: Layer): SourceHealth | null => {
   const { source, visible } = layer
-  const isRemote: boolean = isRemoteLayer(layer)
+  const isRemote = isLiveLayer(layer)
   const isOffline = useIsOffline()
   const camera = useViewport()?.camera
   const isChecked = isRemote && visible && !isOffline

@@ -1,27 +1,34 @@
-import type { TileSource } from '/app/domain/sources/models/TileLayer'
+import type { Source } from '/app/domain/sources/models/Source'
 import type { Camera } from '/geo/camera'
+import { http } from '/libs/http'
 import { errorText } from '/locales/translate'
 
 import { tileFetcher } from './fetchTiles'
 import { tileInView } from './sampleTiles'
 import { readSecret } from './secretHeaders'
-import { isRefusal, isSilence } from './serverFaults'
+import { bodyOf, isRefusal, isSilence } from './serverFaults'
 
 export type SourceHealth =
   | { state: 'working' | 'silent' }
   | { state: 'refused' | 'failing'; reason: string }
 
-/** Asks for one tile. The phone's map reports no status, so this is how a refusal is found. */
+const FIRST_BYTE = { offset: 0, length: 1 }
+
+/** Asks for one tile, or for the start of the file. The phone's map reports no status, so this is how a refusal is found. */
 export const checkSource = async (
-  source: TileSource,
+  source: Source,
   camera: Camera,
   signal?: AbortSignal
 ): Promise<SourceHealth> => {
   try {
-    await tileFetcher(source, await readSecret(source))(
-      tileInView(source.tiles, camera),
-      signal
-    )
+    const { uri, tiles } = source
+    const secret = await readSecret(source)
+    if (tiles)
+      await tileFetcher({ uri, tiles }, secret)(
+        tileInView(tiles, camera),
+        signal
+      )
+    else bodyOf(await http.get(uri, { secret, signal, range: FIRST_BYTE }))
     return { state: 'working' }
   } catch (error) {
     if (isSilence(error)) return { state: 'silent' }
