@@ -9,8 +9,8 @@ export default defineConfig({
   resolve: {
     alias: [{ find: rootedImport, replacement: path.join(sourceFolder, '$1') }]
   },
-  // SQLite finds its WebAssembly beside its own module.
-  ssr: { noExternal: true, external: ['@sqlite.org/sqlite-wasm'] },
+  // These find their WebAssembly beside their own modules.
+  ssr: { noExternal: true, external: ['@sqlite.org/sqlite-wasm', 'laz-perf'] },
   build: {
     ssr: 'index.ts',
     outDir: '../dist/cli',

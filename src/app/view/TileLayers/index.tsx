@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react'
 
+import type { Layer } from '/app/domain/layers/models/Layer'
 import {
+  isLiveLayer,
   isTileLayer,
   type TileLayer
 } from '/app/domain/sources/models/TileLayer'
@@ -16,15 +18,22 @@ import { useTileSources } from './useTileSources'
 interface DrawnLayerProps {
   layer: TileLayer
   isBasemap: boolean
+}
+
+const DrawnLayer = ({ layer, isBasemap }: DrawnLayerProps): null => {
+  useMapSources(isBasemap ? 'basemap' : 'layers', useTileSources(layer))
+  return null
+}
+
+interface WatchedLayerProps {
+  layer: Layer
   countSilent: (update: (count: number) => number) => void
 }
 
-const DrawnLayer = ({
+const WatchedLayer = ({
   layer,
-  isBasemap,
   countSilent
-}: DrawnLayerProps): ReactElement => {
-  useMapSources(isBasemap ? 'basemap' : 'layers', useTileSources(layer))
+}: WatchedLayerProps): ReactElement => {
   const health = useSourceHealth(layer)
   const isSilent = health?.state === 'silent'
   useEffect(() => {
@@ -36,7 +45,7 @@ const DrawnLayer = ({
   return <SourceFault layer={layer} health={health} />
 }
 
-/** Draws the project's tile layers, and says over the map what is wrong with them and whose they are. */
+/** Draws the project's tile layers, and says over the map whose they are and which servers fail. */
 export const TileLayers = (): ReactElement => {
   const { project, layers } = useOpenProject()
   const { forceOffline } = useSettings()
@@ -53,10 +62,18 @@ export const TileLayers = (): ReactElement => {
             key={`${layer.id}${isBasemap}`}
             layer={layer}
             isBasemap={isBasemap}
-            countSilent={countSilent}
           />
         )
       })}
+      {layers
+        .filter(layer => layer.visible && isLiveLayer(layer))
+        .map(layer => (
+          <WatchedLayer
+            key={layer.id}
+            layer={layer}
+            countSilent={countSilent}
+          />
+        ))}
       <Attribution layers={shown} />
     </>
   )

@@ -5,6 +5,7 @@ import {
   type SavedArea
 } from '/app/domain/offline/models/SavedArea'
 import {
+  isLiveLayer,
   isRemoteLayer,
   isTileLayer
 } from '/app/domain/sources/models/TileLayer'
@@ -66,8 +67,10 @@ export const readinessOf = (
   areas: SavedArea[],
   { box, zoom }: { box: Box; zoom: number }
 ): Readiness => {
-  if (!isTileLayer(layer))
+  if (!isTileLayer(layer)) {
+    if (isLiveLayer(layer)) return 'notSaved'
     return layer.source.status === 'error' ? 'damaged' : 'onDevice'
+  }
   const { tiles } = layer.source
   const wanted = clipToBounds(box, tiles.bounds)
   if (!wanted) return 'outside'

@@ -11,7 +11,10 @@ export const isTileLayer = (layer: Layer): layer is TileLayer =>
 
 /** Read from a server each time that it is drawn: map tiles, a remote raster or a 3D tile set. */
 export const isLiveLayer = ({ source, table }: Layer): boolean =>
-  table === null && source.cachedPath === null && /^https?:/i.test(source.uri)
+  table === null &&
+  source.cachedPath === null &&
+  source.status !== 'error' &&
+  /^https?:/i.test(source.uri)
 
 export const isRemoteLayer = (layer: Layer): layer is TileLayer =>
   isTileLayer(layer) && layer.source.cachedPath === null
