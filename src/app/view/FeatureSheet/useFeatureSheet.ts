@@ -26,7 +26,7 @@ import { t } from '/locales/translate'
 import type { Fact } from '/ui/Facts'
 import { toastError } from '/ui/Toast'
 
-import { highlightSource } from './highlight'
+import { highlightSource } from '/libs/map/highlight'
 import { FEATURE_ZOOM, useInView } from './useInView'
 
 interface FeatureSheetState {

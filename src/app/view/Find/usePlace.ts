@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
-import { highlightSource } from '/app/view/FeatureSheet/highlight'
+import { highlightSource } from '/libs/map/highlight'
 import { useMap, useMapInsets, useMapSources } from '/app/view/Map/stage'
 import { formatCoordinates, NOTATIONS } from '/geo/coordinates'
 import type { LonLat } from '/geo/types'

@@ -14,7 +14,7 @@ import {
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useTask } from '/app/view/data'
 import { useScreenView } from '/app/view/EditShape/useScreenView'
-import { highlightSource } from '/app/view/FeatureSheet/highlight'
+import { highlightSource } from '/libs/map/highlight'
 import { saveWithUndo } from '/app/view/History/savedEdits'
 import {
   useMap,

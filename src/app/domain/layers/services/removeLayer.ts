@@ -15,6 +15,7 @@ import {
 } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inLayerTurn, inProjectTurn } from '/app/domain/storage/services/turns'
+import { dropFromSlides } from '/app/domain/stories/services/dropFromSlides'
 
 import { forgetLayerPaths, layerDatabase } from './layerFile'
 import { readRecord, readRecords, writeRecord } from './layerRecords'
@@ -55,6 +56,7 @@ export const removeLayer = (layer: LayerRef): Promise<void> =>
         const unused = ownPaths(projectId, record, await readRecords(tx))
         await tx.batch([
           writeRecord({ ...record, presence: record.presence + 1, removedAt }),
+          dropFromSlides(layer.id),
           touchProject(),
           ...unused.map(markDiscard)
         ])
@@ -62,6 +64,7 @@ export const removeLayer = (layer: LayerRef): Promise<void> =>
       })
       forgetLayerPaths(db)
       announceChange({ topic: 'layers', projectId })
+      announceChange({ topic: 'items', projectId })
       await finishDiscards(db, paths)
     })
   )

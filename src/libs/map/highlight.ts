@@ -1,5 +1,5 @@
 import type { Geometry } from '/geo/types'
-import type { MapLayer, MapSource } from '/libs/map/types'
+import type { MapLayer, MapSource } from './types'
 
 const BRIGHT = '#ffd400'
 const CASING = '#1d212a'
