@@ -2,6 +2,7 @@ import path from 'node:path'
 
 import { defineConfig } from 'vite'
 
+import { standalonePagePlugin } from './scripts/buildStandalonePage.mjs'
 import { serviceWorkerPlugin } from './scripts/serviceWorkerPlugin.mjs'
 import { rootedImport, sourceFolder } from './scripts/sourceRoots.cjs'
 import { workerBuild } from './scripts/workerBuild.mjs'
@@ -10,7 +11,7 @@ import { workletsPlugin } from './scripts/workletsPlugin.mjs'
 export default defineConfig({
   root: 'web',
   base: './',
-  plugins: [workletsPlugin, serviceWorkerPlugin],
+  plugins: [workletsPlugin, standalonePagePlugin, serviceWorkerPlugin],
   define: {
     __DEV__: 'false',
     global: 'globalThis',

@@ -2,6 +2,8 @@
 import { execFileSync } from 'node:child_process'
 import { cpSync, rmSync } from 'node:fs'
 
+import { writeStandalonePage } from '../buildStandalonePage.mjs'
+
 const STAGE = 'build/phone-assets'
 
 rmSync(STAGE, { recursive: true, force: true })
@@ -11,3 +13,4 @@ execFileSync(process.execPath, ['scripts/buildEnginePage.mjs'], {
 for (const folder of ['map', 'fonts']) {
   cpSync(`src/assets/${folder}`, `${STAGE}/${folder}`, { recursive: true })
 }
+writeStandalonePage(`${STAGE}/standalone.html`)

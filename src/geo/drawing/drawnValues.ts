@@ -1,6 +1,6 @@
 import type { FieldDefinition, FieldValue } from '/geo/fields'
 
-import type { DrawingNeeds } from './drawnFeature'
+import type { DrawingNeeds, DrawnProperties } from './drawnFeature'
 import { labelFormatter } from './labelText'
 
 /** Every field that must be read to meet these needs, once each. */
@@ -27,3 +27,24 @@ export const labeller = (
 /** A null or a negative value adds no heat. */
 export const weightOf = (value: FieldValue | undefined): number =>
   Math.max(0, Number(value) || 0)
+
+/** Gives what one drawn feature carries, from a way to read its values. */
+export const propertyReader = (
+  needs: DrawingNeeds,
+  allFields: FieldDefinition[]
+): ((valueOf: (field: FieldDefinition) => FieldValue) => DrawnProperties) => {
+  const fields = neededFields(needs, allFields)
+  const labelOf = labeller(needs, fields)
+  return valueOf => {
+    const properties: DrawnProperties = {}
+    for (const field of fields) {
+      const value = valueOf(field)
+      const label = field.id === needs.label?.fieldId ? labelOf(value) : null
+      if (label !== null) properties.label = label
+      if (field.id === needs.weightField) properties.weight = weightOf(value)
+      if (value !== null && needs.fieldIds.includes(field.id))
+        properties[field.id] = value
+    }
+    return properties
+  }
+}

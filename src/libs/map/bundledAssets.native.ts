@@ -1,15 +1,10 @@
-import {
-  copyFile,
-  copyFileAssets,
-  MainBundlePath,
-  writeFile
-} from '@dr.pogodin/react-native-fs'
-import { Platform } from 'react-native'
+import { writeFile } from '@dr.pogodin/react-native-fs'
 
 import contents from '/assets/map/contents.json'
 import { createQueue } from '/libs/async/queue'
 import { files } from '/libs/files'
-import { nativePath, vacateNativePath } from '/libs/files/nativePath'
+import { copyFromBundle } from '/libs/files/copyFromBundle.native'
+import { nativePath } from '/libs/files/nativePath'
 
 import { BUNDLED_FOLDER } from './basemap'
 
@@ -17,12 +12,8 @@ const GLYPHS_PER_RANGE = 256
 const RANGE_COUNT = 256
 const INSTALLED = `${BUNDLED_FOLDER}/installed-${contents.version}`
 
-const copyOut = async (name: string): Promise<void> => {
-  const target = await vacateNativePath(`${BUNDLED_FOLDER}/${name}`)
-  await (Platform.OS === 'android'
-    ? copyFileAssets(`map/${name}`, target)
-    : copyFile(`${MainBundlePath}/map/${name}`, target))
-}
+const copyOut = (name: string): Promise<void> =>
+  copyFromBundle(`map/${name}`, `${BUNDLED_FOLDER}/${name}`)
 
 const unbundledRanges = (): string[] =>
   contents.fonts

@@ -2,7 +2,7 @@ import type { Camera } from '/geo/camera'
 import type { DrawingNeeds } from '/geo/drawing/drawnFeature'
 import type { FieldDefinition } from '/geo/fields'
 import type { Keyframe } from '/geo/cameraPath'
-import type { Box, LonLat } from '/geo/types'
+import type { Box } from '/geo/types'
 import type { MapLayer } from '/libs/map/types'
 import type { RichText } from '/app/domain/stories/models/RichText'
 import type { pageTexts } from './pageTexts'
@@ -36,11 +36,10 @@ export interface FeatureData {
   overview?: { part: string; exactZoom: number }
 }
 
-/** `part` is a PNG image. Its corners run clockwise from the top left. */
+/** Each part is a PNG image on a web-mercator grid, over a WGS 84 box. */
 export interface ImageData {
-  type: 'image'
-  part: string
-  corners: [LonLat, LonLat, LonLat, LonLat]
+  type: 'images'
+  images: { part: string; box: Box }[]
 }
 
 /** `part` is a PMTiles archive. */

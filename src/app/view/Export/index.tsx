@@ -1,3 +1,4 @@
+import FileCode from 'lucide-react-native/icons/file-code'
 import Layers from 'lucide-react-native/icons/layers'
 import Package from 'lucide-react-native/icons/package'
 import Share from 'lucide-react-native/icons/share'
@@ -117,6 +118,14 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
       )}
       <Section title={t('files.export.wholeProject')}>
         <List>
+          <ListItem
+            icon={FileCode}
+            title={t('stories.html.title')}
+            subtitle={t('stories.html.hint')}
+            onPress={() =>
+              openScreen('exportHtml', { projectId: props.projectId })
+            }
+          />
           <ListItem
             icon={Package}
             title={t('files.export.package')}

@@ -3,12 +3,13 @@ import type { Style } from '/app/domain/styling/models/Style'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import { readLeftovers } from '/app/domain/styling/services/leftovers'
 import {
+  inReadingOrder,
   type SymbolRule,
   symbolRules
 } from '/app/domain/styling/services/symbolRules'
 import { useLayerQuery } from '/app/view/data'
 
-/** The rules in reading order. "Other" and "No value" are listed only where a feature has them. */
+/** The rules in reading order. */
 export const useLegendRules = (
   layer: FeatureLayer
 ): { style: Style; rules: SymbolRule[] } => {
@@ -26,13 +27,5 @@ export const useLegendRules = (
       field === null ? null : readLeftovers(layer, field, values, signal)
   )
 
-  return {
-    style,
-    rules: [
-      ...rules.filter(
-        ({ key }) => key !== 'missing' && (key !== 'other' || inUse?.other)
-      ),
-      ...rules.filter(({ key }) => key === 'missing' && inUse?.missing)
-    ]
-  }
+  return { style, rules: inReadingOrder(rules, inUse) }
 }

@@ -13,7 +13,9 @@ export interface StoryPanels {
   tourPlayer: { tour: Tour }
 }
 
-export type StoryScreens = Record<never, never>
+export interface StoryScreens {
+  exportHtml: { projectId: string }
+}
 
 export const storyRoutes: Routes<StoryPanels, StoryScreens> = {
   panels: {
@@ -26,5 +28,11 @@ export const storyRoutes: Routes<StoryPanels, StoryScreens> = {
       'TourRecorder'
     ),
     tourPlayer: lazyView(() => import('/app/view/Tours/Player'), 'TourPlayer')
+  },
+  screens: {
+    exportHtml: lazyView(
+      () => import('/app/view/ExportHtml'),
+      'ExportHtmlScreen'
+    )
   }
 }

@@ -7,8 +7,7 @@ import {
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
 import { JSON_LIST } from '/app/domain/storage/services/sql'
-import type { DrawnProperties } from '/geo/drawing/drawnFeature'
-import { labeller, neededFields, weightOf } from '/geo/drawing/drawnValues'
+import { neededFields, propertyReader } from '/geo/drawing/drawnValues'
 import { type ExactShape, toExactShape } from '/geo/drawing/exactShape'
 import { decodeGeometry } from '/geo/gpkg/blob'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
@@ -63,26 +62,6 @@ const inBatches = (entries: ShapeEntry[]): number[][] => {
   return batches
 }
 
-const propertyReader = (
-  layer: FeatureLayer,
-  { needs }: Recipe
-): ((row: SqlRow) => DrawnProperties) => {
-  const fields = neededFields(needs, layer.table.fields)
-  const labelOf = labeller(needs, fields)
-  return row => {
-    const properties: DrawnProperties = {}
-    for (const field of fields) {
-      const value = decodeValue(field, row[field.id])
-      const label = field.id === needs.label?.fieldId ? labelOf(value) : null
-      if (label !== null) properties.label = label
-      if (field.id === needs.weightField) properties.weight = weightOf(value)
-      if (value !== null && needs.fieldIds.includes(field.id))
-        properties[field.id] = value
-    }
-    return properties
-  }
-}
-
 export const readShapes = async (
   layer: FeatureLayer,
   recipe: Recipe,
@@ -92,7 +71,7 @@ export const readShapes = async (
   const columns = neededFields(recipe.needs, layer.table.fields).map(
     field => `, ${selectValueSql(field)} AS ${field.id}`
   )
-  const propertiesOf = propertyReader(layer, recipe)
+  const propertiesOf = propertyReader(recipe.needs, layer.table.fields)
   const shapes: ExactShape[] = []
 
   for (const ids of inBatches(entries)) {
@@ -109,7 +88,10 @@ export const readShapes = async (
       layer.table.crs
     )
     for (const { row, geometry } of read) {
-      const shape = toExactShape(row.fid, geometry, propertiesOf(row))
+      const properties = propertiesOf(field =>
+        decodeValue(field, row[field.id])
+      )
+      const shape = toExactShape(row.fid, geometry, properties)
       if (shape) shapes.push(shape)
     }
   }

@@ -104,6 +104,17 @@ export const symbolRules = (style: Style): SymbolRule[] => {
   ]
 }
 
+/** For a legend. "Other" and "No value" come last, and only where a feature has them. */
+export const inReadingOrder = (
+  rules: SymbolRule[],
+  inUse: { other: boolean; missing: boolean } | null | undefined
+): SymbolRule[] => [
+  ...rules.filter(
+    ({ key }) => key !== 'missing' && (key !== 'other' || inUse?.other)
+  ),
+  ...rules.filter(({ key }) => key === 'missing' && inUse?.missing)
+]
+
 type RuleChange = Partial<Pick<SymbolRule, 'color' | 'visible' | 'label'>>
 
 export const changeRule = (
