@@ -21,7 +21,9 @@ const SHAPEFILE_PARTS = ['shp', 'shx', 'dbf', 'prj', 'cpg']
 const isFile = (file: string): boolean =>
   fs.statSync(file, { throwIfNoEntry: false })?.isFile() ?? false
 
-const withParts = (file: string): string[] => {
+/** The file, and the other parts that lie beside it if it is a Shapefile. */
+export const fileWithParts = (file: string): string[] => {
+  if (!isFile(file)) throw new UserError('files.cli.notFound', { source: file })
   if (!SHAPEFILE_PARTS.includes(extensionOf(file))) return [file]
   const stem = withoutExtension(path.basename(file)).toLowerCase()
   return fs
@@ -97,9 +99,7 @@ const unpacked = (file: JobFile, folder: string, depth = 0): JobFile[] => {
 }
 
 /** The file with the parts that lie beside it, or what it holds if it is an archive. */
-export const inputFiles = (file: string, folder: string): JobFile[] => {
-  if (!isFile(file)) throw new UserError('files.cli.notFound', { source: file })
-  return withParts(file).flatMap(part =>
+export const inputFiles = (file: string, folder: string): JobFile[] =>
+  fileWithParts(file).flatMap(part =>
     unpacked({ name: path.basename(part), path: part }, folder)
   )
-}

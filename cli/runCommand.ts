@@ -3,6 +3,7 @@ import os from 'node:os'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
+import { VERSION } from '/constants/version'
 import { decoderFor } from '/engine/formats/codePages'
 import { CRS_ERROR_KEYS, type ReadOptions } from '/engine/jobs/types/importing'
 import { UserError } from '/errors/UserError'
@@ -10,6 +11,7 @@ import { resolveCrs } from '/geo/crs/resolve'
 import { errorText, t } from '/locales/translate'
 
 import { convert } from './convert'
+import { startDesktop } from './desktop/startDesktop'
 import { describeFile, infoLines } from './info'
 import { inputFiles } from './inputFiles'
 
@@ -25,8 +27,15 @@ const OPTIONS = {
   'source-crs': { type: 'string' },
   encoding: { type: 'string' },
   dates: { type: 'string' },
+  'no-open': { type: 'boolean' },
+  version: { type: 'boolean', short: 'v' },
   help: { type: 'boolean', short: 'h' }
 } as const
+
+const WORD_COUNTS = new Map([
+  ['info', 2],
+  ['convert', 3]
+])
 
 const readOptions = async (
   crs?: string,
@@ -57,10 +66,15 @@ const run = async (args: string[], folder: string): Promise<CommandResult> => {
     allowPositionals: true
   })
   if (values.help) return succeeded([t('files.cli.usage')])
-  const [command, file, output] = positionals
-  const isWellFormed =
-    positionals.length === { info: 2, convert: 3 }[command ?? '']
-  if (!isWellFormed || !file) throw new UserError('files.cli.usage')
+  if (values.version) return succeeded([VERSION])
+  const [command = '', file, output] = positionals
+  if (!WORD_COUNTS.has(command)) {
+    const { 'no-open': staysClosed, ...others } = values
+    if (Object.keys(others).length > 0) throw new UserError('files.cli.usage')
+    return succeeded(await startDesktop(positionals, !staysClosed))
+  }
+  if (positionals.length !== WORD_COUNTS.get(command) || !file)
+    throw new UserError('files.cli.usage')
 
   const options = await readOptions(
     values['source-crs'],

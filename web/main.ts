@@ -14,14 +14,6 @@ AppRegistry.runApplication('GisMap', {
   rootTag: document.getElementById('root')
 })
 
-// Absent on plain HTTP and in some private windows, where the app works while it is online.
-if ('serviceWorker' in navigator) {
-  window.addEventListener(
-    'load',
-    () => void navigator.serviceWorker.register('./serviceWorker.js')
-  )
-}
-
 // Chromium starts an unseen fling after a quick drag, even under `touch-action: none`, and spends
 // the next tap on stopping it. Only a cancelled move prevents that.
 document.addEventListener(

@@ -29,7 +29,7 @@ export class Device {
     readonly url: string,
     private options: DeviceOptions = {}
   ) {
-    this.origins = [url]
+    this.origins = [new URL(url).origin]
   }
 
   async start(options: DeviceOptions = {}) {

@@ -9,14 +9,14 @@ export { expect }
 
 export const test = base.extend<{
   /** Starts one more device, with a profile of its own. */
-  newDevice: (options?: DeviceOptions) => Promise<Device>
+  newDevice: (options?: DeviceOptions & { url?: string }) => Promise<Device>
   device: Device
 }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
   newDevice: async ({}, provide, testInfo) => {
     const devices: Device[] = []
-    await provide(async options => {
-      const device = new Device(process.env.APP_URL!, options)
+    await provide(async ({ url = process.env.APP_URL!, ...options } = {}) => {
+      const device = new Device(url, options)
       devices.push(device)
       await device.start()
       return device

@@ -1,5 +1,4 @@
-import type { Locale } from 'date-fns'
-import { setDefaultOptions } from 'date-fns/setDefaultOptions'
+import { type Locale, setDefaultOptions } from 'date-fns'
 import i18next from 'i18next'
 import { findBestLanguageTag } from 'react-native-localize'
 

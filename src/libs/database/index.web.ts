@@ -1,5 +1,6 @@
 import { files } from '/libs/files'
 import { readBlob, writeBlob } from '/libs/files/webFiles'
+import { checkPersistence } from '/libs/installation/browserState'
 import { ownStorage } from '/libs/storageStatus/ownership'
 import { moveEntry, removeEntry } from '/workers/opfs'
 import { isPoolFolder, mainFileOfPool } from '/workers/poolFolder'
@@ -8,7 +9,7 @@ import { type Backend, NO_WAL_MARK } from './backend'
 import { createDatabaseStore } from './store'
 import { callStorage, scanStorage } from './web/storageClient'
 
-let persistence: Promise<boolean> | undefined
+let persistence: Promise<void> | undefined
 
 const exists: Backend['exists'] = async path => {
   await ownStorage()
@@ -16,8 +17,9 @@ const exists: Backend['exists'] = async path => {
 }
 
 const connect: Backend['connect'] = async path => {
-  // Asked with the first data, not at start-up, since some browsers put the question to the user.
-  if (!(await exists(path))) persistence ??= navigator.storage.persist()
+  // Asked with the first project, which is the first database in a folder, and not at start-up, since some browsers put the question to the user.
+  if (!(await exists(path)) && path.includes('/'))
+    persistence ??= checkPersistence('persist')
   await callStorage('open', path)
   return {
     run: (sql, params, before = []) =>

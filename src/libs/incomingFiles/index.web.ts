@@ -1,9 +1,10 @@
 import { stageBrowserFiles } from '/libs/filePicker/browserFiles'
 
+import { takeHandedFiles } from './takeHandedFiles'
 import type { IncomingFiles } from './types'
 
 export const incomingFiles: IncomingFiles = {
-  listen: ({ onFiles, onHover }) => {
+  listen: ({ onFiles, onError, onHover }) => {
     const listening = new AbortController()
     const onFileDrag = (
       name: 'dragover' | 'dragleave' | 'drop',
@@ -26,6 +27,8 @@ export const incomingFiles: IncomingFiles = {
       onHover?.(false)
       onFiles(stageBrowserFiles([...(event.dataTransfer?.files ?? [])]))
     })
+
+    takeHandedFiles().then(files => files.length > 0 && onFiles(files), onError)
     return () => listening.abort()
   }
 }

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
 import { prepareStorage } from '/app/domain/projects/services'
-import { engine } from '/libs/engine'
 import { errorText, t } from '/locales/translate'
 import { Screen } from '/ui/Screen'
 
@@ -10,7 +9,6 @@ import { CrashNotice } from './CrashNotice'
 
 const prepare = async (): Promise<true> => {
   await prepareStorage()
-  engine.warmUp()
   return true
 }
 

@@ -14,9 +14,10 @@ import {
 import { useTheme } from '/app/theme'
 import { Companions } from '/app/view/App/Companions'
 import { CrashNotice } from '/app/view/App/CrashNotice'
+import { expectMap } from '/app/view/App/mapExpected'
+import { WarmUp } from '/app/view/App/WarmUp'
 import { goBack, navigation } from '/app/view/navigation'
 import { routes } from '/app/view/routes'
-import { preloadViews } from '/app/view/routes/lazyView'
 import { onUnhandledBack } from '/libs/systemBack'
 import { t } from '/locales/translate'
 import { CrashBoundary } from '/ui/CrashBoundary'
@@ -56,17 +57,13 @@ export const Screens = (): ReactElement => {
   // A file that started the app opens a map at once, which needs the navigator.
   const [isReady, setIsReady] = useState(false)
   useEffect(() => onUnhandledBack(leaveScreen), [])
-  // While the user looks for a project.
-  useEffect(
-    () => preloadViews([routes.screens.map, ...routes.mapCompanions]),
-    []
-  )
 
   return (
     <>
       <NavigationContainer
         ref={navigation}
         onReady={() => setIsReady(true)}
+        onStateChange={expectMap}
         documentTitle={{ enabled: false }}
         theme={{
           ...base,
@@ -91,6 +88,7 @@ export const Screens = (): ReactElement => {
         </Stack.Navigator>
       </NavigationContainer>
       {isReady && <Companions of={routes.appCompanions} />}
+      <WarmUp />
     </>
   )
 }

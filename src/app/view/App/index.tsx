@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StatusBar } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
@@ -10,6 +9,7 @@ import { useTheme } from '/app/theme'
 import { queryClient } from '/app/view/data/queryClient'
 import { StorageGate } from '/app/view/StorageGate'
 import { EngineHolder } from '/libs/engine/EngineHolder'
+import { GestureRoot } from '/libs/gestureRoot'
 import { persistor, store } from '/redux/store'
 import { PromptOutlet } from '/ui/Dialog/prompts'
 import { ToastOutlet } from '/ui/Toast'
@@ -22,7 +22,7 @@ export const App = (): ReactElement => {
   const { scheme, colors } = useTheme()
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
@@ -44,6 +44,6 @@ export const App = (): ReactElement => {
           </QueryClientProvider>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

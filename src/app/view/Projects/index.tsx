@@ -13,6 +13,7 @@ import { Notice } from '/ui/Notice'
 import { Progress } from '/ui/Progress'
 import { Screen } from '/ui/Screen'
 
+import { InstallationNotices } from './InstallationNotices'
 import { ProjectRow } from './ProjectRow'
 import { SurveyPicture } from './SurveyPicture'
 import { useProjects } from './useProjects'
@@ -89,6 +90,7 @@ export const ProjectsScreen = (): ReactElement => {
           {sample}
         </>
       )}
+      <InstallationNotices projects={projects ?? []} isBusy={task.running} />
     </Screen>
   )
 }

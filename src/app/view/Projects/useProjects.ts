@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback } from 'react'
+import { useCallback, useEffect } from 'react'
 
 import { onChange } from '/app/domain/changes/services/changeEvents'
 import type { ProjectSummary } from '/app/domain/projects/models/Project'
 import { createProject, listProjects } from '/app/domain/projects/services'
 import { readSettings } from '/app/domain/settings/services/settings'
+import { expectMap } from '/app/view/App/mapExpected'
 import { type Task, useTask } from '/app/view/data/useTask'
 import { showOnMap } from '/app/view/navigation'
 import { filePicker } from '/libs/filePicker'
@@ -33,6 +34,10 @@ const refresh = (): void =>
 
 export const useProjects = (): ProjectsState => {
   const task = useTask()
+  const projects = useStored(state => state.projects.list)
+  useEffect(() => {
+    if (projects?.length) expectMap()
+  }, [projects])
   useFocusEffect(
     useCallback(() => {
       refresh()
@@ -41,6 +46,7 @@ export const useProjects = (): ProjectsState => {
   )
 
   const create = async (): Promise<void> => {
+    expectMap()
     const name = await askProjectName(t('projects.new'), t('common.create'))
     if (name !== null)
       await task.run(async () =>
@@ -49,6 +55,7 @@ export const useProjects = (): ProjectsState => {
   }
 
   const openFile = async (): Promise<void> => {
+    expectMap()
     const picked = await filePicker.pick()
     if (picked.length === 0) return
     await task.run(async () => {
@@ -58,13 +65,14 @@ export const useProjects = (): ProjectsState => {
   }
 
   const trySample = async (): Promise<void> => {
+    expectMap()
     const { createSampleProject } =
       await import('/app/domain/sample/services/createSampleProject')
     showOnMap(await createSampleProject())
   }
 
   return {
-    projects: useStored(state => state.projects.list),
+    projects,
     task,
     create: () => void create(),
     openFile: () => void openFile().catch(toastError),

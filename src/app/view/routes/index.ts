@@ -111,5 +111,6 @@ export const routes: AppRoutes = {
   ),
   mapCompanions: areas.flatMap(area => area.mapCompanions ?? []),
   appCompanions: areas.flatMap(area => area.appCompanions ?? []),
+  lateCompanions: areas.flatMap(area => area.lateCompanions ?? []),
   settingsSections: areas.flatMap(area => area.settingsSections ?? [])
 }

@@ -18,7 +18,7 @@ export const offlineRoutes: Routes<OfflinePanels, OfflineScreens> = {
     saveArea: lazyView(() => import('/app/view/SaveArea'), 'SaveAreaPanel')
   },
   mapCompanions: [lazyView(() => import('/app/view/TileLayers'), 'TileLayers')],
-  appCompanions: [
+  lateCompanions: [
     lazyView(
       () => import('/app/view/TileLayers/OfflineUpkeep'),
       'OfflineUpkeep'

@@ -15,5 +15,7 @@ export interface Routes<Panels = unknown, Screens = unknown> {
   mapCompanions?: ComponentType[]
   /** Mounted once for the whole app. */
   appCompanions?: ComponentType[]
+  /** The same, but only once a map is expected, so that start-up does not load them. */
+  lateCompanions?: ComponentType[]
   settingsSections?: ComponentType[]
 }

@@ -41,7 +41,7 @@ export const viewingRoutes: Routes<ViewingPanels, ViewingScreens> = {
   mapCompanions: [
     lazyView(() => import('/app/view/Map/LayerDrawing'), 'LayerDrawing')
   ],
-  appCompanions: [
+  lateCompanions: [
     lazyView(() => import('/app/view/Map/MapWarmUp'), 'MapWarmUp')
   ]
 }

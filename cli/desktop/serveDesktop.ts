@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
+import fs from 'node:fs'
+import http from 'node:http'
+import type { AddressInfo } from 'node:net'
+import path from 'node:path'
+import { pipeline } from 'node:stream'
+
+import sirv from 'sirv'
+
+import { handedFilesPath, HANDOVER_PREFIX } from '/libs/incomingFiles/handover'
+
+const HEADERS = {
+  'Cache-Control': 'no-cache',
+  'Content-Security-Policy': "frame-ancestors 'self'",
+  'Cross-Origin-Resource-Policy': 'same-origin',
+  'X-Content-Type-Options': 'nosniff'
+}
+
+/** Whatever a file holds, it must not run as a page of the app's. */
+const FILE_HEADERS = {
+  'Cache-Control': 'no-store',
+  'Content-Type': 'application/octet-stream'
+}
+
+/** Another site can point its own name at 127.0.0.1, and would then be allowed to read the answers. */
+const LOCAL_HOST = /^(127\.0\.0\.1|localhost)(:\d+)?$/
+
+/**
+ * Serves the built app on loopback, and `files` behind a path that is random at each start.
+ * Gives the address that opens the app with them.
+ */
+export const serveDesktop = async (
+  appFolder: string,
+  files: string[],
+  port: number
+): Promise<string> => {
+  const token = randomUUID()
+  const listPath = `/${handedFilesPath(token)}`
+  const fileAt = new Map(files.map((file, index) => [listPath + index, file]))
+  const serveApp = sirv(appFolder)
+
+  const server = http.createServer((request, response) => {
+    const { method, url = '', headers } = request
+    for (const [name, value] of Object.entries(HEADERS))
+      response.setHeader(name, value)
+    if (!LOCAL_HOST.test(headers.host ?? ''))
+      return response.writeHead(403).end()
+    if (method !== 'GET' && method !== 'HEAD')
+      return response.writeHead(405).end()
+
+    if (url === listPath) {
+      const names = files.map(file => path.basename(file))
+      return response.writeHead(200, FILE_HEADERS).end(JSON.stringify(names))
+    }
+    const file = fileAt.get(url)
+    if (file) {
+      response.writeHead(200, FILE_HEADERS)
+      // A failure breaks the connection, which the app reports.
+      return pipeline(fs.createReadStream(file), response, () => undefined)
+    }
+    // The app asks for no ranges, and sirv throws on one that runs backwards.
+    delete headers.range
+    return serveApp(request, response)
+  })
+
+  await once(server.listen(port, '127.0.0.1'), 'listening')
+  const address = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`
+  return files.length > 0 ? address + HANDOVER_PREFIX + token : address
+}
