@@ -8,6 +8,7 @@ from starlette.exceptions import HTTPException
 
 from gismap_engine.access import AccessGuard, refusal
 from gismap_engine.settings import Settings
+from gismap_engine.tool_routes import tool_routes
 
 
 def create_app(settings: Settings) -> FastAPI:
@@ -34,4 +35,5 @@ def create_app(settings: Settings) -> FastAPI:
     def health() -> dict[str, str]:
         return {"status": "ok"}
 
+    app.include_router(tool_routes(settings))
     return app

@@ -1,4 +1,4 @@
-"""The layers that the app sends ahead of a run, a piece a request."""
+"""The layers that the app sends ahead of a run."""
 
 import asyncio
 import time
@@ -17,27 +17,27 @@ class Inputs:
         self.max_bytes = max_bytes
         self.paths: dict[str, Path] = {}
 
-    def create(self) -> str:
-        input_id = uuid.uuid4().hex
-        self.paths[input_id] = self.folder / input_id
-        self.paths[input_id].touch()
-        return input_id
-
     def find(self, input_id: str) -> Path:
         if input_id not in self.paths:
             raise HTTPException(404, "No such input")
         return self.paths[input_id]
 
-    async def append(self, input_id: str, body: AsyncIterator[bytes]) -> int:
-        with self.find(input_id).open("ab") as file:
-            async for piece in body:
-                if file.tell() + len(piece) > self.max_bytes:
-                    self.remove(input_id)
-                    raise HTTPException(
-                        413, f"An input may hold {self.max_bytes:,} bytes at most"
-                    )
-                await asyncio.to_thread(file.write, piece)
-            return file.tell()
+    def check_size(self, size: int) -> None:
+        if size > self.max_bytes:
+            raise HTTPException(413, f"An input holds {self.max_bytes:,} bytes at most")
+
+    async def store(self, body: AsyncIterator[bytes]) -> str:
+        path = self.folder / uuid.uuid4().hex
+        try:
+            with path.open("wb") as file:
+                async for piece in body:
+                    self.check_size(file.tell() + len(piece))
+                    await asyncio.to_thread(file.write, piece)
+        except BaseException:
+            path.unlink()
+            raise
+        self.paths[path.name] = path
+        return path.name
 
     def remove(self, input_id: str) -> None:
         if path := self.paths.pop(input_id, None):

@@ -69,12 +69,9 @@ def tool_routes(settings: Settings) -> APIRouter:
     router = APIRouter(lifespan=lifespan)
 
     @router.post("/inputs", status_code=201)
-    async def create_input() -> dict[str, str]:
-        return {"id": inputs.create()}
-
-    @router.post("/inputs/{input_id}")
-    async def append_input(input_id: str, request: Request) -> dict[str, int]:
-        return {"size": await inputs.append(input_id, request.stream())}
+    async def store_input(request: Request) -> dict[str, str]:
+        inputs.check_size(int(request.headers.get("content-length", 0)))
+        return {"id": await inputs.store(request.stream())}
 
     @router.delete("/inputs/{input_id}")
     async def remove_input(input_id: str) -> dict[str, str]:

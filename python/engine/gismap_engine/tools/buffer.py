@@ -110,4 +110,4 @@ def buffer(given: params.Buffer) -> Path:
         buffers.append(None if shape.is_empty else buffer_shape(shape, given.distance_m))
         if index % 500 == 0:
             progress(index / len(shapes))
-    return write_shaped(gpd.GeoSeries(buffers, crs=WGS84), layer.rows(kept))
+    return write_shaped(gpd.GeoSeries(buffers, crs=WGS84).to_crs(crs), layer.rows(kept))

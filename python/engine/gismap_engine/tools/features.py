@@ -48,7 +48,7 @@ def quoted(name: str) -> str:
 def free_name(name: str, taken: set[str]) -> str:
     candidate, copy = name, 2
     while candidate.lower() in taken:
-        candidate, copy = f"{name} ({copy})", copy + 1
+        candidate, copy = f"{name}_{copy}", copy + 1
     taken.add(candidate.lower())
     return candidate
 

@@ -69,7 +69,7 @@ export const MapMenu = (): ReactElement => {
           {
             icon: Wrench,
             label: t('map.tools'),
-            onPress: () => leaveFor('tools', { projectId })
+            onPress: () => replace('tools', {})
           },
           {
             icon: BookOpen,

@@ -1,9 +1,19 @@
+import type { ToolRun } from '/app/domain/tools/models/ToolRun'
+
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type ToolPanels = Record<never, never>
-
-export interface ToolScreens {
-  tools: { projectId: string }
+export interface ToolPanels {
+  tools: Record<never, never>
+  /** With `run`, the form opens as that run left it. */
+  tool: { toolId: string; run?: ToolRun }
 }
 
-export const toolRoutes: Routes<ToolPanels, ToolScreens> = {}
+export type ToolScreens = Record<never, never>
+
+export const toolRoutes: Routes<ToolPanels, ToolScreens> = {
+  panels: {
+    tools: lazyView(() => import('/app/view/Tools'), 'ToolsPanel'),
+    tool: lazyView(() => import('/app/view/ToolForm'), 'ToolPanel')
+  }
+}

@@ -1,5 +1,5 @@
 import type { WorkOptions } from '/app/domain/exchange/models/Work'
-import type { Layer } from '/app/domain/layers/models/Layer'
+import type { FeatureLayer, Layer } from '/app/domain/layers/models/Layer'
 import type { LayerValues } from '/app/domain/layers/services'
 import type { StagedFile } from '/engine/jobs/types'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
@@ -17,9 +17,13 @@ export const TOOL_GROUPS = [
 ] as const
 
 /** Still in staging: the run adds it to the project, or discards it. */
-export type ToolOutput = (
-  { features: ImportedLayer } | { geoTiff: StagedFile }
-) & { warnings?: Message[] }
+export type ToolOutput = { features: ImportedLayer } | { geoTiff: StagedFile }
+
+/** What an output says, as text for people. */
+export interface Findings {
+  warning?: string
+  facts: { label: string; value: string | null }[]
+}
 
 export interface Tool<Declared extends Params = Params> {
   /** The Python engine knows the tool and its parameters by the same names. */
@@ -35,6 +39,7 @@ export interface Tool<Declared extends Params = Params> {
   ) => Promise<ToolOutput>
   /** How the new layer looks, wherever it was made. */
   present?: (layer: Layer) => LayerValues
+  readFindings?: (layer: FeatureLayer) => Promise<Findings>
 }
 
 /** Gives `onDevice` the types of its own parameters. */

@@ -11,8 +11,6 @@ export const toolRunSchema = z.object({
   progress: z.number().min(0).max(100),
   outputLayerId: z.uuid().nullable(),
   error: z.string().nullable(),
-  /** What the user should know of a run that is done, such as the rows that failed. */
-  warnings: z.array(z.string()),
   startedAt: z.iso.datetime()
 })
 

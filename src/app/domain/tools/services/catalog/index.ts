@@ -1,6 +1,25 @@
 import type { Tool } from '/app/domain/tools/models/Tool'
 
-export const TOOLS: Tool[] = []
+import { buffer } from './buffer'
+import { centroid } from './centroid'
+import { clip } from './clip'
+import { dissolve } from './dissolve'
+import { hotspot } from './hotspot'
+import { intersect } from './intersect'
+import { nearestNeighbor } from './nearestNeighbor'
+import { shortestPath } from './shortestPath'
+
+/** In the order of the catalog. */
+export const TOOLS: Tool[] = [
+  buffer,
+  clip,
+  dissolve,
+  intersect,
+  centroid,
+  shortestPath,
+  nearestNeighbor,
+  hotspot
+]
 
 export const findTool = (toolId: string): Tool | undefined =>
   TOOLS.find(({ id }) => id === toolId)

@@ -1,0 +1,80 @@
+import Flatbush from 'flatbush'
+
+import type { Geos, Shape } from '/engine/geos/Geos'
+import { kindOf, partsOfKind, repaired } from '/engine/tools/shapes'
+import { boundingBox } from '/geo/geometry/positions'
+import type { Dimensions } from '/geo/gpkg/wkbTypes'
+import type { Geometry } from '/geo/types'
+
+export interface Piece {
+  /** Which of the polygons it lies in. */
+  index: number
+  parts: Geometry[]
+}
+
+/** Valid polygons, indexed so that other shapes are cut by them quickly. */
+export class Cutter {
+  private readonly boxes: Flatbush | null = null
+  private readonly prepared = new Map<number, [Shape, prepared: number]>()
+
+  constructor(
+    private readonly geos: Geos,
+    private readonly polygons: Geometry[]
+  ) {
+    if (polygons.length === 0) return
+    this.boxes = new Flatbush(polygons.length)
+    for (const polygon of polygons) this.boxes.add(...boundingBox(polygon)!)
+    this.boxes.finish()
+  }
+
+  /** What each polygon holds of `geometry`. A shape that lies within one comes back as it is. */
+  cut(geometry: Geometry, dimensions: Dimensions): Piece[] {
+    const { geos } = this
+    const { api } = geos
+    const box = boundingBox(geometry)!
+    const near = this.boxes?.search(...box).sort((a, b) => a - b) ?? []
+    if (near.length === 0) return []
+    if (geometry.type === 'Point') {
+      const holds = (index: number): number =>
+        api.GEOSPreparedIntersectsXY(this.prepare(index)[1], box[0], box[1])
+      return near
+        .filter(index => geos.isTrue(holds(index)))
+        .map(index => ({ index, parts: [geometry] }))
+    }
+
+    const kind = kindOf(geometry)
+    return geos.scope(() => {
+      const shape = repaired(geos, geos.fromGeometry(geometry, dimensions))
+      return near.flatMap(index => {
+        const [polygon, prepared] = this.prepare(index)
+        if (!geos.isTrue(api.GEOSPreparedIntersects(prepared, shape))) return []
+        const piece = geos.isTrue(api.GEOSPreparedCovers(prepared, shape))
+          ? shape
+          : geos.own(api.GEOSIntersection(shape, polygon))
+        const parts = partsOfKind(geos.toGeometry(piece, dimensions), kind)
+        return parts.length > 0 ? [{ index, parts }] : []
+      })
+    })
+  }
+
+  /** Workers are reused, and GEOS's memory is not collected. */
+  release(): void {
+    for (const [polygon, prepared] of this.prepared.values()) {
+      this.geos.api.GEOSPreparedGeom_destroy(prepared)
+      this.geos.api.GEOSGeom_destroy(polygon)
+    }
+  }
+
+  private prepare(index: number): [Shape, prepared: number] {
+    const { geos } = this
+    let ready = this.prepared.get(index)
+    if (!ready) {
+      const polygon = geos.scope(() =>
+        geos.api.GEOSGeom_clone(geos.fromGeometry(this.polygons[index]!))
+      )
+      ready = [polygon, geos.api.GEOSPrepare(polygon)]
+      this.prepared.set(index, ready)
+    }
+    return ready
+  }
+}
