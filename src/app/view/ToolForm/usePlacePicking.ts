@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react'
 
 import type { ParamValues } from '/app/domain/tools/models/Param'
 import type { Tool } from '/app/domain/tools/models/Tool'
-import { highlightSource } from '/app/view/FeatureSheet/highlight'
+import { highlightSource } from '/libs/map/highlight'
 import { useMapPress, useMapSources } from '/app/view/Map/stage'
 import { wrapLongitude } from '/geo/geometry/longitude'
 import type { LonLat } from '/geo/types'
