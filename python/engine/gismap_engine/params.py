@@ -50,6 +50,7 @@ class ShortestPath(OfLayer):
 
 class Geocode(OfLayer):
     field: str
+    per_second: float = Field(1, ge=0.1, le=100)
 
 
 class Hotspot(OfLayer):
