@@ -11,7 +11,7 @@ const STEP = (4 * Math.PI) / 180
 const TURN = 2 * Math.PI
 const MAX_DEPTH = 16
 
-type Xy = [x: number, y: number, ...rest: number[]]
+export type Xy = [x: number, y: number, ...rest: number[]]
 
 /** Relative to `a`, to keep digits. Null for three points in a line. */
 const centreOf = (a: Xy, b: Xy, c: Xy): [number, number] | null => {
@@ -56,7 +56,7 @@ const arcThrough = (a: Xy, b: Xy, c: Xy): Position[] => {
   return [...between(a, b), ...between(b, c)]
 }
 
-const straightenArcs = (points: Xy[]): Position[] =>
+export const straightenArcs = (points: Xy[]): Position[] =>
   points.flatMap((point, at) => {
     if (at === 0) return [point]
     return at % 2 ? [] : arcThrough(points[at - 2]!, points[at - 1]!, point)

@@ -20,11 +20,12 @@ export const isRedirect = (status: number): boolean =>
 const exchange = async (
   transport: Transport,
   url: string,
-  { secret, range, method = 'GET', body, toPath }: HttpOptions,
+  { secret, range, method = 'GET', body, toPath, refuseRedirects }: HttpOptions,
   request: Pick<HopRequest, 'signal' | 'onSize' | 'timeoutMs'>
 ): Promise<HttpResponse> => {
   const { origin } = new URL(url)
   const hasSecret = secret?.origin === origin
+  const mayRedirect = method === 'GET' && !refuseRedirects
   const headers = {
     ...(range && {
       Range: `bytes=${range.offset}-${range.offset + range.length - 1}`
@@ -42,12 +43,13 @@ const exchange = async (
       body,
       toPath,
       headers,
-      follow: !hasSecret && method === 'GET'
+      follow: mayRedirect && !hasSecret,
+      findTarget: mayRedirect
     })
     if ('status' in answer) return answer
     const target =
       answer.redirectsTo === null ? null : new URL(answer.redirectsTo, address)
-    if (target?.origin !== origin || method !== 'GET') break
+    if (target?.origin !== origin || !mayRedirect) break
     address = target.href
   }
   throw new UserError('offline.reason.redirects')

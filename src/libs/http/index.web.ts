@@ -18,7 +18,7 @@ const findRedirect = async (
 
 const transport: Transport = async (
   url,
-  { method, body, toPath, headers, follow, signal, onSize }
+  { method, body, toPath, headers, follow, findTarget, signal, onSize }
 ) => {
   const response = await fetch(url, {
     ...OPTIONS,
@@ -31,7 +31,7 @@ const transport: Transport = async (
     redirect: follow ? 'follow' : 'manual'
   })
   if (response.type === 'opaqueredirect' || isRedirect(response.status)) {
-    return { redirectsTo: await findRedirect(url, signal) }
+    return { redirectsTo: findTarget ? await findRedirect(url, signal) : null }
   }
 
   const total = Number(response.headers.get('content-length'))

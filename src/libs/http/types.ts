@@ -11,6 +11,8 @@ export type HttpBody = { json: unknown } | { path: string }
 export interface HttpOptions {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE'
   body?: HttpBody
+  /** Makes any redirect an error, as it always is for a method other than GET. */
+  refuseRedirects?: boolean
   /**
    * Streams the answer to this file, up to 2 GB, and leaves `bytes` empty unless the status is an
    * error. The timeout then counts from the last bytes that came.
@@ -49,6 +51,8 @@ export interface HopRequest extends Pick<HttpOptions, 'body' | 'toPath'> {
   timeoutMs: number
   headers: Record<string, string>
   follow: boolean
+  /** Off, a redirect's target is of no interest. */
+  findTarget: boolean
   signal: AbortSignal
   /** Called with the body's size so far, and in all if that is known. May abort `signal`. */
   onSize: (received: number, total: number) => void

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 
 import { UrlTab } from '/app/view/AddUrl/UrlTab'
 import { useOpenProject } from '/app/view/Map/stage'
+import { SearchPlaceTab } from '/app/view/SearchPlace'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Segmented } from '/ui/Segmented'
@@ -13,7 +14,7 @@ import { ImportErrors } from './ImportErrors'
 import type { FileImport } from './useFileImport'
 import { useShowAdded } from './useShowAdded'
 
-const TABS = ['file', 'url'] as const
+const TABS = ['file', 'url', 'place'] as const
 
 export const SourceTabs = ({
   task,
@@ -37,7 +38,8 @@ export const SourceTabs = ({
         value={tab}
         onChange={setTab}
       />
-      {tab === 'url' ? (
+      {tab === 'place' && <SearchPlaceTab />}
+      {tab === 'url' && (
         <UrlTab
           projectId={project.id}
           onAdded={layer => {
@@ -45,7 +47,8 @@ export const SourceTabs = ({
             leaveFor([layer])
           }}
         />
-      ) : (
+      )}
+      {tab === 'file' && (
         <>
           <ImportErrors error={task.error} plan={plan} />
           <Button

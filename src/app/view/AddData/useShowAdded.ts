@@ -37,6 +37,9 @@ export const useShowAdded = (): ShowAdded => {
       panels.closeAll()
       if (!first) return
       toast(addedText(layers))
+      // Its details say what was left out.
+      if (first.source.remote?.shortfall)
+        panels.open('layer', { layerId: first.id })
       if (layers.every(({ table }) => table?.geometryFamily === 'none')) {
         openScreen('table', { projectId: first.projectId, layerId: first.id })
       }

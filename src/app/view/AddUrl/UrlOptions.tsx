@@ -10,13 +10,7 @@ import { Switch } from '/ui/Switch'
 import { TextField } from '/ui/TextField'
 
 import type { UrlTabState } from './useUrlTab'
-
-export const VERBATIM = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  autoComplete: 'off',
-  spellCheck: false
-} as const
+import { VERBATIM } from './verbatim'
 
 export const UrlOptions = ({
   form,

@@ -11,8 +11,9 @@ import { Select } from '/ui/Select'
 import { Stack } from '/ui/Stack'
 import { TextField } from '/ui/TextField'
 
-import { UrlOptions, VERBATIM } from './UrlOptions'
+import { UrlOptions } from './UrlOptions'
 import { useUrlTab } from './useUrlTab'
+import { VERBATIM } from './verbatim'
 
 interface UrlTabProps {
   projectId: string

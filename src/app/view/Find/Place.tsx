@@ -10,12 +10,15 @@ import { Sheet } from '/ui/Sheet'
 
 import { usePlace } from './usePlace'
 
-export const PlacePanel = ({ lonLat }: FindPanels['place']): ReactElement => {
+export const PlacePanel = ({
+  lonLat,
+  name
+}: FindPanels['place']): ReactElement => {
   const { open } = usePanels()
 
   return (
     <Sheet
-      title={t('find.coordinates.label')}
+      title={name ?? t('find.coordinates.label')}
       footer={
         <Button
           grow

@@ -16,6 +16,7 @@ import { changeLayer } from '/app/view/data'
 import { layerSummary } from '/app/view/Layers/layerSummary'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
+import { RemoteFeatures } from '/app/view/RemoteFeatures'
 import type { PanelProps } from '/app/view/routes'
 import { TileLayerStatus } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
@@ -35,6 +36,7 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
   const { open } = usePanels()
   const { layers } = useOpenProject()
   const { id: layerId, projectId, table } = layer
+  const { remote } = layer.source
   const isDrawn = table?.geometryFamily !== 'none'
   const error = task.error ?? layer.source.error
 
@@ -42,6 +44,7 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
     <Sheet title={layer.name} subtitle={layerSummary(layer, layers)}>
       {error !== null && <Notice tone="error" message={error} />}
       <TileLayerStatus layer={layer} />
+      {remote && <RemoteFeatures layer={layer} remote={remote} />}
       {task.running && <Progress label={t('projects.working')} />}
       <Tiles
         columns={4}
@@ -111,7 +114,7 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
           onChange={percent => changeLayer(layer, { opacity: percent / 100 })}
         />
       )}
-      {table && (
+      {table && !remote && (
         <Switch
           label={t('layers.lock')}
           value={!layer.editable}
@@ -127,5 +130,5 @@ export const LayerPanel = ({
   layerId
 }: PanelProps['layer']): ReactElement | undefined => {
   const layer = useOpenProject().layers.find(({ id }) => id === layerId)
-  return layer && <Details layer={layer} />
+  return layer && <Details key={layerId} layer={layer} />
 }

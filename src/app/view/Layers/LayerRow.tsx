@@ -14,6 +14,7 @@ import {
   useDrawingStatus
 } from '/app/view/Map/LayerDrawing/drawingStatus'
 import { useOpenProject, usePanels, useViewport } from '/app/view/Map/stage'
+import { RemoteFeaturesBadge } from '/app/view/RemoteFeatures/RemoteFeaturesBadge'
 import { TileLayerBadge } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
@@ -41,7 +42,13 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
           .filter(Boolean)
           .join('\n')}
         leading={<LayerSwatch layer={layer} />}
-        badge={<TileLayerBadge layer={layer} />}
+        badge={
+          layer.source.remote ? (
+            <RemoteFeaturesBadge layer={layer} />
+          ) : (
+            <TileLayerBadge layer={layer} />
+          )
+        }
         onPress={() => open('layer', { layerId: layer.id })}
         trailing={
           <>

@@ -18,7 +18,8 @@ export const layerSummary = (
       { count: table.featureCount }
     ),
     table.filter && t('layers.filtered'),
-    !editable && t('layers.locked')
+    source.remote?.shortfall && t('services.remote.incomplete'),
+    !editable && t(source.remote ? 'services.remote.readOnly' : 'layers.locked')
   ]
     .filter(Boolean)
     .join(' · ')

@@ -16,7 +16,11 @@ import { toastError } from '/ui/Toast'
 import { recheckSource } from './useSourceHealth'
 
 /** For an expired token, or a project from another device. The question names the host that will get the value. */
-const askForHeader = async ({ source }: Layer, name: string): Promise<void> => {
+const askForHeader = async (
+  { source }: Layer,
+  name: string,
+  onHeader: (sourceId: string) => void
+): Promise<void> => {
   const value = await askText({
     title: t('offline.status.headerTitle', { host: new URL(source.uri).host }),
     label: name,
@@ -26,17 +30,20 @@ const askForHeader = async ({ source }: Layer, name: string): Promise<void> => {
   })
   if (value === null) return
   await storeSecret(source.id, secretFor(source.uri, name, value.trim()))
-  recheckSource(source.id)
+  onHeader(source.id)
 }
 
 interface SourceFaultProps {
   layer: Layer
   health: SourceHealth | null
+  /** Tries again with the new header. */
+  onHeader?: (sourceId: string) => void
 }
 
 export const SourceFault = ({
   layer,
-  health
+  health,
+  onHeader = recheckSource
 }: SourceFaultProps): ReactElement | null => {
   if (!health || !('reason' in health)) return null
   const [header] = layer.source.headers
@@ -52,7 +59,9 @@ export const SourceFault = ({
         <Button
           variant="text"
           label={t('offline.status.changeHeader')}
-          onPress={() => void askForHeader(layer, header).catch(toastError)}
+          onPress={() =>
+            void askForHeader(layer, header, onHeader).catch(toastError)
+          }
         />
       ) : undefined}
     </Notice>

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { isLiveLayer } from '/app/domain/sources/models/TileLayer'
-import { t } from '/locales/translate'
-import { Badge } from '/ui/Badge'
 
-import { OfflineBadge } from './OfflineBadge'
+import { HealthBadge } from './HealthBadge'
 import { SourceFault } from './SourceFault'
 import { useSourceHealth } from './useSourceHealth'
 
@@ -18,17 +15,8 @@ const RemoteStatus = ({
   isBrief?: boolean
 }): ReactElement | null => {
   const health = useSourceHealth(layer)
-  if (!health || health.state === 'working') return null
-  if (health.state === 'silent')
-    return (
-      <View>
-        <OfflineBadge />
-      </View>
-    )
-  return isBrief ? (
-    <View>
-      <Badge tone="error" label={t('offline.status.error')} />
-    </View>
+  return isBrief || health?.state === 'silent' ? (
+    <HealthBadge health={health} />
   ) : (
     <SourceFault layer={layer} health={health} />
   )

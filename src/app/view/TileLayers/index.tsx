@@ -12,6 +12,7 @@ import { useMapSources, useOpenProject } from '/app/view/Map/stage'
 import { Attribution } from './Attribution'
 import { OfflineBadge } from './OfflineBadge'
 import { SourceFault } from './SourceFault'
+import { useIsOffline } from './useIsOffline'
 import { useSourceHealth } from './useSourceHealth'
 import { useTileSources } from './useTileSources'
 
@@ -50,11 +51,17 @@ export const TileLayers = (): ReactElement => {
   const { project, layers } = useOpenProject()
   const { forceOffline } = useSettings()
   const [silentCount, countSilent] = useState(0)
+  const isOffline = useIsOffline()
+  const hasDownloads = layers.some(
+    ({ visible, source }) => visible && source.remote
+  )
   const shown = layers.filter(isTileLayer).filter(layer => layer.visible)
 
   return (
     <>
-      {(forceOffline || silentCount > 0) && <OfflineBadge />}
+      {(forceOffline || silentCount > 0 || (isOffline && hasDownloads)) && (
+        <OfflineBadge />
+      )}
       {shown.map(layer => {
         const isBasemap = project.basemap === layer.id
         return (

@@ -6,7 +6,7 @@ import type { Routes } from './types'
 export interface FindPanels {
   find: { text?: string }
   /** A marked place, with its coordinates in every format. */
-  place: { lonLat: LonLat }
+  place: { lonLat: LonLat; name?: string }
   measure: Record<never, never>
 }
 

@@ -1,7 +1,27 @@
+import type { ConnectionKind } from '/app/domain/connections/models/Connection'
+
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
 export type ServicePanels = Record<never, never>
 
-export type ServiceScreens = Record<never, never>
+export interface ServiceScreens {
+  /** With no id, a new connection of that kind. */
+  connection: { kind: ConnectionKind; connectionId?: string }
+}
 
-export const serviceRoutes: Routes<ServicePanels, ServiceScreens> = {}
+export const serviceRoutes: Routes<ServicePanels, ServiceScreens> = {
+  screens: {
+    connection: lazyView(
+      () => import('/app/view/Connections'),
+      'ConnectionScreen'
+    )
+  },
+  settingsSections: [
+    lazyView(() => import('/app/view/GeocoderSettings'), 'GeocoderSettings'),
+    lazyView(
+      () => import('/app/view/Connections/ConnectionSettings'),
+      'ConnectionSettings'
+    )
+  ]
+}

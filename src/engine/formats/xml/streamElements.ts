@@ -44,19 +44,22 @@ const PROSE = new Set(['description', 'desc', 'cmt', 'value', 'text'])
 /**
  * Hands over each `wanted` element whole and then forgets it, so that a file of any size fits.
  * Ancestors hold only the plain children that came before. No entity of a DTD is ever expanded.
+ * Gives the root element.
  */
 export const streamElements = (
   file: InputFile,
   wanted: string[],
   visit: (element: XmlElement, ancestors: XmlElement[]) => void,
-  progress: (fraction: number) => void
-): void => {
+  progress: (fraction: number) => void,
+  prose = PROSE
+): XmlElement | undefined => {
   const head = new TextDecoder().decode(file.read(0, 200))
   // Many files claim Unicode whatever they hold, so only a named code page is believed.
   const named = /encoding=["']((?!utf)[\w-]+)/i.exec(head)?.[1]
   const encoding =
     named && isKnownEncoding(named) ? named : detectEncoding(file)
   const open: XmlElement[] = []
+  let root: XmlElement | undefined
   let wantedDepth = 0
   let proseDepth = 0
   let heldLength = 0
@@ -65,7 +68,7 @@ export const streamElements = (
     {
       onopentag: (tag, attributes) => {
         const parent = open.at(-1)
-        if (parent && PROSE.has(parent.name)) {
+        if (parent && prose.has(parent.name)) {
           proseDepth++
           parent.text += ' '
           return
@@ -76,6 +79,7 @@ export const streamElements = (
         ) {
           throw new UserError('files.xml.tooDeep', { limit: MAX_NESTING })
         }
+        root ??= open[0]
         if (wanted.includes(name)) wantedDepth++
       },
       ontext: text => {
@@ -109,4 +113,5 @@ export const streamElements = (
   }
   if (open.length > 0)
     throw new UserError('files.xml.endsEarly', { name: open.at(-1)!.name })
+  return root
 }

@@ -23,24 +23,25 @@ import {
 } from '/app/domain/storage/services/discards'
 import { layerFilePath } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
-import { queryRow } from '/app/domain/storage/services/sql'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
 import type { Style } from '/app/domain/styling/models/Style'
 import { styleForNewLayer } from '/app/domain/styling/services/styleForNewLayer'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { WGS84 } from '/geo/crs/wgs84'
 import type { FieldDefinition } from '/geo/fields'
-import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { DRAFTS_TABLE } from '/geo/gpkg/logLayout'
 import { geoPackageSchema } from '/geo/gpkg/schema'
 import type { Crs, GeometryFamily } from '/geo/types'
 import { databases } from '/libs/database'
-import type { Queryable } from '/libs/database/types'
 import { t } from '/locales/translate'
 
+import {
+  addLayerTables,
+  adoptLayerFile,
+  type Description
+} from './adoptLayerFile'
 import { layerPath } from './layerFile'
 import { readRecord, readRecords, writeRecord } from './layerRecords'
-import { layerTables } from './layerTables'
 import { readFeatureLayer, readLayer } from './readLayers'
 import { checkLayerName } from './updateLayer'
 
@@ -61,11 +62,6 @@ export type NewSourceLayer = Pick<
   'name' | 'kind' | 'source' | 'extent'
 > &
   Partial<Pick<Layer, 'style' | 'opacity'>>
-
-type Description = Omit<
-  ImportedLayer,
-  'name' | 'format' | 'database' | 'warnings'
->
 
 /**
  * Puts a layer of features on top, and tiles beneath all features, which they would hide.
@@ -128,31 +124,7 @@ const addLayer = (
     return id
   })
 
-const addLayerTables = async (
-  tx: Queryable,
-  { fields, ...description }: Description,
-  replica: string,
-  form: Form | null
-): Promise<void> => {
-  const { srsId, lastId } = await queryRow<{ srsId: number; lastId: number }>(
-    tx,
-    `SELECT coalesce((SELECT srs_id FROM gpkg_geometry_columns), 0) AS srsId,
-      coalesce((SELECT max(fid) FROM ${FEATURE_TABLE}), 0) AS lastId`
-  )
-  const nextId = Math.max(lastId, 0) + 1
-  const summary = {
-    ...description,
-    srsId,
-    replica,
-    nextId,
-    revision: 0,
-    seq: 0,
-    rebuiltAt: 0
-  }
-  await tx.batch(layerTables(summary, fields, form))
-}
-
-const fileSource = (uri: string, format: string): Source => ({
+export const fileSource = (uri: string, format: string): Source => ({
   id: uuid(),
   type: 'file',
   uri,
@@ -217,28 +189,26 @@ export const createFeatureLayer = async (
 /** Adopts what the engine staged, in a time that does not depend on its size. */
 export const addImportedLayer = async (
   projectId: string,
-  { name, format, database, warnings, ...description }: ImportedLayer,
+  imported: ImportedLayer,
   sourceName: string,
   {
     style,
-    source = fileSource(sourceName, format)
-  }: Partial<Pick<Layer, 'style' | 'source'>> = {}
+    source = fileSource(sourceName, imported.format),
+    editable = true
+  }: Partial<Pick<Layer, 'style' | 'source' | 'editable'>> = {}
 ): Promise<FeatureLayer> => {
   const id = await addLayer(
     projectId,
     {
-      name: name.trim() || sourceName,
+      name: imported.name.trim() || sourceName,
+      editable,
       kind: 'vector',
       source,
       extent: null,
       style,
-      table: description
+      table: imported
     },
-    async (path, replica) => {
-      await databases.adopt(database.path, path)
-      const db = await databases.open(path)
-      await db.transaction(tx => addLayerTables(tx, description, replica, null))
-    }
+    (path, replica) => adoptLayerFile(path, imported, replica)
   )
   return readFeatureLayer(projectId, id)
 }
@@ -251,7 +221,8 @@ export const addSourceLayer = async (
 
 export const duplicateLayer = async (
   layer: LayerRef,
-  name?: string
+  name?: string,
+  changes: Partial<Pick<Layer, 'editable' | 'source'>> = {}
 ): Promise<Layer> => {
   const record = await readRecord(await projectDatabase(layer.projectId), layer)
   const copyFile = async (path: string): Promise<void> => {
@@ -260,7 +231,11 @@ export const duplicateLayer = async (
   }
   const id = await addLayer(
     layer.projectId,
-    { ...record, name: name ?? t('storage.copyName', { name: record.name }) },
+    {
+      ...record,
+      ...changes,
+      name: name ?? t('storage.copyName', { name: record.name })
+    },
     record.fileId ? copyFile : undefined
   )
   return readLayer(layer.projectId, id)

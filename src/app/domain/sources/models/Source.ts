@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { remoteCopySchema } from '/app/domain/remoteFeatures/models/RemoteCopy'
 import { tileSetSchema } from '/geo/tiles/TileSet'
 
 export const sourceSchema = z.object({
@@ -27,6 +28,8 @@ export const sourceSchema = z.object({
   headers: z.array(z.string()),
   /** Set on a source of map tiles. */
   tiles: tileSetSchema.optional(),
+  /** Set on a read-only layer whose features were downloaded from `uri`. */
+  remote: remoteCopySchema.optional(),
   /** A file of the project's own, relative to its folder. */
   cachedPath: z.string().nullable(),
   status: z.enum(['loading', 'ready', 'error']),

@@ -1,4 +1,5 @@
 import { UserError } from '/errors/UserError'
+import { errorText } from '/locales/translate'
 
 /** Browsers copy a template's braces escaped. */
 export const withBraces = (text: string): string =>
@@ -54,4 +55,41 @@ export const checkPrivateAddress = (text: string): string => {
   if (/^http:/i.test(address) && !isLoopback(address))
     throw new UserError('services.needsHttps')
   return address
+}
+
+export const privateAddressProblem = (text: string): string | undefined => {
+  try {
+    return void checkPrivateAddress(text)
+  } catch (error) {
+    return errorText(error)
+  }
+}
+
+/** Adds parameters in place of those that match `replaced`. A server's own stay, such as MapServer's `map`. */
+export const withParameters = (
+  address: string,
+  parameters: Record<string, string | number | boolean>,
+  replaced?: RegExp
+): string => {
+  const { origin, pathname, search } = new URL(address)
+  const kept = search
+    .slice(1)
+    .split('&')
+    .filter(pair => pair && !replaced?.test(pair))
+  const added = Object.entries(parameters).map(
+    ([name, value]) => `${name}=${encodeURIComponent(value)}`
+  )
+  return `${origin}${pathname}?${[...kept, ...added].join('&')}`
+}
+
+/** The last part of the address's path, or else its host. */
+export const fileNameIn = (address: string): string => {
+  const name =
+    new URL(address).pathname.split('/').filter(Boolean).at(-1) ??
+    hostOf(address)
+  try {
+    return decodeURIComponent(name)
+  } catch {
+    return name
+  }
 }

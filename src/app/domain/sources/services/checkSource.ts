@@ -14,6 +14,14 @@ export type SourceHealth =
 
 const FIRST_BYTE = { offset: 0, length: 1 }
 
+export const healthAfter = (error: unknown): SourceHealth =>
+  isSilence(error)
+    ? { state: 'silent' }
+    : {
+        state: isRefusal(error) ? 'refused' : 'failing',
+        reason: errorText(error)
+      }
+
 /** Asks for one tile, or for the start of the file. The phone's map reports no status, so this is how a refusal is found. */
 export const checkSource = async (
   source: Source,
@@ -31,10 +39,6 @@ export const checkSource = async (
     else bodyOf(await http.get(uri, { secret, signal, range: FIRST_BYTE }))
     return { state: 'working' }
   } catch (error) {
-    if (isSilence(error)) return { state: 'silent' }
-    return {
-      state: isRefusal(error) ? 'refused' : 'failing',
-      reason: errorText(error)
-    }
+    return healthAfter(error)
   }
 }

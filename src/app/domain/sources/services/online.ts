@@ -5,7 +5,10 @@ import { network } from '/libs/network'
 import { isLoopback } from './address'
 
 /** Keeps the promise of Work offline. A server on this device needs no signal. */
+export const isOutOfReach = (address: string): boolean =>
+  (readSettings().forceOffline || !network.isConnected()) &&
+  !isLoopback(address)
+
 export const checkOnline = (address: string): void => {
-  const isOffline = readSettings().forceOffline || !network.isConnected()
-  if (isOffline && !isLoopback(address)) throw new UserError('services.offline')
+  if (isOutOfReach(address)) throw new UserError('services.offline')
 }

@@ -1,3 +1,4 @@
+import type { FeatureSourceType } from '/app/domain/remoteFeatures/services/remoteLayers'
 import type { TileUrlType } from '/app/domain/sources/models/UrlSource'
 import type { UrlType } from '/app/domain/sources/models/UrlType'
 
@@ -17,6 +18,21 @@ const tiles = (
   })
 })
 
+const features = (
+  type: FeatureSourceType,
+  example: string,
+  pattern: RegExp
+): UrlType => ({
+  label: `services.types.${type}`,
+  example,
+  pattern,
+  load: async () => ({
+    findOffers: (
+      await import('/app/domain/remoteFeatures/services/remoteLayers')
+    ).featureOffers(type)
+  })
+})
+
 /** In the order shown. Of the patterns that match an address, the last one wins. */
 export const URL_TYPES = {
   wms: tiles('wms', 'wms', /wms|\/ows\b|mapserv|GetCapabilities/i),
@@ -26,6 +42,17 @@ export const URL_TYPES = {
     'vectortileserver',
     'VectorTileServer',
     /\/VectorTileServer\/?(\?|$)/i
+  ),
+  wfs: features('wfs', 'wfs', /\bwfs(server)?\b/i),
+  featureserver: features(
+    'featureserver',
+    'FeatureServer/0',
+    /\/(FeatureServer(\/\d+)?|MapServer\/\d+)(\/query)?\/?(\?|$)/i
+  ),
+  featurefile: features(
+    'file',
+    'roads.geojson',
+    /\.(geojson|fgb|(geo)?parquet)(\?|$)/i
   ),
   pmtiles: tiles('pmtiles', 'map.pmtiles', /\.pmtiles(\?|$)/i)
 } satisfies Record<string, UrlType>

@@ -109,7 +109,8 @@ const undoLayer = async (
   if (!isPresent(after)) return () => before
   if (before && isPresent(before) && before.fileId === after.fileId)
     return current => recordBefore(current, before, after)
-  if (!after.fileId) return () => before
+  // Nobody edits downloaded features, and a refresh may have replaced their file.
+  if (!after.fileId || after.source.remote) return () => before
 
   const live = await openLayerFile(layerFilePath(projectId, after.fileId))
   if (!before?.fileId || !isPresent(before)) {

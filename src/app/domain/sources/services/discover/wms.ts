@@ -1,4 +1,5 @@
 import type { Discover } from '/app/domain/sources/models/UrlSource'
+import { withParameters } from '/app/domain/sources/services/address'
 import { bodyOf } from '/app/domain/sources/services/serverFaults'
 import type { WmsCapabilities, WmsLayer } from '/engine/jobs/types/offline'
 import { UserError } from '/errors/UserError'
@@ -12,21 +13,12 @@ const MAX_ZOOM = 20
 const WMS_PARAMETER =
   /^(service|request|version|layers|styles|format|transparent|[cs]rs|bbox|width|height)=/i
 
-/** Keeps a server's own parameters, such as MapServer's `map`. Its capabilities often name an address that is unreachable. */
+/** A server's capabilities often name an address that is unreachable. */
 const requestAddress = (
   address: string,
   parameters: Record<string, string | number>
-): string => {
-  const { origin, pathname, search } = new URL(address)
-  const kept = search
-    .slice(1)
-    .split('&')
-    .filter(pair => pair && !WMS_PARAMETER.test(pair))
-  const added = Object.entries({ SERVICE: 'WMS', ...parameters }).map(
-    ([name, value]) => `${name}=${encodeURIComponent(value)}`
-  )
-  return `${origin}${pathname}?${[...kept, ...added].join('&')}`
-}
+): string =>
+  withParameters(address, { SERVICE: 'WMS', ...parameters }, WMS_PARAMETER)
 
 /** Imagery is ten times smaller as JPEG, which cannot be transparent. */
 const formatFor = (layer: WmsLayer, formats: string[]): string => {
