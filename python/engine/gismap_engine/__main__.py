@@ -1,4 +1,4 @@
-"""Starts the server. Secrets come from the environment, where `ps` does not show them."""
+"""Starts the server. Secrets come from the environment, which `ps` does not show."""
 
 import argparse
 import os

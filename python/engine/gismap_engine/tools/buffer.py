@@ -101,13 +101,17 @@ def buffer(given: params.Buffer) -> Path:
     kept = has_shape(layer.shapes)
     crs = layer.shapes.crs
     unit_m = (
-        METRES_A_DEGREE if crs.is_geographic else crs.axis_info[0].unit_conversion_factor
+        METRES_A_DEGREE
+        if crs.is_geographic
+        else crs.axis_info[0].unit_conversion_factor
     )
     shapes = repaired(layer.shapes[kept].force_2d())
     shapes = shapes.segmentize(edge_length_m(given.distance_m) / unit_m).to_crs(WGS84)
     buffers = []
     for index, shape in enumerate(shapes):
-        buffers.append(None if shape.is_empty else buffer_shape(shape, given.distance_m))
+        buffers.append(
+            None if shape.is_empty else buffer_shape(shape, given.distance_m)
+        )
         if index % 500 == 0:
             progress(index / len(shapes))
     return write_shaped(gpd.GeoSeries(buffers, crs=WGS84).to_crs(crs), layer.rows(kept))

@@ -16,7 +16,8 @@ METRES_A_DEGREE = 111_320
 def in_space(lon_lat: Any) -> Any:
     """Earth-centred metres, where a k-d tree knows no antimeridian and no pole."""
     to_space = Transformer.from_crs(WGS84, "EPSG:4978", always_xy=True)
-    return np.column_stack(to_space.transform(*lon_lat.T, np.zeros(len(lon_lat))))
+    lons, lats = lon_lat.T
+    return np.column_stack(to_space.transform(lons, lats, np.zeros_like(lons)))
 
 
 def chord_of(distance_m: float) -> float:

@@ -26,7 +26,7 @@ def cell_sizes_m(source: Any) -> tuple[Any, Any]:
     columns = np.full_like(rows, source.width / 2)
 
     def place(across: float, down: float) -> Any:
-        x, y = source.transform * (columns + across, rows + down)
+        x, y = source.transform @ (columns + across, rows + down)
         return np.column_stack(to_degrees.transform(x, y))
 
     widths = distances_m(place(-0.5, 0), place(0.5, 0)) * np.sign(source.transform.a)

@@ -16,7 +16,7 @@ OUTPUT = Path("output.tif")
 
 
 def open_raster(*bands: int) -> Any:
-    # Left to choose, GDAL would also open formats that point to other files or addresses.
+    # GDAL goes by content, and some of its formats point to other files or addresses.
     try:
         source = rasterio.open("raster", driver="GTiff")
     except rasterio.RasterioIOError:

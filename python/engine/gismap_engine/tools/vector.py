@@ -66,7 +66,9 @@ def dissolve(given: params.Dissolve) -> Path:
     keys = by[0].values if by else np.zeros(len(layer.shapes))
     groups, _ = pd.factorize(keys, use_na_sentinel=False)
     _, firsts, counts = np.unique(groups, return_index=True, return_counts=True)
-    merged = gpd.GeoDataFrame(geometry=repaired(layer.shapes.force_2d())).dissolve(groups)
+    merged = gpd.GeoDataFrame(geometry=repaired(layer.shapes.force_2d())).dissolve(
+        groups
+    )
     columns = layer._replace(columns=by).rows(firsts)
     return write_shaped(merged.geometry, [*columns, Column("count", "INTEGER", counts)])
 
