@@ -14,9 +14,26 @@ import type { Dimensions } from '/geo/gpkg/wkbTypes'
 import type { Geometry } from '/geo/types'
 
 export const [INTEGER, FLOAT, TEXT, BLOB] = [1, 2, 3, 4]
-const ROW = 100
+export const ROW = 100
 
 export type Cell = null | number | bigint | string | Uint8Array
+
+/** A `sqlite3_value`. A blob is a view of SQLite's memory, good until the next call. */
+export const readCell = (sqlite: Sqlite3Static, value: number): Cell => {
+  const raw = rawSqlite(sqlite)
+  const kind = raw.sqlite3_value_type(value)
+  if (kind === FLOAT || kind === INTEGER) {
+    const number = raw.sqlite3_value_double(value)
+    return kind === FLOAT || Number.isSafeInteger(number)
+      ? number
+      : raw.sqlite3_value_int64(value)
+  }
+  if (kind !== TEXT && kind !== BLOB) return null
+  const length = raw.sqlite3_value_bytes(value)
+  const start = raw.sqlite3_value_blob(value)
+  const bytes = sqlite.wasm.heap8u().subarray(start, start + length)
+  return kind === TEXT ? decodeUtf8(bytes) : bytes
+}
 
 export interface Column {
   name: string
@@ -61,22 +78,9 @@ export class LayerRows {
     }
   }
 
-  /** A blob is a view of SQLite's memory, good until the next call. */
   cell(statement: number, column: number): Cell {
     const raw = rawSqlite(this.sqlite)
-    const value = raw.sqlite3_column_value(statement, column)
-    const kind = raw.sqlite3_value_type(value)
-    if (kind === FLOAT || kind === INTEGER) {
-      const number = raw.sqlite3_value_double(value)
-      return kind === FLOAT || Number.isSafeInteger(number)
-        ? number
-        : raw.sqlite3_value_int64(value)
-    }
-    if (kind !== TEXT && kind !== BLOB) return null
-    const length = raw.sqlite3_value_bytes(value)
-    const start = raw.sqlite3_value_blob(value)
-    const bytes = this.sqlite.wasm.heap8u().subarray(start, start + length)
-    return kind === TEXT ? decodeUtf8(bytes) : bytes
+    return readCell(this.sqlite, raw.sqlite3_column_value(statement, column))
   }
 
   /** With their geometry in WGS 84. */

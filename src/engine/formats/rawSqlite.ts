@@ -29,6 +29,11 @@ export interface RawSqlite {
   sqlite3_value_int64: (value: number) => bigint
   sqlite3_value_blob: (value: number) => number
   sqlite3_value_bytes: (value: number) => number
+  sqlite3_column_double: Column<number>
+  sqlite3_user_data: (context: number) => number
+  sqlite3_result_int: (context: number, value: number) => void
+  sqlite3_result_double: (context: number, value: number) => void
+  sqlite3_result_int64: (context: number, value: bigint) => void
 }
 
 /** The C functions themselves. The package's wrappers cost five times as much as the work. */

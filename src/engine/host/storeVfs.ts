@@ -144,8 +144,11 @@ export const openOnStore = (
     if (store.write && store.size() > 0) {
       db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY')
     }
+    // Until then another connection can attach it by its `filename`.
+    db.onclose = { after: () => void storesByName.delete(name) }
     return db
-  } finally {
+  } catch (error) {
     storesByName.delete(name)
+    throw error
   }
 }

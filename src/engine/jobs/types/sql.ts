@@ -1,7 +1,11 @@
 import type { FieldDefinition, FieldType } from '/geo/fields'
-import type { Crs } from '/geo/types'
+import type { Box, Crs } from '/geo/types'
 
 import type { StagedFile } from '.'
+import type { ImportedLayer } from './importing'
+
+/** SQLite attaches no more files than this to one connection. */
+export const MAX_TABLES = 10
 
 export const ROW_ID = 'rowid'
 export const GEOMETRY = 'geom'
@@ -10,6 +14,8 @@ export const GEOMETRY = 'geom'
 export interface SqlTable {
   name: string
   crs: Crs | null
+  /** WGS 84. */
+  extent: Box | null
   fields: FieldDefinition[]
 }
 
@@ -31,4 +37,26 @@ export interface StagedResult {
   systems: Record<number, Crs>
 }
 
-export type SqlJobs = Record<never, never>
+export interface SqlJobs {
+  /** Takes one layer file for each of `tables`. The event says that the query has started. */
+  runSql: {
+    params: { sql: string; tables: SqlTable[] }
+    result: StagedResult
+    event: null
+  }
+  /** Makes a result file of what a server answered, and finds the geometry in it. */
+  storeRows: {
+    params: {
+      columns: { name: string; type: string | null }[]
+      rows: unknown[][]
+    }
+    result: StagedResult
+    event: never
+  }
+  /** Takes a result file. The first geometry column becomes the layer's shapes. */
+  resultToLayer: {
+    params: Omit<StagedResult, 'database'> & { name: string }
+    result: ImportedLayer
+    event: never
+  }
+}

@@ -20,6 +20,7 @@ export const sqlTables = (layers: Layer[]): LayerTable[] => {
       // SQLite keeps this prefix for itself.
       name: freeName(layer.name.replace(/^sqlite_/i, '_$&'), tableNames),
       crs: geometryFamily === 'none' ? null : crs,
+      extent: layer.extent,
       fields: fields.map(({ id, name, type }) => ({
         id,
         type,
@@ -46,3 +47,11 @@ const RESERVED =
 /** A name as it must be typed in a query. */
 export const sqlName = (name: string): string =>
   /^[a-z_]\w*$/i.test(name) && !RESERVED.test(name) ? name : quoteName(name)
+
+/** Whether a query may refer to this name, bare or in quotes of any kind. */
+export const isNamedIn = (sql: string, name: string): boolean => {
+  const pattern = name
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(/["'`]/g, '$&$&?')
+  return new RegExp(`(^|\\W)${pattern}($|\\W)`, 'i').test(sql)
+}
