@@ -10,14 +10,14 @@ interface Clip {
   height: number
 }
 
-/** The screen's pixels that have a colour, as `[x, y]`. */
-export const pixelsOf = async (
-  page: Page,
+/** The pixels of a PNG that have a colour, as `[x, y]` on the screen that it was clipped from. */
+export const pixelsIn = (
+  png: Buffer,
   colors: string[],
   clip?: Clip,
   tolerance = 6
 ) => {
-  const { data, width } = PNG.sync.read(await page.screenshot({ clip }))
+  const { data, width } = PNG.sync.read(png)
   return colors.map(color => {
     const wanted = Buffer.from(color.slice(1), 'hex')
     const found: number[][] = []
@@ -36,6 +36,14 @@ export const pixelsOf = async (
     return found
   })
 }
+
+/** The screen's pixels that have a colour, as `[x, y]`. */
+export const pixelsOf = async (
+  page: Page,
+  colors: string[],
+  clip?: Clip,
+  tolerance?: number
+) => pixelsIn(await page.screenshot({ clip }), colors, clip, tolerance)
 
 /** With SCREENSHOTS set to a folder, saves the view at both sizes in both schemes, for review. */
 export const review = async (page: Page, name: string) => {
