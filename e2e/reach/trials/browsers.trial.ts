@@ -55,8 +55,17 @@ const startScreen = async () => {
   }
 }
 
+const standInForSyncHandles = (folder: string) => {
+  const standIn = fs.readFileSync(`${import.meta.dirname}/syncHandles.js`)
+  for (const name of fs.readdirSync(`${folder}/assets`)) {
+    const file = `${folder}/assets/${name}`
+    if (/^(engine|storage)\.worker/.test(name))
+      fs.writeFileSync(file, `${standIn}${fs.readFileSync(file)}`)
+  }
+}
+
 /** A copy of the built app whose page also loads the job. */
-const buildSite = (folder: string, reportUrl: string) => {
+const buildSite = (folder: string, reportUrl: string, browser: string) => {
   fs.cpSync(BUILT_APP, folder, { recursive: true })
   buildSync({
     entryPoints: [path.join(import.meta.dirname, 'coreJob.ts')],
@@ -69,6 +78,7 @@ const buildSite = (folder: string, reportUrl: string) => {
     path.join(folder, 'index.html'),
     '<script type="module" src="./coreJob.js"></script>'
   )
+  if (browser === 'WebKit') standInForSyncHandles(folder)
   writeServiceWorker(folder)
   return folder
 }
@@ -93,7 +103,7 @@ for (const [name, command] of Object.entries(BROWSERS)) {
     await once(listener.listen(0, '127.0.0.1'), 'listening')
     const { port } = listener.address() as AddressInfo
     const host = await startHost(
-      buildSite(output('site'), `http://127.0.0.1:${port}/`)
+      buildSite(output('site'), `http://127.0.0.1:${port}/`, name)
     )
     const home = output('profile')
     fs.mkdirSync(home)

@@ -66,7 +66,9 @@ const offlineVisit = {
     await seeColor(GREEN)
   },
   'collect a point with a photo': async () => {
-    await press('More', 'New Layer', 'Field notes', 'Create', 'Collect')
+    await press('More', 'New Layer', 'Field notes', 'Create')
+    await see(/Field notes is ready/)
+    await press('Collect')
     await see(/GPS ±4 m/)
     await fill('Name', 'Old oak')
     await pick('From gallery', await photo())
