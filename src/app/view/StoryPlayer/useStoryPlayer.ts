@@ -1,15 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 
 import type { Slide } from '/app/domain/stories/models/Slide'
-import {
-  useMap,
-  useMapInsets,
-  useMapMove,
-  usePanels
-} from '/app/view/Map/stage'
+import { usePanels } from '/app/view/Map/stage'
 import type { PanelProps } from '/app/view/routes'
 import { usePresentation } from '/app/view/Story/presentation'
-import { FLIGHT_MS } from '/constants/stories'
+import { useFraming } from '/app/view/Story/useFraming'
 
 import { type Inspected, useInspection } from './useInspection'
 
@@ -26,32 +21,18 @@ export const useStoryPlayer = ({
   slides,
   from
 }: PanelProps['storyPlayer']): PlayerState => {
-  const map = useMap()
   const panels = usePanels()
-  const insets = useMapInsets()
   const [index, setIndex] = useState(from)
   const slide = slides[index]
-  const isExploring = useRef(false)
-  const explore = useCallback(() => void (isExploring.current = true), [])
-  const [inspected, dismiss] = useInspection(explore)
+  const [inspected, dismiss] = useInspection(useFraming(slide, 'fly'))
 
   usePresentation(slide?.visibleLayerIds ?? null, { restoresCamera: true })
-  useMapMove((_, byUser) => byUser && explore())
-  // The sheet takes the height of each slide's text, so the flight is aimed again once that is known.
-  useEffect(() => {
-    if (slide && !isExploring.current)
-      map.moveTo(slide.camera, { motion: 'fly', durationMs: FLIGHT_MS, insets })
-  }, [map, slide, insets])
 
   return {
     slide,
     index,
     inspected,
     dismiss,
-    show: next => {
-      isExploring.current = false
-      if (next < slides.length) setIndex(next)
-      else panels.close()
-    }
+    show: next => (next < slides.length ? setIndex(next) : panels.close())
   }
 }

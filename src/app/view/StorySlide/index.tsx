@@ -46,6 +46,7 @@ export const SlidePanel = (props: PanelProps['slide']): ReactElement => {
   return (
     <Sheet
       title={t(props.isNew ? 'stories.slide.new' : 'stories.slide.edit')}
+      subtitle={t('stories.slide.viewHint')}
       footer={footer}
     >
       <TextField

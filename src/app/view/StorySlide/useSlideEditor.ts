@@ -1,17 +1,13 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
 import type { Slide } from '/app/domain/stories/models/Slide'
 import { mapLayersOf, slideStore } from '/app/domain/stories/services/slides'
 import { type Task, useTask } from '/app/view/data'
-import {
-  useLeaveGuard,
-  useMap,
-  useOpenProject,
-  usePanels
-} from '/app/view/Map/stage'
+import { useLeaveGuard, useOpenProject, usePanels } from '/app/view/Map/stage'
 import type { PanelProps } from '/app/view/routes'
 import { useCameraReader, usePresentation } from '/app/view/Story/presentation'
+import { useFraming } from '/app/view/Story/useFraming'
 import { t } from '/locales/translate'
 import { confirm } from '/ui/Dialog/prompts'
 import { toast } from '/ui/Toast'
@@ -38,7 +34,6 @@ const askToDiscard = (): Promise<boolean> =>
 
 export const useSlideEditor = ({ slide }: PanelProps['slide']): SlideEditor => {
   const { project, layers } = useOpenProject()
-  const map = useMap()
   const panels = usePanels()
   const task = useTask()
   const readCamera = useCameraReader()
@@ -48,7 +43,7 @@ export const useSlideEditor = ({ slide }: PanelProps['slide']): SlideEditor => {
 
   usePresentation(draft.visibleLayerIds, { restoresCamera: false })
   useLeaveGuard(draft === slide ? null : askToDiscard)
-  useEffect(() => map.moveTo(slide.camera), [map, slide])
+  const letGo = useFraming(slide, 'ease')
 
   const change = (changes: Partial<Slide>): void =>
     setDraft(now => ({ ...now, ...changes }))
@@ -64,6 +59,7 @@ export const useSlideEditor = ({ slide }: PanelProps['slide']): SlideEditor => {
       change({ visibleLayerIds: isShown ? [...others, layerId] : others })
     },
     keepView: () => {
+      letGo()
       change({ camera: readCamera().seen })
       toast(t('stories.slide.viewKept'))
     },
