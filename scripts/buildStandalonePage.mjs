@@ -13,9 +13,9 @@ import { sourceFolder } from './sourceRoots.cjs'
 const source = name => path.join(sourceFolder, name)
 const require = createRequire(import.meta.url)
 
-const bundle = () => {
+const bundle = entry => {
   const { outputFiles } = buildSync({
-    entryPoints: [source('viewer/standalone/main.ts')],
+    entryPoints: [source(entry)],
     tsconfig: source('../tsconfig.json'),
     resolveExtensions: ['.web.ts', '.ts', '.js', '.json'],
     define: { 'import.meta.env.DEV': 'false' },
@@ -47,8 +47,8 @@ const bundledParts = () => {
   )
 }
 
-const standalonePage = () => {
-  const { script, css } = bundle()
+const standalonePage = (entry = 'viewer/standalone/main.ts') => {
+  const { script, css } = bundle(entry)
   const policy = [
     "default-src 'none'",
     `script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`,
@@ -75,9 +75,10 @@ ${bundledParts().join('\n')}
 `
 }
 
-export const writeStandalonePage = file => {
+/** `entry` is a module under `src` that starts the page in a way of its own. */
+export const writeStandalonePage = (file, entry) => {
   mkdirSync(path.dirname(file), { recursive: true })
-  writeFileSync(file, standalonePage())
+  writeFileSync(file, standalonePage(entry))
 }
 
 export const standalonePagePlugin = {

@@ -23,6 +23,7 @@ export class PageMap {
   camera: Camera
   visibleIds: string[]
   onPress?: (press: MapPress) => void
+  onSettle?: (camera: Camera) => void
 
   private readonly map: BrowserMap
   private viewport: Viewport | null = null
@@ -84,6 +85,7 @@ export class PageMap {
       },
       onSettle: viewport => {
         this.viewport = viewport
+        this.onSettle?.(viewport.camera)
         void this.draw()
       }
     }
