@@ -57,6 +57,7 @@ module.exports = {
   GeoJSONSource: sourceOf('geojson'),
   VectorSource: sourceOf('vector'),
   RasterSource: sourceOf('raster'),
+  ImageSource: sourceOf('image'),
   NetworkManager: { setConnected: jest.fn() },
   OfflineManager: {
     setMaximumAmbientCacheSize: jest.fn(async () => {}),

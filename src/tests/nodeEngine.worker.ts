@@ -8,9 +8,11 @@ import { PortMessenger } from 'post-me'
 import { runJobInNode } from '/engine/host/node/runJobInNode'
 import { serve } from '/workers/calls'
 import { ARRIVALS_FOLDER, type EngineMethods } from '/workers/engineProtocol'
+import { createFileRequests } from '/workers/fileRequests'
 
 const { dataFolder, copiesFolder } = workerData as Record<string, string>
 const copies = new Map<string, string>()
+const requests = createFileRequests()
 
 /** Through JSON, as on a phone, and with staged paths made relative to the data folder. */
 const forApp = (value: unknown): unknown =>
@@ -24,7 +26,8 @@ const methods: EngineMethods = {
     copies.set(key, copy)
   },
   dropCopy: async key => fs.rmSync(copies.get(key)!),
-  run: async ({ name, params, inputs }, onProgress, onEvent) => {
+  answer: requests.answer,
+  run: async ({ name, params, inputs }, onProgress, onEvent, onFileRequest) => {
     const files = inputs.map(input => ({
       name: input.name,
       path:
@@ -35,6 +38,8 @@ const methods: EngineMethods = {
     const result = await runJobInNode(name, files, params as never, {
       folder: path.join(dataFolder!, ARRIVALS_FOLDER),
       onProgress,
+      provide: request =>
+        requests.ask(onFileRequest, request) as Promise<string | null>,
       onEvent: event => onEvent(forApp(event))
     })
     return forApp(result)

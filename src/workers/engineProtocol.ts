@@ -1,4 +1,4 @@
-import type { JobName } from '/engine/jobs/types'
+import type { FileRequest, JobName } from '/engine/jobs/types'
 
 /** Where finished outputs arrive, and the only folder that the engine may write to on a phone. */
 export const ARRIVALS_FOLDER = 'staging/engine'
@@ -7,6 +7,9 @@ export const SCRATCH_FOLDER = 'staging/scratch'
 
 /** A file itself in the browser, and its loopback address on a phone. */
 export type Source = Blob | string
+
+/** The source is null where there is no such file. */
+export type FileAnswer = { source: Source | null } | 'failed'
 
 export interface WorkerSetup {
   id: string
@@ -28,8 +31,10 @@ export type EngineMethods = {
   run: (
     request: JobRequest,
     onProgress: (fraction: number) => void,
-    onEvent: (event: unknown) => void
+    onEvent: (event: unknown) => void,
+    onFileRequest: (id: number, request: FileRequest) => void
   ) => Promise<unknown>
+  answer: (id: number, answer: FileAnswer) => Promise<void>
 }
 
 /** Between the app and the engine page, which only starts workers and passes their messages on. */

@@ -1,6 +1,6 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 
-import type { StagedFile } from '/engine/jobs/types'
+import type { FileRequest, StagedFile } from '/engine/jobs/types'
 
 export interface ScratchDatabase {
   db: Database
@@ -31,6 +31,8 @@ export interface EngineHost<Event = never> {
   sqlite: Sqlite3Static
   createDatabase: () => Promise<ScratchDatabase>
   createFile: () => Promise<ScratchFile>
+  /** A file from the caller's `provide`, or null if there is none. It is read in place on a phone too, however large. */
+  requestFile: (request: FileRequest) => Promise<InputFile | null>
   /** From 0 to 1. Cheap to call often. */
   progress: (fraction: number) => void
   /** An early result, such as a first picture. */

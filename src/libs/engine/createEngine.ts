@@ -1,7 +1,8 @@
-import type { JobFile, JobName, Jobs } from '/engine/jobs/types'
+import type { FileRequest, JobFile, JobName, Jobs } from '/engine/jobs/types'
 import { cancellable, throwIfCancelled } from '/libs/async/cancellable'
 import { databases } from '/libs/database'
-import type { JobRequest } from '/workers/engineProtocol'
+import type { FileAnswer, JobRequest } from '/workers/engineProtocol'
+import { UNAVAILABLE } from '/workers/fileRequests'
 
 import type { EnginePlatform } from './platform'
 import type { Engine, JobOptions } from './types'
@@ -54,10 +55,20 @@ export const createEngine = (platform: EnginePlatform): Engine => {
     name: Name,
     files: JobFile[],
     params: Jobs[Name]['params'],
-    { signal, onProgress, onEvent }: JobOptions<Name>
+    { signal, onProgress, onEvent, provide }: JobOptions<Name>
   ): Promise<Jobs[Name]['result']> => {
     await platform.wake()
     const worker = await pool.take(files.filter(isDatabase).map(copyKeyOf))
+    let unavailable: unknown
+    const answerTo = async (request: FileRequest): Promise<FileAnswer> => {
+      try {
+        const path = await provide?.(request)
+        return { source: path ? await platform.fileSource(path) : null }
+      } catch (error) {
+        unavailable ??= error
+        return 'failed'
+      }
+    }
     signal?.addEventListener('abort', worker.end)
     try {
       throwIfCancelled(signal)
@@ -68,8 +79,15 @@ export const createEngine = (platform: EnginePlatform): Engine => {
         'run',
         { name, params, inputs },
         fraction => onProgress?.(fraction),
-        event => onEvent?.(event as Jobs[Name]['event'])
+        event => onEvent?.(event as Jobs[Name]['event']),
+        (id, request) =>
+          void answerTo(request)
+            .then(answer => worker.call('answer', id, answer))
+            // The job itself reports a worker that has ended.
+            .catch(() => undefined)
       )) as Jobs[Name]['result']
+    } catch (error) {
+      throw (error as Error).name === UNAVAILABLE ? unavailable : error
     } finally {
       signal?.removeEventListener('abort', worker.end)
       pool.giveBack(worker)

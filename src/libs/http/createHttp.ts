@@ -28,7 +28,10 @@ const exchange = async (
   const mayRedirect = method === 'GET' && !refuseRedirects
   const headers = {
     ...(range && {
-      Range: `bytes=${range.offset}-${range.offset + range.length - 1}`
+      Range:
+        range.offset < 0
+          ? `bytes=${range.offset}`
+          : `bytes=${range.offset}-${range.offset + range.length - 1}`
     }),
     ...(body && {
       'Content-Type':

@@ -20,6 +20,7 @@ export interface HttpOptions {
   toPath?: string
   onProgress?: (fraction: number) => void
   secret?: SecretHeader | null
+  /** A negative offset asks for the file's last bytes. */
   range?: { offset: number; length: number }
   /** The request then rejects with `Cancelled`. */
   signal?: AbortSignal

@@ -1,5 +1,6 @@
 import {
   GeoJSONSource,
+  ImageSource,
   Layer,
   type LayerProps,
   RasterSource,
@@ -9,7 +10,7 @@ import { memo, type ReactElement, useMemo, useState } from 'react'
 
 import { fileUrl } from './bundledAssets.native'
 import { exactLayer } from './exactLayer.native'
-import { GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
+import { cornersOf, GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
 import type { MapLayer } from './types'
 
 interface StackedLayerProps {
@@ -78,6 +79,18 @@ export const MountedSource = ({
       <GeoJSONSource id={mountId} data={json} maxzoom={GEOJSON_MAX_ZOOM}>
         {layers}
       </GeoJSONSource>
+    )
+  }
+
+  if (data.type === 'image') {
+    return (
+      <ImageSource
+        id={mountId}
+        url={fileUrl(data.path)}
+        coordinates={cornersOf(data.box)}
+      >
+        {layers}
+      </ImageSource>
     )
   }
 

@@ -1,3 +1,5 @@
+import type { Box, LonLat } from '/geo/types'
+
 import type { MapData, MapLayer, MapSource } from './types'
 
 /** A source as the map holds it. Tiles cannot change address, so new ones get a new mount. */
@@ -9,6 +11,19 @@ export interface Mount extends MapSource {
 
 /** At the default of 18, vertices would be drawn up to 2 cm from where they are. */
 export const GEOJSON_MAX_ZOOM = 20
+
+/** Clockwise from the top left, as both maps place an image. */
+export const cornersOf = ([west, south, east, north]: Box): [
+  LonLat,
+  LonLat,
+  LonLat,
+  LonLat
+] => [
+  [west, north],
+  [east, north],
+  [east, south],
+  [west, south]
+]
 
 let mountCount = 0
 

@@ -3,6 +3,9 @@ import { PMTiles, type Source } from 'pmtiles'
 
 export const BUNDLED_ASSETS = 'bundled://map'
 
+/** A read past a file's end is short, so this gives any image whole. */
+const MAX_IMAGE_BYTES = 2 ** 30
+
 /** Where a page keeps what its maps read. */
 export interface MapFiles {
   /** A file of `assets/map`. A range of glyphs that is not there must read as empty: a failure would blank the whole tile. */
@@ -30,6 +33,9 @@ export const openArchive = (mountId: string, path: string): string => {
 export const closeArchive = (mountId: string): void =>
   void archives.delete(mountId)
 
+export const imageUrl = (path: string): string =>
+  `image://${encodeURIComponent(path)}`
+
 const describe = async (
   archive: PMTiles,
   url: string
@@ -53,6 +59,12 @@ export const registerProtocols = (files: MapFiles): void => {
         : file.arrayBuffer())) as object
     }
   })
+
+  addProtocol('image', ({ url }) =>
+    files
+      .openFile(decodeURIComponent(url.slice('image://'.length)))
+      .getBytes(0, MAX_IMAGE_BYTES)
+  )
 
   addProtocol('archive', async ({ url }, { signal }) => {
     const [mountId = '', ...address] = url.split('/').slice(2)

@@ -5,12 +5,16 @@ import type {
   SourceSpecification
 } from 'maplibre-gl'
 
-import { GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
-import { closeArchive, openArchive } from './protocols.web'
+import { cornersOf, GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
+import { closeArchive, imageUrl, openArchive } from './protocols.web'
 
 const sourceSpec = ({ mountId, data }: Mount): SourceSpecification => {
   if (data.type === 'geojson') {
     return { type: 'geojson', data: data.features, maxzoom: GEOJSON_MAX_ZOOM }
+  }
+  if (data.type === 'image') {
+    const coordinates = cornersOf(data.box)
+    return { type: 'image', url: imageUrl(data.path), coordinates }
   }
   const kind =
     data.content === 'raster'

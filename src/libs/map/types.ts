@@ -14,6 +14,8 @@ export type MapLayer = WithoutSource<LayerSpecification>
 
 export type MapData =
   | { type: 'geojson'; features: FeatureCollection }
+  /** A PNG of the file store, on a Web Mercator grid. Its box does not cross the antimeridian. */
+  | { type: 'image'; path: string; box: Box }
   /** A PMTiles archive of the file store. It never changes while it is mounted. */
   | {
       type: 'archive'

@@ -11,9 +11,12 @@ import {
 } from '@maplibre/maplibre-react-native'
 import { Platform } from 'react-native'
 
+import { tileStore } from './tileStore'
 import type { TileCache } from './types'
 
 const OFFLINE_RULE = 'offline'
+/** Of the limit. The map's own cache gets what rasters do not use. */
+const RASTER_SHARE = 0.25
 
 /** MapLibre Native keeps its own LRU in this database, and shows a stale tile while it asks for a new one. */
 const cacheFile = (): string =>
@@ -40,7 +43,10 @@ const addressPattern = (fixedPart: string): string =>
 export const tileCache: TileCache = {
   configure: async ({ limitBytes, isOffline }) => {
     setOffline(isOffline)
-    await OfflineManager.setMaximumAmbientCacheSize(limitBytes)
+    await tileStore.setLimit(limitBytes * RASTER_SHARE)
+    await OfflineManager.setMaximumAmbientCacheSize(
+      limitBytes - (await tileStore.usedBytes())
+    )
   },
   serve: async ({ template, isTms, secret }) => {
     const { origin, pathname } = new URL(
@@ -62,6 +68,10 @@ export const tileCache: TileCache = {
     }
   },
   usedBytes: async () =>
-    (await exists(cacheFile())) ? (await stat(cacheFile())).size : 0,
-  clear: () => OfflineManager.clearAmbientCache()
+    (await tileStore.usedBytes()) +
+    ((await exists(cacheFile())) ? (await stat(cacheFile())).size : 0),
+  clear: async () => {
+    await tileStore.clear()
+    await OfflineManager.clearAmbientCache()
+  }
 }

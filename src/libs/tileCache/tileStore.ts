@@ -80,7 +80,7 @@ const noteUse = (key: string, tile: StoredTile, isNew: boolean): void => {
   )
 }
 
-/** The browser's LRU of tiles on disk. */
+/** An LRU on disk: of the browser's tiles, and on both platforms of the ranges of remote rasters. */
 export const tileStore = {
   read: async (key: string): Promise<StoredTile | undefined> => {
     const [stored] = await (
@@ -100,6 +100,7 @@ export const tileStore = {
     if (isLowered && (await databases.exists(PATH))) await flush()
   },
   usedBytes: async (): Promise<number> => {
+    if (unwritten.size === 0 && !(await databases.exists(PATH))) return 0
     await flush()
     const [row] = await (
       await open()

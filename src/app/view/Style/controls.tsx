@@ -17,7 +17,7 @@ export interface EditorProps {
 }
 
 type KeysOf<Value> = {
-  [Key in keyof Style]: Style[Key] extends Value ? Key : never
+  [Key in keyof Style]-?: Style[Key] extends Value ? Key : never
 }[keyof Style]
 
 interface StyleSliderProps extends EditorProps {

@@ -4,12 +4,14 @@ import {
   SCRATCH_FOLDER,
   type WorkerSetup
 } from '/workers/engineProtocol'
+import { createFileRequests } from '/workers/fileRequests'
 import { loadSqlite } from '/workers/sqlite'
 
 import { diskScratch } from './diskScratch'
 import { createJobSpace, type Workplace } from './jobSpace'
 import { memoryScratch } from './memoryScratch'
 import type { ScratchBytes } from './scratch'
+import { storeInPlace } from './stores'
 import { receive } from './transfer'
 
 const PROGRESS_INTERVAL_MS = 200
@@ -51,6 +53,7 @@ export const createEngineMethods = (
   jobs: Record<string, AnyJob>
 ): EngineMethods => {
   const copies = new Map<string, ScratchBytes>()
+  const requests = createFileRequests()
   let workplace: Workplace
 
   return {
@@ -64,7 +67,8 @@ export const createEngineMethods = (
       await copies.get(key)?.discard()
       copies.delete(key)
     },
-    run: async ({ name, params, inputs }, onProgress, emit) => {
+    answer: requests.answer,
+    run: async ({ name, params, inputs }, onProgress, emit, onFileRequest) => {
       const space = createJobSpace(workplace)
       try {
         const files: InputFile[] = []
@@ -75,7 +79,16 @@ export const createEngineMethods = (
               : copies.get(input.copyKey)!.store
           files.push(space.inputOf(input.name, store))
         }
-        const host = { ...space.outputs, progress: throttled(onProgress), emit }
+        const host: EngineHost<unknown> = {
+          ...space.outputs,
+          progress: throttled(onProgress),
+          emit,
+          requestFile: async request => {
+            const source = await requests.ask(onFileRequest, request)
+            if (source === null) return null
+            return space.inputOf(request.key, await storeInPlace(source))
+          }
+        }
         return await jobs[name]!(files, params as never, host)
       } finally {
         await space.clear()

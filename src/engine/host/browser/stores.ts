@@ -1,5 +1,6 @@
 import { release } from '/engine/formats/release'
 import type { ByteStore } from '/engine/host/storeVfs'
+import type { Source } from '/workers/engineProtocol'
 import { readBlobSync } from '/workers/opfs'
 
 const PIECE_BYTES = 2 ** 20
@@ -12,11 +13,12 @@ type Readable = ByteStore & {
   readLarge?: (offset: number, length: number) => Uint8Array
 }
 
-/** Reads a blob in place. Each read is a trip to another process, so small ones share blocks. */
-export const blobStore = (blob: Blob): Readable => {
+/** Each slice is a trip to another process, so small reads share blocks. */
+const slicedStore = (
+  size: number,
+  slice: (offset: number, length: number) => Uint8Array
+): Readable => {
   const blocks = new Map<number, Uint8Array>()
-  const slice = (offset: number, length: number): Uint8Array =>
-    new Uint8Array(readBlobSync(blob.slice(offset, offset + length)))
 
   const keep = (start: number, block: Uint8Array): void => {
     blocks.delete(start)
@@ -51,7 +53,7 @@ export const blobStore = (blob: Blob): Readable => {
   }
 
   return {
-    size: () => blob.size,
+    size: () => size,
     readLarge: slice,
     readInto: (target, offset) => {
       const bytes = read(offset, target.length)
@@ -60,6 +62,37 @@ export const blobStore = (blob: Blob): Readable => {
     }
   }
 }
+
+/** Reads a blob in place. */
+export const blobStore = (blob: Blob): Readable =>
+  slicedStore(
+    blob.size,
+    (offset, length) =>
+      new Uint8Array(readBlobSync(blob.slice(offset, offset + length)))
+  )
+
+/** Reads a file of the phone's by ranges. A worker may wait for a request, as SQLite needs it to. */
+const loopbackStore = async (url: string): Promise<Readable> => {
+  const { ok, status, headers } = await fetch(url, { method: 'HEAD' })
+  if (!ok) throw new Error(`The app answered ${status}`)
+  const size = Number(headers.get('content-length'))
+  return slicedStore(size, (offset, length) => {
+    const end = Math.min(size, offset + length)
+    if (end <= offset) return new Uint8Array()
+    const request = new XMLHttpRequest()
+    request.open('GET', url, false)
+    request.responseType = 'arraybuffer'
+    request.setRequestHeader('Range', `bytes=${offset}-${end - 1}`)
+    request.send()
+    const bytes = new Uint8Array(request.response as ArrayBuffer)
+    if (request.status >= 300 || bytes.length !== end - offset)
+      throw new Error(`The app answered ${request.status}`)
+    return bytes
+  })
+}
+
+export const storeInPlace = async (source: Source): Promise<Readable> =>
+  typeof source === 'string' ? loopbackStore(source) : blobStore(source)
 
 export const readFrom = (
   store: Readable,

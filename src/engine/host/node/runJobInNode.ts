@@ -6,13 +6,15 @@ import { loadSqlite } from '/engine/host/node/loadSqlite'
 import { type ByteStore, openOnStore } from '/engine/host/storeVfs'
 import type { InputFile, ScratchDatabase } from '/engine/host/types'
 import { jobList } from '/engine/jobs/jobList'
-import type { JobFile, JobName, Jobs, StagedFile } from '/engine/jobs/types'
+import type { FileRequest, JobFile, JobName, Jobs, StagedFile } from '/engine/jobs/types'
 
 export interface NodeJobOptions<Name extends JobName> {
   /** Where outputs are made. A staged file's `path` is its path on disk. */
   folder: string
   onProgress?: (fraction: number) => void
   onEvent?: (event: Jobs[Name]['event']) => void
+  /** The path on disk of a file that the job asks for. */
+  provide?: (request: FileRequest) => Promise<string | null>
 }
 
 const readableStore = (fd: number): ByteStore => ({
@@ -32,7 +34,7 @@ export const runJobInNode = async <Name extends JobName>(
   name: Name,
   files: JobFile[],
   params: Jobs[Name]['params'],
-  { folder, onProgress, onEvent }: NodeJobOptions<Name>
+  { folder, onProgress, onEvent, provide }: NodeJobOptions<Name>
 ): Promise<Jobs[Name]['result']> => {
   const sqlite = await loadSqlite()
   const closers: (() => void)[] = []
@@ -105,6 +107,10 @@ export const runJobInNode = async <Name extends JobName>(
           },
           stage: () => stage(file)
         }
+      },
+      requestFile: async request => {
+        const file = await provide?.(request)
+        return file ? input({ name: request.key, path: file }) : null
       },
       progress: fraction => onProgress?.(fraction),
       emit: event => onEvent?.(event)

@@ -26,6 +26,13 @@ export interface JobFile {
   databaseStamp?: string
 }
 
+/** What a running job asks the app for. The two agree on what keys mean. */
+export interface FileRequest {
+  key: string
+  /** The answer then holds these bytes alone. A negative offset counts from the end. */
+  range?: { offset: number; length: number }
+}
+
 /** Each job declares `params`, `result` and `event`, all of them plain JSON. */
 export type Jobs = ImportJobs &
   ExportJobs &

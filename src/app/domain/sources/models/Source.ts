@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { remoteCopySchema } from '/app/domain/remoteFeatures/models/RemoteCopy'
+import { rasterSchema } from '/geo/raster/Raster'
 import { tileSetSchema } from '/geo/tiles/TileSet'
 
 export const sourceSchema = z.object({
@@ -30,6 +31,8 @@ export const sourceSchema = z.object({
   tiles: tileSetSchema.optional(),
   /** Set on a read-only layer whose features were downloaded from `uri`. */
   remote: remoteCopySchema.optional(),
+  /** Set on a grid of values, which the engine draws. */
+  raster: rasterSchema.optional(),
   /** A file of the project's own, relative to its folder. */
   cachedPath: z.string().nullable(),
   status: z.enum(['loading', 'ready', 'error']),

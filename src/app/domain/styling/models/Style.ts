@@ -37,6 +37,18 @@ const categorySchema = z.object({
   visible: z.boolean()
 })
 
+export const STRETCHES = ['percent', 'minMax', 'none', 'manual'] as const
+
+/** Bands count from 0. The ramp is the style's own. */
+const rasterStyleSchema = z.object({
+  mode: z.enum(['rgb', 'ramp', 'palette']),
+  rgb: z.tuple([z.int().min(0), z.int().min(0), z.int().min(0)]),
+  band: z.int().min(0),
+  stretch: z.enum(STRETCHES),
+  /** The ends of a manual stretch. */
+  range: z.tuple([z.number(), z.number()])
+})
+
 /** Every key has a default, so a style stored before a key existed still opens. */
 export const styleSchema = z.object({
   renderer: z.enum(RENDERERS).default('single'),
@@ -92,9 +104,11 @@ export const styleSchema = z.object({
   labelHalo: z.number().min(0).max(4).default(1.5),
   labelHaloColor: color.default('#ffffff'),
   labelDecimals: z.int().min(0).max(8).nullable().default(null),
-  labelZoomRange: zoomRange.default([0, MAX_ZOOM])
+  labelZoomRange: zoomRange.default([0, MAX_ZOOM]),
+  raster: rasterStyleSchema.optional()
 })
 
 export type Style = z.infer<typeof styleSchema>
+export type RasterStyle = z.infer<typeof rasterStyleSchema>
 export type Category = Style['categories'][number]
 export type Renderer = Style['renderer']

@@ -72,6 +72,8 @@ const OKABE_ITO = [
 ]
 const PALE = { from: 0.12 }
 
+const gray = (level: number): string => rgb(level, level, level).formatHex()
+
 const viridis = smooth('viridis', 'sequential', at =>
   schemes.interpolateViridis(1 - at)
 )
@@ -90,6 +92,7 @@ export const RAMPS: Ramp[] = [
   smooth('blues', 'sequential', schemes.interpolateBlues, PALE),
   smooth('greens', 'sequential', schemes.interpolateGreens, PALE),
   smooth('purples', 'sequential', schemes.interpolatePurples, PALE),
+  smooth('greys', 'sequential', at => gray(255 * (1 - at))),
   smooth('redBlue', 'diverging', schemes.interpolateRdBu),
   smooth('brownTeal', 'diverging', schemes.interpolateBrBG),
   smooth('purpleOrange', 'diverging', schemes.interpolatePuOr),

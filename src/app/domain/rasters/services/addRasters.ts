@@ -1,0 +1,165 @@
+import { v4 as uuid } from 'uuid'
+
+import { announceAfter } from '/app/domain/changes/services/changeEvents'
+import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
+import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
+import type { Layer } from '/app/domain/layers/models/Layer'
+import {
+  addSourceLayer,
+  removeLayer,
+  updateLayer
+} from '/app/domain/layers/services'
+import { MAX_NAME_LENGTH } from '/app/domain/projects/models/Project'
+import type { RasterSource } from '/app/domain/rasters/models/RasterLayer'
+import {
+  unmarkDiscard,
+  writeOrDiscard
+} from '/app/domain/storage/services/discards'
+import { projectFolder } from '/app/domain/storage/services/paths'
+import { projectDatabase } from '/app/domain/storage/services/projectFile'
+import type { FoundRaster, RasterStore } from '/engine/jobs/types/rasters'
+import { DATA_KEY, overviewKey, partName, zarrNodes } from '/geo/raster/files'
+import type { Raster } from '/geo/raster/Raster'
+import type { Box } from '/geo/types'
+import { throwIfCancelled } from '/libs/async/cancellable'
+import { files } from '/libs/files'
+import type { NamedFile } from '/libs/files/types'
+
+import { runWithFiles, storedPath } from './rasterFiles'
+import { styleForRaster } from './rasterStyle'
+
+/** Staged files that hold one raster or several. */
+export interface StagedStore {
+  name: string
+  format: Raster['format']
+  /** By key. */
+  paths: Map<string, string>
+  /** The file has features too, so it stays in staging for their reader. */
+  isShared?: boolean
+}
+
+/** Up to this, a view of the whole raster is drawn from the file itself. */
+const MAX_UNREDUCED_PIXELS = 16e6
+const MAX_REDUCED_ZARR_BANDS = 12
+
+export const addRasterLayer = (
+  projectId: string,
+  name: string,
+  source: RasterSource,
+  extent: Box
+): Promise<Layer> =>
+  addSourceLayer(projectId, {
+    name: name.slice(0, MAX_NAME_LENGTH),
+    kind: 'raster',
+    extent,
+    source,
+    style: styleForRaster(source.raster)
+  })
+
+/** Streams a large raster that has no overviews into smaller copies, so that no view has to read it all. */
+const withOverviews = async (
+  store: RasterStore,
+  found: FoundRaster,
+  folder: string,
+  options: WorkOptions
+): Promise<FoundRaster> => {
+  const location = { pathOf: (key: string) => storedPath(folder, key) }
+  let { raster, coarsestPixels } = found
+  const isSeries =
+    raster.format === 'Zarr' && raster.bandCount > MAX_REDUCED_ZARR_BANDS
+  if (isSeries || coarsestPixels <= MAX_UNREDUCED_PIXELS) return found
+
+  while (coarsestPixels > MAX_UNREDUCED_PIXELS / 4) {
+    const { part, madeOverviews } = raster
+    const { file, pixels } = await runWithFiles(
+      'reduceRaster',
+      { store, raster },
+      location,
+      madeOverviews === 0 ? options : { signal: options.signal }
+    )
+    await files.move(file.path, location.pathOf(overviewKey(part, madeOverviews)))
+    raster = { ...raster, madeOverviews: madeOverviews + 1 }
+    coarsestPixels = pixels
+  }
+  const stats = await runWithFiles('measureRaster', { store, raster }, location, {
+    signal: options.signal
+  })
+  return { ...found, raster: { ...raster, stats } }
+}
+
+/** The first is on top. The other variables of a Zarr store lie exactly under it, so they start hidden. */
+const addLayers = (
+  projectId: string,
+  { name, format }: StagedStore,
+  cachedPath: string,
+  found: FoundRaster[]
+): Promise<Layer[]> =>
+  announceAfter(async () => {
+    const added: Layer[] = []
+    try {
+      for (const { raster, extent } of [...found].reverse()) {
+        const source: RasterSource = {
+          id: uuid(),
+          type: 'file',
+          uri: name,
+          format,
+          headers: [],
+          cachedPath,
+          status: 'ready',
+          error: null,
+          raster
+        }
+        const title = partName(raster.part, name)
+        const layer = await addRasterLayer(projectId, title, source, extent)
+        added.unshift(layer)
+        if (format === 'Zarr' && added.length < found.length)
+          await updateLayer(layer, { visible: false })
+      }
+      return added
+    } catch (error) {
+      for (const layer of added) await removeLayer(layer)
+      throw error
+    }
+  })
+
+/** Moves the files into the project, and adds a layer for each raster in them, or none. */
+export const addRasters = async (
+  projectId: string,
+  staged: StagedStore,
+  options: WorkOptions = {}
+): Promise<Layer[]> => {
+  const { format, paths, isShared } = staged
+  const store = { id: uuid(), format, isRemote: false }
+  const found = await runWithFiles(
+    'findRasters',
+    { store, parts: zarrNodes([...paths.keys()]) },
+    { pathOf: key => paths.get(key) },
+    { signal: options.signal }
+  )
+
+  const cachedPath = `files/${store.id}`
+  const folder = `${projectFolder(projectId)}/${cachedPath}`
+  const db = await projectDatabase(projectId)
+  const ready = await writeOrDiscard(db, [folder], async () => {
+    await eachInTurn([...paths], partOf(options, 0, 0.2), ([key, path]) =>
+      files[isShared ? 'copy' : 'move'](path, storedPath(folder, key))
+    )
+    const reduced: FoundRaster[] = []
+    for (const one of found)
+      reduced.push(await withOverviews(store, one, folder, partOf(options, 0.2, 1)))
+    throwIfCancelled(options.signal)
+    await db.transaction(tx => tx.batch([unmarkDiscard(folder)]))
+    return reduced
+  })
+  return addLayers(projectId, staged, cachedPath, ready)
+}
+
+export const addGeoTiff = async (
+  projectId: string,
+  { name, path }: NamedFile,
+  options?: WorkOptions
+): Promise<Layer> => {
+  const paths = new Map([[DATA_KEY, path]])
+  const staged = { name, format: 'GeoTIFF', paths } as const
+  return (await addRasters(projectId, staged, options))[0]!
+}

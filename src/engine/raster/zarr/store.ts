@@ -1,0 +1,73 @@
+import * as zarr from 'zarrita'
+
+import type { RasterStore } from '/engine/jobs/types/rasters'
+import { requestBytes } from '/engine/raster/rangeReader'
+import type { Files } from '/engine/raster/types'
+import { UNAVAILABLE } from '/workers/fileRequests'
+
+export type ZarrArray = zarr.Array<zarr.DataType, zarr.Readable>
+export type ZarrNode = ZarrArray | zarr.Group<zarr.Readable>
+export type Root = zarr.Location<zarr.Readable>
+
+export interface ZarrStore {
+  root: Root
+  /** The paths in its consolidated metadata, if it has any. */
+  listed: string[] | undefined
+  /** Null where there is nothing. */
+  open: (path: string) => Promise<ZarrNode | null>
+  /** Throws the failure of a request that was taken for a missing file, if there was one. */
+  explainAbsence: () => void
+}
+
+const METADATA = /\/(\.z[a-z]+|zarr\.json)$/
+
+export const openStore = async (
+  { isRemote }: RasterStore,
+  files: Files
+): Promise<ZarrStore> => {
+  let failure: Error | undefined
+  const plain: zarr.AsyncReadable = {
+    get: key =>
+      requestBytes(files, { key }).catch((error: Error) => {
+        // The version is found by trying, and a bucket that cannot be listed refuses what it lacks.
+        if (error.name !== UNAVAILABLE || !METADATA.test(key)) throw error
+        failure ??= error
+        return undefined
+      }),
+    getRange: async (key, query) => {
+      const range =
+        'suffixLength' in query
+          ? { offset: -query.suffixLength, length: query.suffixLength }
+          : query
+      if (isRemote) return requestBytes(files, { key, range })
+      const file = await files.requestFile({ key })
+      const { offset, length } = range
+      return file?.read(offset < 0 ? file.size + offset : offset, length)
+    }
+  }
+  const consolidated = await zarr.withMaybeConsolidatedMetadata(plain)
+  const root = zarr.root<zarr.Readable>({ ...plain, get: consolidated.get })
+  const nodes = new Map<string, Promise<ZarrNode | null>>()
+
+  return {
+    root,
+    listed:
+      'contents' in consolidated
+        ? consolidated.contents().map(({ path }) => path)
+        : undefined,
+    open: path => {
+      const location = root.resolve(path)
+      const node =
+        nodes.get(location.path) ??
+        zarr.open(location).catch((error: unknown) => {
+          if (error instanceof zarr.NotFoundError) return null
+          throw error
+        })
+      nodes.set(location.path, node)
+      return node
+    },
+    explainAbsence: () => {
+      if (failure) throw failure
+    }
+  }
+}
