@@ -1,67 +1,30 @@
 import { samplePlaces } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Style } from '/app/domain/styling/models/Style'
-import {
-  activeStyle,
-  fieldsFor
-} from '/app/domain/styling/services/activeStyle'
-import {
-  FIRST_CATEGORIES,
-  recolor,
-  withClasses,
-  withValues
-} from '/app/domain/styling/services/classify'
+import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import {
   readDistribution,
   readValueCounts
 } from '/app/domain/styling/services/fieldValues'
-import { crowding } from '/geo/geometry/spread'
+import { fitStyle } from '/app/domain/styling/services/fitStyle'
 
-/** Leaves the usual point about halfway up the ramp. */
-const HEAT_HEADROOM = 3
-
-const fitToField = async (
+/** Fits a style to a stored layer. */
+export const fitToData = (
   layer: FeatureLayer,
   style: Style,
   signal?: AbortSignal
-): Promise<Style> => {
-  const field = fieldsFor(style.renderer, layer.table.fields).find(
-    ({ id }) => id === style.field
+): Promise<Style> =>
+  fitStyle(
+    { ...layer, style },
+    {
+      commonValues: async field =>
+        (await readValueCounts(layer, field, signal)).values.map(
+          ({ value }) => value
+        ),
+      distribution: field => readDistribution(layer, field, signal),
+      places: () => samplePlaces(layer)
+    }
   )
-  if (!field) return { ...style, field: null }
-
-  if (style.renderer === 'categorized') {
-    const counts = (await readValueCounts(layer, field, signal)).values.slice(
-      0,
-      FIRST_CATEGORIES
-    )
-    return recolor(
-      withValues(
-        { ...style, categories: [] },
-        field,
-        counts.map(({ value }) => value)
-      )
-    )
-  }
-  const distribution = await readDistribution(layer, field, signal)
-  if (style.renderer === 'graduated') return withClasses(style, distribution)
-  return {
-    ...style,
-    heatScale: distribution && distribution.mean > 0 ? 1 / distribution.mean : 1
-  }
-}
-
-/** Works out from the whole layer what a style's renderer and field call for. */
-export const fitToData = async (
-  layer: FeatureLayer,
-  style: Style,
-  signal?: AbortSignal
-): Promise<Style> => {
-  const fitted = await fitToField(layer, style, signal)
-  if (style.renderer !== 'heatmap' || !layer.extent) return fitted
-  const times = crowding(layer.extent, await samplePlaces(layer))
-  return { ...fitted, heatCrowding: Math.max(1, times / HEAT_HEADROOM) }
-}
 
 /**
  * Another layer's look on this one. Fields are matched by name; categories and breaks carry over.
