@@ -3,6 +3,7 @@ import { run } from './system/commands.mjs'
 import { ensurePython, pythonRoot } from './system/python.mjs'
 
 const { python, env } = ensurePython()
+run('npm', ['run', '--silent', 'build:notebook'])
 for (const check of [
   ['ruff', 'check', '--quiet'],
   ['ruff', 'format', '--check', '--quiet'],
