@@ -5,6 +5,7 @@ import Footprints from 'lucide-react-native/icons/footprints'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Navigation from 'lucide-react-native/icons/navigation'
 import Package from 'lucide-react-native/icons/package'
+import Puzzle from 'lucide-react-native/icons/puzzle'
 import Ruler from 'lucide-react-native/icons/ruler'
 import Settings from 'lucide-react-native/icons/settings'
 import Share from 'lucide-react-native/icons/share'
@@ -90,6 +91,11 @@ export const MapMenu = (): ReactElement => {
             icon: Package,
             label: t('map.shareProject'),
             onPress: () => leaveFor('sharePackage', { projectId })
+          },
+          {
+            icon: Puzzle,
+            label: t('plugins.title'),
+            onPress: () => leaveFor('plugins', {})
           },
           {
             icon: Settings,

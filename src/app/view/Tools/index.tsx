@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { TOOL_GROUPS } from '/app/domain/tools/models/Tool'
 import { TOOLS } from '/app/domain/tools/services/catalog'
 import { usePanels } from '/app/view/Map/stage'
+import { PluginCommands } from '/app/view/Plugins/PluginCommands'
 import { t } from '/locales/translate'
 import { List, ListItem } from '/ui/List'
 import { Section } from '/ui/Section'
@@ -29,6 +30,7 @@ export const ToolsPanel = (): ReactElement => {
           </List>
         </Section>
       ))}
+      <PluginCommands />
       <RecentRuns />
     </Sheet>
   )
