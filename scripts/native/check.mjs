@@ -1,6 +1,7 @@
 // All that can be checked of the phone apps without Xcode or the Android SDK.
 import { mkdirSync, readdirSync, rmSync } from 'node:fs'
 
+import { codeFilesIn, refuseStrayAddresses } from '../privacy/addresses.mjs'
 import { checkBundles } from './checkBundles.mjs'
 import { checkAutolinking, checkCodegen } from './checkModules.mjs'
 import { run } from './run.mjs'
@@ -9,6 +10,7 @@ const FOLDER = 'build/native-check'
 
 const checkAssets = async () => {
   await run(process.execPath, ['scripts/native/stageAssets.mjs'])
+  refuseStrayAddresses(codeFilesIn('build/phone-assets'))
   return readdirSync('build/phone-assets').join(', ')
 }
 

@@ -1,6 +1,7 @@
 import { mkdtempSync, readFileSync, statSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 
+import { refuseStrayAddresses } from '../privacy/addresses.mjs'
 import { reactNative, run } from './run.mjs'
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${
@@ -41,6 +42,7 @@ const bundle = async (platform, folder) => {
       `The ${platform} bundle holds code that Hermes cannot run:\n${strays.slice(0, 20).join('\n')}`
     )
   }
+  refuseStrayAddresses([path])
   return path
 }
 

@@ -1,4 +1,6 @@
 // Runs in the page. The first visit is online; the second is after a restart, with the host gone.
+import { strFromU8, unzipSync } from 'fflate'
+
 import {
   ask,
   download,
@@ -91,7 +93,9 @@ const lastVisit = {
   },
   'export it': async () => {
     await press('Close', 'Layers', 'Field notes', 'Export', /^GeoJSON/)
-    const text = await download('Export')
+    await see(/A zip with 1 photo/)
+    const zip = unzipSync(await download('Export'))
+    const text = strFromU8(zip['Field notes.geojson'])
     if (!/Old oak/.test(text) || !/\[10\.07, ?50\.06\]/.test(text))
       throw new Error(text)
   },

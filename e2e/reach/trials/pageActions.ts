@@ -59,14 +59,15 @@ export const pick = async (button: string, file: File) => {
   await until('the file picker', () => isAnswered)
 }
 
-/** Gives the text of the file that a button downloads. */
+/** Gives the bytes of the file that a button downloads. */
 export const download = async (button: string) => {
   let address = ''
   HTMLAnchorElement.prototype.click = function () {
     address = this.href
   }
   await press(button)
-  return (await fetch(await until('a download', () => address))).text()
+  const file = await fetch(await until('a download', () => address))
+  return new Uint8Array(await file.arrayBuffer())
 }
 
 /** Waits until the real screen has many pixels of a colour. */
