@@ -16,7 +16,6 @@ dependencies:
   - networkx
   - esda
   - psycopg
-  - trino-python-client
   - anywidget
   - jupyterlab
   - pytest

@@ -2,10 +2,14 @@
 import { ensureBrowser } from './system/browser.mjs'
 import { run } from './system/commands.mjs'
 import { ensureDebian, ensureNodeModules } from './system/install.mjs'
+import { ensurePython } from './system/python.mjs'
+import { ensureTrino } from './system/trino.mjs'
 
 ensureNodeModules()
 ensureBrowser()
-ensureDebian('cgi-mapserver')
+ensureDebian('cgi-mapserver', 'postgresql-15-postgis-3')
+ensurePython()
+ensureTrino()
 run('npm', ['run', '--silent', 'build'])
 run('npx', [
   'playwright',

@@ -29,10 +29,10 @@ const MAP_FILE = `MAP
   ${polygon(FIELD_COLORS.east, 10.05, 10.1)}
 END`
 
-/** The real MapServer, as a CGI program behind a loopback port. It serves two fields side by side. */
-export const startMapServer = async () => {
+/** The real MapServer, as a CGI program behind a loopback port. By default it serves two fields side by side. */
+export const startMapServer = async (mapFile = MAP_FILE) => {
   const folder = mkdtempSync(path.join(os.tmpdir(), 'gismap-mapserver-'))
-  writeFileSync(`${folder}/farm.map`, MAP_FILE)
+  writeFileSync(`${folder}/farm.map`, mapFile)
   writeFileSync(
     `${folder}/mapserver.conf`,
     `CONFIG ENV MS_MAP_NO_PATH "1" END MAPS farm "${folder}/farm.map" END END`
@@ -56,7 +56,8 @@ export const startMapServer = async () => {
     const type = /content-type: (.*)/i.exec(
       output.toString('latin1', 0, end)
     )?.[1]
-    response.writeHead(type ? 200 : 502, {
+    const status = /status: (\d+)/i.exec(output.toString('latin1', 0, end))?.[1]
+    response.writeHead(type ? Number(status ?? 200) : 502, {
       'content-type': type ?? 'text/plain',
       'access-control-allow-origin': '*'
     })

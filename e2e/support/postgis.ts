@@ -18,7 +18,7 @@ const version = existsSync('/usr/lib/postgresql')
   : undefined
 export const hasPostgis = version !== undefined
 
-const freePort = async () => {
+export const freePort = async () => {
   const server = createServer().listen(0, '127.0.0.1')
   await once(server, 'listening')
   const { port } = server.address() as AddressInfo

@@ -13,7 +13,8 @@ from gismap_engine.settings import APP_ORIGIN, Settings
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(
         prog="gismap_engine",
-        epilog="GISMAP_USER and GISMAP_PASSWORD set the credentials.",
+        epilog="GISMAP_USER and GISMAP_PASSWORD set the credentials."
+        " GISMAP_POSTGIS and GISMAP_TRINO name the databases for SQL.",
     )
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=4327)
@@ -34,6 +35,8 @@ def main() -> None:
         user=os.environ.get("GISMAP_USER") or "gismap",
         password=chosen_password or secrets.token_urlsafe(18),
         origins=tuple(each.rstrip("/") for each in arguments.origin or [APP_ORIGIN]),
+        postgis=os.environ.get("GISMAP_POSTGIS"),
+        trino=os.environ.get("GISMAP_TRINO"),
     )
     if not chosen_password:
         print(f"User: {settings.user}\nPassword: {settings.password}", flush=True)

@@ -8,6 +8,7 @@ from starlette.exceptions import HTTPException
 
 from gismap_engine.access import AccessGuard, refusal
 from gismap_engine.settings import Settings
+from gismap_engine.sql.routes import sql_routes
 from gismap_engine.tool_routes import tool_routes
 
 
@@ -36,4 +37,5 @@ def create_app(settings: Settings) -> FastAPI:
         return {"status": "ok"}
 
     app.include_router(tool_routes(settings))
+    app.include_router(sql_routes(settings))
     return app

@@ -11,3 +11,6 @@ class Settings:
     password: str
     origins: tuple[str, ...] = (APP_ORIGIN,)
     max_input_bytes: int = 2_000_000_000
+    # The databases behind the SQL route, as addresses with their credentials.
+    postgis: str | None = None
+    trino: str | None = None

@@ -1,0 +1,1 @@
+"""The SQL call of the app, in front of PostGIS and Trino."""
