@@ -18,16 +18,24 @@ export const readWfsXml = (
   file: InputFile,
   wanted: string[],
   visit: (element: XmlElement, ancestors: XmlElement[]) => void
-): XmlElement | undefined =>
-  streamElements(
-    file,
-    [...wanted, 'ExceptionText', 'ServiceException'],
-    (element, ancestors) => {
-      if (wanted.includes(element.name)) return visit(element, ancestors)
-      throw new UserError('offline.reason.serviceException', {
-        text: element.text.trim().slice(0, 200)
-      })
-    },
-    () => undefined,
-    NO_PROSE
-  )
+): XmlElement | undefined => {
+  try {
+    return streamElements(
+      file,
+      [...wanted, 'ExceptionText', 'ServiceException'],
+      (element, ancestors) => {
+        if (wanted.includes(element.name)) return visit(element, ancestors)
+        throw new UserError('offline.reason.serviceException', {
+          text: element.text.trim().slice(0, 200)
+        })
+      },
+      () => undefined,
+      NO_PROSE
+    )
+  } catch (error) {
+    const isBroken =
+      error instanceof UserError &&
+      /^files\.xml\.(endsEarly|tooDeep)$/.test(error.key)
+    throw isBroken ? new UserError('services.reason.brokenXml') : error
+  }
+}
