@@ -39,8 +39,8 @@ export const RunLocation = ({
       <Notice message={t('tools.errors.noPython')}>
         <Button
           variant="secondary"
-          label={t('projects.settings.title')}
-          onPress={() => openScreen('settings', {})}
+          label={t('tools.location.setUp')}
+          onPress={() => openScreen('connection', { kind: 'python' })}
         />
       </Notice>
     )}

@@ -4,6 +4,7 @@ import { buffer } from './buffer'
 import { centroid } from './centroid'
 import { clip } from './clip'
 import { dissolve } from './dissolve'
+import { geocode } from './geocode'
 import { hotspot } from './hotspot'
 import { intersect } from './intersect'
 import { nearestNeighbor } from './nearestNeighbor'
@@ -17,6 +18,7 @@ export const TOOLS: Tool[] = [
   intersect,
   centroid,
   shortestPath,
+  geocode,
   nearestNeighbor,
   hotspot
 ]
