@@ -111,10 +111,9 @@ withSamples('on the sample files, the device and the Python engine', () => {
   })
 
   it.each([
-    ['points', QUAKES, COUNTRIES, ['id']],
+    ['points', QUAKES, COUNTRIES, ['code']],
     ['lines', STORMS, COUNTRIES, ['Track']],
-    ['polygons by a mask in another CRS', COUNTRIES, VERMONT, ['name']],
-    ['polygons in a grid by the whole world', VERMONT, COUNTRIES, []]
+    ['polygons by a mask in another CRS', COUNTRIES, VERMONT, ['name']]
   ])('clip %s as QGIS does', async (_, file, maskFile, keys) => {
     const [layer, mask] = [(await layerOf(file)).id, (await layerOf(maskFile)).id]
     await expectLikeQgis(await inBothPlaces('clip', { layer, mask }), 1e-6, {
@@ -124,8 +123,17 @@ withSamples('on the sample files, the device and the Python engine', () => {
     })
   })
 
+  it('clip a layer in a grid by the whole world, which QGIS can do only in degrees', async () => {
+    const [layer, mask] = [(await layerOf(VERMONT)).id, (await layerOf(COUNTRIES)).id]
+    await expectLikeQgis(await inBothPlaces('clip', { layer, mask }), 0.003, {
+      algorithm: 'clip',
+      parameters: { INPUT: VERMONT, OVERLAY: COUNTRIES },
+      crs: 'EPSG:4326'
+    })
+  })
+
   it.each([
-    ['points', QUAKES, ['id', 'iso_a3']],
+    ['points', QUAKES, ['code', 'iso_a3']],
     ['lines', STORMS, ['Track', 'iso_a3']],
     ['polygons', NEW_YORK, ['iso_a3']]
   ])('intersect %s as QGIS does', async (_, file, keys) => {
@@ -158,8 +166,9 @@ withSamples('on the sample files, the device and the Python engine', () => {
 
   it('take the path that QGIS takes', async () => {
     const layer = (await layerOf(ROADS)).id
-    const [start, end] = [[126.9675, 37.5251], [126.9893, 37.527]]
-    await expectLikeQgis(await inBothPlaces('shortestPath', { layer, start, end }), 1e-5, {
+    // Vertices, since QGIS joins other places to the lines by degrees and not by metres.
+    const [start, end] = [[126.96745, 37.52496], [126.9894643, 37.5268985]]
+    await expectLikeQgis(await inBothPlaces('shortestPath', { layer, start, end }), 1e-9, {
       algorithm: 'shortestpathpointtopoint',
       parameters: {
         INPUT: ROADS,
