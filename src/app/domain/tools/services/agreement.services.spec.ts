@@ -73,7 +73,6 @@ const expectLikeQgis = async (
   for (const layer of layers)
     outputs.push(nativePath((await writeLayer(layer, { format: 'gpkg' })).path))
   const comparisons = qgis({ keys: [], ...request, outputs })
-  if (process.env.SHOW) process.stdout.write(expect.getState().currentTestName + JSON.stringify(comparisons) + '\n')
   expect(comparisons).toHaveLength(2)
   for (const { count, expectedCount, unmatched, gap } of comparisons) {
     expect({ count, unmatched }).toEqual({ count: expectedCount, unmatched: [] })
@@ -187,7 +186,6 @@ withSamples('on the sample files, the device and the Python engine', () => {
     })
     for (const output of await inBothPlaces('nearestNeighbor', { layer })) {
       const [row] = await rowsOf(output)
-      if (process.env.SHOW) process.stdout.write(JSON.stringify([{...row, geometry: 0}, expected]) + '\n')
       expect(row!.points).toBe(expected.POINT_COUNT)
       // QGIS takes the area from the grid, whose scale is 0.9999 here.
       expect(row!.observed_m / expected.OBSERVED_MD).toBeCloseTo(1, 3)

@@ -1,0 +1,36 @@
+import { fromApp, press, renderApp, restartApp, see, type } from '/tests/app'
+import { openFromMenu, openSurvey, storedIn, survey } from '/tests/fieldwork'
+
+it('buffers a layer, and remembers its runs, also one that a crash ended', async () => {
+  await renderApp()
+  const trees = await survey().newSurvey()
+  await survey().add(trees, { geometry: survey().point(10, 70), props: {} })
+  await openSurvey()
+  await openFromMenu('Tools')
+  await press(/^Buffer/)
+  await type('Distance (m)', '2000000')
+  await press('Run')
+  await see('At most 1000000')
+  await type('Distance (m)', '12,5')
+  await press('Run')
+  await see('Added “Trees – Buffer”, with 1 feature')
+
+  const [buffer] = await storedIn('Trees – Buffer')
+  const { areaOf } = fromApp('/geo/measure/geodesic')
+  expect(areaOf(buffer!.geometry) / (Math.PI * 12.5 ** 2)).toBeCloseTo(1, 2)
+
+  const { toolRuns, recordStart } = fromApp('/app/domain/tools/services/toolRuns')
+  const [run] = await toolRuns.list(trees.projectId)
+  await recordStart(trees.projectId, {
+    ...run,
+    id: trees.id,
+    status: 'running',
+    outputLayerId: null
+  })
+  await restartApp()
+  await openSurvey()
+  await openFromMenu('Tools')
+  await see('Done')
+  await press(/^Buffer.*Failed/)
+  await see('The app closed before the run ended.')
+})
