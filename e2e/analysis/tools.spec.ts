@@ -46,7 +46,8 @@ const openTool = async (page: Page, name: string) => {
 const fill = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name, exact: true }).fill(text)
 
-test('tools make layers on the device, offline @long', async ({ device }) => {
+test('tools make layers on the device, offline @long', async ({ newDevice }) => {
+  const device = await newDevice({ serviceWorkers: 'allow' })
   const { page } = device
   await createProject(page)
   await addData(page, [streets, wells])
@@ -90,9 +91,11 @@ test('tools make layers on the device, offline @long', async ({ device }) => {
 })
 
 test('the Python engine runs a tool, and its absence fails one @services', async ({
-  device: { page }
+  device: { page, origins, expectedErrors }
 }) => {
   const engine = await startPythonEngine()
+  origins.push(engine.url)
+  expectedErrors.push(/ERR_CONNECTION_REFUSED/)
   try {
     await createProject(page)
     await addData(page, [wells])

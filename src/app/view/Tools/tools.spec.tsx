@@ -31,6 +31,6 @@ it('buffers a layer, and remembers its runs, also one that a crash ended', async
   await openSurvey()
   await openFromMenu('Tools')
   await see('Done')
-  await press(/^Buffer.*Failed/)
+  await press(/Failed/)
   await see('The app closed before the run ended.')
 })

@@ -5,6 +5,7 @@ import {
   removeLayer,
   updateLayer
 } from '/app/domain/layers/services'
+import { addGeoTiff } from '/app/domain/rasters/services/addRasters'
 import type { Tool, ToolOutput } from '/app/domain/tools/models/Tool'
 import { UserError } from '/errors/UserError'
 import { throwIfCancelled } from '/libs/async/cancellable'
@@ -21,7 +22,10 @@ const addLayer = (
   { projectId, name, signal }: Destination
 ): Promise<Layer> => {
   throwIfCancelled(signal)
-  if ('geoTiff' in output) throw new Error('Raster layers are not built yet')
+  if ('geoTiff' in output) {
+    const file = { name: `${name}.tif`, path: output.geoTiff.path }
+    return addGeoTiff(projectId, file, { signal })
+  }
   if (output.features.featureCount === 0)
     throw new UserError('tools.errors.emptyOutput')
   return addImportedLayer(projectId, { ...output.features, name }, name)

@@ -1,4 +1,8 @@
 import type { Field, Layer } from '/app/domain/layers/models/Layer'
+import {
+  bandNames,
+  isRasterLayer
+} from '/app/domain/rasters/models/RasterLayer'
 import type { Param, ParamValues } from '/app/domain/tools/models/Param'
 import type { Tool } from '/app/domain/tools/models/Tool'
 
@@ -29,10 +33,16 @@ export const choicesFor = (
         .filter(({ table }) => table && param.families.includes(table.geometryFamily))
         .map(layerChoice)
         .reverse()
+    case 'raster':
+      return layers.filter(isRasterLayer).map(layerChoice).reverse()
     case 'field':
       return ((owner && owner.table?.fields) || [])
         .filter(({ type }) => param.types?.includes(type) ?? type !== 'binary')
         .map(field => ({ value: field.id, label: field.name, input: field }))
+    case 'band':
+      return (owner && isRasterLayer(owner) ? bandNames(owner) : []).map(
+        (label, index) => ({ value: index + 1, label, input: index + 1 })
+      )
     default:
       return null
   }

@@ -13,6 +13,8 @@ import {
   isFeatureLayer,
   type Layer
 } from '/app/domain/layers/models/Layer'
+import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import { withGeoTiff } from '/app/domain/rasters/services/exportRaster'
 import type { Inputs, ParamValues } from '/app/domain/tools/models/Param'
 import type { Tool } from '/app/domain/tools/models/Tool'
 
@@ -36,7 +38,7 @@ const sendLayer = async (
     return readAnswer(createdSchema, answer).id
   }
   if (!isFeatureLayer(layer))
-    throw new Error('Raster layers are not built yet')
+    return withGeoTiff(layer as RasterLayer, send, options)
   const whereSql = layer.table.filter?.sql
   const file = await writeLayer(layer, { format: 'gpkg', whereSql }, options)
   return send(file.path).finally(() => discardStaged([file]))
