@@ -45,6 +45,9 @@ export default defineConfig({
     reportCompressedSize: false,
     // Some React Native libraries ship JSX in .js files.
     rolldownOptions: {
+      input: ['index.html', 'scene.html'].map(page =>
+        path.join(import.meta.dirname, 'web', page)
+      ),
       moduleTypes: { '.js': 'jsx' },
       checks: { pluginTimings: false },
       onLog: (level, log, report) =>

@@ -1,8 +1,10 @@
 import type { Layer } from '/app/domain/layers/models/Layer'
+import type { Solid } from '/geo/solids/Solid'
 import type { Box } from '/geo/types'
 import { messageText, t } from '/locales/translate'
 
 import { findLayers, type Input, readLayers } from './readLayers'
+import { describeSolids } from './solidInfo'
 import { describeTileArchive } from './tileArchiveInfo'
 
 export interface FileInfo {
@@ -11,6 +13,8 @@ export interface FileInfo {
     kind: Layer['kind']
     count: number | null
     extent: Box | null
+    /** For a point cloud, a 3D tile set or a model. */
+    solid?: Solid & { format: string }
     /** For a tile archive. */
     tiles?: {
       format: string
@@ -32,6 +36,8 @@ export const describeFile = async (input: Input): Promise<FileInfo> => {
     const info = await describe(input.file)
     if (info) return info
   }
+  const solids = await describeSolids(input)
+  if (solids) return solids
   const { layers, warnings } = await readLayers(input, await findLayers(input))
   return {
     layers: layers.map(({ name, featureCount, extent }) => ({
@@ -46,12 +52,13 @@ export const describeFile = async (input: Input): Promise<FileInfo> => {
 
 /** One line for each layer, in columns that tabs divide. */
 export const infoLines = ({ layers }: FileInfo): string[] =>
-  layers.map(({ name, kind, count, extent, tiles }) =>
+  layers.map(({ name, kind, count, extent, tiles, solid }) =>
     [
       name,
       kind,
       count,
       extent?.map(edge => edge.toFixed(6)).join(' ') ?? t('files.cli.noExtent'),
-      ...(tiles ? [t('offline.archiveInfo', tiles)] : [])
+      ...(tiles ? [t('offline.archiveInfo', tiles)] : []),
+      ...(solid ? [solid.format] : [])
     ].join('\t')
   )

@@ -7,9 +7,11 @@ import { writeStandalonePage } from '../buildStandalonePage.mjs'
 const STAGE = 'build/phone-assets'
 
 rmSync(STAGE, { recursive: true, force: true })
-execFileSync(process.execPath, ['scripts/buildEnginePage.mjs'], {
-  stdio: 'inherit'
-})
+for (const script of ['buildEnginePage', 'buildScenePage']) {
+  execFileSync(process.execPath, [`scripts/${script}.mjs`], {
+    stdio: 'inherit'
+  })
+}
 for (const folder of ['map', 'fonts']) {
   cpSync(`src/assets/${folder}`, `${STAGE}/${folder}`, { recursive: true })
 }

@@ -1,48 +1,14 @@
-import { Box3, Matrix4, Quaternion, Vector3 } from 'three'
-import { z } from 'zod'
+import { Box3 } from 'three/src/math/Box3.js'
+import { Matrix4 } from 'three/src/math/Matrix4.js'
+import { Quaternion } from 'three/src/math/Quaternion.js'
+import { Vector3 } from 'three/src/math/Vector3.js'
 
 import type { ReadMeshes } from '/engine/jobs/types/scene'
 import { UserError } from '/errors/UserError'
 
-const numbers = z.array(z.number())
-const indexes = z.array(z.int()).default([])
-const listOf = <Shape extends z.ZodRawShape>(
-  shape: Shape
-): z.ZodDefault<z.ZodArray<z.ZodObject<Shape>>> =>
-  z.array(z.object(shape)).default([])
+import { type Gltf, gltfSchema } from './gltfSchema'
 
-const gltfSchema = z.object({
-  asset: z.object({ version: z.string().startsWith('2') }),
-  scene: z.int().default(0),
-  scenes: listOf({ nodes: indexes }),
-  nodes: listOf({
-    children: indexes,
-    mesh: z.int().optional(),
-    matrix: numbers.length(16).optional(),
-    translation: numbers.default([0, 0, 0]),
-    rotation: numbers.default([0, 0, 0, 1]),
-    scale: numbers.default([1, 1, 1])
-  }),
-  meshes: listOf({
-    primitives: listOf({
-      attributes: z.object({ POSITION: z.int().optional() }),
-      indices: z.int().optional(),
-      mode: z.int().default(4)
-    })
-  }),
-  accessors: listOf({
-    count: z.int(),
-    componentType: z.int(),
-    normalized: z.boolean().default(false),
-    min: numbers.optional(),
-    max: numbers.optional()
-  }),
-  buffers: listOf({ uri: z.string().optional() }),
-  images: listOf({ uri: z.string().optional() })
-})
-
-type Gltf = z.infer<typeof gltfSchema>
-
+const FLOAT = 5126
 /** What a normalized accessor's integers are divided by, by component type. */
 const FULL_SCALES: Record<number, number> = {
   5120: 127,
@@ -63,8 +29,49 @@ const matrixOf = (node: Gltf['nodes'][number]): Matrix4 =>
         new Vector3().fromArray(node.scale)
       )
 
-/** From the bounds that each accessor must declare, so that no mesh is decoded. */
-const measure = (gltf: Gltf): { box: Box3; triangleCount: number } => {
+/** Exact where the vertices lie plainly in the file. Otherwise from their declared bounds, which are loose once turned. */
+const boundsOf = (
+  { bufferViews, buffers }: Gltf,
+  positions: Gltf['accessors'][number],
+  matrix: Matrix4,
+  binary: DataView | null
+): Box3 => {
+  const { count, componentType, normalized, min, max } = positions
+  const view = bufferViews[positions.bufferView ?? -1]
+  const box = new Box3()
+  if (
+    binary &&
+    componentType === FLOAT &&
+    view?.buffer === 0 &&
+    !buffers[0]?.uri
+  ) {
+    const stride = view.byteStride || 12
+    const start = view.byteOffset + positions.byteOffset
+    if (
+      stride < 12 ||
+      start < 0 ||
+      start + (count - 1) * stride + 12 > binary.byteLength
+    )
+      throw new UserError('scene.reason.notModel')
+    const vertex = new Vector3()
+    const float = (at: number): number => binary.getFloat32(at, true)
+    for (let at = start; at < start + count * stride; at += stride)
+      box.expandByPoint(
+        vertex.set(float(at), float(at + 4), float(at + 8)).applyMatrix4(matrix)
+      )
+    return box
+  }
+  if (!min || !max) return box
+  const divisor = (normalized && FULL_SCALES[componentType]) || 1
+  const corner = (at: number[]): Vector3 =>
+    new Vector3().fromArray(at).divideScalar(divisor)
+  return box.set(corner(min), corner(max)).applyMatrix4(matrix)
+}
+
+const measure = (
+  gltf: Gltf,
+  binary: DataView | null
+): { box: Box3; triangleCount: number } => {
   const box = new Box3()
   let triangleCount = 0
   // A model has y up and faces z. On the map z is up, and it faces south.
@@ -83,12 +90,8 @@ const measure = (gltf: Gltf): { box: Box3; triangleCount: number } => {
 
     for (const part of gltf.meshes[node.mesh ?? -1]?.primitives ?? []) {
       const positions = gltf.accessors[part.attributes.POSITION ?? -1]
-      if (!positions?.min || !positions.max) continue
-      const { min, max, normalized, componentType } = positions
-      const divisor = (normalized && FULL_SCALES[componentType]) || 1
-      const corner = (at: number[]): Vector3 =>
-        new Vector3().fromArray(at).divideScalar(divisor)
-      box.union(new Box3(corner(min), corner(max)).applyMatrix4(matrix))
+      if (!positions) continue
+      box.union(boundsOf(gltf, positions, matrix, binary))
       const { count } = gltf.accessors[part.indices ?? -1] ?? positions
       triangleCount += trianglesIn(part.mode, count)
     }
@@ -96,11 +99,16 @@ const measure = (gltf: Gltf): { box: Box3; triangleCount: number } => {
   return { box, triangleCount }
 }
 
-export const describeModel = (json: unknown, mainFile: string): ReadMeshes => {
+export const describeModel = (
+  json: unknown,
+  mainFile: string,
+  binary: DataView | null
+): ReadMeshes => {
   const gltf = gltfSchema.safeParse(json).data
   if (!gltf) throw new UserError('scene.reason.notModel')
-  const { box, triangleCount } = measure(gltf)
-  if (box.isEmpty()) throw new UserError('scene.reason.noMeshes')
+  const { box, triangleCount } = measure(gltf, binary)
+  if (box.isEmpty() || !isFinite(box.min.distanceTo(box.max)))
+    throw new UserError('scene.reason.noMeshes')
 
   const { version } = gltf.asset
   return {

@@ -1,5 +1,7 @@
 import proj4 from 'proj4'
-import { Box3, Matrix4, Vector3 } from 'three'
+import { Box3 } from 'three/src/math/Box3.js'
+import { Matrix4 } from 'three/src/math/Matrix4.js'
+import { Vector3 } from 'three/src/math/Vector3.js'
 import { z } from 'zod'
 
 import type { ReadMeshes } from '/engine/jobs/types/scene'

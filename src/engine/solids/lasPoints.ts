@@ -1,19 +1,23 @@
 import type { LazPerf } from 'laz-perf'
 
-import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
 import { type CopcNode, copcNodesWithin, isCopc } from '/geo/solids/copcNodes'
 import { cutShort, type LasHeader, viewOf } from '/geo/solids/lasHeader'
+import type { RangeReader } from '/geo/tiles/pmtiles'
 
 import { allocate, startLazDecoder } from './lazDecoder'
 
-export type LasFile = Pick<InputFile, 'size' | 'read'>
+export interface LasFile {
+  size: number
+  read: RangeReader
+}
+
 type Visit = (view: DataView, at: number) => void
 
 export interface LasPoints {
   count: number
   /** Calls `visit` with each point's record, as the LAS specification lays it out. */
-  forEach: (visit: Visit) => Promise<void> | void
+  forEach: (visit: Visit) => Promise<void>
 }
 
 const PIECE_BYTES = 4 * 2 ** 20
@@ -27,9 +31,9 @@ const plainPoints = (file: LasFile, header: LasHeader): LasPoints => {
   const step = Math.floor(PIECE_BYTES / recordBytes) * recordBytes
   return {
     count: pointCount,
-    forEach: visit => {
+    forEach: async visit => {
       for (let start = pointOffset; start < end; start += step) {
-        const view = viewOf(file.read(start, Math.min(step, end - start)))
+        const view = viewOf(await file.read(start, Math.min(step, end - start)))
         for (let at = 0; at < view.byteLength; at += recordBytes)
           visit(view, at)
       }
@@ -37,15 +41,15 @@ const plainPoints = (file: LasFile, header: LasHeader): LasPoints => {
   }
 }
 
-const copyIn = (
+const copyIn = async (
   laz: LazPerf,
   file: LasFile,
   { offset, length }: Pick<CopcNode, 'offset' | 'length'>,
   pointer: number
-): void => {
+): Promise<void> => {
   for (let done = 0; done < length; done += PIECE_BYTES) {
     const wanted = Math.min(PIECE_BYTES, length - done)
-    const piece = file.read(offset + done, wanted)
+    const piece = await file.read(offset + done, wanted)
     if (piece.length < wanted) throw cutShort()
     laz.HEAPU8.set(piece, pointer + done)
   }
@@ -78,7 +82,7 @@ const lazPoints = (file: LasFile, header: LasHeader): LasPoints => {
       const laz = await startLazDecoder()
       const record = allocate(laz, header.recordBytes)
       const whole = allocate(laz, file.size)
-      copyIn(laz, file, { offset: 0, length: file.size }, whole)
+      await copyIn(laz, file, { offset: 0, length: file.size }, whole)
       const decoder = new laz.LASZip()
       decoder.open(whole, file.size)
       decode(laz, decoder, { count, record }, visit)
@@ -98,7 +102,7 @@ const copcPoints = (
     const longest = nodes.reduce((most, node) => Math.max(most, node.length), 1)
     const chunk = allocate(laz, longest)
     for (const node of nodes) {
-      copyIn(laz, file, node, chunk)
+      await copyIn(laz, file, node, chunk)
       const decoder = new laz.ChunkDecoder()
       decoder.open(pointFormat, recordBytes, chunk)
       decode(laz, decoder, { count: node.pointCount, record }, visit)
@@ -114,10 +118,6 @@ export const openLasPoints = async (
 ): Promise<LasPoints> => {
   if (!header.isCompressed) return plainPoints(file, header)
   if (!isCopc(header)) return lazPoints(file, header)
-  const nodes = await copcNodesWithin(
-    async (offset, length) => file.read(offset, length),
-    header,
-    budget
-  )
+  const nodes = await copcNodesWithin(file.read, header, budget)
   return copcPoints(file, header, nodes)
 }

@@ -1,4 +1,3 @@
-import type { InputFile } from '/engine/host/types'
 import type { Job } from '/engine/jobs/jobList'
 import { UserError } from '/errors/UserError'
 import { isGlb } from '/geo/solids/detectSolid'
@@ -8,19 +7,22 @@ import { describeModel } from './describeModel'
 import { describeTileSet } from './describeTileSet'
 
 const GLB_HEAD_BYTES = 20
+const CHUNK_HEAD_BYTES = 8
 /** The 3D view holds a model whole, in memory and on the GPU. */
 const MAX_MB = 250
 
-const jsonBytes = (file: InputFile): Uint8Array => {
-  const head = file.read(0, GLB_HEAD_BYTES)
-  if (!isGlb(head)) return file.read(0, file.size)
-  const view = viewOf(head)
-  if (head.length < GLB_HEAD_BYTES || view.getUint32(8, true) > file.size)
+const split = (
+  bytes: Uint8Array
+): { json: Uint8Array; binary: DataView | null } => {
+  if (!isGlb(bytes)) return { json: bytes, binary: null }
+  const view = viewOf(bytes)
+  if (bytes.length < GLB_HEAD_BYTES || view.getUint32(8, true) > bytes.length)
     throw cutShort()
-  return file.read(
-    GLB_HEAD_BYTES,
-    Math.min(view.getUint32(12, true), file.size)
-  )
+  const end = GLB_HEAD_BYTES + view.getUint32(12, true)
+  return {
+    json: bytes.subarray(GLB_HEAD_BYTES, end),
+    binary: viewOf(bytes.subarray(end + CHUNK_HEAD_BYTES))
+  }
 }
 
 const parse = (bytes: Uint8Array): unknown => {
@@ -34,6 +36,8 @@ const parse = (bytes: Uint8Array): unknown => {
 export const readMeshes: Job<'readMeshes'> = async ([file], { kind }) => {
   if (file!.size > MAX_MB * 1e6)
     throw new UserError('scene.reason.tooLarge', { limit: MAX_MB })
-  const describe = kind === 'model' ? describeModel : describeTileSet
-  return describe(parse(jsonBytes(file!)), file!.name)
+  const { json, binary } = split(file!.read(0, file!.size))
+  return kind === 'model'
+    ? describeModel(parse(json), file!.name, binary)
+    : describeTileSet(parse(json), file!.name)
 }

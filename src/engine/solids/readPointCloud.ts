@@ -1,4 +1,4 @@
-import type { InputFile } from '/engine/host/types'
+import type { EngineHost } from '/engine/host/types'
 import { requireCrs } from '/engine/importing/layerCrs'
 import type { Job } from '/engine/jobs/jobList'
 import { Projector } from '/engine/tiles/Projector'
@@ -23,18 +23,23 @@ import { PointSample } from './PointSample'
 
 const PROGRESS_STEP = 0xffff
 
-const joined = (pieces: InputFile[], offsets: number[]): LasFile => ({
-  size: Infinity,
-  read: (offset, length) => {
-    const index = offsets.findIndex(
-      (start, at) =>
-        start <= offset && offset + length <= start + pieces[at]!.size
-    )
-    return (
-      pieces[index]?.read(offset - offsets[index]!, length) ?? new Uint8Array()
-    )
+const openFile = async (
+  { requestFile }: EngineHost,
+  key: string,
+  isRemote: boolean
+): Promise<LasFile> => {
+  const whole = isRemote ? null : await requestFile({ key })
+  return {
+    size: whole?.size ?? Infinity,
+    read: async (offset, length) =>
+      whole?.read(offset, length) ??
+      (await requestFile({ key, range: { offset, length } }))?.read(
+        0,
+        length
+      ) ??
+      new Uint8Array()
   }
-})
+}
 
 const samplePoints = async (
   file: LasFile,
@@ -102,12 +107,12 @@ const formatOf = (header: LasHeader): string =>
     : `${header.isCompressed ? 'LAZ' : 'LAS'} ${header.version}`
 
 export const readPointCloud: Job<'readPointCloud'> = async (
-  files,
-  { crs: chosenCrs, budget = POINT_BUDGET, pieceOffsets, source },
+  _,
+  { crs: chosenCrs, budget = POINT_BUDGET, isRemote = false, source },
   host
 ) => {
-  const file = pieceOffsets ? joined(files, pieceOffsets) : files[0]!
-  const header = await readLasHeader(async (at, bytes) => file.read(at, bytes))
+  const file = await openFile(host, source, isRemote)
+  const header = await readLasHeader(file.read)
   const given = requireCrs(chosenCrs ?? (await lasCrs(header)), source)
   const sample = await samplePoints(file, header, budget, host.progress)
 

@@ -52,6 +52,10 @@ export const formatLength = (
   locale?: string
 ): string => inLargestUnit(metres, LENGTH_UNITS[units], locale)
 
+/** Always in metres or feet, as heights are told. */
+export const formatHeight = (metres: number, units: UnitSystem): string =>
+  inLargestUnit(metres, LENGTH_UNITS[units].slice(-1), undefined)
+
 /** Such as `840 m²`, `1.25 ha` or `3.1 ac`. */
 export const formatArea = (
   squareMetres: number,

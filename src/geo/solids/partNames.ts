@@ -3,12 +3,12 @@ import { bytesToHex } from '@noble/hashes/utils.js'
 import { strToU8 } from 'fflate'
 
 /** The files of a tile set or a model refer to each other as if they lay here. It is never contacted. */
-const PARTS_ORIGIN = 'https://parts.invalid'
+const PARTS_DOMAIN = '.parts.invalid'
 
 export const folderOf = (name: string): string => name.replace(/[^/]*$/, '')
 
-export const partAddress = (name: string): string =>
-  `${PARTS_ORIGIN}/${name.split('/').map(encodeURIComponent).join('/')}`
+export const partAddress = (name: string, owner = 'any'): string =>
+  `https://${owner}${PARTS_DOMAIN}/${name.split('/').map(encodeURIComponent).join('/')}`
 
 const decoded = (text: string): string => {
   try {
@@ -19,14 +19,18 @@ const decoded = (text: string): string => {
   }
 }
 
+/** An address's path, as a file's name. */
+export const pathOf = (address: string): string =>
+  decoded(new URL(address).pathname.slice(1))
+
 /**
  * The names under which a reference may have been picked: as it is written, or with no folder,
  * since a picker gives none. Empty for an address on the network.
  */
 export const partNamesFor = (mainFile: string, reference: string): string[] => {
-  const { origin, pathname } = new URL(reference, partAddress(mainFile))
-  if (origin !== PARTS_ORIGIN) return []
-  const name = decoded(pathname.slice(1))
+  const { hostname, href } = new URL(reference, partAddress(mainFile))
+  if (!hostname.endsWith(PARTS_DOMAIN)) return []
+  const name = pathOf(href)
   return [name, folderOf(mainFile) + name.slice(folderOf(name).length)]
 }
 

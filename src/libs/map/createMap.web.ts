@@ -15,7 +15,10 @@ import { type Scene, syncScene } from './syncScene.web'
 import type { MapController, MapScene, MapViewProps, Viewport } from './types'
 import { squareAround, toViewport } from './viewport'
 
+const MAX_PITCH_3D = 85
+
 export interface BrowserMap {
+  map: MapLibreMap
   controller: MapController
   /** Starts afresh inside another element, with the graphics, workers and basemap that it has. */
   moveInto: (host: HTMLElement, props: MapViewProps) => void
@@ -48,6 +51,7 @@ const controllerOf = (map: MapLibreMap, scene: () => Scene): MapController => ({
       height: map.getContainer().clientHeight
     }),
     camera: () => viewportOf(map).camera,
+    keepsPitch: map.getMaxPitch() === MAX_PITCH_3D,
     ease: (camera, duration, motion) => {
       const move = { ...cameraOptions(camera), duration }
       if (motion === 'fly') map.flyTo(move)
@@ -85,7 +89,8 @@ const withoutListeners = ({
 
 export const createMap = (
   host: HTMLElement,
-  firstProps: MapViewProps
+  firstProps: MapViewProps,
+  { is3d = false } = {}
 ): BrowserMap => {
   const container = host.appendChild(document.createElement('div'))
   container.style.height = '100%'
@@ -95,6 +100,7 @@ export const createMap = (
     style: baseStyle(BUNDLED_ASSETS),
     minZoom: 0,
     maxZoom: MAX_CAMERA_ZOOM,
+    ...(is3d && { maxPitch: MAX_PITCH_3D }),
     attributionControl: false,
     fadeDuration: 0,
     validateStyle: import.meta.env.DEV,
@@ -160,6 +166,7 @@ export const createMap = (
   )
 
   return {
+    map,
     controller: controllerOf(map, () => scene),
     moveInto: (nextHost, next) => {
       // Neither the last owner nor the next hears of the jump.

@@ -28,6 +28,8 @@ export interface MapSize {
 export interface CameraDriver {
   size: () => MapSize
   camera: () => Camera
+  /** Fitting an extent leaves the tilt as it is. */
+  keepsPitch?: boolean
   ease: (camera: Camera, durationMs: number, motion: Motion) => void
 }
 
@@ -105,8 +107,9 @@ export const cameraControls = (
       width: width - insets.left - insets.right - 2 * MARGIN,
       height: height - insets.top - insets.bottom - 2 * MARGIN
     }
-    const { bearing } = driver.camera()
+    const { bearing, pitch } = driver.camera()
     const camera = cameraAround(bounds, frame, { bearing, maxZoom })
+    if (driver.keepsPitch) camera.pitch = pitch
     driver.ease(centredBetween(camera, insets), durationMs, 'ease')
   }
 })

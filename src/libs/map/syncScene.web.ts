@@ -5,10 +5,19 @@ import type {
   SourceSpecification
 } from 'maplibre-gl'
 
-import { cornersOf, GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
+import {
+  cornersOf,
+  GEOJSON_MAX_ZOOM,
+  isLabel,
+  type Mount,
+  mountedLayerId
+} from './mounts'
 import { closeArchive, imageUrl, openArchive } from './protocols.web'
 
-const sourceSpec = ({ mountId, data }: Mount): SourceSpecification => {
+export const sourceSpec = ({
+  mountId,
+  data
+}: Pick<Mount, 'mountId' | 'data'>): SourceSpecification => {
   if (data.type === 'geojson') {
     return { type: 'geojson', data: data.features, maxzoom: GEOJSON_MAX_ZOOM }
   }

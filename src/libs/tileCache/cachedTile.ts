@@ -3,23 +3,27 @@ import type { Tile } from '/geo/tiles/grid'
 import { delay } from '/libs/async/delay'
 
 import { tileStore } from './tileStore'
-import type { RemoteTiles } from './types'
+import type { FetchBytes, RemoteTiles } from './types'
 
 const SLOW_MS = 700
 
+interface ReadState {
+  isOffline: boolean
+  signal?: AbortSignal
+}
+
 /** A fresh copy needs no request. A stale one is shown when the server is slow, fails or cannot be asked. */
-export const cachedTile = async (
-  remote: RemoteTiles,
-  tile: Tile,
-  { isOffline, signal }: { isOffline: boolean; signal?: AbortSignal }
+export const cachedBytes = async (
+  key: string,
+  fetchBytes: FetchBytes,
+  { isOffline, signal }: ReadState
 ): Promise<Uint8Array | null> => {
-  const key = `${remote.id}/${tile.z}/${tile.x}/${tile.y}`
   const stored = await tileStore.read(key).catch(() => undefined)
   if (stored && (isOffline || stored.freshUntil > Date.now()))
     return stored.bytes
   if (isOffline) throw new UserError('offline.reason.unreachable')
 
-  const fetched = remote.fetchTile(tile, signal).then(({ bytes, freshMs }) => {
+  const fetched = fetchBytes(signal).then(({ bytes, freshMs }) => {
     tileStore.write(key, { bytes, freshUntil: Date.now() + freshMs })
     return bytes
   })
@@ -29,3 +33,14 @@ export const cachedTile = async (
     delay(SLOW_MS).then(() => stored.bytes)
   ])
 }
+
+export const cachedTile = (
+  remote: RemoteTiles,
+  tile: Tile,
+  state: ReadState
+): Promise<Uint8Array | null> =>
+  cachedBytes(
+    `${remote.id}/${tile.z}/${tile.x}/${tile.y}`,
+    signal => remote.fetchTile(tile, signal),
+    state
+  )

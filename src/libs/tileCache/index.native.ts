@@ -11,12 +11,14 @@ import {
 } from '@maplibre/maplibre-react-native'
 import { Platform } from 'react-native'
 
+import { cachedReader, readCached, setReadsOffline } from './cachedReads'
+import { serveTiles } from './servedTiles'
 import { tileStore } from './tileStore'
 import type { TileCache } from './types'
 
 const OFFLINE_RULE = 'offline'
-/** Of the limit. The map's own cache gets what rasters do not use. */
-const RASTER_SHARE = 0.25
+/** Of the limit. The map's own cache gets what rasters and the 3D view do not use. */
+const OWN_SHARE = 0.25
 
 /** MapLibre Native keeps its own LRU in this database, and shows a stale tile while it asks for a new one. */
 const cacheFile = (): string =>
@@ -43,12 +45,14 @@ const addressPattern = (fixedPart: string): string =>
 export const tileCache: TileCache = {
   configure: async ({ limitBytes, isOffline }) => {
     setOffline(isOffline)
-    await tileStore.setLimit(limitBytes * RASTER_SHARE)
+    setReadsOffline(isOffline)
+    await tileStore.setLimit(limitBytes * OWN_SHARE)
     await OfflineManager.setMaximumAmbientCacheSize(
       limitBytes - (await tileStore.usedBytes())
     )
   },
-  serve: async ({ template, isTms, secret }) => {
+  serve: async remote => {
+    const { template, isTms, secret } = remote
     const { origin, pathname } = new URL(
       template.replace(/^pmtiles:\/\//, '').replace(/{.*/, '')
     )
@@ -59,14 +63,19 @@ export const tileCache: TileCache = {
         name: secret.name,
         value: secret.value
       })
+    const served = new AbortController()
+    const withdraw = serveTiles(template, cachedReader(remote, served.signal))
     return {
       template,
       scheme: isTms ? 'tms' : 'xyz',
       release: () => {
+        served.abort()
+        withdraw()
         if (rule) TransformRequestManager.removeHeader(rule)
       }
     }
   },
+  read: readCached,
   usedBytes: async () =>
     (await tileStore.usedBytes()) +
     ((await exists(cacheFile())) ? (await stat(cacheFile())).size : 0),

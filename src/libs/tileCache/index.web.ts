@@ -1,28 +1,18 @@
-import { inflated } from '/geo/tiles/tileBytes'
-
-import { cachedTile } from './cachedTile'
+import { cachedReader, readCached, setReadsOffline } from './cachedReads'
 import { serveToMap } from './tileProtocol'
 import { tileStore } from './tileStore'
 import type { TileCache } from './types'
 
-/** Aborted while offline, which also ends the requests that are under way. */
-let online = new AbortController()
-
 export const tileCache: TileCache = {
-  configure: async settings => {
-    if (settings.isOffline) online.abort()
-    else if (online.signal.aborted) online = new AbortController()
-    await tileStore.setLimit(settings.limitBytes)
+  configure: async ({ isOffline, limitBytes }) => {
+    setReadsOffline(isOffline)
+    await tileStore.setLimit(limitBytes)
   },
   serve: async remote => {
     const served = new AbortController()
-    const { template, release } = await serveToMap(async (tile, signal) => {
-      const bytes = await cachedTile(remote, tile, {
-        isOffline: online.signal.aborted,
-        signal: AbortSignal.any([signal, online.signal, served.signal])
-      })
-      return bytes && inflated(bytes)
-    })
+    const { template, release } = await serveToMap(
+      cachedReader(remote, served.signal)
+    )
     return {
       template,
       scheme: 'xyz',
@@ -32,6 +22,7 @@ export const tileCache: TileCache = {
       }
     }
   },
+  read: readCached,
   usedBytes: tileStore.usedBytes,
   clear: tileStore.clear
 }

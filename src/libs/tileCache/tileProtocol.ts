@@ -1,13 +1,9 @@
-import type { Tile } from '/geo/tiles/grid'
-
-type TileReader = (
-  tile: Tile,
-  signal: AbortSignal
-) => Promise<Uint8Array | null>
+import { readServedTile, serveTiles, type TileReader } from './servedTiles'
 
 const PROTOCOL = 'app-tiles'
-const readers = new Map<string, TileReader>()
 let lastId = 0
+
+const templateOf = (id: string): string => `${PROTOCOL}://${id}/{z}/{x}/{y}`
 
 /** Gives the browser's map an address whose tiles come from `read`. */
 export const serveToMap = async (
@@ -16,7 +12,8 @@ export const serveToMap = async (
   const { addProtocol } = await import('maplibre-gl')
   addProtocol(PROTOCOL, async ({ url }, { signal }) => {
     const [id = '', z, x, y] = url.split('/').slice(2)
-    const bytes = await readers.get(id)?.(
+    const bytes = await readServedTile(
+      templateOf(id),
       { z: Number(z), x: Number(x), y: Number(y) },
       signal
     )
@@ -26,10 +23,6 @@ export const serveToMap = async (
     return { data: new Uint8Array(bytes).buffer }
   })
 
-  const id = String(++lastId)
-  readers.set(id, read)
-  return {
-    template: `${PROTOCOL}://${id}/{z}/{x}/{y}`,
-    release: () => readers.delete(id)
-  }
+  const template = templateOf(String(++lastId))
+  return { template, release: serveTiles(template, read) }
 }

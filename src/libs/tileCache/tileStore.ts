@@ -80,7 +80,7 @@ const noteUse = (key: string, tile: StoredTile, isNew: boolean): void => {
   )
 }
 
-/** An LRU on disk: of the browser's tiles, and on both platforms of the ranges of remote rasters. */
+/** An LRU on disk: of the browser's tiles, and on both platforms of what rasters and the 3D view fetch. */
 export const tileStore = {
   read: async (key: string): Promise<StoredTile | undefined> => {
     const [stored] = await (

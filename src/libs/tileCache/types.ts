@@ -8,6 +8,8 @@ export interface FetchedTile {
   freshMs: number
 }
 
+export type FetchBytes = (signal?: AbortSignal) => Promise<FetchedTile>
+
 /** The phone's map makes its own requests, from `template`; the browser's map calls `fetchTile`. */
 export interface RemoteTiles {
   id: string
@@ -34,6 +36,12 @@ export interface TileCache {
     isOffline: boolean
   }) => Promise<void>
   serve: (remote: RemoteTiles) => Promise<ServedTiles>
+  /** For tiles that the app fetches itself, such as those of a 3D tile set. */
+  read: (
+    key: string,
+    fetchBytes: FetchBytes,
+    signal: AbortSignal
+  ) => Promise<Uint8Array | null>
   usedBytes: () => Promise<number>
   clear: () => Promise<void>
 }

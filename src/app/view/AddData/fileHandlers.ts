@@ -6,6 +6,7 @@ import {
   isTileArchive
 } from '/app/domain/sources/services/importTileArchive'
 import { openScreen } from '/app/view/navigation'
+import { addSolidFiles } from '/app/view/Scene/addSolidFiles'
 import type { NamedFile } from '/libs/files/types'
 
 interface LayerHandler {
@@ -31,7 +32,7 @@ interface ProjectHandler {
 }
 
 /** For layers that are made of several files. They are offered after unzipping, before `layerHandlers`. */
-export const groupHandlers: GroupHandler[] = []
+export const groupHandlers: GroupHandler[] = [addSolidFiles]
 
 /** Files that become a layer without the vector readers. They are offered after unzipping. */
 export const layerHandlers: LayerHandler[] = [

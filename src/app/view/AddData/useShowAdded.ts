@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { framedExtent } from '/app/domain/layers/services/framedExtent'
+import { closeUpFor } from '/app/domain/scene/models/SolidLayer'
 import { useStage } from '/app/view/Map/stage/contexts'
 import { openScreen } from '/app/view/navigation'
 import { t } from '/locales/translate'
@@ -28,7 +29,12 @@ export const useShowAdded = (): ShowAdded => {
       const uncovered = { ...insets.get(), left: 0, bottom: TOOLBAR_HEIGHT }
       framedExtent(layers, screen).then(
         extent =>
-          extent && map.fitBounds(extent, { durationMs: 0, insets: uncovered }),
+          extent &&
+          map.fitBounds(extent, {
+            durationMs: 0,
+            insets: uncovered,
+            ...closeUpFor(layers)
+          }),
         toastError
       )
     },

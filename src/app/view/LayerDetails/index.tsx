@@ -18,6 +18,7 @@ import { useOpenProject, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
 import { RemoteFeatures } from '/app/view/RemoteFeatures'
 import type { PanelProps } from '/app/view/routes'
+import { SolidDetails } from '/app/view/SolidDetails'
 import { TileLayerStatus } from '/app/view/TileLayers/TileLayerStatus'
 import { t } from '/locales/translate'
 import { Facts } from '/ui/Facts'
@@ -103,6 +104,7 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
           }
         ]}
       />
+      <SolidDetails layer={layer} />
       {isDrawn && (
         <Slider
           label={t('layers.opacity')}

@@ -8,9 +8,11 @@ import {
   unsentEdits
 } from '/app/domain/layers/services'
 import { framedExtent } from '/app/domain/layers/services/framedExtent'
-import { changeLayer, type Task, useTask } from '/app/view/data'
+import { closeUpFor } from '/app/domain/scene/models/SolidLayer'
+import { changeLayer, type Task, useSettings, useTask } from '/app/view/data'
 import { arrangeLayers } from '/app/view/data/layerChanges'
 import { useMap, useOpenProject, usePanels } from '/app/view/Map/stage'
+import { solidFacts } from '/app/view/SolidDetails/solidFacts'
 import { t } from '/locales/translate'
 import { askText, confirm } from '/ui/Dialog/prompts'
 import type { Fact } from '/ui/Facts'
@@ -77,7 +79,9 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
   const screen = useWindowDimensions()
   const panels = usePanels()
   const { layers } = useOpenProject()
+  const { units } = useSettings()
   const { extent, name } = layer
+  const { solid } = layer.source
   const place = layers.indexOf(layer)
   const above = layers[place + 1]
 
@@ -98,12 +102,12 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
 
   return {
     task,
-    facts: factsOf(layer),
+    facts: [...factsOf(layer), ...(solid ? solidFacts(solid, units) : [])],
     zoomTo:
       extent &&
       (() =>
         void framedExtent([layer], screen).then(
-          box => map.fitBounds(box ?? extent),
+          box => map.fitBounds(box ?? extent, closeUpFor([layer])),
           toastError
         )),
     raise: above

@@ -33,6 +33,7 @@ export const makeStyles = (colors: Colors) =>
       alignItems: 'center',
       gap: 6
     },
+    inset: { paddingLeft: 12 },
     target: { minHeight: TOUCH_TARGET },
     label: { flexShrink: 1 },
     hiddenSwatch: { opacity: 0.25 },

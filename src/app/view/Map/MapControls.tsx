@@ -12,6 +12,7 @@ import { Legend } from '/app/view/Legend'
 import { LocateButton } from '/app/view/Locate'
 import { goBack } from '/app/view/navigation'
 import { routes } from '/app/view/routes'
+import { DimensionToggle } from '/app/view/Scene/DimensionToggle'
 import { t } from '/locales/translate'
 import { IconButton } from '/ui/IconButton'
 import { useSignal } from '/ui/signal'
@@ -81,7 +82,10 @@ export const MapControls = (): ReactElement => {
           </View>
         </View>
         <View style={styles.buttons}>
-          <Compass />
+          <View style={styles.group}>
+            <Compass />
+            <DimensionToggle />
+          </View>
           <View style={styles.group}>
             {wide && (
               <IconButton

@@ -66,6 +66,7 @@ const useLiveTiles = (
 export const useTileSources = (layer: TileLayer): OrderedSource[] => {
   const { id, sourceId, projectId, opacity, order } = layer
   const { tiles } = layer.source
+  const isTerrain = layer.style.terrain !== undefined
   const { scheme } = useTheme()
   const viewport = useViewport()
   const health = useSourceHealth(layer)
@@ -106,9 +107,12 @@ export const useTileSources = (layer: TileLayer): OrderedSource[] => {
           id: idPrefix,
           order,
           data: copy.data,
-          layers: tileMapLayers(tiles, { idPrefix, opacity, scheme })
+          // The colours of terrain tiles are heights, and no picture.
+          layers: isTerrain
+            ? []
+            : tileMapLayers(tiles, { idPrefix, opacity, scheme })
         }
       }),
-    [drawn, saved, live, id, order, tiles, opacity, scheme]
+    [drawn, saved, live, id, order, tiles, opacity, scheme, isTerrain]
   )
 }

@@ -5,7 +5,7 @@ import { createSignal } from '/ui/signal'
 import { toastError } from '/ui/Toast'
 
 type LayerChanges = Partial<
-  Pick<Layer, 'name' | 'visible' | 'opacity' | 'editable' | 'style'>
+  Pick<Layer, 'name' | 'visible' | 'opacity' | 'editable' | 'style' | 'extent'>
 >
 
 /** Changes that show already and are on their way to storage, by layer id. */

@@ -24,13 +24,13 @@ export interface ReadMeshes {
 
 /** Errors give the reason alone: the caller names the source. */
 export interface SceneJobs {
-  /** Takes a LAS, LAZ or COPC file. Fails with one of `CRS_ERROR_KEYS` if it needs `crs`. */
+  /** Asks `provide` for a LAS, LAZ or COPC file. Fails with one of `CRS_ERROR_KEYS` if it needs `crs`. */
   readPointCloud: {
     params: {
       crs?: Crs
       budget?: number
-      /** The files are pieces of one remote file, and start at these offsets in it. */
-      pieceOffsets?: number[]
+      /** Only the parts that are needed are asked for, by range. */
+      isRemote?: boolean
       source: string
     }
     result: ReadCloud

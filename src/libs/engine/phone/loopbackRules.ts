@@ -34,7 +34,9 @@ $HTTP["host"] =~ "^127\.0\.0\.1(:\d+)?$" {
   $HTTP["url"] =~ "^/${secret}/page/" {
     mimetype.assign = (
       ".html" => "text/html",
+      ".css" => "text/css",
       ".js" => "text/javascript",
+      ".mjs" => "text/javascript",
       ".wasm" => "application/wasm"
     )
   }

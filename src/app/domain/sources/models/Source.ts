@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import { remoteCopySchema } from '/app/domain/remoteFeatures/models/RemoteCopy'
 import { rasterSchema } from '/geo/raster/Raster'
+import { solidSchema } from '/geo/solids/Solid'
 import { tileSetSchema } from '/geo/tiles/TileSet'
 
 export const sourceSchema = z.object({
@@ -20,6 +21,7 @@ export const sourceSchema = z.object({
     'zarr',
     'tiles3d',
     'gltf',
+    'pointcloud',
     'sql'
   ]),
   /** An address, the imported file's name, or empty for a layer made on the device. */
@@ -33,6 +35,8 @@ export const sourceSchema = z.object({
   remote: remoteCopySchema.optional(),
   /** Set on a grid of values, which the engine draws. */
   raster: rasterSchema.optional(),
+  /** Set on a point cloud, a 3D tile set or a model. */
+  solid: solidSchema.optional(),
   /** A file of the project's own, relative to its folder. */
   cachedPath: z.string().nullable(),
   status: z.enum(['loading', 'ready', 'error']),

@@ -14,7 +14,7 @@ export type FetchTile = RemoteTiles['fetchTile']
 const DEFAULT_FRESH_MS = 24 * 3600_000
 const NO_TILE_STATUSES = [204, 404]
 
-const freshMs = (cacheControl: string | null): number => {
+export const freshMs = (cacheControl: string | null): number => {
   if (/no-cache|no-store/.test(cacheControl ?? '')) return 0
   const seconds = /(?:^|[ ,])max-age=(\d+)/.exec(cacheControl ?? '')?.[1]
   return seconds ? Number(seconds) * 1000 : DEFAULT_FRESH_MS

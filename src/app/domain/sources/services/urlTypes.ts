@@ -1,4 +1,5 @@
 import type { FeatureSourceType } from '/app/domain/remoteFeatures/services/remoteLayers'
+import type { SolidUrlType } from '/app/domain/scene/services/solidOffers'
 import type { TileUrlType } from '/app/domain/sources/models/UrlSource'
 import type { UrlType } from '/app/domain/sources/models/UrlType'
 
@@ -33,6 +34,21 @@ const features = (
   })
 })
 
+const solid = (
+  type: SolidUrlType,
+  example: string,
+  pattern: RegExp
+): UrlType => ({
+  label: `scene.types.${type}`,
+  example,
+  pattern,
+  load: async () => ({
+    findOffers: (
+      await import('/app/domain/scene/services/solidOffers')
+    ).solidOffers(type)
+  })
+})
+
 /** In the order shown. Of the patterns that match an address, the last one wins. */
 export const URL_TYPES = {
   wms: tiles('wms', 'wms', /wms|\/ows\b|mapserv|GetCapabilities/i),
@@ -54,7 +70,14 @@ export const URL_TYPES = {
     'roads.geojson',
     /\.(geojson|fgb|(geo)?parquet)(\?|$)/i
   ),
-  pmtiles: tiles('pmtiles', 'map.pmtiles', /\.pmtiles(\?|$)/i)
+  pmtiles: tiles('pmtiles', 'map.pmtiles', /\.pmtiles(\?|$)/i),
+  tiles3d: solid(
+    'tiles3d',
+    'tileset.json',
+    /(tileset|3d-?tiles\/.*)\.json(\?|$)/i
+  ),
+  gltf: solid('gltf', 'model.glb', /\.(gltf|glb)(\?|$)/i),
+  pointcloud: solid('pointcloud', 'cloud.copc.laz', /\.la[sz](\?|$)/i)
 } satisfies Record<string, UrlType>
 
 export type UrlTypeId = keyof typeof URL_TYPES

@@ -1,5 +1,7 @@
 import { z } from 'zod'
 
+import { solidLookSchema, terrainEncodingSchema } from '/geo/solids/Solid'
+
 export const RENDERERS = [
   'single',
   'categorized',
@@ -98,6 +100,10 @@ export const styleSchema = z.object({
   heatCrowding: z.number().min(1).default(1),
   clusterRadius: z.number().min(20).max(160).default(60),
   zoomRange: zoomRange.default([0, MAX_ZOOM]),
+  /** For a point cloud, a 3D tile set or a model. */
+  solid: solidLookSchema.optional(),
+  /** Set on a raster that gives the 3D view its relief. */
+  terrain: terrainEncodingSchema.optional(),
   labelField: z.string().nullable().default(null),
   labelSize: z.int().min(6).max(48).default(13),
   labelColor: color.default('#1d212a'),

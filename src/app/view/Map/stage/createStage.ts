@@ -44,6 +44,8 @@ export interface Stage {
   size: Signal<{ width: number; height: number }>
   /** Set while a story or tour has the map. Neither its layers nor its camera are saved. */
   presentation: Signal<Presentation | null>
+  /** The user has chosen the 3D view. */
+  wants3d: Signal<boolean>
   sources: Contributions<{ slot: Slot; sources: OrderedSource[] }>
   overlays: Contributions<ReactNode>
   pressHandlers: Contributions<(press: MapPress) => void>
@@ -94,6 +96,7 @@ export const createStage = (): Stage => {
     insets,
     size: createSignal({ width: 0, height: 0 }),
     presentation: createSignal<Presentation | null>(null),
+    wants3d: createSignal(false),
     sources: createSignal({}),
     overlays: createSignal({}),
     pressHandlers: createSignal({})

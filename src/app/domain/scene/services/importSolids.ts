@@ -1,0 +1,133 @@
+import { v4 as uuid } from 'uuid'
+
+import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
+import type { Layer } from '/app/domain/layers/models/Layer'
+import { namingSource } from '/app/domain/sources/services/serverFaults'
+import type { ReadMeshes } from '/engine/jobs/types/scene'
+import { Cancelled, UserError } from '/errors/UserError'
+import {
+  findSolids,
+  type FoundSolid,
+  SOLID_HEAD_BYTES
+} from '/geo/solids/detectSolid'
+import { folderOf, partNamesFor, storedName } from '/geo/solids/partNames'
+import { engine } from '/libs/engine'
+import { files } from '/libs/files'
+import type { NamedFile } from '/libs/files/types'
+
+import {
+  addPointCloud,
+  addStoredSolid,
+  type SolidTarget
+} from './addSolidLayer'
+import { type AskForCrs, readCloud } from './readCloud'
+import { solidName } from './solidName'
+
+const TILE_SET_PART =
+  /\.(b3dm|i3dm|pnts|cmpt|glb|gltf|bin|subtree|json|png|jpe?g|webp|ktx2)$/i
+/** What comes along with downloads, and would otherwise be reported as of no known format. */
+const PAPERWORK =
+  /(^|\/)(__MACOSX\/|\.)|(^|\/)[^/]*(readme|licen[cs]e|attribution|credits)[^/]*$|\.(png|jpe?g|pdf|html?|lax)$/i
+
+const referencedParts = (
+  main: NamedFile,
+  { references }: ReadMeshes,
+  offered: NamedFile[]
+): NamedFile[] => {
+  const byName = new Map(
+    offered.map(file => [file.name.normalize().toLowerCase(), file])
+  )
+  return references.map(reference => {
+    const [part] = partNamesFor(main.name, reference).flatMap(
+      name => byName.get(name.normalize().toLowerCase()) ?? []
+    )
+    if (!part)
+      throw new UserError('scene.reason.missingPart', { name: reference })
+    return part
+  })
+}
+
+/** Copies, since two models may share a texture. */
+export const storeParts = async (
+  parts: NamedFile[],
+  folder: string,
+  { signal, onProgress }: WorkControls
+): Promise<void> => {
+  for (const [index, { name, path }] of parts.entries()) {
+    if (signal?.aborted) throw new Cancelled()
+    await files.copy(path, `${folder}/${storedName(name)}`)
+    onProgress?.(index / parts.length)
+  }
+}
+
+const importSolid = async (
+  projectId: string,
+  { file, kind }: FoundSolid<NamedFile>,
+  offered: NamedFile[],
+  { askForCrs, ...controls }: WorkControls & { askForCrs: AskForCrs }
+): Promise<{ layer: Layer; parts: NamedFile[] }> => {
+  const target: SolidTarget = {
+    projectId,
+    name: solidName(file.name),
+    source: {
+      id: uuid(),
+      type: 'file',
+      uri: file.name,
+      headers: [],
+      cachedPath: null,
+      status: 'ready',
+      error: null
+    }
+  }
+  if (kind === 'pointcloud') {
+    const provide = async (): Promise<string> => file.path
+    const cloud = await readCloud(
+      file.name,
+      { ...controls, provide },
+      askForCrs
+    )
+    return { layer: await addPointCloud(target, cloud), parts: [file] }
+  }
+
+  const read = await engine.run('readMeshes', [file], { kind }, controls)
+  // A tile set's tiles name further files, which only drawing them would show.
+  const beside = offered.filter(
+    ({ name }) =>
+      kind === 'tiles3d' &&
+      name.startsWith(folderOf(file.name)) &&
+      TILE_SET_PART.test(name)
+  )
+  const parts = [
+    ...new Set([file, ...referencedParts(file, read, offered), ...beside])
+  ]
+  const layer = await addStoredSolid(target, read, folder =>
+    storeParts(parts, folder, controls)
+  )
+  return { layer, parts }
+}
+
+/** Adds each point cloud, 3D tile set and model among the files, and gives back the other files. */
+export const importSolids = async (
+  projectId: string,
+  offered: NamedFile[],
+  controls: WorkControls & { askForCrs: AskForCrs }
+): Promise<{ layers: Layer[]; rest: NamedFile[] }> => {
+  const found = await findSolids(offered, ({ path }) =>
+    files.read(path, { offset: 0, length: SOLID_HEAD_BYTES })
+  )
+  const layers: Layer[] = []
+  const taken = new Set<NamedFile>()
+  for (const solid of found) {
+    const { layer, parts } = await importSolid(
+      projectId,
+      solid,
+      offered,
+      controls
+    ).catch(namingSource(solid.file.name))
+    layers.push(layer)
+    for (const part of parts) taken.add(part)
+  }
+  const isSpent = (file: NamedFile): boolean =>
+    taken.has(file) || (found.length > 0 && PAPERWORK.test(file.name))
+  return { layers, rest: offered.filter(file => !isSpent(file)) }
+}
