@@ -42,9 +42,11 @@ export const attachTables = async (
           : `ST_SetSRID(${GEOMETRY_COLUMN}, ${placed.srid})`
       columns.push(`${geometry} AS ${GEOMETRY}`)
     }
+    const cacheKb = Math.floor(CACHE_KB / tables.length)
+    db.exec(`PRAGMA cache_size = -${cacheKb >> 1}`)
     const schema = `layer${index}`
     main.exec(`ATTACH ? AS ${schema}`, { bind: [db.filename] })
-    main.exec(`PRAGMA ${schema}.cache_size = -${Math.floor(CACHE_KB / tables.length)};
+    main.exec(`PRAGMA ${schema}.cache_size = -${cacheKb};
       CREATE TEMP VIEW ${quoteName(name)} AS SELECT ${columns.join()} FROM ${schema}.${FEATURE_TABLE}`)
     attached.push({ name, db, placed })
   }

@@ -18,6 +18,7 @@ const LINES = { narrow: 4, wide: 10 }
 
 export const Editor = ({ sql }: { sql: Sql }): ReactElement => {
   const { query, connections, connection, change, onSelect } = sql.draft
+  const kind = query.engine
   const isWide = useIsWide()
 
   return (
@@ -67,12 +68,12 @@ export const Editor = ({ sql }: { sql: Sql }): ReactElement => {
           onChange={connectionId => change({ connectionId })}
         />
       )}
-      {!connection && query.engine !== 'local' && (
+      {!connection && kind !== 'local' && (
         <Notice message={t('sql.noConnection')}>
           <Button
             variant="text"
-            label={t('sql.openSettings')}
-            onPress={() => openScreen('settings', {})}
+            label={t('services.connection.add')}
+            onPress={() => openScreen('connection', { kind })}
           />
         </Notice>
       )}

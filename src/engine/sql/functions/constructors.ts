@@ -86,6 +86,11 @@ export const constructors = {
     const text = wktOf(geom, decimals)
       .replace(/ ZM? (?=\()/g, '')
       .replace(/ M (?=\()/g, 'M')
+      .replace(
+        /(MULTIPOINTM?)\(([^A-Z]*?)\)\)/g,
+        (_, type: string, points: string) =>
+          `${type}(${points.replace(/[()]/g, '')})`
+      )
     return sridOf(geom) === NO_SRID ? text : `SRID=${sridOf(geom)};${text}`
   },
   ST_AsBinary: geom => wkbOf(asGeom(geom)).slice(),

@@ -6,6 +6,7 @@ import {
   type Geom,
   wkbOf
 } from '/engine/sql/geometryValues'
+import { pointInArea } from '/engine/sql/pointInArea'
 import { POINT_BYTES } from '/engine/sql/Systems'
 import { UserError } from '/errors/UserError'
 import { blobBox } from '/geo/gpkg/blob'
@@ -74,9 +75,12 @@ export const predicates = (
   /** The larger geometry is the one that gets an index. */
   const holds = (relation: Relation, a: Geom, b: Geom): boolean => {
     if (a.length < b.length) return holds(CONVERSES[relation], b, a)
-    if (!boxesMeet(a, b)) return false
-    const { prepared } = shapes.get(a)
     const shortcut = WITH_POINT[relation]
+    const isInside = shortcut ? pointInArea(a, b) : null
+    if (isInside !== null) return isInside
+    if (!boxesMeet(a, b)) return false
+
+    const { prepared } = shapes.get(a)
     const point = b.length <= POINT_BYTES ? flatGeometry(b) : null
     if (shortcut && point?.type === 'Point') {
       const [x, y] = point.coordinates
@@ -88,8 +92,10 @@ export const predicates = (
   }
   const relation =
     (name: Relation): Scalar =>
-    (a, b) =>
-      holds(name, ...systems.align(asGeom(a), asGeom(b)))
+    (a, b) => {
+      const pair = systems.align(asGeom(a), asGeom(b))
+      return holds(name, pair[0], pair[1])
+    }
   const ofPair =
     (test: (a: Shape, b: Shape) => boolean | string): Scalar =>
     (a, b) =>
