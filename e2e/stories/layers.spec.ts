@@ -85,7 +85,8 @@ test('an exported file draws the tile archives and rasters of the device @long',
   const samples = [
     ['mbtiles/world-cities-vector', '#d1495b'],
     ['mbtiles/geography-class-jpeg', '#e0f0ff'],
-    ['pmtiles/florence-vector', '#cfe3c0']
+    ['pmtiles/florence-vector', '#cfe3c0'],
+    ['geotiff/land-cover-palette', '#1c6330']
   ]
   await createProject(page)
   for (const [id, color] of samples) {

@@ -25,13 +25,16 @@ const cutArchives = async (
   request: CutJob['params'],
   host: EngineHost<CutJob['event']>
 ): Promise<CutJob['result']> => {
-  const { featureCount, firstZoom, spareFields } = request
+  const { featureCount, firstZoom, spareFields, exactCapacity = 1 } = request
   const { shapes } = drawable
   const loadFactor = Math.max(
     1,
     (FILTERED_LOAD * featureCount) / (shapes.featureCount || 1)
   )
-  const { wholeZoom, deepestZoom, ...survey } = surveyShapes(shapes, loadFactor)
+  const { wholeZoom, deepestZoom, ...survey } = surveyShapes(
+    shapes,
+    loadFactor / exactCapacity
+  )
   const newArchive = async (): Promise<ArchiveWriter> =>
     new ArchiveWriter(await host.createFile())
   const finish = async (

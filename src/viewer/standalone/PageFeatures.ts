@@ -19,8 +19,8 @@ export type PageFeature = Feature<Geometry, Values | null> & { id: number }
 type Drawn = Pick<MapSource, 'data' | 'layers'>
 
 /** A view that holds more, as a tilted one may, stays on the overview. */
-const MOST_EXACT = 20_000
-const VIEW_PADDING = 0.4
+const MOST_EXACT = 40_000
+const VIEW_PADDING = 0.25
 
 /** The view's west may lie east of its east, across the antimeridian. */
 const meets = ([west, south, east, north]: Box, box: Box): boolean => {

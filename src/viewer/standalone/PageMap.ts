@@ -95,6 +95,13 @@ export class PageMap {
     { id, data, mapLayers: layers }: PageLayer,
     viewport: Viewport
   ): Promise<MapSource[]> {
+    if (data.type === 'images') {
+      return data.images.map(({ part, box }) => ({
+        id: part,
+        layers,
+        data: { type: 'image', path: part, box }
+      }))
+    }
     if (data.type === 'archive') {
       const { part, content, tileSize } = data
       return [

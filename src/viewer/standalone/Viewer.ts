@@ -97,7 +97,7 @@ export class Viewer {
 
     map.showLayers(slide.visibleLayerIds)
     const classified = map.shownLayers
-      .filter(({ legend }) => legend.title)
+      .filter(({ legend }) => legend.entries[0]?.label)
       .reverse()
     this.show(() => ({
       title: slide.title,

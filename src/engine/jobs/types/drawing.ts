@@ -31,6 +31,8 @@ export interface OverviewRequest {
   firstZoom: number | null
   /** Asks for one more archive, of the zooms that show the whole layer, with the values of these. */
   spareFields: FieldDefinition[]
+  /** For a map that can draw this many times more features exactly, and so needs fewer zooms. */
+  exactCapacity?: number
 }
 
 export interface CutOverviews {

@@ -22,6 +22,9 @@ import type { FeatureData, PageLayer } from '/viewer/standalone/document'
 import { type LegendFacts, pageFeatureLayer } from './pageLayers'
 import type { PageParts } from './PageParts'
 
+/** The page has its features in memory, and an overview's last zooms would be most of the file. */
+const EXACT_CAPACITY = 6
+
 /** As the form orders and labels them. */
 const shownFields = ({ table }: FeatureLayer): FieldDefinition[] =>
   formFields(table)
@@ -89,7 +92,8 @@ export const packFeatureLayer = async (
         filterSql,
         fields: neededFields(needs, layer.table.fields),
         firstZoom: null,
-        spareFields: []
+        spareFields: [],
+        exactCapacity: EXACT_CAPACITY
       },
       partOf(options, 0.5, 0.8)
     )

@@ -1,10 +1,15 @@
 import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { isFeatureLayer, type Layer } from '/app/domain/layers/models/Layer'
+import {
+  isRasterLayer,
+  isRemoteRaster
+} from '/app/domain/rasters/models/RasterLayer'
 import { isTileLayer } from '/app/domain/sources/models/TileLayer'
 import type { Slide } from '/app/domain/stories/models/Slide'
 import type { PageLayer } from '/viewer/standalone/document'
 
 import { packFeatureLayer } from './packFeatureLayer'
+import { packRasterLayer } from './packRasterLayer'
 import { packTileLayer } from './packTileLayer'
 import type { PageParts } from './PageParts'
 import { mapLayersOf } from './slides'
@@ -20,14 +25,16 @@ export interface PagePlan {
   notDrawn: Layer[]
 }
 
-const needsNetwork = ({ table, source }: Layer): boolean =>
-  !table && source.cachedPath === null && /^https?:/i.test(source.uri)
+const needsNetwork = (layer: Layer): boolean =>
+  isRemoteRaster(layer) ||
+  (layer.source.cachedPath === null && /^https?:/i.test(layer.source.uri))
 
 /** Null for a layer that a page cannot hold. */
 export const packerOf = (layer: Layer): Packer | null => {
   if (isFeatureLayer(layer))
     return (...work) => packFeatureLayer(layer, ...work)
-  if (layer.source.cachedPath === null) return null
+  if (needsNetwork(layer) || layer.source.status === 'error') return null
+  if (isRasterLayer(layer)) return (...work) => packRasterLayer(layer, ...work)
   if (isTileLayer(layer)) return (...work) => packTileLayer(layer, ...work)
   return null
 }

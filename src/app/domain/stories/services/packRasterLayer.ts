@@ -1,0 +1,60 @@
+import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
+import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import { rasterImages } from '/app/domain/rasters/services/pictures'
+import { rasterLegend } from '/app/domain/rasters/services/rasterLegend'
+import type { PageLayer } from '/viewer/standalone/document'
+
+import type { PageParts } from './PageParts'
+
+/** In pixels. A photograph of this size takes about 12 MB of the file. */
+const MAX_IMAGE_SIDE = 2048
+
+const legendOf = (layer: RasterLayer): PageLayer['legend'] => {
+  const legend = rasterLegend(layer)
+  if (!legend) return { entries: [] }
+  const entries =
+    legend.kind === 'ramp'
+      ? [{ label: `${legend.low} – ${legend.high}`, colors: legend.colors }]
+      : legend.classes.map(({ label, color }) => ({ label, colors: [color] }))
+  return {
+    title: legend.title === layer.name ? undefined : legend.title,
+    entries: entries.map(entry => ({ ...entry, shape: 'area' }))
+  }
+}
+
+/** Takes a raster of the device as a picture in its style, without its values. */
+export const packRasterLayer = async (
+  layer: RasterLayer,
+  parts: PageParts,
+  options: WorkOptions
+): Promise<PageLayer> => {
+  const { id, name, visible, opacity } = layer
+  const pictures = await rasterImages(layer, MAX_IMAGE_SIDE, {
+    signal: options.signal
+  })
+  const images = pictures.map(({ path, box }, index) => ({
+    part: `${id}-${index}`,
+    file: parts.own(path),
+    box
+  }))
+  for (const { part, file } of images)
+    await parts.addFile(part, file, partOf(options, 0.5, 1))
+
+  return {
+    id,
+    name,
+    visible,
+    data: {
+      type: 'images',
+      images: images.map(({ part, box }) => ({ part, box }))
+    },
+    mapLayers: [
+      {
+        id,
+        type: 'raster',
+        paint: { 'raster-opacity': opacity, 'raster-fade-duration': 0 }
+      }
+    ],
+    legend: legendOf(layer)
+  }
+}
