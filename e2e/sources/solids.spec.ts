@@ -36,6 +36,7 @@ const {
 
 /** A part of a phone's map that no control covers. */
 const MIDDLE = { x: 20, y: 200, width: 290, height: 380 }
+const FIRST_LAYER_COLOR = '#e0561b'
 const GROUND_BROWN = '#a8703a'
 
 const asFile = (name: string, buffer: Buffer) => ({
@@ -189,12 +190,12 @@ test(
       .toBeGreaterThan(10_000)
     await review(page, 'cloud-classes')
 
-    await openLayer(page, 'Well', 'Zoom to')
+    await openLayer(page, 'Well', 'Zoom To')
     await tap(page, 'Close')
     await openLayer(page, 'ground')
     await removeOpenLayer(page)
     await expectDrawn(page, 'points', 0)
-    const [well] = await pixelsOf(page, ['#1f78d1'], MIDDLE)
+    const [well] = await pixelsOf(page, [FIRST_LAYER_COLOR], MIDDLE)
     await page.touchscreen.tap(...(well[well.length >> 1] as [number, number]))
     await expect(page.getByText('42', { exact: true }).first()).toBeVisible()
     await tap(page, 'Close')
@@ -234,11 +235,11 @@ test(
     const server = await startSolidServer({
       'ground.las': lasFile(groundPoints(), 25832)
     })
-    device.origins.push(server.origin)
+    device.origins.push(server.url)
     device.expectedErrors.push(/403|ERR_|TilesRenderer|Failed to load/)
-    server.key = 'open'
+    server.state.key = 'open'
     const add = (address: string) =>
-      addUrl(page, server.origin + address, {
+      addUrl(page, server.url + address, {
         'Header name': 'X-Key',
         'Header value': 'open'
       })
@@ -247,30 +248,30 @@ test(
 
     await add('/3d-tiles/city-blocks/tileset.json?v=2')
     await expectDrawn(page, 'triangles', 600)
-    expect(server.requests.at(-1)).toMatchObject({
+    expect(server.state.requests.at(-1)).toMatchObject({
       url: expect.stringMatching(/\.b3dm\?v=2$/),
       key: 'open'
     })
     await add('/gltf/bus-with-side-files/scene.gltf')
     await expect
       .poll(
-        () => server.requests.filter(({ url }) => url.endsWith('.png')).length
+        () => server.state.requests.filter(({ url }) => url.endsWith('.png')).length
       )
       .toBe(2)
     await add('/las/ellipsoid-copc/ellipsoid.copc.laz')
     await expectDrawn(page, 'points', 100_000)
     expect(
-      server.requests.filter(({ url, range }) => url.endsWith('.laz') && !range)
+      server.state.requests.filter(({ url, range }) => url.endsWith('.laz') && !range)
     ).toEqual([])
 
     // The cloud is at 300 m, and so is the plain. On terrain, a metre lower is out of sight.
     await add('/ground.las')
     await add('/terrarium/{z}/{x}/{y}.png')
-    await openLayer(page, '127.0.0.1')
+    await openLayer(page, new URL(server.url).host)
     await page.getByRole('switch', { name: 'Use as terrain in 3D' }).tap()
     await review(page, 'terrain-details')
     await tap(page, 'Close')
-    await openLayer(page, 'ground', 'Zoom to')
+    await openLayer(page, 'ground', 'Zoom To')
     await page.getByRole('radio', { name: 'Class' }).tap()
     const lift = page.getByRole('textbox', { name: 'Raise by (m)' })
     await lift.fill('1')
@@ -281,11 +282,28 @@ test(
     await expect.poll(() => colorCount(page, GROUND_BROWN)).toBeLessThan(400)
     await tap(page, 'Close')
 
-    server.close()
+    await server.stop()
     await tap(page, '2D view')
-    await openLayer(page, 'city-blocks', 'Zoom to')
+    await openLayer(page, 'city-blocks', 'Zoom To')
     await tap(page, 'Show in 3D')
     await tap(page, 'Close')
     await expect(page.getByText('Offline', { exact: true })).toBeVisible()
   }
 )
+
+test('raises terrain from an elevation raster', { tag: '@long' }, async ({ device: { page } }) => {
+  test.skip(!hasSamples, 'The sample files are not there')
+  const [dem] = solidSamples('raster').filter(({ id }) => id === 'geotiff/dem-int16-cog')
+  await createProject(page)
+  await addData(page, `${SAMPLES}/${dem.files[0]}`)
+  await tap(page, '3D view')
+  await expectDrawn(page, 'points', 0)
+  const flat = await picture(page)
+
+  await openLayer(page, path.parse(dem.files[0]).name)
+  await page.getByRole('switch', { name: 'Use as terrain in 3D' }).tap()
+  await tap(page, 'Close')
+  await expect.poll(async () => changedPixels(flat, await picture(page))).toBeGreaterThan(5000)
+  await mapDrawn(page)
+  await review(page, 'terrain')
+})

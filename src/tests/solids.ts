@@ -1,9 +1,10 @@
-import { existsSync, readFileSync } from 'node:fs'
-import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
+import { existsSync, mkdtempSync, readFileSync, writeFileSync } from 'node:fs'
+import os from 'node:os'
 import path from 'node:path'
 
 import { PNG } from 'pngjs'
+
+import { LoopbackServer } from './tileServer'
 
 export const SAMPLES = path.resolve('../shared/samples')
 export const hasSamples = existsSync(SAMPLES)
@@ -14,6 +15,15 @@ export const solidSamples = (kind: string): any[] =>
         (sample: any) => sample.kind === kind
       )
     : []
+
+/** Gives their paths, in a new folder. */
+export const writeFiles = (files: Record<string, Buffer>): string[] => {
+  const folder = mkdtempSync(path.join(os.tmpdir(), 'gismap-'))
+  return Object.entries(files).map(([name, bytes]) => {
+    writeFileSync(path.join(folder, name), bytes)
+    return path.join(folder, name)
+  })
+}
 
 /** A LAS 1.1 file of x, y, z and class, in centimetres' precision. Its CRS is a GeoTIFF key. */
 export const lasFile = (points: number[][], epsg?: number): Buffer => {
@@ -57,7 +67,7 @@ export const groundPoints = (height = 300): number[][] =>
 export const squareModel = (): Record<string, Buffer> => {
   const corners = [-5, 5, 5, 5, 5, -5, -5, 5, 5, -5, -5, -5]
   const positions = corners.flatMap((value, at) =>
-    at % 2 ? [1, value] : value
+    at % 2 ? [0, value] : value
   )
   const gltf = {
     asset: { version: '2.0' },
@@ -77,15 +87,13 @@ export const squareModel = (): Record<string, Buffer> => {
         componentType: 5126,
         count: 6,
         type: 'VEC3',
-        min: [-5, 1, -5],
-        max: [5, 2, 5]
+        min: [-5, 0, -5],
+        max: [5, 0, 5]
       }
     ],
     bufferViews: [{ buffer: 0, byteLength: 72 }],
     buffers: [{ uri: 'square.bin', byteLength: 72 }]
   }
-  // Its bounds start below it, so that it lies a metre above the map.
-  gltf.accessors[0].min[1] = 0
   return {
     'square.gltf': Buffer.from(JSON.stringify(gltf)),
     'square.bin': Buffer.from(Float32Array.from(positions).buffer)
@@ -107,7 +115,7 @@ export const startSolidServer = async (extra: Record<string, Buffer> = {}) => {
     key: null as string | null
   }
   const terrain = plainTile()
-  const server = createServer(({ url = '', method, headers }, response) => {
+  const server = new LoopbackServer(({ url = '', method, headers }, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*')
     response.setHeader('Access-Control-Allow-Headers', '*')
     if (method === 'OPTIONS') return response.end()
@@ -125,9 +133,5 @@ export const startSolidServer = async (extra: Record<string, Buffer> = {}) => {
     if (!first) return response.end(bytes)
     response.writeHead(206).end(bytes.subarray(Number(first), Number(last) + 1))
   })
-  await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve))
-  return Object.assign(state, {
-    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close: () => void server.close().closeAllConnections()
-  })
+  return Object.assign(await server.start(), { state })
 }

@@ -28,13 +28,19 @@ const ENCODINGS = {
 const heightSource = (
   id: string,
   { data, encoding, datum }: SceneTerrain
-): RasterDEMSourceSpecification => ({
-  ...(sourceSpec({ mountId: id, data: throughApp(data) }) as object),
-  ...ENCODINGS[encoding],
-  type: 'raster-dem',
-  encoding: 'custom',
-  baseShift: ENCODINGS[encoding].baseShift + datum
-})
+): RasterDEMSourceSpecification => {
+  const factors = ENCODINGS[encoding]
+  const baseShift = factors.baseShift + datum
+  // A clear pixel would be read as the bottom of a pit, kilometres deep.
+  const level = Math.round(baseShift / factors.blueFactor).toString(16).padStart(6, '0')
+  return {
+    ...(sourceSpec({ mountId: id, data: throughApp(data, level) }) as object),
+    ...factors,
+    type: 'raster-dem',
+    encoding: 'custom',
+    baseShift
+  }
+}
 
 export const showTerrain = (
   map: MapLibreMap,
