@@ -16,7 +16,9 @@ globalThis.fetch = async (input, options) => {
   const owner = headers.get(OWNER_HEADER)
   if (!owner) return pageFetch(input, options)
   if (/^(blob|data):/.test(url)) return pageFetch(url)
-  const bytes = await readers.get(owner)?.(url)
+  // The tile renderer doubles the slash for a tile set at the root of its server.
+  const address = url.replace(/^(\w+:\/\/[^/]+)\/+/, '$1/')
+  const bytes = await readers.get(owner)?.(address)
   return new Response(bytes, { status: bytes ? 200 : 404 })
 }
 

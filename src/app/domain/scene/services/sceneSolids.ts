@@ -60,7 +60,8 @@ export const sceneSolids = (
       solid,
       location: cachedPath
         ? { path: `${projectFolder(layer.projectId)}/${cachedPath}` }
-        : { address: uri },
+        : // Each request gets the query back. A slash in it would be taken for a folder.
+{ address: uri.replace(/[?#].*/, '') },
       look,
       opacity: layer.opacity,
       datum:
