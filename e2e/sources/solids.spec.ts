@@ -288,6 +288,13 @@ test(
     await tap(page, 'Show in 3D')
     await tap(page, 'Close')
     await expect(page.getByText('Offline', { exact: true })).toBeVisible()
+  // The tiles from the cache, and the bus that was put among them.
+  await expectDrawn(page, 'triangles', 600 + 2752)
+
+  server.state.key = 'changed'
+  await server.start()
+  await expect(page.getByText(/^city-blocks: .*403/)).toBeVisible()
+  await server.stop()
   }
 )
 
