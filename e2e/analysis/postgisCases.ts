@@ -22,7 +22,7 @@ export interface Case {
   from: string
   /** PostGIS's wording, where it needs a cast or a transform that the app does by itself. */
   inPostgis?: (sql: string) => string
-  /** For a value, a share of its size. For a shape, a share of its box's diagonal. */
+  /** A share of each value. */
   tolerance?: number
 }
 
@@ -94,6 +94,7 @@ export const CASES: Case[] = [
       ...[
         'ST_Point(1, 2.5, 4326)',
         'ST_MakePoint(1, 2, 3, 4)',
+        ...each('ST_Union ST_Collect ST_MakeLine', 'ST_Point(1, 2), NULL'),
         'ST_MakeEnvelope(0, 1, 2, 3, 27700)',
         'ST_SetSRID(ST_Point(1, 2), 3857)',
         'ST_MakeLine(ST_Point(0, 0), ST_Point(3, 4))',

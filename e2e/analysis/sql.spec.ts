@@ -76,7 +76,7 @@ test(
     await tap(page, 'Add')
     await expect(
       page.getByRole('region', { name: 'Query result' })
-    ).toContainText('69 points')
+    ).toContainText('69 features')
     await review(page, 'sql-added')
 
     page = await device.restart()

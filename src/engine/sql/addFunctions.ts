@@ -7,7 +7,7 @@ import {
   type SqlFunctionName
 } from '/engine/jobs/types/sqlFunctions'
 import type { Callbacks } from '/engine/sql/Callbacks'
-import { asGeom, type Geom, sridOf } from '/engine/sql/geometryValues'
+import { asGeom, sridOf } from '/engine/sql/geometryValues'
 
 import { accessors } from './functions/accessors'
 import { aggregates } from './functions/aggregates'
@@ -54,12 +54,12 @@ export const addFunctions = (
     ...measures(space),
     ...processing(space)
   }
-  const combine = (aggregate: Aggregate, geoms: Geom[]): Answer =>
-    geoms.length === 0
-      ? null
-      : aggregate(
-          geoms.map(geom => space.systems.transform(geom, sridOf(geoms[0]!)))
-        )
+  const combine = (aggregate: Aggregate, values: Argument[]): Answer => {
+    const geoms = values.map(asGeom)
+    if (!geoms[0]) return null
+    const srid = sridOf(geoms[0])
+    return aggregate(geoms.map(geom => space.systems.transform(geom, srid)))
+  }
 
   const answer = (context: number, work: () => Answer): void => {
     try {
@@ -110,11 +110,14 @@ export const addFunctions = (
     const aggregate = (grouping as Partial<Record<string, Aggregate>>)[name]
     const scalar = scalars[name as keyof typeof scalars]
     const id = bodies.length
-    bodies.push(
-      aggregate
-        ? cells => combine(aggregate, cells.filter(isPresent).map(asGeom))
-        : cells => (cells.every(isPresent) ? scalar(...cells) : null)
-    )
+    bodies.push(cells => {
+      if (cells.every(isPresent))
+        return aggregate ? combine(aggregate, cells) : scalar(...cells)
+      // As in PostGIS, it alone goes on without a NULL argument.
+      return name === 'ST_Collect'
+        ? combine(grouping[name], cells.filter(isPresent))
+        : null
+    })
     for (const count of argumentCounts(name)) {
       // With two arguments, an aggregate is a plain function of them.
       const [whole, first, last] =

@@ -19,15 +19,11 @@ import { Row, Stack } from '/ui/Stack'
 import { Text } from '/ui/Text'
 
 import type { Draft } from './useDraft'
+import type { Sql } from './useSql'
 
 const JOIN_EXAMPLE = `FROM zones z JOIN pts p
 ON p.rowid IN nearby('pts', z.geom)
 AND ST_Contains(z.geom, p.geom)`
-
-const REMOTE_COLUMNS = `SELECT table_schema, table_name, column_name, data_type
-FROM information_schema.columns
-WHERE table_schema NOT IN ('information_schema', 'pg_catalog')
-ORDER BY table_schema, table_name, ordinal_position`
 
 const FUNCTIONS = Object.entries(SQL_FUNCTIONS).map(([name, parameters]) => ({
   value: name,
@@ -90,13 +86,8 @@ const TableEntry = ({
   )
 }
 
-export const Tables = ({
-  projectId,
-  draft
-}: {
-  projectId: string
-  draft: Draft
-}): ReactElement => {
+export const Tables = ({ projectId, sql }: { projectId: string; sql: Sql }): ReactElement => {
+  const { draft } = sql
   const { data: layers } = useLayers(projectId)
   const [showsFunctions, setShowsFunctions] = useState(false)
   const tables = sqlTables(layers ?? []).reverse()
@@ -108,8 +99,8 @@ export const Tables = ({
         <Button
           variant="secondary"
           label={t('sql.listRemoteTables')}
-          disabled={!!draft.query.sql.trim()}
-          onPress={() => draft.insert(REMOTE_COLUMNS)}
+          disabled={!draft.connection || sql.running.running || sql.adding.running}
+          onPress={sql.listRemoteTables}
         />
       </>
     )

@@ -65,7 +65,7 @@ export const SqlScreen = ({
           {sql.tab === 'result' && <Result sql={sql} />}
           {sql.tab === 'tables' && (
             <Pane>
-              <Tables projectId={projectId} draft={sql.draft} />
+              <Tables projectId={projectId} sql={sql} />
             </Pane>
           )}
           {sql.tab === 'saved' && (

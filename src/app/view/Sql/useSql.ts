@@ -8,6 +8,7 @@ import {
   discardResult
 } from '/app/domain/sql/services/results'
 import {
+  LIST_COLUMNS,
   runLocalQuery,
   runRemoteQuery
 } from '/app/domain/sql/services/runQuery'
@@ -33,6 +34,8 @@ export interface Sql {
   adding: Task
   canRun: boolean
   run: () => void
+  /** Runs a query that lists a server's columns, and leaves the editor as it is. */
+  listRemoteTables: () => void
   addAsLayer: () => void
 }
 
@@ -50,14 +53,14 @@ export const useSql = (projectId: string, approvedSql?: string): Sql => {
     [result]
   )
 
-  const record = (status: QueryOutcome['status'], rowCount = 0): void => {
+  const record = (sql: string, status: QueryOutcome['status'], rowCount = 0): void => {
     const lastRunAt = new Date().toISOString()
-    const outcome = { ...query, status, rowCount, lastRunAt }
+    const outcome = { ...query, sql, status, rowCount, lastRunAt }
     setLastRun(outcome)
     recordRun(projectId, outcome).catch(toastError)
   }
 
-  const run = (): void => {
+  const run = (sql: string): void => {
     Keyboard.dismiss()
     adding.clearError()
     setTab('result')
@@ -65,18 +68,18 @@ export const useSql = (projectId: string, approvedSql?: string): Sql => {
     void running.run(async ({ signal }) => {
       try {
         const found = await (connection
-          ? runRemoteQuery(connection, query.sql, signal)
-          : runLocalQuery(projectId, query.sql, signal))
+          ? runRemoteQuery(connection, sql, signal)
+          : runLocalQuery(projectId, sql, signal))
         setResult(found)
-        record('done', found.rowCount)
+        record(sql, 'done', found.rowCount)
       } catch (error) {
-        if (!signal.aborted) record('error')
+        if (!signal.aborted) record(sql, 'error')
         throw error
       }
     })
   }
 
-  const runApproved = useEffectEvent(() => approvedSql && run())
+  const runApproved = useEffectEvent(() => approvedSql && run(approvedSql))
   useEffect(() => void runApproved(), [])
 
   const addAsLayer = async (): Promise<void> => {
@@ -108,7 +111,8 @@ export const useSql = (projectId: string, approvedSql?: string): Sql => {
     running,
     adding,
     canRun: hasEngine && !!query.sql.trim() && !adding.running,
-    run,
+    run: () => run(query.sql),
+    listRemoteTables: () => run(LIST_COLUMNS),
     addAsLayer: () => void addAsLayer()
   }
 }

@@ -11,6 +11,12 @@ import { isNamedIn, sqlTables } from './sqlTables'
 
 export const TIMEOUT_MS = 60_000
 
+/** Standard SQL, for any server. */
+export const LIST_COLUMNS = `SELECT table_schema, table_name, column_name, data_type
+FROM information_schema.columns
+WHERE table_schema NOT IN ('information_schema', 'pg_catalog')
+ORDER BY table_schema, table_name, ordinal_position`
+
 const resultOf = (
   { database, ...described }: StagedResult,
   isTruncated = false
