@@ -3,6 +3,7 @@ import type { Solid } from '/geo/solids/Solid'
 import type { Box } from '/geo/types'
 import { messageText, t } from '/locales/translate'
 
+import { describeRasters, type RasterFacts } from './rasterInfo'
 import { findLayers, type Input, readLayers } from './readLayers'
 import { describeSolids } from './solidInfo'
 import { describeTileArchive } from './tileArchiveInfo'
@@ -15,6 +16,7 @@ export interface FileInfo {
     extent: Box | null
     /** For a point cloud, a 3D tile set or a model. */
     solid?: Solid & { format: string }
+    raster?: RasterFacts
     /** For a tile archive. */
     tiles?: {
       format: string
@@ -38,26 +40,31 @@ export const describeFile = async (input: Input): Promise<FileInfo> => {
   }
   const solids = await describeSolids(input)
   if (solids) return solids
-  const { layers, warnings } = await readLayers(input, await findLayers(input))
+  const rasters = await describeRasters(input)
+  if (rasters.layers.length > 0 && rasters.rest.length === 0)
+    return { layers: rasters.layers, warnings: [] }
+  const rest = { ...input, files: rasters.rest }
+  const { layers, warnings } = await readLayers(rest, await findLayers(rest))
   return {
-    layers: layers.map(({ name, featureCount, extent }) => ({
+    layers: [...layers.map(({ name, featureCount, extent }) => ({
       name,
-      kind: 'vector',
+      kind: 'vector' as const,
       count: featureCount,
       extent
-    })),
+    })), ...rasters.layers],
     warnings: [...new Set(warnings.map(messageText))]
   }
 }
 
 /** One line for each layer, in columns that tabs divide. */
 export const infoLines = ({ layers }: FileInfo): string[] =>
-  layers.map(({ name, kind, count, extent, tiles, solid }) =>
+  layers.map(({ name, kind, count, extent, raster, tiles, solid }) =>
     [
       name,
       kind,
       count,
       extent?.map(edge => edge.toFixed(6)).join(' ') ?? t('files.cli.noExtent'),
+      ...(raster ? [t('rasters.info', raster)] : []),
       ...(tiles ? [t('offline.archiveInfo', tiles)] : []),
       ...(solid ? [solid.format] : [])
     ].join('\t')

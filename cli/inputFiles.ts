@@ -37,8 +37,8 @@ export const fileWithParts = (file: string): string[] => {
     .filter(isFile)
 }
 
-const readHead = (file: string): Uint8Array => {
-  const head = new Uint8Array(4)
+export const readHead = (file: string, length = 4): Uint8Array => {
+  const head = new Uint8Array(length)
   const fd = fs.openSync(file, 'r')
   fs.readSync(fd, head)
   fs.closeSync(fd)
@@ -98,8 +98,23 @@ const unpacked = (file: JobFile, folder: string, depth = 0): JobFile[] => {
   })
 }
 
+/** The files of a Zarr store, or null for any other path. */
+const zarrFiles = (folder: string): JobFile[] | null => {
+  const tops = ['.zgroup', '.zarray', 'zarr.json']
+  if (!tops.some(name => fs.existsSync(path.join(folder, name)))) return null
+  const top = path.basename(path.resolve(folder))
+  return fs
+    .readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .map(name => ({
+      name: [top, ...name.split(path.sep)].join('/'),
+      path: path.join(folder, name)
+    }))
+    .filter(entry => isFile(entry.path))
+}
+
 /** The file with the parts that lie beside it, or what it holds if it is an archive. */
 export const inputFiles = (file: string, folder: string): JobFile[] =>
+  zarrFiles(file) ??
   fileWithParts(file).flatMap(part =>
     unpacked({ name: path.basename(part), path: part }, folder)
   )

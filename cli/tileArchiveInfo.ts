@@ -2,13 +2,10 @@ import fs from 'node:fs'
 import path from 'node:path'
 
 import { withoutExtension } from '/engine/formats/fileNames'
-import { loadSqlite } from '/engine/host/node/loadSqlite'
-import { openOnStore } from '/engine/host/storeVfs'
 import { UserError } from '/errors/UserError'
 import {
   describeMbtiles,
-  isMbtiles,
-  type MbtilesQuery
+  isMbtiles
 } from '/geo/tiles/mbtiles'
 import { describePmtiles, openPmtiles } from '/geo/tiles/pmtiles'
 import {
@@ -19,6 +16,7 @@ import {
 import { errorText } from '/locales/translate'
 
 import type { FileInfo } from './info'
+import { readSqliteFile } from './sqliteFile'
 
 type Counted = TileArchive & { count: number | null }
 
@@ -38,31 +36,19 @@ const readPmtiles = async (fd: number): Promise<Counted> => {
   }
 }
 
-const readMbtiles = async (
-  fd: number,
-  file: string
-): Promise<Counted | null> => {
-  const db = openOnStore(await loadSqlite(), {
-    size: () => fs.fstatSync(fd).size,
-    readInto: (target, offset) =>
-      fs.readSync(fd, target, 0, target.length, offset)
-  })
-  const query: MbtilesQuery = async <Row>(sql: string) =>
-    db.selectObjects(sql) as Row[]
-  try {
+const readMbtiles = (file: string): Promise<Counted | null> =>
+  readSqliteFile(file, async query => {
     if (
       !/\.mbtiles$/i.test(file) &&
       !(await isMbtiles(query).catch(() => false))
     )
       return null
-    return {
-      ...(await describeMbtiles(query)),
-      count: Number(db.selectValue('SELECT count(*) FROM tiles'))
-    }
-  } finally {
-    db.close()
-  }
-}
+    const archive = await describeMbtiles(query)
+    const [row] = await query<{ count: number }>(
+      'SELECT count(*) AS count FROM tiles'
+    )
+    return { ...archive, count: Number(row?.count) }
+  })
 
 /** An MBTiles or PMTiles file is one layer, whose count is of tiles. */
 export const describeTileArchive = async (
@@ -74,7 +60,7 @@ export const describeTileArchive = async (
   try {
     const type = archiveTypeOf(readRange(fd, 0, ARCHIVE_SIGNATURE_BYTES))
     const archive =
-      type && (await (type === 'pmtiles' ? readPmtiles : readMbtiles)(fd, file))
+      type && (await (type === 'pmtiles' ? readPmtiles(fd) : readMbtiles(file)))
     if (!archive) return null
     const { content, bounds, minZoom, maxZoom, vectorLayers } = archive.tiles
     const tiles = { format: archive.format, minZoom, maxZoom, vectorLayers }

@@ -34,3 +34,6 @@ export const keepLocalCopy = async ({
       return { status: 'error', copyError: String(error) }
     }
   })
+
+export const pickDirectory = async () => (await pick())[0]
+export const releaseSecureAccess = async () => null

@@ -1,8 +1,10 @@
+import { appendFileSync, truncateSync } from 'node:fs'
 import { request } from 'node:http'
 
 import { render } from '@testing-library/react-native/pure'
 
 import { files } from '/libs/files'
+import { nativePath } from '/libs/files/nativePath'
 import { bytesOf, outcomeOf, textOf } from '/tests/contracts/contract'
 import { engineContract, runJob, startSpinning } from '/tests/contracts/engine'
 import { keepsContract, nativeAdapters } from '/tests/contracts/inJest'
@@ -53,6 +55,18 @@ describe("the phone's engine", () => {
     })
 
     keepsContract(engineContract)
+
+    it('reads the end of a 5 GB file in place, though it has room for only 100 MB', async () => {
+      await files.write('large', new Uint8Array())
+      truncateSync(nativePath('large'), 5e9)
+      appendFileSync(nativePath('large'), 'ab')
+
+      const answer = await runJob(nativeAdapters, 'tail', [], {
+        provide: async ({ key }) => (key === 'absent' ? null : 'large')
+      }).finally(() => files.remove('large'))
+
+      expect(answer).toEqual([5e9 + 2, [97, 98], null, 5e9 + 2])
+    })
   })
 })
 

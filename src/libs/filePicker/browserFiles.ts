@@ -4,7 +4,7 @@ import { registerFile } from '/libs/files/webFiles'
 import { stagingPath } from './stagingPath'
 
 export const chooseBrowserFiles = (
-  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple'>> & {
+  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'webkitdirectory'>> & {
     capture?: 'environment'
   }
 ): Promise<File[]> =>
@@ -26,5 +26,5 @@ export const stageBrowserFiles = (chosen: File[]): NamedFile[] =>
   chosen.map(file => {
     const path = stagingPath(file.name)
     registerFile(path, file)
-    return { name: file.name, path }
+    return { name: file.webkitRelativePath || file.name, path }
   })

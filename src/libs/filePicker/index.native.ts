@@ -1,10 +1,13 @@
 import {
   errorCodes,
   isErrorWithCode,
-  pick
+  pick,
+  pickDirectory,
+  releaseSecureAccess
 } from '@react-native-documents/picker'
+import { Platform } from 'react-native'
 
-import { stageOfferedFile } from './phoneFiles'
+import { stageFolder, stageOfferedFile } from './phoneFiles'
 import type { FilePicker } from './types'
 
 const noneIfCancelled = (error: unknown): [] => {
@@ -14,7 +17,15 @@ const noneIfCancelled = (error: unknown): [] => {
   throw error
 }
 
+const pickFolder: FilePicker['pickFolder'] = async ({ onChosen }) => {
+  const chosen = await pickDirectory({ requestLongTermAccess: false }).catch(noneIfCancelled)
+  if (!('uri' in chosen)) return []
+  onChosen()
+  return stageFolder(chosen.uri).finally(() => releaseSecureAccess([chosen.uri]))
+}
+
 export const filePicker: FilePicker = {
+  pickFolder: Platform.OS === 'ios' ? pickFolder : null,
   pick: async ({ multiple = true, onChosen } = {}) => {
     const chosen = await pick({
       mode: 'import',

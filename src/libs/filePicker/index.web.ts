@@ -6,5 +6,7 @@ export const filePicker: FilePicker = {
     const chosen = await chooseBrowserFiles({ multiple })
     if (chosen.length > 0) onChosen?.()
     return stageBrowserFiles(chosen)
-  }
+  },
+  pickFolder: async () =>
+    stageBrowserFiles(await chooseBrowserFiles({ webkitdirectory: true }))
 }

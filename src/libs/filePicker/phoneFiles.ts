@@ -1,4 +1,4 @@
-import { moveFile } from '@dr.pogodin/react-native-fs'
+import { copyFile, moveFile, readDir } from '@dr.pogodin/react-native-fs'
 import { keepLocalCopy } from '@react-native-documents/picker'
 
 import { UserError } from '/errors/UserError'
@@ -13,6 +13,9 @@ export interface OfferedFile {
   name: string
 }
 
+const pathOf = (uri: string): string =>
+  decodeURIComponent(uri.replace(/^file:\/\//, ''))
+
 /** Takes over a temporary file of the app's own, which the system may otherwise delete. */
 export const stageTemporaryFile = async ({
   uri,
@@ -20,7 +23,7 @@ export const stageTemporaryFile = async ({
 }: OfferedFile): Promise<NamedFile> => {
   const path = stagingPath(name)
   await moveFile(
-    decodeURIComponent(uri.replace(/^file:\/\//, '')),
+    pathOf(uri),
     await vacateNativePath(path)
   )
   return { name, path }
@@ -41,4 +44,24 @@ export const stageOfferedFile = async ({
     })
   }
   return stageTemporaryFile({ uri: copy.localUri, name })
+}
+
+const copyTree = async (folder: string, name: string): Promise<NamedFile[]> => {
+  const staged: NamedFile[] = []
+  for (const entry of await readDir(folder)) {
+    const file = { name: `${name}/${entry.name}`, path: stagingPath(entry.name) }
+    if (entry.isDirectory()) {
+      staged.push(...(await copyTree(entry.path, file.name)))
+      continue
+    }
+    await copyFile(entry.path, await vacateNativePath(file.path))
+    staged.push(file)
+  }
+  return staged
+}
+
+/** Copies every file under a `file:` address. */
+export const stageFolder = (uri: string): Promise<NamedFile[]> => {
+  const folder = pathOf(uri).replace(/\/$/, '')
+  return copyTree(folder, folder.replace(/^.*\//, ''))
 }

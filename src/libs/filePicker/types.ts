@@ -11,4 +11,6 @@ export interface FilePicker {
     /** The choice is made and the copy begins, which takes a while for a large file. */
     onChosen?: () => void
   }) => Promise<NamedFile[]>
+  /** The same for all the files of a folder, named by their paths. Null on Android, where a chosen folder cannot be listed. */
+  pickFolder: ((options: { onChosen: () => void }) => Promise<NamedFile[]>) | null
 }

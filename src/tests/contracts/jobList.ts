@@ -24,6 +24,15 @@ export const jobList: Record<string, AnyJob> = {
     db.exec('UPDATE numbers SET n = n * 2')
     return stageAsFile()
   },
+  tail: async (_, __, host) => {
+    const file = await host.requestFile({ key: 'there' })
+    return [
+      file!.size,
+      [...file!.read(file!.size - 2, 10)],
+      await host.requestFile({ key: 'absent' }),
+      (await host.requestFile({ key: 'last' }))?.size
+    ]
+  },
   refuse: async () => {
     throw new UserError('common.moreFor', { name: 'trees' })
   },

@@ -20,6 +20,7 @@ export const SourceTabs = ({
   task,
   plan,
   pick,
+  pickFolder,
   onClose
 }: FileImport & { onClose: () => void }): ReactElement => {
   const { project } = useOpenProject()
@@ -59,6 +60,7 @@ export const SourceTabs = ({
           <Text variant="small" color="textSecondary">
             {t('files.addData.formats')}
           </Text>
+          {pickFolder && <Button variant="text" label={t('rasters.chooseFolder')} onPress={pickFolder} />}
         </>
       )}
     </Sheet>

@@ -1,6 +1,7 @@
 import { isPackage } from '/app/domain/exchange/services/isPackage'
 import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import type { Layer } from '/app/domain/layers/models/Layer'
+import { importRasters } from '/app/domain/rasters/services/importRasters'
 import {
   importTileArchive,
   isTileArchive
@@ -32,7 +33,7 @@ interface ProjectHandler {
 }
 
 /** For layers that are made of several files. They are offered after unzipping, before `layerHandlers`. */
-export const groupHandlers: GroupHandler[] = [addSolidFiles]
+export const groupHandlers: GroupHandler[] = [importRasters, addSolidFiles]
 
 /** Files that become a layer without the vector readers. They are offered after unzipping. */
 export const layerHandlers: LayerHandler[] = [

@@ -45,6 +45,7 @@ export interface FileImport {
   /** Set after an import that left warnings to read. */
   outcome: ImportOutcome | null
   pick: () => void
+  pickFolder: (() => void) | null
   setPlan: (plan: ImportPlan) => void
   preview: (fileName: string, options: ReadOptions) => void
   add: () => void
@@ -128,6 +129,11 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
     startWithPicked()
     return () => void discardStaged(staged.current)
   }, [])
+  const { pick, pickFolder } = filePicker
+  const choose = (picker: NonNullable<typeof pickFolder>): void =>
+    void picker({ onChosen: () => setIsCopying(true) })
+      .then(start, toastError)
+      .finally(() => setIsCopying(false))
   useLeaveGuard(task.running ? askToStop : null)
 
   return {
@@ -137,11 +143,8 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
     plan,
     outcome,
     setPlan,
-    pick: () =>
-      void filePicker
-        .pick({ onChosen: () => setIsCopying(true) })
-        .then(start, toastError)
-        .finally(() => setIsCopying(false)),
+    pick: () => choose(pick),
+    pickFolder: pickFolder && (() => choose(pickFolder)),
     preview: (fileName, options) =>
       void previewTask.run(async controls => {
         if (plan) setPlan(await previewWith(plan, fileName, options, controls))

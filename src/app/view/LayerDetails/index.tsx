@@ -12,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
+import { isRasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { changeLayer } from '/app/view/data'
 import { layerSummary } from '/app/view/Layers/layerSummary'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
@@ -32,7 +33,7 @@ import { Tiles } from '/ui/Tiles'
 import { useLayerDetails } from './useLayerDetails'
 
 const Details = ({ layer }: { layer: Layer }): ReactElement => {
-  const { task, facts, zoomTo, raise, rename, duplicate, remove } =
+  const { task, facts, zoomTo, exportTiff, raise, rename, duplicate, remove } =
     useLayerDetails(layer)
   const { open } = usePanels()
   const { layers } = useOpenProject()
@@ -46,10 +47,15 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
       {error !== null && <Notice tone="error" message={error} />}
       <TileLayerStatus layer={layer} />
       {remote && <RemoteFeatures layer={layer} remote={remote} />}
-      {task.running && <Progress label={t('projects.working')} />}
+      {task.running && <Progress label={t('projects.working')} fraction={task.progress} onCancel={task.progress === null ? undefined : task.cancel} />}
       <Tiles
         columns={4}
         tiles={[
+          isRasterLayer(layer) && {
+            icon: Palette,
+            label: t('styling.title'),
+            onPress: () => open('rasterStyle', { layerId })
+          },
           !!table &&
             isDrawn && {
               icon: Palette,
@@ -66,6 +72,7 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
             label: t('layers.zoomTo'),
             onPress: zoomTo
           },
+          !!exportTiff && { icon: Share, label: t('map.export'), onPress: exportTiff },
           !!table && {
             icon: Share,
             label: t('map.export'),

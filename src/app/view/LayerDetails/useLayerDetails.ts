@@ -9,10 +9,14 @@ import {
 } from '/app/domain/layers/services'
 import { framedExtent } from '/app/domain/layers/services/framedExtent'
 import { closeUpFor } from '/app/domain/scene/models/SolidLayer'
+import { isRasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import { exportRaster } from '/app/domain/rasters/services/exportRaster'
 import { changeLayer, type Task, useSettings, useTask } from '/app/view/data'
 import { arrangeLayers } from '/app/view/data/layerChanges'
 import { useMap, useOpenProject, usePanels } from '/app/view/Map/stage'
 import { solidFacts } from '/app/view/SolidDetails/solidFacts'
+import type { Raster } from '/geo/raster/Raster'
+import type { Crs } from '/geo/types'
 import { t } from '/locales/translate'
 import { askText, confirm } from '/ui/Dialog/prompts'
 import type { Fact } from '/ui/Facts'
@@ -22,12 +26,25 @@ interface LayerDetails {
   task: Task
   facts: Fact[]
   zoomTo: (() => void) | null
+  /** Null for all but a raster, whose only format is GeoTIFF. */
+  exportTiff: (() => void) | null
   /** For those who cannot drag; null for the top layer. */
   raise: (() => void) | null
   rename: () => void
   duplicate: () => void
   remove: () => void
 }
+
+const crsFact = ({ name, code }: Crs): Fact => ({
+  label: t('layers.crs'),
+  value: code ? `${name} (${code})` : name
+})
+
+const rasterFacts = ({ crs, width, height, bandCount: count, dataType, nodata }: Raster): Fact[] => [
+  { label: t('rasters.size'), value: t('rasters.sizeValue', { width, height, count, dataType }) },
+  ...(nodata === null ? [] : [{ label: t('rasters.nodata'), value: String(nodata) }]),
+  crsFact(crs)
+]
 
 const factsOf = ({ source, table, extent }: Layer): Fact[] => [
   {
@@ -37,15 +54,8 @@ const factsOf = ({ source, table, extent }: Layer): Fact[] => [
       : t('layers.madeHere')
   },
   ...(table && table.geometryFamily !== 'none'
-    ? [
-        {
-          label: t('layers.crs'),
-          value: table.crs.code
-            ? `${table.crs.name} (${table.crs.code})`
-            : table.crs.name
-        }
-      ]
-    : []),
+    ? [crsFact(table.crs)] : []),
+  ...(source.raster ? rasterFacts(source.raster) : []),
   {
     label: t('layers.extent'),
     value:
@@ -110,6 +120,7 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
           box => map.fitBounds(box ?? extent, closeUpFor([layer])),
           toastError
         )),
+    exportTiff: isRasterLayer(layer) ? () => void task.run(controls => exportRaster(layer, controls)) : null,
     raise: above
       ? () =>
           arrangeLayers(layer.projectId, [

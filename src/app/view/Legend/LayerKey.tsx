@@ -7,12 +7,11 @@ import { changeRule } from '/app/domain/styling/services/symbolRules'
 import { useStyles } from '/app/theme'
 import { changeLayer } from '/app/view/data'
 import { t } from '/locales/translate'
-import { Row } from '/ui/Stack'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
+import { KeyTitle, RampKey } from './keyParts'
 import { LayerSwatch } from './LayerSwatch'
-import { RampStrip } from './RampStrip'
 import { makeStyles } from './styles'
 import { Swatch } from './Swatch'
 import { useLegendRules } from './useLegendRules'
@@ -37,22 +36,9 @@ export const LayerKey = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   }
   return (
     <View>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={2}
-        style={styles.layerName}
-      >
-        {fieldName ? `${layer.name} · ${fieldName}` : layer.name}
-      </Text>
+      <KeyTitle title={fieldName ? `${layer.name} · ${fieldName}` : layer.name} />
       {style.renderer === 'heatmap' ? (
-        <View style={styles.heat}>
-          <RampStrip colors={heatColors(style)} width={126} height={12} />
-          <Row style={[styles.heatEnds, { width: 126 }]}>
-            <Text variant="caption">{t('styling.low')}</Text>
-            <Text variant="caption">{t('styling.high')}</Text>
-          </Row>
-        </View>
+        <RampKey colors={heatColors(style)} low={t('styling.low')} high={t('styling.high')} />
       ) : (
         rules.map(rule => (
           <Touchable

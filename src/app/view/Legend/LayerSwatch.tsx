@@ -8,6 +8,8 @@ import {
   isFeatureLayer,
   type Layer
 } from '/app/domain/layers/models/Layer'
+import { isRasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import { rasterLegend } from '/app/domain/rasters/services/rasterLegend'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import { heatColors } from '/app/domain/styling/services/mapLayers/density'
 import {
@@ -47,6 +49,9 @@ const SymbolSwatch = ({ layer }: { layer: FeatureLayer }): ReactElement => {
 
 /** A whole layer in one small picture. */
 export const LayerSwatch = ({ layer }: { layer: Layer }): ReactElement => {
+  const legend = isRasterLayer(layer) && !layer.source.error && rasterLegend(layer)
+  if (legend && legend.kind === 'ramp')
+    return <RampStrip colors={legend.colors} width={28} height={20} />
   if (!isFeatureLayer(layer))
     return (
       <Icon

@@ -3,7 +3,9 @@ import ListIcon from 'lucide-react-native/icons/list'
 import type { ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import { isFeatureLayer } from '/app/domain/layers/models/Layer'
+import { type FeatureLayer, isFeatureLayer, type Layer } from '/app/domain/layers/models/Layer'
+import { isShownRaster, type RasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import { rasterStyleOf } from '/app/domain/rasters/services/rasterStyle'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import { useStyles } from '/app/theme'
 import { updateSettings, useSettings } from '/app/view/data'
@@ -15,21 +17,24 @@ import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
 import { LayerKey } from './LayerKey'
+import { RasterKey } from './RasterKey'
 import { makeStyles } from './styles'
+
+const hasKey = (layer: Layer): layer is FeatureLayer | RasterLayer =>
+  isFeatureLayer(layer)
+    ? layer.visible && layer.table.geometryFamily !== 'none'
+    : isShownRaster(layer) && rasterStyleOf(layer).mode !== 'rgb'
 
 export const Legend = (): ReactElement | null => {
   const styles = useStyles(makeStyles)
   const { legendOpen } = useSettings()
-  const shown = useOpenProject()
-    .layers.filter(isFeatureLayer)
-    .filter(({ visible, table }) => visible && table.geometryFamily !== 'none')
-    .reverse()
+  const shown = useOpenProject().layers.filter(hasKey).reverse()
   const toggle = (): void => updateSettings({ legendOpen: !legendOpen })
 
   // Plain layers need no key beyond their swatch in Layers, so the map stays clear.
   if (
     shown.every(layer =>
-      ['single', 'cluster'].includes(activeStyle(layer).renderer)
+      isFeatureLayer(layer) && ['single', 'cluster'].includes(activeStyle(layer).renderer)
     )
   )
     return null
@@ -55,7 +60,7 @@ export const Legend = (): ReactElement | null => {
       </Touchable>
       <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
         {shown.map(layer => (
-          <LayerKey key={layer.id} layer={layer} />
+          isFeatureLayer(layer) ? <LayerKey key={layer.id} layer={layer} /> : <RasterKey key={layer.id} layer={layer} />
         ))}
       </ScrollView>
     </View>

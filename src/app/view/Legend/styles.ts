@@ -34,6 +34,7 @@ export const makeStyles = (colors: Colors) =>
       gap: 6
     },
     inset: { paddingLeft: 12 },
+    cell: { minHeight: 24, paddingLeft: 12 },
     target: { minHeight: TOUCH_TARGET },
     label: { flexShrink: 1 },
     hiddenSwatch: { opacity: 0.25 },

@@ -1,11 +1,12 @@
 import { findFeaturesAt } from '/app/domain/drawing/services/findFeaturesAt'
+import { rastersAt } from '/app/domain/rasters/models/RasterLayer'
 import type { PanelName } from '/app/view/routes'
 import type { MapPress } from '/libs/map/types'
 import { toastError } from '/ui/Toast'
 
 import { useOpenProject, useStage } from './stage/contexts'
 
-const SHOWS_FEATURES: PanelName[] = ['feature', 'featureChoice']
+const SHOWS_FEATURES: PanelName[] = ['feature', 'featureChoice', 'pixel']
 /** Under any other panel the user is at work, and a stray tap must not lead away. */
 const ALLOWS_TAPS: PanelName[] = [
   ...SHOWS_FEATURES,
@@ -36,6 +37,9 @@ export const useFeatureTap = (): ((press: MapPress) => void) => {
     const [first, second] = found.hits
     if (second) panels.open('featureChoice', { hits: found.hits })
     else if (first) panels.open('feature', first)
+    // Over an aerial photo, a tap beside a feature must still just close its sheet.
+    else if (!top?.name.startsWith('feature') && rastersAt(layers, press.lonLat)[0])
+      panels.open('pixel', { lonLat: press.lonLat })
   }
 
   return press => void answer(press).catch(toastError)

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react'
 
-import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { Layer } from '/app/domain/layers/models/Layer'
 import { useMap, useMapInsets, useMapSize } from '/app/view/Map/stage'
 import { middleOf } from '/geo/geometry/extent'
 
 /** Pans a layer that was in full view out from under the sheet. A closer view is left alone. */
-export const useUncoveredLayer = ({ extent }: FeatureLayer): void => {
+export const useUncoveredLayer = ({ extent }: Layer): void => {
   const map = useMap()
   const { bottom } = useMapInsets()
   const { height } = useMapSize()

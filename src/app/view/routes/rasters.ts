@@ -1,7 +1,24 @@
+import type { LonLat } from '/geo/types'
+
+import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type RasterPanels = Record<never, never>
+export interface RasterPanels {
+  rasterStyle: { layerId: string }
+  pixel: { lonLat: LonLat }
+}
 
 export type RasterScreens = Record<never, never>
 
-export const rasterRoutes: Routes<RasterPanels, RasterScreens> = {}
+export const rasterRoutes: Routes<RasterPanels, RasterScreens> = {
+  panels: {
+    rasterStyle: lazyView(
+      () => import('/app/view/RasterStyle'),
+      'RasterStylePanel'
+    ),
+    pixel: lazyView(() => import('/app/view/PixelValues'), 'PixelValuesPanel')
+  },
+  mapCompanions: [
+    lazyView(() => import('/app/view/RasterLayers'), 'RasterLayers')
+  ]
+}

@@ -26,7 +26,7 @@ export const bandName = ({ bandNames }: Raster, band: number): string => {
   })
 }
 
-export const bandNames = ({ source: { raster } }: RasterLayer): string[] =>
+export const bandNames = (raster: Raster): string[] =>
   Array.from({ length: raster.bandCount }, (_, band) => bandName(raster, band))
 
 /** False where a package came without the layer's file. */

@@ -19,7 +19,7 @@ import { projectFolder } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import type { FoundRaster, RasterStore } from '/engine/jobs/types/rasters'
 import { DATA_KEY, overviewKey, partName, zarrNodes } from '/geo/raster/files'
-import type { Raster } from '/geo/raster/Raster'
+import type { StoreFiles } from '/geo/raster/stores'
 import type { Box } from '/geo/types'
 import { throwIfCancelled } from '/libs/async/cancellable'
 import { files } from '/libs/files'
@@ -27,16 +27,6 @@ import type { NamedFile } from '/libs/files/types'
 
 import { runWithFiles, storedPath } from './rasterFiles'
 import { styleForRaster } from './rasterStyle'
-
-/** Staged files that hold one raster or several. */
-export interface StagedStore {
-  name: string
-  format: Raster['format']
-  /** By key. */
-  paths: Map<string, string>
-  /** The file has features too, so it stays in staging for their reader. */
-  isShared?: boolean
-}
 
 /** Up to this, a view of the whole raster is drawn from the file itself. */
 const MAX_UNREDUCED_PIXELS = 16e6
@@ -90,7 +80,7 @@ const withOverviews = async (
 /** The first is on top. The other variables of a Zarr store lie exactly under it, so they start hidden. */
 const addLayers = (
   projectId: string,
-  { name, format }: StagedStore,
+  { name, format }: StoreFiles,
   cachedPath: string,
   found: FoundRaster[]
 ): Promise<Layer[]> =>
@@ -125,7 +115,7 @@ const addLayers = (
 /** Moves the files into the project, and adds a layer for each raster in them, or none. */
 export const addRasters = async (
   projectId: string,
-  staged: StagedStore,
+  staged: StoreFiles,
   options: WorkOptions = {}
 ): Promise<Layer[]> => {
   const { format, paths, isShared } = staged

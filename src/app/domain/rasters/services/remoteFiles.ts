@@ -1,5 +1,5 @@
 import { readSettings } from '/app/domain/settings/services/settings'
-import { bodyOf } from '/app/domain/sources/services/serverFaults'
+import { bodyOf, isSilence, ServerFault } from '/app/domain/sources/services/serverFaults'
 import type { FileRequest } from '/engine/jobs/types'
 import { UserError } from '/errors/UserError'
 import { DATA_KEY } from '/geo/raster/files'
@@ -43,6 +43,22 @@ export const fetchFile = async (
   if (isWholeFile && (range.offset !== 0 || bytes.length > range.length))
     throw new UserError('offline.reason.noRanges')
   return bytes
+}
+
+export const isServerError = (error: unknown): boolean =>
+  error instanceof ServerFault || isSilence(error)
+
+/** Throws if the server does not give the variable's description, in either version of Zarr. */
+export const checkZarrServer = async (
+  server: Server,
+  part: string
+): Promise<void> => {
+  await fetchFile(server, { key: `${part}/.zarray` }).catch((error: unknown) => {
+    if (isSilence(error)) throw error
+    return fetchFile(server, { key: `${part}/zarr.json` }).then(bytes => {
+      if (!bytes) throw error
+    })
+  })
 }
 
 /** From the cache where it can be. A raster on a server is taken never to change. */

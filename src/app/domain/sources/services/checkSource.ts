@@ -1,3 +1,4 @@
+import { checkZarrServer } from '/app/domain/rasters/services/remoteFiles'
 import type { Source } from '/app/domain/sources/models/Source'
 import type { Camera } from '/geo/camera'
 import { http } from '/libs/http'
@@ -29,13 +30,15 @@ export const checkSource = async (
   signal?: AbortSignal
 ): Promise<SourceHealth> => {
   try {
-    const { uri, tiles } = source
+    const { uri, tiles, raster } = source
     const secret = await readSecret(source)
     if (tiles)
       await tileFetcher({ uri, tiles }, secret)(
         tileInView(tiles, camera),
         signal
       )
+    else if (raster?.format === 'Zarr')
+      await checkZarrServer({ address: uri, secret, signal }, raster.part)
     else bodyOf(await http.get(uri, { secret, signal, range: FIRST_BYTE }))
     return { state: 'working' }
   } catch (error) {

@@ -31,7 +31,7 @@ const typeOf = async (
     await files.read(path, { offset: 0, length: ARCHIVE_SIGNATURE_BYTES })
   )
 
-const readMbtiles = <Result>(
+export const readSqliteFile = <Result>(
   path: string,
   work: (query: MbtilesQuery) => Promise<Result>
 ): Promise<Result> => {
@@ -47,7 +47,7 @@ const describe = async (
   type: 'pmtiles' | 'mbtiles'
 ): Promise<TileArchive> => {
   try {
-    if (type === 'mbtiles') return await readMbtiles(path, describeMbtiles)
+    if (type === 'mbtiles') return await readSqliteFile(path, describeMbtiles)
     const archive = openPmtiles((offset, length) =>
       files.read(path, { offset, length })
     )
@@ -66,7 +66,7 @@ export const isTileArchive = async ({
   const type = await typeOf(path)
   if (type !== 'mbtiles') return type === 'pmtiles'
   return (
-    /\.mbtiles$/i.test(name) || readMbtiles(path, isMbtiles).catch(() => false)
+    /\.mbtiles$/i.test(name) || readSqliteFile(path, isMbtiles).catch(() => false)
   )
 }
 

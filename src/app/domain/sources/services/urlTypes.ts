@@ -49,6 +49,21 @@ const solid = (
   })
 })
 
+const rasters = (
+  type: 'cog' | 'zarr',
+  example: string,
+  pattern: RegExp
+): UrlType => ({
+  label: `rasters.${type}`,
+  example,
+  pattern,
+  load: async () => ({
+    findOffers: (
+      await import('/app/domain/rasters/services/rasterOffers')
+    ).rasterOffers(type)
+  })
+})
+
 /** In the order shown. Of the patterns that match an address, the last one wins. */
 export const URL_TYPES = {
   wms: tiles('wms', 'wms', /wms|\/ows\b|mapserv|GetCapabilities/i),
@@ -70,6 +85,8 @@ export const URL_TYPES = {
     'roads.geojson',
     /\.(geojson|fgb|(geo)?parquet)(\?|$)/i
   ),
+  cog: rasters('cog', 'image.tif', /\.tiff?(\?|$)/i),
+  zarr: rasters('zarr', 'data.zarr', /\.zarr(\/|\?|$)/i),
   pmtiles: tiles('pmtiles', 'map.pmtiles', /\.pmtiles(\?|$)/i),
   tiles3d: solid(
     'tiles3d',

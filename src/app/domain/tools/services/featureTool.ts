@@ -9,7 +9,7 @@ import type {
 } from '/engine/jobs/types/tools'
 import { engine } from '/libs/engine'
 
-const describe = ({ name, extent, table }: FeatureLayer): ToolLayer => {
+export const toolLayerOf = ({ name, extent, table }: FeatureLayer): ToolLayer => {
   const { geometryFamily, crs, hasZ, hasM, fields, filter } = table
   const whereSql = filter?.sql
   return { name, extent, geometryFamily, crs, hasZ, hasM, fields, whereSql }
@@ -25,7 +25,7 @@ export const runFeatureTool = async <Id extends FeatureToolId>(
   features: await engine.run(
     'runFeatureTool',
     await Promise.all(layers.map(layerJobFile)),
-    { toolId, layers: layers.map(describe), params },
+    { toolId, layers: layers.map(toolLayerOf), params },
     options
   )
 })

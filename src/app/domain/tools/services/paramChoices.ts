@@ -40,7 +40,7 @@ export const choicesFor = (
         .filter(({ type }) => param.types?.includes(type) ?? type !== 'binary')
         .map(field => ({ value: field.id, label: field.name, input: field }))
     case 'band':
-      return (owner && isRasterLayer(owner) ? bandNames(owner) : []).map(
+      return (owner && isRasterLayer(owner) ? bandNames(owner.source.raster) : []).map(
         (label, index) => ({ value: index + 1, label, input: index + 1 })
       )
     default:

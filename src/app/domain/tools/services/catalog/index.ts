@@ -8,6 +8,11 @@ import { geocode } from './geocode'
 import { hotspot } from './hotspot'
 import { intersect } from './intersect'
 import { nearestNeighbor } from './nearestNeighbor'
+import { rasterClip } from './rasterClip'
+import { reclassify } from './reclassify'
+import { hillshade } from './hillshade'
+import { ndvi } from './ndvi'
+import { ndwi } from './ndwi'
 import { shortestPath } from './shortestPath'
 
 /** In the order of the catalog. */
@@ -17,6 +22,11 @@ export const TOOLS: Tool[] = [
   dissolve,
   intersect,
   centroid,
+  rasterClip,
+  reclassify,
+  hillshade,
+  ndvi,
+  ndwi,
   shortestPath,
   geocode,
   nearestNeighbor,
