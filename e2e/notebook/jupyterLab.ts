@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { cpSync, mkdtempSync, rmSync } from 'node:fs'
+import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 
@@ -31,6 +31,17 @@ export const startJupyterLab = async () => {
   execFileSync(python, [...install.split(' '), '--target', installed, source], {
     stdio: 'pipe'
   })
+
+  // Its question about news would cover the map.
+  const settings = path.join(
+    home,
+    '.jupyter/lab/user-settings/@jupyterlab/apputils-extension'
+  )
+  mkdirSync(settings, { recursive: true })
+  writeFileSync(
+    path.join(settings, 'notification.jupyterlab-settings'),
+    '{"fetchNews": "false"}'
+  )
 
   const server = spawn(python, ['-m', 'jupyterlab', ...SETTINGS], {
     cwd: work,

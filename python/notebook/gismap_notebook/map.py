@@ -29,7 +29,9 @@ class Map(anywidget.AnyWidget):
     #: In pixels.
     height = traitlets.Int(min=100).tag(sync=True)
     #: Where the map last came to rest, as `set_camera` takes it. None until it has.
-    camera = traitlets.Dict(None, allow_none=True, read_only=True).tag(sync=True)
+    camera = traitlets.Dict(default_value=None, allow_none=True, read_only=True).tag(
+        sync=True
+    )
 
     def __init__(
         self, *, title: str = "Map", height: int = 480, basemap: bool = True

@@ -122,6 +122,7 @@ def test_a_wrong_style_is_explained(style: dict[str, object], message: str) -> N
 
 def test_the_camera_follows_new_layers_until_it_is_set(tmp_path: Path) -> None:
     gis_map = Map(basemap=False)
+    assert saved_parts(gis_map, tmp_path)["document"]["camera"] is None
     gis_map.set_state({"camera": {"lon": 1, "lat": 2, "zoom": 3}})
     gis_map.add(trees())
     assert saved_parts(gis_map, tmp_path)["document"]["camera"] is None

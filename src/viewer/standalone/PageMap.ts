@@ -46,8 +46,6 @@ export class PageMap {
 
     this.map = createMap(host, this.props())
     this.controller = this.map.controller
-    if ('bounds' in view)
-      this.controller.fitBounds(view.bounds, { durationMs: 0 })
   }
 
   get shownLayers(): PageLayer[] {

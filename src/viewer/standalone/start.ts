@@ -1,7 +1,7 @@
 import './page.css'
 
 import { Card } from './Card'
-import { type PageDocument } from './document'
+import type { PageDocument } from './document'
 import { element, signButton } from './dom'
 import { setUpPageMaps } from './files'
 import { PageMap } from './PageMap'
@@ -39,6 +39,11 @@ export const startPage = async (
     const card = new Card()
     document.body.append(card.element, mapButtons(map, texts))
     new Viewer(map, card, texts)
+    if ('bounds' in page.view)
+      map.controller.fitBounds(page.view.bounds, {
+        durationMs: 0,
+        insets: card.insets
+      })
   } catch (error) {
     console.error(error)
     document.body.replaceChildren(element('p', { role: 'alert' }, texts.failed))
