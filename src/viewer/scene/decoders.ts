@@ -36,6 +36,16 @@ class TextureDecoder extends KTX2Loader {
   }
 }
 
+/** The glTF loader gives its headers to every loader but that of KTX2 textures. */
+export const withHeaders = (
+  { ktxLoader, ...others }: Decoders,
+  headers: Record<string, string>
+): Decoders => {
+  const load: KTX2Loader['load'] = (...request) =>
+    ktxLoader.setRequestHeader(headers).load(...request)
+  return { ...others, ktxLoader: { load } as KTX2Loader }
+}
+
 /** Each finds its bundled WebAssembly by itself, and loads it only when a file needs it. */
 export const createDecoders = (renderer: WebGLRenderer): Decoders => ({
   dracoLoader: new DRACOLoader().setWorkerLimit(WORKERS),

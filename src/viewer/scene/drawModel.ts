@@ -3,6 +3,7 @@ import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js'
 
 import type { Model } from '/geo/solids/Solid'
 
+import { withHeaders } from './decoders'
 import type { Drawing, DrawingContext } from './Drawing'
 import { disposeMeshes, dressMeshes } from './materials'
 import type { SceneSolid } from './protocol'
@@ -11,9 +12,10 @@ import { openSolidFiles } from './solidFiles'
 export const drawModel = (
   first: SceneSolid,
   { mainFile, localBox }: Model,
-  { decoders, repaint, fail }: DrawingContext
+  { repaint, fail, ...context }: DrawingContext
 ): Drawing => {
   const files = openSolidFiles(first, mainFile)
+  const decoders = withHeaders(context.decoders, files.headers)
   const object = new Group()
   let isLoading = true
   let dressedAt: number | null = null

@@ -5,6 +5,7 @@ import { Matrix4 } from 'three'
 
 import type { TileSet3d } from '/geo/solids/Solid'
 
+import { withHeaders } from './decoders'
 import type { Drawing, DrawingContext } from './Drawing'
 import type { Frame } from './Frame'
 import { dressMeshes } from './materials'
@@ -26,9 +27,10 @@ const fromGeocentric = ({ lon, lat }: Frame, datum: number): Matrix4 =>
 export const drawTileSet = (
   first: SceneSolid,
   { mainFile, localBox }: TileSet3d,
-  { decoders, repaint, fail }: DrawingContext
+  { repaint, fail, ...context }: DrawingContext
 ): Drawing => {
   const files = openSolidFiles(first, mainFile)
+  const decoders = withHeaders(context.decoders, files.headers)
   const tiles = new TilesRenderer(files.address)
   let { opacity } = first
   let hasAnswer = false
