@@ -33,13 +33,7 @@ const describers: ((file: string) => Promise<FileInfo | null>)[] = [
   describeTileArchive
 ]
 
-export const describeFile = async (input: Input): Promise<FileInfo> => {
-  for (const describe of describers) {
-    const info = await describe(input.file)
-    if (info) return info
-  }
-  const solids = await describeSolids(input)
-  if (solids) return solids
+const describeFlatLayers = async (input: Input): Promise<FileInfo> => {
   const rasters = await describeRasters(input)
   if (rasters.layers.length > 0 && rasters.rest.length === 0)
     return { layers: rasters.layers, warnings: [] }
@@ -53,6 +47,21 @@ export const describeFile = async (input: Input): Promise<FileInfo> => {
       extent
     })), ...rasters.layers],
     warnings: [...new Set(warnings.map(messageText))]
+  }
+}
+
+export const describeFile = async (input: Input): Promise<FileInfo> => {
+  for (const describe of describers) {
+    const info = await describe(input.file)
+    if (info) return info
+  }
+  const solids = await describeSolids(input)
+  if (!solids) return describeFlatLayers(input)
+  // An archive may hold other layers too, but mostly the rest is tiles and textures.
+  const others = await describeFlatLayers(input).catch(() => null)
+  return {
+    layers: [...solids.layers, ...(others?.layers ?? [])],
+    warnings: []
   }
 }
 

@@ -1,3 +1,4 @@
+import Box from 'lucide-react-native/icons/box'
 import Image from 'lucide-react-native/icons/image'
 import Table from 'lucide-react-native/icons/table'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -55,7 +56,7 @@ export const LayerSwatch = ({ layer }: { layer: Layer }): ReactElement => {
   if (!isFeatureLayer(layer))
     return (
       <Icon
-        glyph={layer.source.status === 'error' ? TriangleAlert : Image}
+        glyph={layer.source.status === 'error' ? TriangleAlert : layer.source.solid ? Box : Image}
         color="textSecondary"
       />
     )

@@ -3,19 +3,14 @@ import { View } from 'react-native'
 
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { rasterLegend } from '/app/domain/rasters/services/rasterLegend'
-import { useStyles } from '/app/theme'
-import { Text } from '/ui/Text'
 
-import { KeyTitle, RampKey } from './keyParts'
-import { RampStrip } from './RampStrip'
-import { makeStyles } from './styles'
+import { ClassKey, KeyTitle, RampKey } from './keyParts'
 
 export const RasterKey = ({
   layer
 }: {
   layer: RasterLayer
 }): ReactElement | null => {
-  const styles = useStyles(makeStyles)
   const legend = rasterLegend(layer)
 
   return (
@@ -25,12 +20,7 @@ export const RasterKey = ({
         {legend.kind === 'ramp' ? (
           <RampKey {...legend} />
         ) : (
-          legend.classes.map(({ color, label }) => (
-            <View key={label} style={[styles.row, styles.cell]}>
-              <RampStrip colors={[color]} width={20} height={16} />
-              <Text variant="small">{label}</Text>
-            </View>
-          ))
+          legend.classes.map(entry => <ClassKey key={entry.label} {...entry} />)
         )}
       </View>
     )

@@ -10,6 +10,7 @@ import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import { useStyles } from '/app/theme'
 import { updateSettings, useSettings } from '/app/view/data'
 import { useOpenProject } from '/app/view/Map/stage'
+import { useIs3d } from '/app/view/Scene/useIs3d'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
 import { IconButton } from '/ui/IconButton'
@@ -17,6 +18,7 @@ import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
 import { LayerKey } from './LayerKey'
+import { hasPointKey, PointKey } from './PointKey'
 import { RasterKey } from './RasterKey'
 import { makeStyles } from './styles'
 
@@ -25,10 +27,17 @@ const hasKey = (layer: Layer): layer is FeatureLayer | RasterLayer =>
     ? layer.visible && layer.table.geometryFamily !== 'none'
     : isShownRaster(layer) && rasterStyleOf(layer).mode !== 'rgb'
 
+const Key = ({ layer }: { layer: Layer }): ReactElement | null => {
+  if (isFeatureLayer(layer)) return <LayerKey layer={layer} />
+  if (isShownRaster(layer)) return <RasterKey layer={layer} />
+  return hasPointKey(layer) ? <PointKey layer={layer} /> : null
+}
+
 export const Legend = (): ReactElement | null => {
   const styles = useStyles(makeStyles)
   const { legendOpen } = useSettings()
-  const shown = useOpenProject().layers.filter(hasKey).reverse()
+  const is3d = useIs3d()
+  const shown = useOpenProject().layers.filter(layer => hasKey(layer) || (is3d && hasPointKey(layer))).reverse()
   const toggle = (): void => updateSettings({ legendOpen: !legendOpen })
 
   // Plain layers need no key beyond their swatch in Layers, so the map stays clear.
@@ -59,9 +68,7 @@ export const Legend = (): ReactElement | null => {
         <Icon glyph={ChevronDown} size={20} color="textSecondary" />
       </Touchable>
       <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
-        {shown.map(layer => (
-          isFeatureLayer(layer) ? <LayerKey key={layer.id} layer={layer} /> : <RasterKey key={layer.id} layer={layer} />
-        ))}
+        {shown.map(layer => <Key key={layer.id} layer={layer} />)}
       </ScrollView>
     </View>
   )

@@ -39,3 +39,13 @@ export const RampKey = ({ colors, low, high }: RampKeyProps): ReactElement => {
     </View>
   )
 }
+
+export const ClassKey = ({ color, label }: { color: string; label: string }): ReactElement => {
+  const styles = useStyles(makeStyles)
+  return (
+    <View style={[styles.row, styles.cell]}>
+      <RampStrip colors={[color]} width={20} height={16} />
+      <Text variant="small">{label}</Text>
+    </View>
+  )
+}

@@ -33,7 +33,6 @@ export const makeStyles = (colors: Colors) =>
       alignItems: 'center',
       gap: 6
     },
-    inset: { paddingLeft: 12 },
     cell: { minHeight: 24, paddingLeft: 12 },
     target: { minHeight: TOUCH_TARGET },
     label: { flexShrink: 1 },
