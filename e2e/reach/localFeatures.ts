@@ -25,7 +25,7 @@ import {
 } from '../support'
 import { filterBy } from '../table/tableActions'
 
-type Steps = Record<string, (page: Page) => Promise<unknown>>
+export type Steps = Record<string, (page: Page) => Promise<unknown>>
 
 export const download = async (page: Page, action: string) => {
   const started = page.waitForEvent('download')

@@ -1,7 +1,9 @@
 import { OFF_THE_GRID, startGps } from '../collecting/support'
 import { createProject, expect, test } from '../support'
+import { hasSamples } from '../offline/support'
 import { startHost } from './host'
 import { WITH_PERMISSIONS, WITHOUT_PERMISSIONS } from './localFeatures'
+import { WITH_SAMPLES } from './sampleFeatures'
 
 const NOTE_ASKING = `window.asked = []
 for (const name of ['watchPosition', 'getCurrentPosition']) {
@@ -29,6 +31,11 @@ test('after one visit every local feature works with the host gone, and asks not
 
   for (const [name, step] of Object.entries(WITHOUT_PERMISSIONS))
     await test.step(name, () => step(page))
+  for (const [name, step] of Object.entries(WITH_SAMPLES))
+    await test.step(name, info => {
+      info.skip(!hasSamples, 'The sample files are not beside the project')
+      return step(page)
+    })
   expect(await page.evaluate('asked')).toEqual([])
 
   await startGps(device, [10.5, 1.5])
