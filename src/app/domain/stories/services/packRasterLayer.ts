@@ -1,12 +1,13 @@
 import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { rasterImages } from '/app/domain/rasters/services/pictures'
+import { pictureSources } from '/app/domain/rasters/services/pictureSources'
 import { rasterLegend } from '/app/domain/rasters/services/rasterLegend'
 import type { PageLayer } from '/viewer/standalone/document'
 
 import type { PageParts } from './PageParts'
 
-/** In pixels. A photograph of this size takes about 12 MB of the file. */
+/** In pixels. Even noise of this size fits in a file. */
 const MAX_IMAGE_SIDE = 2048
 
 const legendOf = (layer: RasterLayer): PageLayer['legend'] => {
@@ -28,7 +29,7 @@ export const packRasterLayer = async (
   parts: PageParts,
   options: WorkOptions
 ): Promise<PageLayer> => {
-  const { id, name, visible, opacity } = layer
+  const { id, name, visible } = layer
   const pictures = await rasterImages(layer, MAX_IMAGE_SIDE, {
     signal: options.signal
   })
@@ -48,13 +49,7 @@ export const packRasterLayer = async (
       type: 'images',
       images: images.map(({ part, box }) => ({ part, box }))
     },
-    mapLayers: [
-      {
-        id,
-        type: 'raster',
-        paint: { 'raster-opacity': opacity, 'raster-fade-duration': 0 }
-      }
-    ],
+    mapLayers: pictureSources(layer, pictures)[0]?.layers ?? [],
     legend: legendOf(layer)
   }
 }
