@@ -1,6 +1,8 @@
-import { expect, test } from '../support'
+import { allow, fill } from '../offline/support'
+import { button, choose, createProject, expect, openLayer, openMenu, review, tap, test } from '../support'
 import { type Postgis, startPostgis } from '../support/postgis'
 import { type PythonEngine, startPythonEngine } from '../support/pythonEngine'
+import { addConnection } from './support'
 import { startTrino } from './trino'
 
 test.describe.configure({ mode: 'default' })
@@ -200,5 +202,41 @@ test.describe('the SQL route', { tag: '@services' }, () => {
     request.abort()
     await calls
     await expect.poll(states).toEqual(['0', 'USER_CANCELED'])
+  })
+
+  test('serves the SQL screen through saved connections', async ({ device }) => {
+    allow(device, engine.url)
+    const { page } = device
+    const run = async (sql: string) => {
+      await fill(page, 'Query', sql)
+      await tap(page, 'Run')
+    }
+    await createProject(page)
+    await openMenu(page, 'Settings')
+    await addConnection(page, engine)
+    await addConnection(page, { ...engine, kind: 'Remote database', url: `${engine.url}/sql/postgis` })
+    await addConnection(page, { ...engine, kind: 'Remote distributed engine', url: `${engine.url}/sql/trino` })
+    await tap(page, 'Test')
+    await expect(page.getByText('The connection works.')).toBeVisible()
+    await review(page, 'settings')
+    await tap(page, 'Back')
+    await openMenu(page, 'SQL')
+
+    await choose(page, 'Engine', 'Remote distributed engine')
+    await run('SELECT name, ST_GeomFromBinary(wkb) AS geom FROM wells_wkb')
+    await expect(page.getByText('2 rows')).toBeVisible()
+    await expect(button(page, 'Add as layer')).toBeVisible()
+
+    await choose(page, 'Engine', 'Remote database')
+    await run('DELETE FROM wells')
+    await expect(page.getByRole('alert')).toContainText('This connection is read-only')
+    await run('SELECT pg_sleep(600)')
+    await expect.poll(sleepers).toBe('1')
+    await tap(page, 'Cancel')
+    await expect.poll(sleepers).toBe('0')
+    await run('SELECT * FROM wells WHERE id = 1')
+    await tap(page, 'Add as layer')
+    await openLayer(page, 'Query result')
+    await expect(page.getByText('9, 50.01232, 9, 50.01232')).toBeVisible()
   })
 })

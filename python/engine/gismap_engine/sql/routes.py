@@ -25,7 +25,7 @@ class SqlCall(BaseModel):
 async def while_connected(
     request: Request, work: Coroutine[None, None, Result]
 ) -> Result:
-    """Cancels `work` if the caller hangs up. Its body is read, so nothing else comes."""
+    """Cancels `work` if the caller hangs up, the one message that can still come."""
     query = asyncio.create_task(work)
     hang_up = asyncio.ensure_future(request.receive())
     await asyncio.wait([query, hang_up], return_when=asyncio.FIRST_COMPLETED)
