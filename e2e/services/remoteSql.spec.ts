@@ -1,5 +1,15 @@
 import { allow, fill } from '../offline/support'
-import { button, choose, createProject, expect, openLayer, openMenu, review, tap, test } from '../support'
+import {
+  button,
+  choose,
+  createProject,
+  expect,
+  openLayer,
+  openMenu,
+  review,
+  tap,
+  test
+} from '../support'
 import { type Postgis, startPostgis } from '../support/postgis'
 import { type PythonEngine, startPythonEngine } from '../support/pythonEngine'
 import { addConnection } from './support'
@@ -204,7 +214,9 @@ test.describe('the SQL route', { tag: '@services' }, () => {
     await expect.poll(states).toEqual(['0', 'USER_CANCELED'])
   })
 
-  test('serves the SQL screen through saved connections', async ({ device }) => {
+  test('serves the SQL screen through saved connections', async ({
+    device
+  }) => {
     allow(device, engine.url)
     const { page } = device
     const run = async (sql: string) => {
@@ -214,8 +226,16 @@ test.describe('the SQL route', { tag: '@services' }, () => {
     await createProject(page)
     await openMenu(page, 'Settings')
     await addConnection(page, engine)
-    await addConnection(page, { ...engine, kind: 'Remote database', url: `${engine.url}/sql/postgis` })
-    await addConnection(page, { ...engine, kind: 'Remote distributed engine', url: `${engine.url}/sql/trino` })
+    await addConnection(page, {
+      ...engine,
+      kind: 'Remote database',
+      url: `${engine.url}/sql/postgis`
+    })
+    await addConnection(page, {
+      ...engine,
+      kind: 'Remote distributed engine',
+      url: `${engine.url}/sql/trino`
+    })
     await tap(page, 'Test')
     await expect(page.getByText('The connection works.')).toBeVisible()
     await review(page, 'settings')
@@ -229,7 +249,9 @@ test.describe('the SQL route', { tag: '@services' }, () => {
 
     await choose(page, 'Engine', 'Remote database')
     await run('DELETE FROM wells')
-    await expect(page.getByRole('alert')).toContainText('This connection is read-only')
+    await expect(page.getByRole('alert')).toContainText(
+      'This connection is read-only'
+    )
     await run('SELECT pg_sleep(600)')
     await expect.poll(sleepers).toBe('1')
     await tap(page, 'Cancel')

@@ -22,7 +22,12 @@ export const test = base.extend<{ server: Servers.FeatureServer }>({
 /** From Settings, and back to it. With no `kind` it is the Python engine. */
 export const addConnection = async (
   page: Page,
-  { kind, url, user, password }: { kind?: string; url: string; user: string; password: string }
+  {
+    kind,
+    url,
+    user,
+    password
+  }: { kind?: string; url: string; user: string; password: string }
 ) => {
   await tap(page, kind ? 'Add Connection' : 'Add Python Engine')
   if (kind) await choose(page, 'Kind', kind)

@@ -74,7 +74,11 @@ export const URL_TYPES = {
     'VectorTileServer',
     /\/VectorTileServer\/?(\?|$)/i
   ),
-  wfs: features('wfs', 'wfs', /\bwfs(server)?\b/i),
+  wfs: features(
+    'wfs',
+    'wfs',
+    /service=wfs|\bwfs(server)?\/?(\?(?!.*service=)|$)/i
+  ),
   featureserver: features(
     'featureserver',
     'FeatureServer/0',
