@@ -1,11 +1,11 @@
-import { encodeGeometry, decodeGeometry, wkbOffset } from '/geo/gpkg/blob'
-import { wkbDimensions, readWkb } from '/geo/gpkg/readWkb'
-import { type Dimensions, FLAT } from '/geo/gpkg/wkbTypes'
+import type { Cell } from '/engine/exporting/LayerRows'
 import { UserError } from '/errors/UserError'
 import { forEachPosition } from '/geo/geometry/positions'
 import { readWkt } from '/geo/geometry/wkt'
+import { decodeGeometry, encodeGeometry, wkbOffset } from '/geo/gpkg/blob'
+import { readWkb, wkbDimensions } from '/geo/gpkg/readWkb'
+import { type Dimensions, FLAT } from '/geo/gpkg/wkbTypes'
 import type { Geometry } from '/geo/types'
-import type { Cell } from '/engine/exporting/LayerRows'
 
 /** A geometry in SQL is a GeoPackage blob, whose header names its CRS by an SRID. */
 export type Geom = Uint8Array

@@ -86,7 +86,13 @@ const TableEntry = ({
   )
 }
 
-export const Tables = ({ projectId, sql }: { projectId: string; sql: Sql }): ReactElement => {
+export const Tables = ({
+  projectId,
+  sql
+}: {
+  projectId: string
+  sql: Sql
+}): ReactElement => {
   const { draft } = sql
   const { data: layers } = useLayers(projectId)
   const [showsFunctions, setShowsFunctions] = useState(false)
@@ -99,7 +105,9 @@ export const Tables = ({ projectId, sql }: { projectId: string; sql: Sql }): Rea
         <Button
           variant="secondary"
           label={t('sql.listRemoteTables')}
-          disabled={!draft.connection || sql.running.running || sql.adding.running}
+          disabled={
+            !draft.connection || sql.running.running || sql.adding.running
+          }
           onPress={sql.listRemoteTables}
         />
       </>

@@ -53,7 +53,11 @@ export const useSql = (projectId: string, approvedSql?: string): Sql => {
     [result]
   )
 
-  const record = (sql: string, status: QueryOutcome['status'], rowCount = 0): void => {
+  const record = (
+    sql: string,
+    status: QueryOutcome['status'],
+    rowCount = 0
+  ): void => {
     const lastRunAt = new Date().toISOString()
     const outcome = { ...query, sql, status, rowCount, lastRunAt }
     setLastRun(outcome)
