@@ -7,9 +7,12 @@ import { ensureTrino } from './system/trino.mjs'
 
 ensureNodeModules()
 ensureBrowser()
-ensureDebian('cgi-mapserver', 'postgresql-15-postgis-3')
+ensureDebian('cgi-mapserver', 'postgresql-15-postgis-3', 'python3-qgis')
 ensurePython()
 ensureTrino()
+// A filter names browser tests.
+if (process.argv.length === 2)
+  run('npx', ['jest', '--testPathIgnorePatterns=node_modules', '--testPathPattern=[.]services[.]spec'])
 run('npm', ['run', '--silent', 'build'])
 run('npx', [
   'playwright',

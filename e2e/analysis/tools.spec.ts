@@ -67,8 +67,8 @@ test('tools make layers on the device, offline @long', async ({ newDevice }) => 
   await expect(page.getByText('Added “wells – Hotspot”, with 100 features')).toBeVisible()
   await tap(page, 'Show on map')
   await expect
-    .poll(async () => Math.min(...(await pixelsOf(page, ['#b2182b', '#2166ac']))))
-    .toBeGreaterThan(100)
+    .poll(async () => (await pixelsOf(page, ['#b2182b', '#2166ac'])).every(found => found.length > 500))
+    .toBe(true)
   await review(page, 'tools-hotspot')
 
   await openTool(page, 'Shortest Path')

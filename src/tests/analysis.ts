@@ -5,7 +5,7 @@ import { unpackArchives } from '/app/domain/importing/services/archives'
 import { planImport } from '/app/domain/importing/services/plan'
 import { runImport } from '/app/domain/importing/services/runImport'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
-import { readFeatureLayer } from '/app/domain/layers/services'
+import { readLayer } from '/app/domain/layers/services'
 import type { ToolRequest } from '/app/domain/tools/models/ToolRun'
 import { runTool } from '/app/domain/tools/services/runTool'
 import { readWkt } from '/geo/geometry/wkt'
@@ -59,7 +59,7 @@ export const toolOutput = async (
 ): Promise<FeatureLayer> => {
   const { outputLayerId, error } = await runTool(projectId, request)
   if (!outputLayerId) throw new Error(error!)
-  return readFeatureLayer(projectId, outputLayerId)
+  return (await readLayer(projectId, outputLayerId)) as FeatureLayer
 }
 
 /** Each feature's values by field name, with its `geometry`. */

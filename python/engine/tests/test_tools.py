@@ -100,6 +100,13 @@ def test_an_index_has_nodata_for_a_zero_sum_and_does_not_overflow() -> None:
     np.testing.assert_allclose(cells("ndvi", red=1, nir=2), [[np.nan, -1 / 3, np.nan]])
 
 
+def test_an_index_applies_the_scale_and_offset_of_each_band() -> None:
+    put_raster(np.array([[[2000]], [[4000]]], dtype="uint16"))
+    with rasterio.open("raster", "r+") as raster:
+        raster.scales, raster.offsets = (1e-4, 1e-4), (-0.1, -0.1)
+    np.testing.assert_allclose(cells("ndvi", red=1, nir=2), [[0.5]])
+
+
 def test_the_first_range_that_fits_wins() -> None:
     put_raster(np.array([[[1, 5, 10]]], dtype="int16"))
     ranges = [{"from": None, "to": 5, "value": 7}, {"from": 0, "to": 10, "value": 8}]

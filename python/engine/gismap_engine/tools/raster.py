@@ -7,6 +7,7 @@ from typing import Any
 import numpy as np
 import rasterio
 import rasterio.mask
+from rasterio.enums import ColorInterp
 
 from gismap_engine import params
 from gismap_engine.report import ToolError, progress
@@ -33,9 +34,11 @@ def create_raster(source: Any, **changes: Any) -> Any:
 
 
 def read_cells(source: Any, bands: Any, window: Any = None) -> Any:
-    """With NaN for nodata."""
+    """After each band's scale and offset, with NaN for nodata."""
     cells = source.read(bands, window=window, masked=True)
-    return cells.astype("float64").filled(np.nan)
+    at = np.subtract(bands, 1)[..., None, None]
+    scales, offsets = np.take(source.scales, at), np.take(source.offsets, at)
+    return cells.astype("float64").filled(np.nan) * scales + offsets
 
 
 def map_cells(bands: list[int], compute: Callable[..., Any]) -> Path:
@@ -85,17 +88,16 @@ def clip(_: params.RasterClip) -> Path:
             )
         except ValueError:
             raise ToolError("The mask does not cover any of the raster") from None
-        nodata = source.nodata
-        if nodata is None:
-            # Every value of the type may be in use, so a wider type holds the gaps.
-            cells = cells.astype(np.result_type(cells.dtype, "float32"))
-            nodata = np.nan
         count, height, width = cells.shape
         size = {"count": count, "height": height, "width": width}
-        with create_raster(
-            source, **size, transform=transform, dtype=cells.dtype, nodata=nodata
-        ) as output:
-            output.write(cells.filled(nodata))
+        kind = {"dtype": cells.dtype, "nodata": source.nodata}
+        with create_raster(source, **size, **kind, transform=transform) as output:
+            output.colorinterp = source.colorinterp
             output.descriptions = source.descriptions
             output.scales, output.offsets = source.scales, source.offsets
+            if source.colorinterp[0] == ColorInterp.palette:
+                output.write_colormap(1, source.colormap(1))
+            output.write(cells.filled(source.nodata or 0))
+            if source.nodata is None:
+                output.write_mask(~np.ma.getmaskarray(cells).all(axis=0))
     return OUTPUT

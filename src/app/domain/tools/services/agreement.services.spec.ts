@@ -1,13 +1,17 @@
 import { execFileSync } from 'node:child_process'
-import { existsSync, readdirSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { v4 as uuid } from 'uuid'
 
 import { saveConnection } from '/app/domain/connections/services/connections'
 import { writeLayer } from '/app/domain/exporting/services/exportLayer'
-import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import type { FeatureLayer, Layer } from '/app/domain/layers/models/Layer'
 import { createProject } from '/app/domain/projects/services'
+import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import { addGeoTiff } from '/app/domain/rasters/services/addRasters'
+import { withGeoTiff } from '/app/domain/rasters/services/exportRaster'
+import { files } from '/libs/files'
 import type { ParamValues } from '/app/domain/tools/models/Param'
 import { RUN_LOCATIONS } from '/app/domain/tools/models/ToolRun'
 import { nativePath } from '/libs/files/nativePath'
@@ -31,6 +35,10 @@ const RACKS = sample('geojson/bike-racks-mga56/bike_racks.geojson')
 const STORMS = sample('shapefile/storm-tracks-m/storms_xyzm_feature.shp')
 const VERMONT = sample('flatgeobuf/vermont-utm/example-crs_vermont-utm.fgb')
 const NEW_YORK = sample('kml/new-york-counties/counties_ny_export.kml')
+const OLINDA = sample('shapefile/olinda-latin1-no-cpg/olinda1.shp')
+const LANDSAT = sample('geotiff/landsat-six-bands/L7_ETMs.tif')
+const SWISS_DEM = sample('geotiff/dem-swiss-float/dem.tif')
+const RANGES = [{ from: null, to: 1000, value: 1 }, { from: 1500, to: null, value: 2.5 }]
 
 let engine: PythonEngine
 let projectId: string
@@ -210,5 +218,33 @@ withSamples('on the sample files, the device and the Python engine', () => {
     }
     expect(new Set(bins[0]).size).toBe(7)
     expect(bins[1]).toEqual(bins[0])
+  })
+
+  it.each([
+    ['ndvi', LANDSAT, { red: 3, nir: 4 }, 1e-6],
+    ['ndwi', LANDSAT, { green: 2, nir: 4 }, 1e-6],
+    ['rasterClip', LANDSAT, { mask: OLINDA }, 0],
+    ['reclassify', SWISS_DEM, { band: 1, ranges: RANGES }, 0],
+    ['hillshade', SWISS_DEM, { band: 1, azimuth: 100, altitude: 30, zFactor: 2 }, 1]
+  ])('agree on %s, which Python does with rasterio', async (toolId, file, given, within) => {
+    const name = path.basename(file)
+    await files.write(`staging/${name}`, readFileSync(file))
+    const raster = await addGeoTiff(projectId, { name, path: `staging/${name}` })
+    const params = {
+      ...given,
+      raster: raster.id,
+      ...('mask' in given && { mask: (await layerOf(given.mask)).id })
+    }
+    const [ours, theirs] = (await inBothPlaces(toolId, params)) as Layer[] as RasterLayer[]
+    const paths = await Promise.all(
+      [ours!, theirs!].map(layer => withGeoTiff(layer, async own => nativePath(own)))
+    )
+    const found = reference(ensurePython().python, 'compare_rasters.py', ...paths)
+
+    expect(found).toMatchObject({ sameGrid: true, cellsInOnlyOne: 0 })
+    expect(found.cells).toBeGreaterThan(10_000)
+    expect(found.gap).toBeLessThanOrEqual(within)
+    // The app reads the same gaps out of both files.
+    expect(theirs!.source.raster.stats[0]!.min).toBeCloseTo(ours!.source.raster.stats[0]!.min)
   })
 })

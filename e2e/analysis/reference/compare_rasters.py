@@ -1,0 +1,24 @@
+"""Prints how two GeoTIFFs differ, over the bands that hold values."""
+
+import json
+import sys
+
+import rasterio
+from rasterio.enums import ColorInterp
+
+
+def read(path):
+    with rasterio.open(path) as raster:
+        kinds = zip(raster.indexes, raster.colorinterp)
+        bands = [band for band, kind in kinds if kind != ColorInterp.alpha]
+        return raster.read(bands, masked=True).astype(float), raster.transform
+
+
+(first, first_grid), (second, second_grid) = map(read, sys.argv[1:])
+comparison = {
+    "sameGrid": first.shape == second.shape and first_grid.almost_equals(second_grid),
+    "cells": int(first.count()),
+    "cellsInOnlyOne": int((first.mask != second.mask).sum()),
+    "gap": float(abs(first - second).max()),
+}
+print(json.dumps(comparison))
