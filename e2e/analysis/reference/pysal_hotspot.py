@@ -11,7 +11,10 @@ from pyproj import Geod
 
 path, field, distance_m = sys.argv[1], sys.argv[2], float(sys.argv[3])
 points = gpd.read_file(path).to_crs(4326)
-lons, lats = np.meshgrid(points.geometry.x, points.geometry.x), np.meshgrid(points.geometry.y, points.geometry.y)
+lons, lats = (
+    np.meshgrid(points.geometry.x, points.geometry.x),
+    np.meshgrid(points.geometry.y, points.geometry.y),
+)
 is_near = Geod(ellps="WGS84").inv(lons[0], lats[0], lons[1], lats[1])[2] <= distance_m
 np.fill_diagonal(is_near, False)
 weights = W(

@@ -38,7 +38,9 @@ def run(name, parameters):
         {"OUTPUT": "memory:", **parameters}, context, QgsProcessingFeedback(), {}, False
     )
     assert is_done, name
-    return context.takeResultLayer(results["OUTPUT"]) if "OUTPUT" in results else results
+    return (
+        context.takeResultLayer(results["OUTPUT"]) if "OUTPUT" in results else results
+    )
 
 
 def open_layer(path):

@@ -3,12 +3,15 @@
 import json
 import sqlite3
 from contextlib import closing
+from http.server import BaseHTTPRequestHandler, HTTPServer
 from pathlib import Path
+from threading import Thread
 from typing import Any
 
 import geopandas as gpd
 import numpy as np
 import pandas as pd
+import pyogrio
 import pytest
 import rasterio
 import shapely
@@ -126,3 +129,41 @@ def test_hillshade_measures_degrees_on_the_ground() -> None:
     put_raster(np.tile(np.arange(5) * width_m, (1, 5, 1)), crs=4326, cell=0.001)
     # The ground rises eastward at 45 degrees, and so faces this sun squarely.
     assert (cells("hillshade", azimuth=270, altitude=45) == 255).all()
+
+
+class Geocoder(BaseHTTPRequestHandler):
+    def do_GET(self) -> None:
+        is_known = self.path == "/?q=Mill%20%26%20Co"
+        place = {"geometry": {"coordinates": [1, 2]}, "properties": {"label": "Mill"}}
+        self.send_response(503 if "Busy" in self.path else 200)
+        self.end_headers()
+        self.wfile.write(json.dumps({"features": [place] * is_known}).encode())
+
+
+def test_geocoding_keeps_the_rows_that_fail(monkeypatch: pytest.MonkeyPatch) -> None:
+    table = pd.DataFrame({"address": ["Mill & Co", "Nowhere", None, "Busy"]})
+    pyogrio.write_dataframe(table, "sent.gpkg")
+    Path("sent.gpkg").rename("layer")
+    with HTTPServer(("127.0.0.1", 0), Geocoder) as server:
+        Thread(target=server.serve_forever, daemon=True).start()
+        endpoint = f"http://127.0.0.1:{server.server_port}/?q={{query}}"
+        monkeypatch.setenv("GISMAP_GEOCODER_URL", endpoint)
+        homes = features("geocode", field="address", perSecond=100)
+        server.shutdown()
+
+    assert homes.geometry.tolist() == [shapely.Point(1, 2), None, None, None]
+    assert homes["geocode_match"][0] == "Mill"
+    assert homes["geocode_error"].tolist()[1:] == [
+        "Not found",
+        "No address",
+        "The geocoder answered 503",
+    ]
+
+
+def test_a_buffer_keeps_its_width_along_a_continent() -> None:
+    put_layer("layer", ["LINESTRING(-120 49, -60 49)"])
+    [shape] = features("buffer", distanceM=500).geometry
+    for lon in (-119, -90, -61):
+        _, south, _, north = (shape & shapely.LineString([(lon, 0), (lon, 80)])).bounds
+        width_m = GEOD.line_length([lon, lon], [south, north])
+        assert width_m == pytest.approx(1000, rel=0.003)

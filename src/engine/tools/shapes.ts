@@ -24,10 +24,11 @@ export const repaired = (geos: Geos, shape: Shape): Shape => {
 export const repairedGeometry = (geos: Geos, geometry: Geometry): Geometry =>
   geometry.type === 'Point'
     ? geometry
-    : geos.apply(
-        shape => geos.api.GEOSGeom_clone(repaired(geos, shape)),
-        geometry
-      )
+    : geos.scope(() => {
+        const shape = geos.fromGeometry(geometry)
+        const fixed = repaired(geos, shape)
+        return fixed === shape ? geometry : geos.toGeometry(fixed)
+      })
 
 const KINDS_DOWNWARD: ShapeKind[] = ['polygon', 'line', 'point']
 

@@ -4,7 +4,7 @@ const EQUATOR_M = 6_378_137
 const ECCENTRICITY_SQUARED = 0.00669437999014
 const MEAN_RADIUS_M = 6_371_008.8
 const RADIANS = Math.PI / 180
-const LEAF_SIZE = 16
+const LEAF_SIZE = 48
 
 /** The straight line through the earth between the ends of a way over it. */
 export const chordOf = (distanceM: number): number =>
@@ -27,70 +27,105 @@ const inSpace = ([lon, lat]: Position): number[] => {
  */
 export class GlobeIndex {
   /** The place in each slot of the tree. Searches in this order find their memory warm. */
-  readonly order: Uint32Array
+  private readonly order: Uint32Array
   /** Three a slot. */
   private readonly points: Float64Array
-  /** For a slot that splits a range, along which axis. */
+  /** For the middle slot of a range, along which axis it is split, and where. */
   private readonly axes: Uint8Array
+  private readonly planes: Float64Array
 
   constructor(places: Position[]) {
     this.order = Uint32Array.from(places.keys())
     this.points = new Float64Array(3 * places.length)
     this.axes = new Uint8Array(places.length)
+    this.planes = new Float64Array(places.length)
     places.forEach((place, slot) => this.points.set(inSpace(place), 3 * slot))
     this.split(0, places.length - 1)
   }
 
   /** For each place, the nearest other one, and the longest of the chords to them. */
   nearest(): { places: Uint32Array; longestChordM: number } {
-    const places = new Uint32Array(this.order.length)
+    const { order } = this
+    const places = new Uint32Array(order.length)
     let longest = 0
-    this.order.forEach((place, slot) => {
+    order.forEach((place, slot) => {
       let least = Infinity
-      this.search(slot, Infinity, (other, squared) => {
-        if (other === place) return least
-        places[place] = other
-        least = squared
+      this.search(slot, (first, last) => {
+        for (let at = first; at <= last; at++) {
+          const squared = this.squaredChord(slot, at)
+          if (at === slot || squared >= least) continue
+          places[place] = order[at]!
+          least = squared
+        }
         // Among many points at one spot, the first will do.
-        return squared === 0 ? -1 : squared
+        return least === 0 ? -1 : least
       })
       longest = Math.max(longest, least)
     })
     return { places, longestChordM: Math.sqrt(longest) }
   }
 
-  /** Visits the places within a squared chord of a slot's. `visit` gives the limit from then on. */
-  search(
+  /** For each place, how many lie within a chord of it, itself too, and the sum of their values. */
+  sumWithin(
+    chordM: number,
+    values: number[],
+    onProgress: (fraction: number) => void
+  ): { counts: Uint32Array; sums: Float64Array } {
+    const { order, points } = this
+    const limit = chordM ** 2
+    const bySlot = Float64Array.from(order, place => values[place]!)
+    const counts = new Uint32Array(order.length)
+    const sums = new Float64Array(order.length)
+    order.forEach((place, slot) => {
+      if (slot % 256 === 0) onProgress(slot / order.length)
+      const [x, y, z] = [points[3 * slot]!, points[3 * slot + 1]!, points[3 * slot + 2]!]
+      // Dense data has billions of pairs, so this loop calls nothing.
+      this.search(slot, (first, last) => {
+        let count = 0
+        let sum = 0
+        for (let at = first; at <= last; at++) {
+          const dx = points[3 * at]! - x
+          const dy = points[3 * at + 1]! - y
+          const dz = points[3 * at + 2]! - z
+          if (dx * dx + dy * dy + dz * dz > limit) continue
+          count++
+          sum += bySlot[at]!
+        }
+        counts[place]! += count
+        sums[place]! += sum
+        return limit
+      })
+    })
+    return { counts, sums }
+  }
+
+  private squaredChord(a: number, b: number): number {
+    const { points } = this
+    return (
+      (points[3 * a]! - points[3 * b]!) ** 2 +
+      (points[3 * a + 1]! - points[3 * b + 1]!) ** 2 +
+      (points[3 * a + 2]! - points[3 * b + 2]!) ** 2
+    )
+  }
+
+  /** Gives `scan` each range of slots that may be near a slot. It answers with the squared chord that is still near. */
+  private search(
     slot: number,
-    squaredLimit: number,
-    visit: (place: number, squared: number) => number
+    scan: (first: number, last: number) => number
   ): void {
-    const { points, axes, order } = this
-    const from = 3 * slot
-    let limit = squaredLimit
-    const test = (at: number): void => {
-      const squared =
-        (points[3 * at]! - points[from]!) ** 2 +
-        (points[3 * at + 1]! - points[from + 1]!) ** 2 +
-        (points[3 * at + 2]! - points[from + 2]!) ** 2
-      if (squared <= limit) limit = visit(order[at]!, squared)
-    }
+    const { points, axes, planes } = this
+    let limit = Infinity
     const walk = (first: number, last: number): void => {
-      if (last - first < LEAF_SIZE) {
-        for (let at = first; at <= last; at++) test(at)
-        return
-      }
+      if (last - first < LEAF_SIZE) return void (limit = scan(first, last))
       const middle = (first + last) >> 1
-      const axis = axes[middle]!
-      const offset = points[from + axis]! - points[3 * middle + axis]!
-      if (offset < 0) walk(first, middle - 1)
+      const offset = points[3 * slot + axes[middle]!]! - planes[middle]!
+      if (offset < 0) walk(first, middle)
       else walk(middle + 1, last)
       if (offset * offset > limit) return
-      test(middle)
       if (offset < 0) walk(middle + 1, last)
-      else walk(first, middle - 1)
+      else walk(first, middle)
     }
-    walk(0, order.length - 1)
+    walk(0, this.order.length - 1)
   }
 
   private split(first: number, last: number): void {
@@ -98,7 +133,8 @@ export class GlobeIndex {
     const middle = (first + last) >> 1
     const axis = (this.axes[middle] = this.widestAxis(first, last))
     this.select(first, last, middle, axis)
-    this.split(first, middle - 1)
+    this.planes[middle] = this.points[3 * middle + axis]!
+    this.split(first, middle)
     this.split(middle + 1, last)
   }
 

@@ -65,20 +65,11 @@ export const getisOrd = (
   const [average, deviation] = [mean(values), standardDeviation(values)]
 
   const index = new GlobeIndex(places)
-  const limit =
-    (distanceM === null
-      ? index.nearest().longestChordM + SLACK_M
-      : chordOf(distanceM)) ** 2
-  const counts = new Uint32Array(total)
-  const sums = new Float64Array(total)
-  index.order.forEach((place, slot) => {
-    if (slot % 256 === 0) onProgress(slot / total)
-    index.search(slot, limit, other => {
-      counts[place]!++
-      sums[place]! += values[other]! - average
-      return limit
-    })
-  })
+  const { counts, sums } = index.sumWithin(
+    distanceM === null ? index.nearest().longestChordM + SLACK_M : chordOf(distanceM),
+    values.map(value => value - average),
+    onProgress
+  )
 
   return place => {
     const count = counts[place]!

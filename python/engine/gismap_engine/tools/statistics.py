@@ -80,14 +80,18 @@ def nearest_neighbor(_: params.OfLayer) -> Path:
 
 def band_sums(tree: Any, values: Any, reach: float) -> tuple[Any, Any]:
     """For each point, how many lie within reach, itself too, and their values' sum."""
-    counts, sums = [], []
+    counts, sums = np.zeros(tree.n, int), np.zeros(tree.n)
     for start in range(0, tree.n, POINTS_AT_ONCE):
         progress(start / tree.n)
-        points = tree.data[start : start + POINTS_AT_ONCE]
-        for band in tree.query_ball_point(points, reach):
-            counts.append(len(band))
-            sums.append(values[band].sum())
-    return np.array(counts), np.array(sums)
+        # The tree's own order keeps each block close together.
+        block = tree.indices[start : start + POINTS_AT_ONCE]
+        points = tree.data[block]
+        pairs = KDTree(points).sparse_distance_matrix(
+            tree, reach, output_type="ndarray"
+        )
+        counts[block] = np.bincount(pairs["i"])
+        sums[block] = np.bincount(pairs["i"], values[pairs["j"]])
+    return counts, sums
 
 
 def hotspot(given: params.Hotspot) -> Path:
