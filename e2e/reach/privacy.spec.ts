@@ -1,6 +1,6 @@
 import { OFF_THE_GRID, startGps } from '../collecting/support'
-import { createProject, expect, test } from '../support'
 import { hasSamples } from '../offline/support'
+import { createProject, expect, tap, test } from '../support'
 import { startHost } from './host'
 import { WITH_PERMISSIONS, WITHOUT_PERMISSIONS } from './localFeatures'
 import { WITH_SAMPLES } from './sampleFeatures'
@@ -27,15 +27,18 @@ test('after one visit every local feature works with the host gone, and asks not
     .finally(host.stop)
   const page = await device.restart()
   await page.evaluate(NOTE_ASKING)
-  await createProject(page)
 
-  for (const [name, step] of Object.entries(WITHOUT_PERMISSIONS))
-    await test.step(name, () => step(page))
+  await createProject(page, 'Samples')
   for (const [name, step] of Object.entries(WITH_SAMPLES))
     await test.step(name, info => {
       info.skip(!hasSamples, 'The sample files are not beside the project')
       return step(page)
     })
+  await tap(page, 'Projects')
+
+  await createProject(page)
+  for (const [name, step] of Object.entries(WITHOUT_PERMISSIONS))
+    await test.step(name, () => step(page))
   expect(await page.evaluate('asked')).toEqual([])
 
   await startGps(device, [10.5, 1.5])

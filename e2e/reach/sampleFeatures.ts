@@ -4,15 +4,7 @@ import type { Page } from '@playwright/test'
 import { zipSync } from 'fflate'
 
 import { fileOf, SAMPLES } from '../files/support'
-import {
-  addData,
-  choose,
-  expect,
-  mapDrawn,
-  openMenu,
-  pickFiles,
-  tap
-} from '../support'
+import { addData, choose, expect, mapDrawn, openMenu, tap } from '../support'
 import type { Steps } from './localFeatures'
 
 const sample = (file: string) => `${SAMPLES}/${file}`
@@ -34,23 +26,16 @@ const expectInScene = (page: Page, kind: 'points' | 'triangles') =>
 
 /** Formats whose decoders load on first use. Each step starts and ends on the map. */
 export const WITH_SAMPLES: Steps = {
-  'import further vector formats': async page => {
-    await tap(page, 'Add Data')
-    await pickFiles(
+  'import further vector formats': page =>
+    addData(
       page,
-      'Choose files',
       [
         'geoparquet/points-zstd/sample-zstd.parquet',
         'flatgeobuf/countries/countries.fgb',
         'kml/national-park-kmz/rmnp.kmz',
         'geopackage/north-carolina-nad27/nc.gpkg'
       ].map(sample)
-    )
-    await tap(page, 'Add 4 layers')
-    await expect(page.getByText('Added 4 layers')).toBeVisible()
-    const done = page.getByRole('button', { name: 'Done' })
-    if (await done.isVisible()) await done.tap()
-  },
+    ),
   'show a tile archive': page =>
     addData(page, sample('mbtiles/world-cities-vector/world_cities.mbtiles')),
   'show rasters, and compute NDVI': async page => {
