@@ -12,7 +12,11 @@ ensurePython()
 ensureTrino()
 // A filter names browser tests.
 if (process.argv.length === 2)
-  run('npx', ['jest', '--testPathIgnorePatterns=node_modules', '--testPathPattern=[.]services[.]spec'])
+  run('npx', [
+    'jest',
+    '--testPathIgnorePatterns=node_modules',
+    '--testPathPattern=[.]services[.]spec'
+  ])
 run('npm', ['run', '--silent', 'build'])
 run('npx', [
   'playwright',

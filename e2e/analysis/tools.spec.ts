@@ -46,7 +46,9 @@ const openTool = async (page: Page, name: string) => {
 const fill = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name, exact: true }).fill(text)
 
-test('tools make layers on the device, offline @long', async ({ newDevice }) => {
+test('tools make layers on the device, offline @long', async ({
+  newDevice
+}) => {
   const device = await newDevice({ serviceWorkers: 'allow' })
   const { page } = device
   await createProject(page)
@@ -64,10 +66,16 @@ test('tools make layers on the device, offline @long', async ({ newDevice }) => 
   await choose(page, 'Value field', 'depth')
   await fill(page, 'Distance (m)', '120')
   await tap(page, 'Run')
-  await expect(page.getByText('Added “wells – Hotspot”, with 100 features')).toBeVisible()
+  await expect(
+    page.getByText('Added “wells – Hotspot”, with 100 features')
+  ).toBeVisible()
   await tap(page, 'Show on map')
   await expect
-    .poll(async () => (await pixelsOf(page, ['#b2182b', '#2166ac'])).every(found => found.length > 500))
+    .poll(async () =>
+      (await pixelsOf(page, ['#b2182b', '#2166ac'])).every(
+        found => found.length > 500
+      )
+    )
     .toBe(true)
   await review(page, 'tools-hotspot')
 
@@ -75,7 +83,9 @@ test('tools make layers on the device, offline @long', async ({ newDevice }) => 
   await expect(page.getByText('Tap the map, or type coordinates')).toBeVisible()
   await mapDrawn(page)
   await page.touchscreen.tap(100, 300)
-  await expect(page.getByRole('textbox', { name: 'Start' })).toHaveValue(/60\.00/)
+  await expect(page.getByRole('textbox', { name: 'Start' })).toHaveValue(
+    /60\.00/
+  )
   await review(page, 'tools-places')
   await fill(page, 'Start', '60, 10')
   await fill(page, 'End', '60, 10.009')
@@ -107,11 +117,15 @@ test('the Python engine runs a tool, and its absence fails one @services', async
     await fill(page, 'User', engine.user)
     await page.getByLabel('Password', { exact: true }).fill(engine.password)
     await tap(page, 'Save')
-    await expect(page.getByText(`The layers are sent to ${engine.url}`)).toBeVisible()
+    await expect(
+      page.getByText(`The layers are sent to ${engine.url}`)
+    ).toBeVisible()
 
     await tap(page, 'Run')
     await review(page, 'tools-running')
-    await expect(page.getByText('Added “wells – Buffer”, with 100 features')).toBeVisible({
+    await expect(
+      page.getByText('Added “wells – Buffer”, with 100 features')
+    ).toBeVisible({
       timeout: 60_000
     })
   } finally {

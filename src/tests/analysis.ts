@@ -17,7 +17,10 @@ const addFiles = async (
   projectId: string,
   contents: [name: string, bytes: Uint8Array][]
 ): Promise<FeatureLayer> => {
-  const picked = contents.map(([name]) => ({ name, path: `staging/in/${name}` }))
+  const picked = contents.map(([name]) => ({
+    name,
+    path: `staging/in/${name}`
+  }))
   for (const [index, [, bytes]] of contents.entries())
     await files.write(picked[index]!.path, bytes)
   const plan = await planImport(await unpackArchives(picked, {}), {})

@@ -35,7 +35,9 @@ export const hotspot: FeatureTool<'hotspot'> = {
     ])
     const column = fields.indexOf(field)
     let index = 0
-    for (const { geometry, values } of layer.shapes({ progress: [SCORED, 1] })) {
+    for (const { geometry, values } of layer.shapes({
+      progress: [SCORED, 1]
+    })) {
       if (!isNumber(values[column])) continue
       const { z, p, neighbors, bin } = scoreOf(index++)
       sink.add(geometry, [...values, z, p, neighbors, bin])

@@ -5,8 +5,8 @@ import { joinParts, partsOfKind, repairedGeometry } from '/engine/tools/shapes'
 import type { ToolContext } from '/engine/tools/types'
 import { isGeographic, transformFor } from '/geo/crs/transform'
 import type { FieldDefinition } from '/geo/fields'
-import { longitudeNear } from '/geo/geometry/longitude'
 import { middleOf, widthOf } from '/geo/geometry/extent'
+import { longitudeNear } from '/geo/geometry/longitude'
 import { boundingBox, mapPositions } from '/geo/geometry/positions'
 import type { Box, Geometry } from '/geo/types'
 
@@ -15,7 +15,10 @@ const MARGIN_DEGREES = 5
 const SIDE_STEP_DEGREES = 1
 
 /** Far from its own area a grid gives nonsense, so a polygon loses what lies far from the layer. */
-const nearLayer = ({ geos, layer }: ToolContext, degrees: Geometry): Geometry => {
+const nearLayer = (
+  { geos, layer }: ToolContext,
+  degrees: Geometry
+): Geometry => {
   const { extent, crs } = layer.about
   if (!extent || isGeographic(crs)) return degrees
   const [lon] = middleOf(extent)

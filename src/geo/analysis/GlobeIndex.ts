@@ -78,7 +78,11 @@ export class GlobeIndex {
     const sums = new Float64Array(order.length)
     order.forEach((place, slot) => {
       if (slot % 256 === 0) onProgress(slot / order.length)
-      const [x, y, z] = [points[3 * slot]!, points[3 * slot + 1]!, points[3 * slot + 2]!]
+      const [x, y, z] = [
+        points[3 * slot]!,
+        points[3 * slot + 1]!,
+        points[3 * slot + 2]!
+      ]
       // Dense data has billions of pairs, so this loop calls nothing.
       this.search(slot, (first, last) => {
         let count = 0
@@ -158,7 +162,7 @@ export class GlobeIndex {
     axis: number
   ): void {
     const { points } = this
-    for (let low = first, high = last; low < high; ) {
+    for (let low = first, high = last; low < high;) {
       const pivot = points[3 * slot + axis]!
       let [left, right] = [low, high]
       while (left <= right) {

@@ -66,14 +66,17 @@ export const getisOrd = (
 
   const index = new GlobeIndex(places)
   const { counts, sums } = index.sumWithin(
-    distanceM === null ? index.nearest().longestChordM + SLACK_M : chordOf(distanceM),
+    distanceM === null
+      ? index.nearest().longestChordM + SLACK_M
+      : chordOf(distanceM),
     values.map(value => value - average),
     onProgress
   )
 
   return place => {
     const count = counts[place]!
-    const spread = deviation * Math.sqrt((count * (total - count)) / (total - 1))
+    const spread =
+      deviation * Math.sqrt((count * (total - count)) / (total - 1))
     const z = spread > 0 ? sums[place]! / spread : NaN
     const p = pValue(z)
     const level = SIGNIFICANCE.filter(most => p < most).length

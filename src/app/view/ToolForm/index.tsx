@@ -18,7 +18,10 @@ import { RunResult } from './RunResult'
 import { usePlacePicking } from './usePlacePicking'
 import { useToolForm } from './useToolForm'
 
-export const ToolPanel = ({ toolId, run }: ToolPanels['tool']): ReactElement => {
+export const ToolPanel = ({
+  toolId,
+  run
+}: ToolPanels['tool']): ReactElement => {
   const tool = findTool(toolId)!
   const form = useToolForm(tool, run)
   const { task, outcome, values } = form
@@ -38,7 +41,12 @@ export const ToolPanel = ({ toolId, run }: ToolPanels['tool']): ReactElement => 
         title={t(tool.name)}
         footer={
           <>
-            <Button grow variant="secondary" label={t('tools.result.again')} onPress={form.dismissOutcome} />
+            <Button
+              grow
+              variant="secondary"
+              label={t('tools.result.again')}
+              onPress={form.dismissOutcome}
+            />
             <Button grow label={t('tools.result.show')} onPress={show} />
           </>
         }
@@ -52,19 +60,33 @@ export const ToolPanel = ({ toolId, run }: ToolPanels['tool']): ReactElement => 
   // How it ended stays beside the button, where a small screen does not scroll it away.
   const footer = (
     <Stack grow gap="s">
-      {error && <Notice tone="error" title={t('tools.status.failed')} message={error} />}
-      {outcome?.status === 'cancelled' && <Notice message={t('tools.form.cancelled')} />}
+      {error && (
+        <Notice tone="error" title={t('tools.status.failed')} message={error} />
+      )}
+      {outcome?.status === 'cancelled' && (
+        <Notice message={t('tools.form.cancelled')} />
+      )}
       {task.running ? (
-        <Progress label={t('tools.status.running')} fraction={task.progress} onCancel={task.cancel} />
+        <Progress
+          label={t('tools.status.running')}
+          fraction={task.progress}
+          onCancel={task.cancel}
+        />
       ) : (
         <Button icon={Play} label={t('tools.form.run')} onPress={form.start} />
       )}
     </Stack>
   )
-  const needsMap = Object.values(tool.params).some(({ kind }) => kind === 'place')
+  const needsMap = Object.values(tool.params).some(
+    ({ kind }) => kind === 'place'
+  )
 
   return (
-    <Sheet title={t(tool.name)} size={needsMap ? 'half' : 'full'} footer={footer}>
+    <Sheet
+      title={t(tool.name)}
+      size={needsMap ? 'half' : 'full'}
+      footer={footer}
+    >
       {Object.entries(tool.params).map(([name, param]) => (
         <ParamField
           key={name}
@@ -76,7 +98,11 @@ export const ToolPanel = ({ toolId, run }: ToolPanels['tool']): ReactElement => 
           onChange={value => form.change(name, value)}
         />
       ))}
-      <RunLocation location={form.location} pythonUrl={form.pythonUrl} onChange={form.setLocation} />
+      <RunLocation
+        location={form.location}
+        pythonUrl={form.pythonUrl}
+        onChange={form.setLocation}
+      />
     </Sheet>
   )
 }

@@ -2,10 +2,10 @@ import { useCallback, useMemo, useState } from 'react'
 
 import type { ParamValues } from '/app/domain/tools/models/Param'
 import type { Tool } from '/app/domain/tools/models/Tool'
-import { highlightSource } from '/libs/map/highlight'
 import { useMapPress, useMapSources } from '/app/view/Map/stage'
 import { wrapLongitude } from '/geo/geometry/longitude'
 import type { LonLat } from '/geo/types'
+import { highlightSource } from '/libs/map/highlight'
 import type { MapPress } from '/libs/map/types'
 
 export interface PlacePicking {
@@ -43,7 +43,9 @@ export const usePlacePicking = (
     )
   )
 
-  const places = JSON.stringify(names.map(name => values[name]).filter(Array.isArray))
+  const places = JSON.stringify(
+    names.map(name => values[name]).filter(Array.isArray)
+  )
   useMapSources(
     'highlight',
     useMemo(() => {

@@ -49,7 +49,7 @@ export const useToolForm = (tool: Tool, earlier?: ToolRun): ToolForm => {
         title: t('tools.form.stopTitle'),
         message: t('tools.form.stopMessage'),
         action: t('tools.form.stop'),
-cancel: t('tools.form.keepRunning')
+        cancel: t('tools.form.keepRunning')
       }),
     []
   )
@@ -62,7 +62,9 @@ cancel: t('tools.form.keepRunning')
     setGiven(values)
     setOutcome(null)
     const request = { toolId: tool.id, params: values, location }
-    const run = await task.run(controls => runTool(project.id, request, controls))
+    const run = await task.run(controls =>
+      runTool(project.id, request, controls)
+    )
     setOutcome(run ?? null)
   }
 

@@ -19,7 +19,9 @@ it('buffers a layer, and remembers its runs, also one that a crash ended', async
   const { areaOf } = fromApp('/geo/measure/geodesic')
   expect(areaOf(buffer!.geometry) / (Math.PI * 12.5 ** 2)).toBeCloseTo(1, 2)
 
-  const { toolRuns, recordStart } = fromApp('/app/domain/tools/services/toolRuns')
+  const { toolRuns, recordStart } = fromApp(
+    '/app/domain/tools/services/toolRuns'
+  )
   const [run] = await toolRuns.list(trees.projectId)
   await recordStart(trees.projectId, {
     ...run,

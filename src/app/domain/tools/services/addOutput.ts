@@ -41,11 +41,15 @@ export const addOutput = (
     let layer: Layer | undefined
     try {
       layer = await addLayer(output, destination)
-      await updateLayer(layer, { name: destination.name, ...tool.present?.(layer) })
+      await updateLayer(layer, {
+        name: destination.name,
+        ...tool.present?.(layer)
+      })
       throwIfCancelled(destination.signal)
       return layer
     } catch (error) {
-      const { path } = 'geoTiff' in output ? output.geoTiff : output.features.database
+      const { path } =
+        'geoTiff' in output ? output.geoTiff : output.features.database
       await (layer ? removeLayer(layer) : files.remove(path))
       throw error
     }

@@ -11,9 +11,9 @@ import { createProject } from '/app/domain/projects/services'
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { addGeoTiff } from '/app/domain/rasters/services/addRasters'
 import { withGeoTiff } from '/app/domain/rasters/services/exportRaster'
-import { files } from '/libs/files'
 import type { ParamValues } from '/app/domain/tools/models/Param'
 import { RUN_LOCATIONS } from '/app/domain/tools/models/ToolRun'
+import { files } from '/libs/files'
 import { nativePath } from '/libs/files/nativePath'
 import { addLayerFiles, fieldId, rowsOf, toolOutput } from '/tests/analysis'
 import { SAMPLES } from '/tests/vectorSamples'
@@ -25,7 +25,9 @@ import {
 import { ensurePython } from '../../../../../scripts/system/python.mjs'
 
 const sample = (name: string) => path.join(SAMPLES, name)
-const COUNTRIES = sample('shapefile/countries-iso-8859-1/naturalearth_lowres.shp')
+const COUNTRIES = sample(
+  'shapefile/countries-iso-8859-1/naturalearth_lowres.shp'
+)
 const CYCLE_HIRE = sample('geojson/london-cycle-hire/cycle_hire.geojson')
 const BUILDINGS = sample('geopackage/soho-buildings-osgb/buildings.gpkg')
 const COUNTIES = sample('geopackage/north-carolina-nad27/nc.gpkg')
@@ -38,7 +40,10 @@ const NEW_YORK = sample('kml/new-york-counties/counties_ny_export.kml')
 const OLINDA = sample('shapefile/olinda-latin1-no-cpg/olinda1.shp')
 const LANDSAT = sample('geotiff/landsat-six-bands/L7_ETMs.tif')
 const SWISS_DEM = sample('geotiff/dem-swiss-float/dem.tif')
-const RANGES = [{ from: null, to: 1000, value: 1 }, { from: 1500, to: null, value: 2.5 }]
+const RANGES = [
+  { from: null, to: 1000, value: 1 },
+  { from: 1500, to: null, value: 2.5 }
+]
 
 let engine: PythonEngine
 let projectId: string
@@ -83,7 +88,10 @@ const expectLikeQgis = async (
   const comparisons = qgis({ keys: [], ...request, outputs })
   expect(comparisons).toHaveLength(2)
   for (const { count, expectedCount, unmatched, gap } of comparisons) {
-    expect({ count, unmatched }).toEqual({ count: expectedCount, unmatched: [] })
+    expect({ count, unmatched }).toEqual({
+      count: expectedCount,
+      unmatched: []
+    })
     expect(gap).toBeLessThan(within)
   }
 }
@@ -107,22 +115,32 @@ withSamples('on the sample files, the device and the Python engine', () => {
     ['lines', ROADS, 20, null, 'EPSG:5186'],
     ['polygons', BUILDINGS, 5, 'cat', null],
     ['polygons inward', VERMONT, -3000, null, null]
-  ])('buffer %s as QGIS does in a local grid', async (_, file, distanceM, key, crs) => {
-    const layer = (await layerOf(file)).id
-    await expectLikeQgis(await inBothPlaces('buffer', { layer, distanceM }), 0.003, {
-      algorithm: 'buffer',
-      parameters: { INPUT: file, DISTANCE: distanceM, SEGMENTS: 16 },
-      keys: key ? [key] : [],
-      ...(crs && { crs })
-    })
-  })
+  ])(
+    'buffer %s as QGIS does in a local grid',
+    async (_, file, distanceM, key, crs) => {
+      const layer = (await layerOf(file)).id
+      await expectLikeQgis(
+        await inBothPlaces('buffer', { layer, distanceM }),
+        0.003,
+        {
+          algorithm: 'buffer',
+          parameters: { INPUT: file, DISTANCE: distanceM, SEGMENTS: 16 },
+          keys: key ? [key] : [],
+          ...(crs && { crs })
+        }
+      )
+    }
+  )
 
   it.each([
     ['points', QUAKES, COUNTRIES, ['code']],
     ['lines', STORMS, COUNTRIES, ['Track']],
     ['polygons by a mask in another CRS', COUNTRIES, VERMONT, ['name']]
   ])('clip %s as QGIS does', async (_, file, maskFile, keys) => {
-    const [layer, mask] = [(await layerOf(file)).id, (await layerOf(maskFile)).id]
+    const [layer, mask] = [
+      (await layerOf(file)).id,
+      (await layerOf(maskFile)).id
+    ]
     await expectLikeQgis(await inBothPlaces('clip', { layer, mask }), 1e-6, {
       algorithm: 'clip',
       parameters: { INPUT: file, OVERLAY: maskFile },
@@ -131,7 +149,10 @@ withSamples('on the sample files, the device and the Python engine', () => {
   })
 
   it('clip a layer in a grid by the whole world, which QGIS can do only in degrees', async () => {
-    const [layer, mask] = [(await layerOf(VERMONT)).id, (await layerOf(COUNTRIES)).id]
+    const [layer, mask] = [
+      (await layerOf(VERMONT)).id,
+      (await layerOf(COUNTRIES)).id
+    ]
     await expectLikeQgis(await inBothPlaces('clip', { layer, mask }), 0.003, {
       algorithm: 'clip',
       parameters: { INPUT: VERMONT, OVERLAY: COUNTRIES },
@@ -144,17 +165,27 @@ withSamples('on the sample files, the device and the Python engine', () => {
     ['lines', STORMS, ['Track', 'iso_a3']],
     ['polygons', NEW_YORK, ['iso_a3']]
   ])('intersect %s as QGIS does', async (_, file, keys) => {
-    const [layer, overlay] = [(await layerOf(file)).id, (await layerOf(COUNTRIES)).id]
-    await expectLikeQgis(await inBothPlaces('intersect', { layer, overlay }), 1e-9, {
-      algorithm: 'intersection',
-      parameters: { INPUT: file, OVERLAY: COUNTRIES },
-      keys
-    })
+    const [layer, overlay] = [
+      (await layerOf(file)).id,
+      (await layerOf(COUNTRIES)).id
+    ]
+    await expectLikeQgis(
+      await inBothPlaces('intersect', { layer, overlay }),
+      1e-9,
+      {
+        algorithm: 'intersection',
+        parameters: { INPUT: file, OVERLAY: COUNTRIES },
+        keys
+      }
+    )
   })
 
   it('dissolve as QGIS does', async () => {
     const countries = await layerOf(COUNTRIES)
-    const params = { layer: countries.id, field: fieldId(countries, 'continent') }
+    const params = {
+      layer: countries.id,
+      field: fieldId(countries, 'continent')
+    }
     await expectLikeQgis(await inBothPlaces('dissolve', params), 1e-9, {
       algorithm: 'dissolve',
       parameters: { INPUT: COUNTRIES, FIELD: ['continent'] },
@@ -174,16 +205,23 @@ withSamples('on the sample files, the device and the Python engine', () => {
   it('take the path that QGIS takes', async () => {
     const layer = (await layerOf(ROADS)).id
     // Vertices, since QGIS joins other places to the lines by degrees and not by metres.
-    const [start, end] = [[126.96745, 37.52496], [126.9894643, 37.5268985]]
-    await expectLikeQgis(await inBothPlaces('shortestPath', { layer, start, end }), 1e-9, {
-      algorithm: 'shortestpathpointtopoint',
-      parameters: {
-        INPUT: ROADS,
-        STRATEGY: 0,
-        START_POINT: `${start.join()} [EPSG:4326]`,
-        END_POINT: `${end.join()} [EPSG:4326]`
+    const [start, end] = [
+      [126.96745, 37.52496],
+      [126.9894643, 37.5268985]
+    ]
+    await expectLikeQgis(
+      await inBothPlaces('shortestPath', { layer, start, end }),
+      1e-9,
+      {
+        algorithm: 'shortestpathpointtopoint',
+        parameters: {
+          INPUT: ROADS,
+          STRATEGY: 0,
+          START_POINT: `${start.join()} [EPSG:4326]`,
+          END_POINT: `${end.join()} [EPSG:4326]`
+        }
       }
-    })
+    )
   })
 
   it('give the nearest-neighbour figures of QGIS', async () => {
@@ -204,7 +242,11 @@ withSamples('on the sample files, the device and the Python engine', () => {
 
   it('give the Gi* scores of PySAL', async () => {
     const docks = await layerOf(CYCLE_HIRE)
-    const params = { layer: docks.id, field: fieldId(docks, 'nbikes'), distanceM: 800 }
+    const params = {
+      layer: docks.id,
+      field: fieldId(docks, 'nbikes'),
+      distanceM: 800
+    }
     const expected: number[] = reference(
       ensurePython().python,
       'pysal_hotspot.py',
@@ -213,7 +255,9 @@ withSamples('on the sample files, the device and the Python engine', () => {
     const bins = []
     for (const output of await inBothPlaces('hotspot', params)) {
       const rows = await rowsOf(output)
-      expect(rows.map(row => row.gi_z)).toEqual(expected.map(z => expect.closeTo(z, 8)))
+      expect(rows.map(row => row.gi_z)).toEqual(
+        expected.map(z => expect.closeTo(z, 8))
+      )
       bins.push(rows.map(row => row.gi_bin))
     }
     expect(new Set(bins[0]).size).toBe(7)
@@ -225,26 +269,48 @@ withSamples('on the sample files, the device and the Python engine', () => {
     ['ndwi', LANDSAT, { green: 2, nir: 4 }, 1e-6],
     ['rasterClip', LANDSAT, { mask: OLINDA }, 0],
     ['reclassify', SWISS_DEM, { band: 1, ranges: RANGES }, 0],
-    ['hillshade', SWISS_DEM, { band: 1, azimuth: 100, altitude: 30, zFactor: 2 }, 1]
-  ])('agree on %s, which Python does with rasterio', async (toolId, file, given, within) => {
-    const name = path.basename(file)
-    await files.write(`staging/${name}`, readFileSync(file))
-    const raster = await addGeoTiff(projectId, { name, path: `staging/${name}` })
-    const params = {
-      ...given,
-      raster: raster.id,
-      ...('mask' in given && { mask: (await layerOf(given.mask)).id })
-    }
-    const [ours, theirs] = (await inBothPlaces(toolId, params)) as Layer[] as RasterLayer[]
-    const paths = await Promise.all(
-      [ours!, theirs!].map(layer => withGeoTiff(layer, async own => nativePath(own)))
-    )
-    const found = reference(ensurePython().python, 'compare_rasters.py', ...paths)
+    [
+      'hillshade',
+      SWISS_DEM,
+      { band: 1, azimuth: 100, altitude: 30, zFactor: 2 },
+      1
+    ]
+  ])(
+    'agree on %s, which Python does with rasterio',
+    async (toolId, file, given, within) => {
+      const name = path.basename(file)
+      await files.write(`staging/${name}`, readFileSync(file))
+      const raster = await addGeoTiff(projectId, {
+        name,
+        path: `staging/${name}`
+      })
+      const params = {
+        ...given,
+        raster: raster.id,
+        ...('mask' in given && { mask: (await layerOf(given.mask)).id })
+      }
+      const [ours, theirs] = (await inBothPlaces(
+        toolId,
+        params
+      )) as Layer[] as RasterLayer[]
+      const paths = await Promise.all(
+        [ours!, theirs!].map(layer =>
+          withGeoTiff(layer, async own => nativePath(own))
+        )
+      )
+      const found = reference(
+        ensurePython().python,
+        'compare_rasters.py',
+        ...paths
+      )
 
-    expect(found).toMatchObject({ sameGrid: true, cellsInOnlyOne: 0 })
-    expect(found.cells).toBeGreaterThan(10_000)
-    expect(found.gap).toBeLessThanOrEqual(within)
-    // The app reads the same gaps out of both files.
-    expect(theirs!.source.raster.stats[0]!.min).toBeCloseTo(ours!.source.raster.stats[0]!.min)
-  })
+      expect(found).toMatchObject({ sameGrid: true, cellsInOnlyOne: 0 })
+      expect(found.cells).toBeGreaterThan(10_000)
+      expect(found.gap).toBeLessThanOrEqual(within)
+      // The app reads the same gaps out of both files.
+      expect(theirs!.source.raster.stats[0]!.min).toBeCloseTo(
+        ours!.source.raster.stats[0]!.min
+      )
+    }
+  )
 })

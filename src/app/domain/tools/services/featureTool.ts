@@ -9,7 +9,11 @@ import type {
 } from '/engine/jobs/types/tools'
 import { engine } from '/libs/engine'
 
-export const toolLayerOf = ({ name, extent, table }: FeatureLayer): ToolLayer => {
+export const toolLayerOf = ({
+  name,
+  extent,
+  table
+}: FeatureLayer): ToolLayer => {
   const { geometryFamily, crs, hasZ, hasM, fields, filter } = table
   const whereSql = filter?.sql
   return { name, extent, geometryFamily, crs, hasZ, hasM, fields, whereSql }

@@ -26,11 +26,14 @@ export const choicesFor = (
   values: ParamValues,
   layers: Layer[]
 ): Choice[] | null => {
-  const owner = 'of' in param && layers.find(({ id }) => id === values[param.of])
+  const owner =
+    'of' in param && layers.find(({ id }) => id === values[param.of])
   switch (param.kind) {
     case 'features':
       return layers
-        .filter(({ table }) => table && param.families.includes(table.geometryFamily))
+        .filter(
+          ({ table }) => table && param.families.includes(table.geometryFamily)
+        )
         .map(layerChoice)
         .reverse()
     case 'raster':
@@ -40,9 +43,9 @@ export const choicesFor = (
         .filter(({ type }) => param.types?.includes(type) ?? type !== 'binary')
         .map(field => ({ value: field.id, label: field.name, input: field }))
     case 'band':
-      return (owner && isRasterLayer(owner) ? bandNames(owner.source.raster) : []).map(
-        (label, index) => ({ value: index + 1, label, input: index + 1 })
-      )
+      return (
+        owner && isRasterLayer(owner) ? bandNames(owner.source.raster) : []
+      ).map((label, index) => ({ value: index + 1, label, input: index + 1 }))
     default:
       return null
   }
@@ -72,7 +75,11 @@ export const withStartingValues = (
   const values = { ...given }
   for (const [name, param] of Object.entries(tool.params)) {
     if (values[name] !== undefined) continue
-    values[name] = startingValue(param, choicesFor(param, values, layers), values)
+    values[name] = startingValue(
+      param,
+      choicesFor(param, values, layers),
+      values
+    )
   }
   return values
 }

@@ -100,8 +100,17 @@ export const runInPython = async (
     // The request outlives a cancel, since only its answer names the run to stop.
     madeThere.push(run)
     const runPath = await cancellable(run, options.signal)
-    const address = await follow(connection, runPath, partOf(options, SENT, COMPUTED))
-    await fetchOutput(connection, address, path, partOf(options, COMPUTED, FETCHED))
+    const address = await follow(
+      connection,
+      runPath,
+      partOf(options, SENT, COMPUTED)
+    )
+    await fetchOutput(
+      connection,
+      address,
+      path,
+      partOf(options, COMPUTED, FETCHED)
+    )
   } catch (error) {
     await files.remove(path)
     if (error instanceof Cancelled) throw error

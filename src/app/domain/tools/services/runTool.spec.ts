@@ -36,7 +36,11 @@ const serve = async (answer: RequestListener) => {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}`
 }
 
-const output = (toolId: string, layer: FeatureLayer, params: ParamValues = {}) =>
+const output = (
+  toolId: string,
+  layer: FeatureLayer,
+  params: ParamValues = {}
+) =>
   toolOutput(layer.projectId, {
     toolId,
     params: { layer: layer.id, ...params },
@@ -58,19 +62,27 @@ it('keeps buffers at the antimeridian local, and true in size', async () => {
 
 it('carries values and heights over exactly, and takes only what the filter shows', async () => {
   const trees = await newSurvey({ hasZ: true })
-  for (const [x, species] of [[1, 'Oak'], [1, 'Ash'], [9, 'Oak']] as const) {
+  for (const [x, species] of [
+    [1, 'Oak'],
+    [1, 'Ash'],
+    [9, 'Oak']
+  ] as const) {
     await add(trees, {
       geometry: point(x, 1, 120),
       props: { [SPECIES]: species, [TAG]: '9007199254740993' }
     })
   }
-  await updateLayer(trees, { filter: { text: 'oaks', sql: `${SPECIES} = 'Oak'` } })
+  await updateLayer(trees, {
+    filter: { text: 'oaks', sql: `${SPECIES} = 'Oak'` }
+  })
   const plots = await addShapes(trees.projectId, 'plots', [
     // This ring crosses itself.
     ['POLYGON((0 0, 4 2, 4 0, 0 2, 0 0))', { Species: 'Mixed', wet: true }]
   ])
 
-  expect(await rowsOf(await output('intersect', trees, { overlay: plots.id }))).toEqual([
+  expect(
+    await rowsOf(await output('intersect', trees, { overlay: plots.id }))
+  ).toEqual([
     {
       geometry: point(1, 1, 120),
       Species: 'Oak',
@@ -104,7 +116,11 @@ it('routes over shared vertices, from the nearest point of a line', async () => 
 it('leaves no layer after a failed or a cancelled run, and records both', async () => {
   const before = await listLayers(projectId)
   const buffer = (distanceM: number) =>
-    ({ toolId: 'buffer', params: { layer: pair.id, distanceM }, location: 'device' }) as const
+    ({
+      toolId: 'buffer',
+      params: { layer: pair.id, distanceM },
+      location: 'device'
+    }) as const
   const stop = new AbortController()
 
   await runTool(projectId, buffer(-5))
@@ -133,13 +149,21 @@ it('geocodes each address once, and keeps the rows that fail with their reason',
   })
   updateSettings({ geocoderUrl: url })
   const addresses = ['Mill & Co', 'Nowhere', null, 'Busy', 'Mill & Co']
-  const table = await addShapes(projectId, 'homes', addresses.map(address => [null, { address }]))
+  const table = await addShapes(
+    projectId,
+    'homes',
+    addresses.map(address => [null, { address }])
+  )
   const params = { field: fieldId(table, 'address'), perSecond: 100 }
   const homes = await output('geocode', table, params)
 
   expect(asked).toEqual(['Mill & Co', 'Nowhere', 'Busy'])
   expect((await rowsOf(homes)).map(row => row.geometry)).toEqual([
-    point(0.26, 52.4), null, null, null, point(0.26, 52.4)
+    point(0.26, 52.4),
+    null,
+    null,
+    null,
+    point(0.26, 52.4)
   ])
   expect(await findTool('geocode')!.readFindings!(homes)).toEqual({
     warning: expect.stringContaining('3 rows'),
@@ -151,7 +175,9 @@ it('geocodes each address once, and keeps the rows that fail with their reason',
   })
 
   server!.close().closeAllConnections()
-  await expect(output('geocode', table, params)).rejects.toThrow('Geocoder unreachable')
+  await expect(output('geocode', table, params)).rejects.toThrow(
+    'Geocoder unreachable'
+  )
 })
 
 describe('with a stand-in for the Python engine', () => {
@@ -161,7 +187,13 @@ describe('with a stand-in for the Python engine', () => {
       const answer = request.method === 'GET' ? state : { id: 'a1' }
       request.resume().on('end', () => response.end(JSON.stringify(answer)))
     })
-    const connection = { id: uuid(), name: '', url, user: '', allowsWrites: false }
+    const connection = {
+      id: uuid(),
+      name: '',
+      url,
+      user: '',
+      allowsWrites: false
+    }
     updateSettings({ connections: [{ ...connection, kind: 'python' }] })
   }
   const centroid = (signal?: AbortSignal) =>
@@ -178,7 +210,8 @@ describe('with a stand-in for the Python engine', () => {
     const cleared = once(news, 'cleared')
     await connect({ status: 'running', progress: 10 }, call => {
       if (call === 'GET /runs/a1') stop.abort()
-      if (call.startsWith('DELETE') && deleted.push(call) === 2) news.emit('cleared')
+      if (call.startsWith('DELETE') && deleted.push(call) === 2)
+        news.emit('cleared')
     })
 
     expect((await centroid(stop.signal)).status).toBe('cancelled')
@@ -187,8 +220,14 @@ describe('with a stand-in for the Python engine', () => {
   })
 
   it.each([
-    [{ status: 'failed', error: 'Out of memory' }, 'Python engine: Out of memory'],
-    [{ status: 'done', outputUrl: 'https://other.invalid/out' }, 'another server'],
+    [
+      { status: 'failed', error: 'Out of memory' },
+      'Python engine: Out of memory'
+    ],
+    [
+      { status: 'done', outputUrl: 'https://other.invalid/out' },
+      'another server'
+    ],
     [{ status: 'lost' }, 'not understood']
   ])('fails on %j, with the reason', async (state, reason) => {
     await connect({ progress: 50, ...state })

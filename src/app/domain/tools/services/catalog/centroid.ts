@@ -9,5 +9,6 @@ export const centroid = defineTool({
   name: 'tools.centroid.name',
   summary: 'tools.centroid.summary',
   params: { layer: ANY_SHAPES },
-  onDevice: ({ layer }, options) => runFeatureTool('centroid', [layer], {}, options)
+  onDevice: ({ layer }, options) =>
+    runFeatureTool('centroid', [layer], {}, options)
 })

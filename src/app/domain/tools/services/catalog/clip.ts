@@ -8,6 +8,10 @@ export const clip = defineTool({
   group: 'vector',
   name: 'tools.clip.name',
   summary: 'tools.clip.summary',
-  params: { layer: ANY_SHAPES, mask: { ...POLYGONS, label: 'tools.params.mask' } },
-  onDevice: ({ layer, mask }, options) => runFeatureTool('clip', [layer, mask], {}, options)
+  params: {
+    layer: ANY_SHAPES,
+    mask: { ...POLYGONS, label: 'tools.params.mask' }
+  },
+  onDevice: ({ layer, mask }, options) =>
+    runFeatureTool('clip', [layer, mask], {}, options)
 })

@@ -8,6 +8,16 @@ export const dissolve = defineTool({
   group: 'vector',
   name: 'tools.dissolve.name',
   summary: 'tools.dissolve.summary',
-  params: { layer: ANY_SHAPES, field: { kind: 'field', of: 'layer', label: 'tools.dissolve.field', hint: 'tools.dissolve.fieldHint', optional: true } },
-  onDevice: ({ layer, field }, options) => runFeatureTool('dissolve', [layer], { fieldId: field?.id ?? null }, options)
+  params: {
+    layer: ANY_SHAPES,
+    field: {
+      kind: 'field',
+      of: 'layer',
+      label: 'tools.dissolve.field',
+      hint: 'tools.dissolve.fieldHint',
+      optional: true
+    }
+  },
+  onDevice: ({ layer, field }, options) =>
+    runFeatureTool('dissolve', [layer], { fieldId: field?.id ?? null }, options)
 })

@@ -36,6 +36,10 @@ export const hillshade = defineTool({
     }
   },
   onDevice: ({ raster, band, ...light }, options) =>
-    runRasterTool(raster, { tool: 'hillshade', band: band - 1, ...light }, options),
+    runRasterTool(
+      raster,
+      { tool: 'hillshade', band: band - 1, ...light },
+      options
+    ),
   present: rampOver([0, 255], { rampName: 'greys', rampReversed: true })
 })

@@ -57,6 +57,11 @@ export const hotspot = defineTool({
     }
   },
   onDevice: ({ layer, field, distanceM }, options) =>
-    runFeatureTool('hotspot', [layer], { fieldId: field.id, distanceM }, options),
+    runFeatureTool(
+      'hotspot',
+      [layer],
+      { fieldId: field.id, distanceM },
+      options
+    ),
   present: layer => ({ style: byConfidence(layer) })
 })

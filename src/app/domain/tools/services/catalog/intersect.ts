@@ -8,6 +8,10 @@ export const intersect = defineTool({
   group: 'vector',
   name: 'tools.intersect.name',
   summary: 'tools.intersect.summary',
-  params: { layer: ANY_SHAPES, overlay: { ...POLYGONS, label: 'tools.params.overlay' } },
-  onDevice: ({ layer, overlay }, options) => runFeatureTool('intersect', [layer, overlay], {}, options)
+  params: {
+    layer: ANY_SHAPES,
+    overlay: { ...POLYGONS, label: 'tools.params.overlay' }
+  },
+  onDevice: ({ layer, overlay }, options) =>
+    runFeatureTool('intersect', [layer, overlay], {}, options)
 })

@@ -1,6 +1,10 @@
 import { defineTool } from '/app/domain/tools/models/Tool'
 import { runFeatureTool } from '/app/domain/tools/services/featureTool'
-import { figureText, lengthText, readFigures } from '/app/domain/tools/services/outputFigures'
+import {
+  figureText,
+  lengthText,
+  readFigures
+} from '/app/domain/tools/services/outputFigures'
 import { t } from '/locales/translate'
 
 const Z_AT_95_PERCENT = 1.96
@@ -11,15 +15,24 @@ const patternOf = (z: number): string | null => {
   return t(`tools.nearestNeighbor.${z < 0 ? 'clustered' : 'dispersed'}`)
 }
 
-
 export const nearestNeighbor = defineTool({
   id: 'nearestNeighbor',
   group: 'statistics',
   name: 'tools.nearestNeighbor.name',
   summary: 'tools.nearestNeighbor.summary',
-  params: { layer: { kind: 'features', label: 'tools.params.points', hint: 'tools.nearestNeighbor.hint', families: ['point'] } },
-  onDevice: ({ layer }, options) => runFeatureTool('nearestNeighbor', [layer], {}, options),
-present: ({ style }) => ({ style: { ...style, fillOpacity: 0.1, outlineWidth: 2 } }),
+  params: {
+    layer: {
+      kind: 'features',
+      label: 'tools.params.points',
+      hint: 'tools.nearestNeighbor.hint',
+      families: ['point']
+    }
+  },
+  onDevice: ({ layer }, options) =>
+    runFeatureTool('nearestNeighbor', [layer], {}, options),
+  present: ({ style }) => ({
+    style: { ...style, fillOpacity: 0.1, outlineWidth: 2 }
+  }),
   readFindings: async layer => {
     const figure = await readFigures(layer)
     const values = [
@@ -29,6 +42,11 @@ present: ({ style }) => ({ style: { ...style, fillOpacity: 0.1, outlineWidth: 2 
       ['observed', lengthText(figure('observed_m'))],
       ['expected', lengthText(figure('expected_m'))]
     ] as const
-    return { facts: values.map(([label, value]) => ({ label: t(`tools.nearestNeighbor.${label}`), value })) }
+    return {
+      facts: values.map(([label, value]) => ({
+        label: t(`tools.nearestNeighbor.${label}`),
+        value
+      }))
+    }
   }
 })

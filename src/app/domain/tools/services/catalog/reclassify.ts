@@ -14,5 +14,9 @@ export const reclassify = defineTool({
     ranges: { kind: 'ranges', label: 'rasters.tools.reclassify.ranges' }
   },
   onDevice: ({ raster, band, ranges }, options) =>
-    runRasterTool(raster, { tool: 'reclassify', band: band - 1, ranges }, options)
+    runRasterTool(
+      raster,
+      { tool: 'reclassify', band: band - 1, ranges },
+      options
+    )
 })
