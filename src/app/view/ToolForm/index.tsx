@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play'
 import type { ReactElement } from 'react'
 
-import { findTool } from '/app/domain/tools/services/catalog'
+import { toolById } from '/app/domain/tools/services/catalog'
 import { useShowAdded } from '/app/view/AddData/useShowAdded'
 import { useOpenProject } from '/app/view/Map/stage'
 import type { ToolPanels } from '/app/view/routes/tools'
@@ -22,7 +22,7 @@ export const ToolPanel = ({
   toolId,
   run
 }: ToolPanels['tool']): ReactElement => {
-  const tool = findTool(toolId)!
+  const tool = toolById(toolId)
   const form = useToolForm(tool, run)
   const { task, outcome, values } = form
   const picking = usePlacePicking(tool, values, form.change)

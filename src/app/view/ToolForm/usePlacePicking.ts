@@ -23,7 +23,7 @@ export const usePlacePicking = (
   change: (name: string, value: LonLat) => void
 ): PlacePicking => {
   const names = Object.keys(tool.params).filter(
-    name => tool.params[name]!.kind === 'place'
+    name => tool.params[name]?.kind === 'place'
   )
   const [aimedAt, setAimedAt] = useState<string | null>(null)
   const [tapped, setTapped] = useState<PlacePicking['tapped']>({})

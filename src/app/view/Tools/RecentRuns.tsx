@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import type { ToolRun } from '/app/domain/tools/models/ToolRun'
-import { findTool } from '/app/domain/tools/services/catalog'
+import { isTool, toolById } from '/app/domain/tools/services/catalog'
 import { toolRuns } from '/app/domain/tools/services/toolRuns'
 import { useProjectItems } from '/app/view/data'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
@@ -29,7 +29,7 @@ export const RecentRuns = (): ReactElement | null => {
   const { open } = usePanels()
   const { project } = useOpenProject()
   const runs = (useProjectItems(toolRuns, project.id).data ?? [])
-    .filter(({ toolId }) => findTool(toolId))
+    .filter(({ toolId }) => isTool(toolId))
     .reverse()
   if (runs.length === 0) return null
 
@@ -39,7 +39,7 @@ export const RecentRuns = (): ReactElement | null => {
         {runs.map(run => (
           <ListItem
             key={run.id}
-            title={t(findTool(run.toolId)!.name)}
+            title={t(toolById(run.toolId).name)}
             subtitle={whenAndWhere(run)}
             badge={
               <Badge

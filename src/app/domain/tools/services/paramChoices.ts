@@ -94,7 +94,7 @@ export const withValue = (
   const changed = { ...values, [name]: value }
   for (const [other, param] of Object.entries(tool.params)) {
     if ('of' in param && param.of === name && value !== values[name])
-      delete changed[other]
+      changed[other] = undefined
   }
   return changed
 }

@@ -9,7 +9,7 @@ import { listLayers, updateLayer } from '/app/domain/layers/services'
 import { createProject } from '/app/domain/projects/services'
 import { updateSettings } from '/app/domain/settings/services/settings'
 import type { ParamValues } from '/app/domain/tools/models/Param'
-import { findTool } from '/app/domain/tools/services/catalog'
+import { toolById } from '/app/domain/tools/services/catalog'
 import { runTool } from '/app/domain/tools/services/runTool'
 import { toolRuns } from '/app/domain/tools/services/toolRuns'
 import { widthOf } from '/geo/geometry/extent'
@@ -165,7 +165,7 @@ it('geocodes each address once, and keeps the rows that fail with their reason',
     null,
     point(0.26, 52.4)
   ])
-  expect(await findTool('geocode')!.readFindings!(homes)).toEqual({
+  expect(await toolById('geocode').readFindings!(homes)).toEqual({
     warning: expect.stringContaining('3 rows'),
     facts: [
       { label: 'Row 2', value: 'Not found' },

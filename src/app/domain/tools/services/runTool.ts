@@ -9,7 +9,7 @@ import { freeName } from '/geo/gpkg/freeName'
 import { errorText, messageText, t } from '/locales/translate'
 
 import { addOutput } from './addOutput'
-import { findTool } from './catalog'
+import { toolById } from './catalog'
 import { runInPython } from './pythonRun'
 import { readInputs } from './readInputs'
 import { recordEnd, recordStart } from './toolRuns'
@@ -19,13 +19,14 @@ const makeLayer = async (
   { toolId, params, location }: ToolRequest,
   options: WorkOptions
 ): Promise<Layer> => {
-  const tool = findTool(toolId)
-  if (!tool) throw new UserError('tools.errors.noSuchTool', { toolId })
+  const tool = toolById(toolId)
   const layers = await listLayers(projectId)
   const { inputs, problems } = readInputs(tool, params, layers)
-  for (const [name, problem] of Object.entries(problems)) {
+  for (const [name, { label }] of Object.entries(tool.params)) {
+    const problem = problems[name]
+    if (!problem) continue
     throw new UserError('tools.errors.badParam', {
-      label: t(tool.params[name]!.label),
+      label: t(label),
       problem: messageText(problem)
     })
   }

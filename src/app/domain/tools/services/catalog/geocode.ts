@@ -15,7 +15,10 @@ const LOOKING_UP = 0.95
 const FAILURES_LISTED = 20
 
 const readFailures = async (layer: FeatureLayer): Promise<Findings> => {
-  const { id } = layer.table.fields.at(-1)!
+  const id = layer.table.fields
+    .filter(({ name }) => name.startsWith('geocode_error'))
+    .at(-1)?.id
+  if (!id) return { facts: [] }
   const db = await layerDatabase(layer)
   const rows = await db.scan<{ number: number; reason: string; total: number }>(
     `SELECT ${ID_COLUMN} AS number, ${id} AS reason, count(*) OVER () AS total

@@ -1,4 +1,5 @@
 import type { Tool } from '/app/domain/tools/models/Tool'
+import { UserError } from '/errors/UserError'
 
 import { buffer } from './buffer'
 import { centroid } from './centroid'
@@ -33,5 +34,11 @@ export const TOOLS: Tool[] = [
   hotspot
 ]
 
-export const findTool = (toolId: string): Tool | undefined =>
-  TOOLS.find(({ id }) => id === toolId)
+export const isTool = (toolId: string): boolean =>
+  TOOLS.some(({ id }) => id === toolId)
+
+export const toolById = (toolId: string): Tool => {
+  const tool = TOOLS.find(({ id }) => id === toolId)
+  if (!tool) throw new UserError('tools.errors.noSuchTool', { toolId })
+  return tool
+}
