@@ -49,6 +49,19 @@ describe.each([
     expect(keysSeenBy(other)).not.toContain('sesame')
   })
 
+  it('follows no redirect when told not to, nor for a request that sends something', async () => {
+    const url = `${own.url}/moved/xyz/0/0/0.png`
+
+    for (const options of [
+      { refuseRedirects: true },
+      { method: 'POST', body: { json: {} } } as const
+    ])
+      await expect(http.send(url, options)).rejects.toThrow(
+        'offline.reason.redirects'
+      )
+    expect(own.requests).toHaveLength(2)
+  })
+
   it('tells a stalled server, a cancel and a closed port apart', async () => {
     own.fault = () => 'stall'
     const stop = new AbortController()

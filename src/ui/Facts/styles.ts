@@ -12,5 +12,5 @@ export const styles = StyleSheet.create({
     paddingVertical: space.s
   },
   label: { flex: 1 },
-  value: { flex: 2 }
+  value: { flex: 2, minWidth: 0 }
 })

@@ -7,6 +7,7 @@ import { Button } from '/ui/Button'
 import { Dialog } from '/ui/Dialog'
 import { Notice } from '/ui/Notice'
 
+import { lockedText } from './lockedText'
 import { type OpenCell, useCellEditor } from './useCellEditor'
 
 interface CellDialogProps {
@@ -58,7 +59,7 @@ export const CellDialog = ({
       {editor.isAsking && (
         <Notice tone="warning" message={t('table.unsaved')} />
       )}
-      {!layer.editable && <Notice tone="info" message={t('table.locked')} />}
+      {!layer.editable && <Notice tone="info" message={lockedText(layer)} />}
     </Dialog>
   )
 }

@@ -22,6 +22,7 @@ import { askChoice, askText, confirm } from '/ui/Dialog/prompts'
 import type { Glyph } from '/ui/Icon'
 import { toastError } from '/ui/Toast'
 
+import { lockedText } from './lockedText'
 import type { TableView } from './useTableView'
 
 interface MenuEntry {
@@ -145,7 +146,7 @@ export const offerTableMenu = (
   addField: () => void
 ): void => {
   const { projectId, id: layerId, editable } = layer
-  offer(layer.name, editable ? undefined : t('table.locked'), [
+  offer(layer.name, editable ? undefined : lockedText(layer), [
     {
       title: t('table.menu.addField'),
       icon: Plus,
