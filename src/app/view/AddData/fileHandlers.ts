@@ -8,6 +8,7 @@ import {
 } from '/app/domain/sources/services/importTileArchive'
 import { openScreen } from '/app/view/navigation'
 import { addSolidFiles } from '/app/view/Scene/addSolidFiles'
+import type { Message } from '/errors/UserError'
 import type { NamedFile } from '/libs/files/types'
 
 interface LayerHandler {
@@ -24,7 +25,7 @@ type GroupHandler = (
   projectId: string,
   offered: NamedFile[],
   controls: WorkControls
-) => Promise<{ layers: Layer[]; rest: NamedFile[] }>
+) => Promise<{ layers: Layer[]; rest: NamedFile[]; warnings?: Message[] }>
 
 interface ProjectHandler {
   accepts: (file: NamedFile) => Promise<boolean>

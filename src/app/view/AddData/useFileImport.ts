@@ -19,6 +19,7 @@ import type { Layer } from '/app/domain/layers/models/Layer'
 import { type Task, type TaskControls, useTask } from '/app/view/data/useTask'
 import { useLeaveGuard, useOpenProject } from '/app/view/Map/stage'
 import type { ReadOptions } from '/engine/jobs/types/importing'
+import type { Message } from '/errors/UserError'
 import { engine } from '/libs/engine'
 import { filePicker } from '/libs/filePicker'
 import type { NamedFile } from '/libs/files/types'
@@ -69,8 +70,10 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
   const [outcome, setOutcome] = useState<ImportOutcome | null>(null)
   const staged = useRef<NamedFile[]>([])
   const handled = useRef<Layer[]>([])
+  const skipped = useRef<Message[]>([])
 
-  const conclude = ({ layers, warnings, isInView }: ImportOutcome): void => {
+  const conclude = ({ layers, isInView, ...read }: ImportOutcome): void => {
+    const warnings = [...skipped.current, ...read.warnings]
     const all = [...handled.current, ...layers]
     setPlan(null)
     if (!isInView) zoomTo(all)
@@ -98,13 +101,15 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
     setPlan(null)
     void discardStaged(staged.current)
     handled.current = []
+    skipped.current = []
     staged.current = await openProjectFiles(offered)
     const unpacked = await unpackArchives(staged.current, controls)
     staged.current.push(...unpacked)
     let left = unpacked
     for (const addGroups of groupHandlers) {
-      const { layers, rest } = await addGroups(projectId, left, controls)
+      const { layers, rest, warnings = [] } = await addGroups(projectId, left, controls)
       handled.current.push(...layers)
+      skipped.current.push(...warnings)
       left = rest
     }
     const vectors = await offerFiles(

@@ -33,7 +33,8 @@ export const makeStyles = (colors: Colors) =>
       alignItems: 'center',
       gap: 6
     },
-    cell: { minHeight: 24, paddingLeft: 12 },
+    columns: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 152 },
+    cell: { minHeight: 24, minWidth: 76, paddingLeft: 12 },
     target: { minHeight: TOUCH_TARGET },
     label: { flexShrink: 1 },
     hiddenSwatch: { opacity: 0.25 },

@@ -73,11 +73,10 @@ export const describeTiff = async (
   const tags = image.fileDirectory
   const bandCount = image.getSamplesPerPixel()
   const dataType = dataTypeOf(image)
-  const notes = await Promise.all(
-    Array.from({ length: Math.min(bandCount, NAMED_BANDS) }, (_, band) =>
-      image.getGDALMetadata(band)
-    )
-  )
+  const notes: (Record<string, unknown> | null)[] = []
+  // In turn, as the library denies having a tag while it is loading it.
+  for (let band = 0; band < Math.min(bandCount, NAMED_BANDS); band++)
+    notes.push(await image.getGDALMetadata(band))
   const textOf = (value: unknown): string =>
     typeof value === 'string' ? value.slice(0, 80) : ''
   const photometric = tags.getValue('PhotometricInterpretation') as number

@@ -24,26 +24,37 @@ const openMap = async (
   return axes ? { array, axes } : null
 }
 
-/** A variable with its overviews, finest first. In a pyramid each level is a group under the one that lists them. */
-const openPyramid = async (
+/** What a group's `multiscales` lists: arrays, or groups that each hold the variable. */
+const openListed = async (
   store: ZarrStore,
-  own: MapArray
+  folder: string,
+  name: string
 ): Promise<MapArray[]> => {
-  const [, top, name] = /^(.*\/)[^/]+\/([^/]+)$/.exec(own.array.path) ?? []
-  const scales = (top && (await store.open(top))?.attrs.multiscales) as
+  const scales = (await store.open(folder))?.attrs.multiscales as
     { layout?: Entries; 0?: { datasets?: Entries } } | undefined
   const levels = await Promise.all(
     (scales?.layout ?? scales?.[0]?.datasets ?? [])
       .slice(0, MAX_LEVELS)
-      .map(({ path, asset }) =>
-        openMap(store, `${top}${String(path ?? asset)}/${name}`)
-      )
+      .map(({ path, asset }) => `${folder}${String(path ?? asset)}`)
+      .map(async path => (await openMap(store, path)) ?? openMap(store, `${path}/${name}`))
   )
-  const found = levels.filter(level => level !== null)
+  return levels.filter(level => level !== null)
+}
+
+/** A variable with its overviews, finest first. */
+const openPyramid = async (
+  store: ZarrStore,
+  own: MapArray
+): Promise<MapArray[]> => {
+  const steps = own.array.path.split('/')
   const widthOf = ({ array, axes }: MapArray): number => array.shape[axes.x]!
-  return found.some(({ array }) => array.path === own.array.path)
-    ? found.sort((a, b) => widthOf(b) - widthOf(a))
-    : [own]
+  for (const up of [1, 2].filter(count => count < steps.length)) {
+    const folder = `${steps.slice(0, -up).join('/')}/`
+    const found = await openListed(store, folder, steps.at(-1)!)
+    if (found.some(({ array }) => array.path === own.array.path))
+      return found.sort((a, b) => widthOf(b) - widthOf(a))
+  }
+  return [own]
 }
 
 const levelOf = (
