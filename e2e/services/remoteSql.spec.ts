@@ -4,7 +4,6 @@ import {
   choose,
   createProject,
   expect,
-  openLayer,
   openMenu,
   review,
   tap,
@@ -258,7 +257,7 @@ test.describe('the SQL route', { tag: '@services' }, () => {
     await expect.poll(sleepers).toBe('0')
     await run('SELECT * FROM wells WHERE id = 1')
     await tap(page, 'Add as layer')
-    await openLayer(page, 'Query result')
+    await tap(page, 'Add')
     await expect(page.getByText('9, 50.01232, 9, 50.01232')).toBeVisible()
   })
 })

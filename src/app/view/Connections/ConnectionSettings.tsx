@@ -27,10 +27,10 @@ const ConnectionRow = ({
     <Stack gap="s">
       <List>
         <ListItem
-          title={name}
+          title={kind === 'python' ? url : name}
           subtitle={
             kind === 'python'
-              ? url
+              ? undefined
               : `${t(`services.connection.kinds.${kind}`)} · ${access}`
           }
           onPress={() => {
