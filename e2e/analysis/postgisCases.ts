@@ -51,7 +51,9 @@ export const CASES: Case[] = [
         'ST_SRID GeometryType ST_GeometryType ST_Dimension ST_IsEmpty ST_IsValid ST_NPoints ST_NumGeometries ST_XMin ST_YMin ST_XMax ST_YMax',
         'geom'
       ),
-      ...each('ST_AsText ST_AsEWKT', 'geom, 12')
+      ...each('ST_AsText ST_AsEWKT', 'geom, 4'),
+      'ST_AsText(geom, 12)',
+      'ST_AsText(geom)'
     ],
     shapes: [
       ...each(

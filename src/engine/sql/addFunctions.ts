@@ -114,9 +114,8 @@ export const addFunctions = (
       if (cells.every(isPresent))
         return aggregate ? combine(aggregate, cells) : scalar(...cells)
       // As in PostGIS, it alone goes on without a NULL argument.
-      return name === 'ST_Collect'
-        ? combine(grouping[name], cells.filter(isPresent))
-        : null
+      const other = name === 'ST_Collect' && cells.find(isPresent)
+      return other ? asGeom(other).slice() : null
     })
     for (const count of argumentCounts(name)) {
       // With two arguments, an aggregate is a plain function of them.

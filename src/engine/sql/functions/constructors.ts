@@ -31,10 +31,18 @@ const parsed = (text: Argument, geom: Geom | null): Geom => {
   return geom
 }
 
+/** Like PostGIS, it rounds the number as it is written, and a half to the even digit. */
+const roundTo = (value: number, places: number): number => {
+  const [, whole, decimals] = /^-?(\d+)\.(\d*)5$/.exec(String(value)) ?? []
+  if (decimals?.length !== places) return Number(value.toFixed(places))
+  const digits = BigInt(whole + decimals)
+  return Math.sign(value) * Number(`${digits + (digits % 2n)}e-${places}`)
+}
+
 const rounded = (geometry: Geometry, decimals: Argument): Geometry => {
   const places = Math.min(Math.max(asNumber(decimals), 0), 20)
   return mapPositions(geometry, position =>
-    position.map(ordinate => Number(ordinate.toFixed(places)))
+    position.map(ordinate => roundTo(ordinate, places))
   )
 }
 
