@@ -36,6 +36,11 @@ test('what is collected into an imported layer means the same in every language 
 }, testInfo) => {
   const device = await newDevice({ ...IN_THE_FIELD, locale: 'fr-FR' })
   const { page } = device
+  // Numbers and dates are French, and the labels stay English.
+  await page.addInitScript(
+    `Object.defineProperty(navigator, 'languages', { value: ['en'] })`
+  )
+  await page.reload()
   const session = await device.context.newCDPSession(page)
   const travelTo = (timezoneId: string) =>
     session.send('Emulation.setTimezoneOverride', { timezoneId })

@@ -1,16 +1,20 @@
 import { gzipSync } from 'node:zlib'
 
+import type { Page } from '@playwright/test'
+
 import { button, createProject, expect, mapDrawn, test } from '../support'
 import { startHost } from './host'
 
 const BUDGET_BYTES = 1_000_000
-const NOT_FOR_PROJECTS = /maplibre|basemap|engine\.worker|\/(fr|es)-/
+const NOT_FOR_PROJECTS = /maplibre|basemap|engine\.worker|\/es-/
 
 test('start-up loads only what Projects needs, under a megabyte gzipped @long', async ({
   newDevice
 }) => {
   const host = await startHost()
-  const checkLoaded = (name: string) => {
+  const checkLoaded = async (page: Page, name: string) => {
+    await page.evaluate(() => document.fonts.ready)
+    await page.waitForLoadState('networkidle')
     const files = [...new Set(host.requested.splice(0))]
     const bytes = files.reduce(
       (sum, file) => sum + gzipSync(host.read(file)).length,
@@ -24,8 +28,8 @@ test('start-up loads only what Projects needs, under a megabyte gzipped @long', 
     const device = await newDevice({ url: host.url })
     const { page } = device
     await expect(button(page, 'New Project')).toBeVisible()
-    await page.waitForLoadState('networkidle')
-    checkLoaded('First start')
+    expect(host.requested.join()).not.toContain('/fr-')
+    await checkLoaded(page, 'First start')
 
     await createProject(page)
     await mapDrawn(page)
@@ -36,8 +40,13 @@ test('start-up loads only what Projects needs, under a megabyte gzipped @long', 
     host.requested.length = 0
     await page.goto(host.url)
     await expect(page.getByText(/^0 layers/)).toBeVisible()
-    await page.waitForLoadState('networkidle')
-    checkLoaded('With a project')
+    await checkLoaded(page, 'With a project')
+
+    const { page: french } = await newDevice({ url: host.url, locale: 'fr-CA' })
+    await expect(french.locator('html')).toHaveAttribute('lang', 'fr')
+    await expect(french.getByRole('button').first()).toBeVisible()
+    expect(host.requested.join()).toContain('/fr-')
+    await checkLoaded(french, 'In French')
   } finally {
     host.stop()
   }
