@@ -25,7 +25,7 @@ const wells = geojsonFile(
   STEPS.flatMap(x =>
     STEPS.map(y => ({
       geometry: { type: 'Point', coordinates: place(x, y) },
-      properties: { depth: x + y }
+      properties: { depth: y - x }
     }))
   )
 )
