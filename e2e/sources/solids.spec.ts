@@ -300,7 +300,7 @@ test(
 
 test('raises terrain from an elevation raster', { tag: '@long' }, async ({ device: { page } }) => {
   test.skip(!hasSamples, 'The sample files are not there')
-  const [dem] = solidSamples('raster').filter(({ id }) => id === 'geotiff/dem-int16-cog')
+  const [dem] = solidSamples('raster').filter(({ id }) => id === 'geotiff/dem-swiss-float')
   await createProject(page)
   await addData(page, `${SAMPLES}/${dem.files[0]}`)
   await tap(page, '3D view')

@@ -118,6 +118,7 @@ export const startSolidServer = async (extra: Record<string, Buffer> = {}) => {
   const server = new LoopbackServer(({ url = '', method, headers }, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*')
     response.setHeader('Access-Control-Allow-Headers', '*')
+    response.setHeader('Cache-Control', 'no-cache')
     if (method === 'OPTIONS') return response.end()
     state.requests.push({ url, range: headers.range, key: headers['x-key'] })
     if (state.key && headers['x-key'] !== state.key)

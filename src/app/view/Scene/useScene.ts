@@ -43,11 +43,10 @@ export const useScene = (props: MapViewProps): SceneViewProps => {
     readRemote: async (solidId, address, signal) => {
       const layer = layerOfSolid(layers, solidId)
       if (!layer) return null
-      return readTileSetFile(layer.source, address, signal).catch(
+      const onFault = (): void => recheckSource(layer.sourceId, AFTER_FAULT_MS)
+      return readTileSetFile(layer.source, address, { signal, onFault }).catch(
         (error: unknown) => {
-          if (signal.aborted) return null
-          noteFault(layer.id, errorText(error))
-          recheckSource(layer.sourceId, AFTER_FAULT_MS)
+          if (!signal.aborted) noteFault(layer.id, errorText(error))
           return null
         }
       )

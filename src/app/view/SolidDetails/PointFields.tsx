@@ -4,6 +4,7 @@ import { POINT_COLORINGS, type PointCloud } from '/geo/solids/Solid'
 import { t } from '/locales/translate'
 import { Segmented } from '/ui/Segmented'
 import { Slider } from '/ui/Slider'
+import { Text } from '/ui/Text'
 
 import type { LookProps } from './PlaceFields'
 
@@ -13,6 +14,7 @@ export const PointFields = ({
   onChange
 }: LookProps & { cloud: PointCloud }): ReactElement => (
   <>
+    <Text variant="label">{t('scene.coloring.label')}</Text>
     <Segmented
       label={t('scene.coloring.label')}
       options={POINT_COLORINGS.filter(

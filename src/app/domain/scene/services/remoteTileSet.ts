@@ -5,6 +5,7 @@ import { bodyOf } from '/app/domain/sources/services/serverFaults'
 import { UserError } from '/errors/UserError'
 import { http } from '/libs/http'
 import { tileCache } from '/libs/tileCache'
+import type { FetchBytes, FetchedTile } from '/libs/tileCache/types'
 
 /** A key in the root's query is needed for its parts too, but must not go to another server. */
 export const withQueryOf = (root: string, reference: string): string => {
@@ -17,31 +18,33 @@ export const withQueryOf = (root: string, reference: string): string => {
   return url.href
 }
 
-/** One file of a tile set on a server, through the tile cache. */
+const fetchFile = async (
+  source: Source,
+  address: string,
+  signal?: AbortSignal
+): Promise<FetchedTile> => {
+  const secret = await readSecret(source)
+  const response = await http.get(address, { secret, signal })
+  const bytes = bodyOf(response)
+  // A sign-in page, as a hotel's network answers with, must never be kept.
+  if (/html/.test(response.header('content-type') ?? ''))
+    throw new UserError('offline.reason.notTile')
+  return { bytes, freshMs: freshMs(response.header('cache-control')) }
+}
+
+/** One file of a tile set on a server. `onFault` hears of a failed request even if the cache stands in. */
 export const readTileSetFile = async (
   source: Source,
   reference: string,
-  signal: AbortSignal
+  { signal, onFault }: { signal: AbortSignal; onFault: () => void }
 ): Promise<Uint8Array | null> => {
   const address = withQueryOf(source.uri, reference)
   if (!/^https?:/.test(address))
     throw new UserError('scene.reason.foreignPart', { name: reference })
-  return tileCache.read(
-    `${source.id}/${address}`,
-    async signal => {
-      const secret = await readSecret(source)
-      const response = await http.get(address, { secret, signal })
-      // A sign-in page, as a hotel's network answers with, must never be kept.
-      if (
-        response.status < 300 &&
-        /html/.test(response.header('content-type') ?? '')
-      )
-        throw new UserError('offline.reason.notTile')
-      return {
-        bytes: bodyOf(response),
-        freshMs: freshMs(response.header('cache-control'))
-      }
-    },
-    signal
-  )
+  const fetchBytes: FetchBytes = request =>
+    fetchFile(source, address, request).catch((error: unknown) => {
+      if (!request?.aborted) onFault()
+      throw error
+    })
+  return tileCache.read(`${source.id}/${address}`, fetchBytes, signal)
 }
