@@ -40,12 +40,15 @@ const describeFlatLayers = async (input: Input): Promise<FileInfo> => {
   const rest = { ...input, files: rasters.rest }
   const { layers, warnings } = await readLayers(rest, await findLayers(rest))
   return {
-    layers: [...layers.map(({ name, featureCount, extent }) => ({
-      name,
-      kind: 'vector' as const,
-      count: featureCount,
-      extent
-    })), ...rasters.layers],
+    layers: [
+      ...layers.map(({ name, featureCount, extent }) => ({
+        name,
+        kind: 'vector' as const,
+        count: featureCount,
+        extent
+      })),
+      ...rasters.layers
+    ],
     warnings: [...new Set(warnings.map(messageText))]
   }
 }

@@ -115,24 +115,28 @@ export const startSolidServer = async (extra: Record<string, Buffer> = {}) => {
     key: null as string | null
   }
   const terrain = plainTile()
-  const server = new LoopbackServer(({ url = '', method, headers }, response) => {
-    response.setHeader('Access-Control-Allow-Origin', '*')
-    response.setHeader('Access-Control-Allow-Headers', '*')
-    response.setHeader('Cache-Control', 'no-cache')
-    if (method === 'OPTIONS') return response.end()
-    state.requests.push({ url, range: headers.range, key: headers['x-key'] })
-    if (state.key && headers['x-key'] !== state.key)
-      return response.writeHead(403).end()
+  const server = new LoopbackServer(
+    ({ url = '', method, headers }, response) => {
+      response.setHeader('Access-Control-Allow-Origin', '*')
+      response.setHeader('Access-Control-Allow-Headers', '*')
+      response.setHeader('Cache-Control', 'no-cache')
+      if (method === 'OPTIONS') return response.end()
+      state.requests.push({ url, range: headers.range, key: headers['x-key'] })
+      if (state.key && headers['x-key'] !== state.key)
+        return response.writeHead(403).end()
 
-    const { pathname } = new URL(url, 'http://127.0.0.1')
-    if (pathname.startsWith('/terrarium/')) return response.end(terrain)
-    const file = SAMPLES + pathname
-    const bytes =
-      extra[pathname.slice(1)] ?? (existsSync(file) && readFileSync(file))
-    if (!bytes) return response.writeHead(404).end()
-    const [, first, last] = /(\d+)-(\d+)/.exec(headers.range ?? '') ?? []
-    if (!first) return response.end(bytes)
-    response.writeHead(206).end(bytes.subarray(Number(first), Number(last) + 1))
-  })
+      const { pathname } = new URL(url, 'http://127.0.0.1')
+      if (pathname.startsWith('/terrarium/')) return response.end(terrain)
+      const file = SAMPLES + pathname
+      const bytes =
+        extra[pathname.slice(1)] ?? (existsSync(file) && readFileSync(file))
+      if (!bytes) return response.writeHead(404).end()
+      const [, first, last] = /(\d+)-(\d+)/.exec(headers.range ?? '') ?? []
+      if (!first) return response.end(bytes)
+      response
+        .writeHead(206)
+        .end(bytes.subarray(Number(first), Number(last) + 1))
+    }
+  )
   return Object.assign(await server.start(), { state })
 }

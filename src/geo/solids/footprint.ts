@@ -5,22 +5,10 @@ import {
   mercatorY,
   wrapBox
 } from '/geo/drawing/mercator'
-import { unwrapBox } from '/geo/tiles/grid'
 import type { Box, LonLat } from '/geo/types'
 
 import { mercatorPerMetre } from './ellipsoid'
 import type { LocalBox, SolidLook } from './Solid'
-
-/** Anticlockwise. Across the antimeridian, the eastern corners are past 180°. */
-export const cornersOf = (box: Box): LonLat[] => {
-  const [west, south, east, north] = unwrapBox(box)
-  return [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north]
-  ]
-}
 
 export const boxAround = (corners: number[][]): Box => {
   const [lons, lats] = [0, 1].map(axis => corners.map(at => at[axis]!)) as [

@@ -1,4 +1,8 @@
-import type { MapLibreMap, RasterDEMSourceSpecification, RasterSourceSpecification } from 'maplibre-gl'
+import type {
+  MapLibreMap,
+  RasterDEMSourceSpecification,
+  RasterSourceSpecification
+} from 'maplibre-gl'
 
 import { closeArchive } from '/libs/map/protocols.web'
 import { sourceSpec } from '/libs/map/syncScene.web'
@@ -32,8 +36,13 @@ const heightSource = (
   const factors = ENCODINGS[encoding]
   const baseShift = factors.baseShift + datum
   // A clear pixel would be read as the bottom of a pit, kilometres deep.
-  const level = Math.round(baseShift / factors.blueFactor).toString(16).padStart(6, '0')
-  const { scheme, ...tiles } = sourceSpec({ mountId: id, data: throughApp(data, level) }) as RasterSourceSpecification
+  const level = Math.round(baseShift / factors.blueFactor)
+    .toString(16)
+    .padStart(6, '0')
+  const { scheme, ...tiles } = sourceSpec({
+    mountId: id,
+    data: throughApp(data, level)
+  }) as RasterSourceSpecification
   return {
     ...tiles,
     ...factors,

@@ -47,7 +47,13 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
       {error !== null && <Notice tone="error" message={error} />}
       <TileLayerStatus layer={layer} />
       {remote && <RemoteFeatures layer={layer} remote={remote} />}
-      {task.running && <Progress label={t('projects.working')} fraction={task.progress} onCancel={task.progress === null ? undefined : task.cancel} />}
+      {task.running && (
+        <Progress
+          label={t('projects.working')}
+          fraction={task.progress}
+          onCancel={task.progress === null ? undefined : task.cancel}
+        />
+      )}
       <Tiles
         columns={4}
         tiles={[
@@ -72,7 +78,11 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
             label: t('layers.zoomTo'),
             onPress: zoomTo
           },
-          !!exportTiff && { icon: Share, label: t('map.export'), onPress: exportTiff },
+          !!exportTiff && {
+            icon: Share,
+            label: t('map.export'),
+            onPress: exportTiff
+          },
           !!table && {
             icon: Share,
             label: t('map.export'),

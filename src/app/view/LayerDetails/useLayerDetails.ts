@@ -8,9 +8,9 @@ import {
   unsentEdits
 } from '/app/domain/layers/services'
 import { framedExtent } from '/app/domain/layers/services/framedExtent'
-import { closeUpFor } from '/app/domain/scene/models/SolidLayer'
 import { isRasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { exportRaster } from '/app/domain/rasters/services/exportRaster'
+import { closeUpFor } from '/app/domain/scene/models/SolidLayer'
 import { changeLayer, type Task, useSettings, useTask } from '/app/view/data'
 import { arrangeLayers } from '/app/view/data/layerChanges'
 import { useMap, useOpenProject, usePanels } from '/app/view/Map/stage'
@@ -40,9 +40,21 @@ const crsFact = ({ name, code }: Crs): Fact => ({
   value: code ? `${name} (${code})` : name
 })
 
-const rasterFacts = ({ crs, width, height, bandCount: count, dataType, nodata }: Raster): Fact[] => [
-  { label: t('rasters.size'), value: t('rasters.sizeValue', { width, height, count, dataType }) },
-  ...(nodata === null ? [] : [{ label: t('rasters.nodata'), value: String(nodata) }]),
+const rasterFacts = ({
+  crs,
+  width,
+  height,
+  bandCount: count,
+  dataType,
+  nodata
+}: Raster): Fact[] => [
+  {
+    label: t('rasters.size'),
+    value: t('rasters.sizeValue', { width, height, count, dataType })
+  },
+  ...(nodata === null
+    ? []
+    : [{ label: t('rasters.nodata'), value: String(nodata) }]),
   crsFact(crs)
 ]
 
@@ -53,8 +65,7 @@ const factsOf = ({ source, table, extent }: Layer): Fact[] => [
       ? `${source.uri} (${source.format})`
       : t('layers.madeHere')
   },
-  ...(table && table.geometryFamily !== 'none'
-    ? [crsFact(table.crs)] : []),
+  ...(table && table.geometryFamily !== 'none' ? [crsFact(table.crs)] : []),
   ...(source.raster ? rasterFacts(source.raster) : []),
   {
     label: t('layers.extent'),
@@ -120,7 +131,9 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
           box => map.fitBounds(box ?? extent, closeUpFor([layer])),
           toastError
         )),
-    exportTiff: isRasterLayer(layer) ? () => void task.run(controls => exportRaster(layer, controls)) : null,
+    exportTiff: isRasterLayer(layer)
+      ? () => void task.run(controls => exportRaster(layer, controls))
+      : null,
     raise: above
       ? () =>
           arrangeLayers(layer.projectId, [

@@ -36,9 +36,15 @@ export const LayerKey = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   }
   return (
     <View>
-      <KeyTitle title={fieldName ? `${layer.name} · ${fieldName}` : layer.name} />
+      <KeyTitle
+        title={fieldName ? `${layer.name} · ${fieldName}` : layer.name}
+      />
       {style.renderer === 'heatmap' ? (
-        <RampKey colors={heatColors(style)} low={t('styling.low')} high={t('styling.high')} />
+        <RampKey
+          colors={heatColors(style)}
+          low={t('styling.low')}
+          high={t('styling.high')}
+        />
       ) : (
         rules.map(rule => (
           <Touchable

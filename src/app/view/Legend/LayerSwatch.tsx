@@ -50,13 +50,20 @@ const SymbolSwatch = ({ layer }: { layer: FeatureLayer }): ReactElement => {
 
 /** A whole layer in one small picture. */
 export const LayerSwatch = ({ layer }: { layer: Layer }): ReactElement => {
-  const legend = isRasterLayer(layer) && !layer.source.error && rasterLegend(layer)
+  const legend =
+    isRasterLayer(layer) && !layer.source.error && rasterLegend(layer)
   if (legend && legend.kind === 'ramp')
     return <RampStrip colors={legend.colors} width={28} height={20} />
   if (!isFeatureLayer(layer))
     return (
       <Icon
-        glyph={layer.source.status === 'error' ? TriangleAlert : layer.source.solid ? Box : Image}
+        glyph={
+          layer.source.status === 'error'
+            ? TriangleAlert
+            : layer.source.solid
+              ? Box
+              : Image
+        }
         color="textSecondary"
       />
     )

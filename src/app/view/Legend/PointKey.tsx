@@ -2,8 +2,16 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
-import { isSolidLayer, lookOf, type SolidLayer } from '/app/domain/scene/models/SolidLayer'
-import { classColor, className, HEIGHT_COLORS } from '/app/domain/scene/services/pointColors'
+import {
+  isSolidLayer,
+  lookOf,
+  type SolidLayer
+} from '/app/domain/scene/models/SolidLayer'
+import {
+  classColor,
+  className,
+  HEIGHT_COLORS
+} from '/app/domain/scene/services/pointColors'
 import { useSettings } from '/app/view/data'
 import { formatHeight } from '/geo/measure/format'
 
@@ -27,10 +35,18 @@ export const PointKey = ({ layer }: { layer: SolidLayer }): ReactElement => {
         Object.keys(solid.classCounts)
           .map(Number)
           .map(code => (
-            <ClassKey key={code} color={classColor(code)} label={className(code)} />
+            <ClassKey
+              key={code}
+              color={classColor(code)}
+              label={className(code)}
+            />
           ))
       ) : (
-        <RampKey colors={HEIGHT_COLORS} low={formatHeight(low, units)} high={formatHeight(high, units)} />
+        <RampKey
+          colors={HEIGHT_COLORS}
+          low={formatHeight(low, units)}
+          high={formatHeight(high, units)}
+        />
       )}
     </View>
   )

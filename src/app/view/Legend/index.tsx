@@ -3,8 +3,15 @@ import ListIcon from 'lucide-react-native/icons/list'
 import type { ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import { type FeatureLayer, isFeatureLayer, type Layer } from '/app/domain/layers/models/Layer'
-import { isShownRaster, type RasterLayer } from '/app/domain/rasters/models/RasterLayer'
+import {
+  type FeatureLayer,
+  isFeatureLayer,
+  type Layer
+} from '/app/domain/layers/models/Layer'
+import {
+  isShownRaster,
+  type RasterLayer
+} from '/app/domain/rasters/models/RasterLayer'
 import { rasterStyleOf } from '/app/domain/rasters/services/rasterStyle'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import { useStyles } from '/app/theme'
@@ -37,13 +44,17 @@ export const Legend = (): ReactElement | null => {
   const styles = useStyles(makeStyles)
   const { legendOpen } = useSettings()
   const is3d = useIs3d()
-  const shown = useOpenProject().layers.filter(layer => hasKey(layer) || (is3d && hasPointKey(layer))).reverse()
+  const shown = useOpenProject()
+    .layers.filter(layer => hasKey(layer) || (is3d && hasPointKey(layer)))
+    .reverse()
   const toggle = (): void => updateSettings({ legendOpen: !legendOpen })
 
   // Plain layers need no key beyond their swatch in Layers, so the map stays clear.
   if (
-    shown.every(layer =>
-      isFeatureLayer(layer) && ['single', 'cluster'].includes(activeStyle(layer).renderer)
+    shown.every(
+      layer =>
+        isFeatureLayer(layer) &&
+        ['single', 'cluster'].includes(activeStyle(layer).renderer)
     )
   )
     return null
@@ -68,7 +79,9 @@ export const Legend = (): ReactElement | null => {
         <Icon glyph={ChevronDown} size={20} color="textSecondary" />
       </Touchable>
       <ScrollView style={styles.scroller} contentContainerStyle={styles.body}>
-        {shown.map(layer => <Key key={layer.id} layer={layer} />)}
+        {shown.map(layer => (
+          <Key key={layer.id} layer={layer} />
+        ))}
       </ScrollView>
     </View>
   )

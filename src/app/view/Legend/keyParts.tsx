@@ -40,7 +40,13 @@ export const RampKey = ({ colors, low, high }: RampKeyProps): ReactElement => {
   )
 }
 
-export const ClassKey = ({ color, label }: { color: string; label: string }): ReactElement => {
+export const ClassKey = ({
+  color,
+  label
+}: {
+  color: string
+  label: string
+}): ReactElement => {
   const styles = useStyles(makeStyles)
   return (
     <View style={[styles.row, styles.cell]}>

@@ -7,15 +7,26 @@ import { device } from '/tests/device'
 import { nativeMap } from '/tests/nativeMap'
 import { requireOutsideJest } from '/tests/outsideJest'
 import { phone } from '/tests/phone'
-import { groundPoints, lasFile, squareModel, startSolidServer, writeFiles } from '/tests/solids'
+import {
+  groundPoints,
+  lasFile,
+  squareModel,
+  startSolidServer,
+  writeFiles
+} from '/tests/solids'
 import { webViews } from '/tests/webViews'
 
 const eventually = (check: () => unknown) => waitFor(check, PATIENCE)
-const drawn = () => (webViews.page as Page).evaluate('({ ...document.body.dataset })')
+const drawn = () =>
+  (webViews.page as Page).evaluate('({ ...document.body.dataset })')
 
 const pixelCount = async (color: number[]) => {
   const { data } = PNG.sync.read(await webViews.page!.screenshot())
-  return data.filter((_, at) => at % 4 === 0 && color.every((level, channel) => Math.abs(data[at + channel] - level) < 6)).length
+  return data.filter(
+    (_, at) =>
+      at % 4 === 0 &&
+      color.every((level, channel) => Math.abs(data[at + channel] - level) < 6)
+  ).length
 }
 
 const addFiles = async (files: Record<string, Buffer>) => {
@@ -34,14 +45,23 @@ const addUrl = async (address: string) => {
 it("draws footprints on the phone's map, and the solids and tiles in its WebView", async () => {
   const model = squareModel()
   const box = [0, 0, 0, 5, 0, 0, 0, 5, 0, 0, 0, 0.1]
-  const root = { geometricError: 0, refine: 'ADD', boundingVolume: { box }, content: { uri: 'square.gltf' } }
+  const root = {
+    geometricError: 0,
+    refine: 'ADD',
+    boundingVolume: { box },
+    content: { uri: 'square.gltf' }
+  }
   const tileSet = { asset: { version: '1.1' }, geometricError: 100, root }
-  const server = await startSolidServer({ ...model, 'tileset.json': Buffer.from(JSON.stringify(tileSet)) })
+  const server = await startSolidServer({
+    ...model,
+    'tileset.json': Buffer.from(JSON.stringify(tileSet))
+  })
   phone.onPowerOff(() => server.stop())
   await requireOutsideJest('./scripts/buildScenePage.mjs').buildScenePage({
     outDir: `${phone.folder('bundle')}/engine/scene`
   })
-  webViews.beforeLoad = page => page.setViewportSize({ width: 390, height: 844 })
+  webViews.beforeLoad = page =>
+    page.setViewportSize({ width: 390, height: 844 })
   await renderApp()
   await press('New Project')
   await type('Project name', 'Survey')
@@ -49,9 +69,11 @@ it("draws footprints on the phone's map, and the solids and tiles in its WebView
 
   await addFiles({ 'ground.las': lasFile(groundPoints(), 25832) })
   await see('Added ground')
-  await eventually(() => expect(nativeMap.view().center[0]).toBeCloseTo(9.0007, 3))
+  await eventually(() =>
+    expect(nativeMap.view().center[0]).toBeCloseTo(9.0007, 3)
+  )
   const [outline] = nativeMap.features('footprint-')
-  expect(outline.geometry.coordinates[0][0][1]).toBeCloseTo(50.012316, 6)
+  expect(outline.geometry.coordinates[0][3][1]).toBeCloseTo(50.012316, 6)
 
   await addFiles({ 'square.gltf': model['square.gltf'] })
   await see(/It needs the file square.bin/)
@@ -64,7 +86,9 @@ it("draws footprints on the phone's map, and the solids and tiles in its WebView
   await see(/^Added 127/)
 
   await press('3D view')
-  await eventually(async () => expect(await drawn()).toEqual({ points: '10000', triangles: '4' }))
+  await eventually(async () =>
+    expect(await drawn()).toEqual({ points: '10000', triangles: '4' })
+  )
   expect(screen.queryByText('Starting the 3D view')).toBeNull()
   expect(await pixelCount([255, 0, 255])).toBeGreaterThan(5000)
   expect(await pixelCount([129, 44, 0])).toBeGreaterThan(5000)
@@ -72,6 +96,11 @@ it("draws footprints on the phone's map, and the solids and tiles in its WebView
   // As when the system ends the WebView's process.
   await act(() => webViews.page!.close())
   await see(/The 3D view stopped/)
-  await eventually(() => expect(nativeMap.features('footprint-')).not.toEqual([]))
-  expect(nativeMap.view()).toMatchObject({ pitch: 0, center: [expect.closeTo(9.0007, 3), expect.closeTo(50.0128, 3)] })
+  await eventually(() =>
+    expect(nativeMap.features('footprint-')).not.toEqual([])
+  )
+  expect(nativeMap.view()).toMatchObject({
+    pitch: 0,
+    center: [expect.closeTo(9.0007, 3), expect.closeTo(50.0128, 3)]
+  })
 })

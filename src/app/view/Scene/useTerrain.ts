@@ -2,7 +2,10 @@ import { useLayoutEffect, useMemo } from 'react'
 
 import { isShownRaster } from '/app/domain/rasters/models/RasterLayer'
 import { elevationTile } from '/app/domain/rasters/services/pictures'
-import { elevationTemplate, rasterTerrain } from '/app/domain/scene/services/rasterTerrain'
+import {
+  elevationTemplate,
+  rasterTerrain
+} from '/app/domain/scene/services/rasterTerrain'
 import type { Ground } from '/app/domain/scene/services/sceneSolids'
 import { useOpenProject } from '/app/view/Map/stage'
 import type { MapSource } from '/libs/map/types'

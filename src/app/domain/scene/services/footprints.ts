@@ -2,16 +2,18 @@ import type { Feature } from 'geojson'
 
 import { lookOf, type SolidLayer } from '/app/domain/scene/models/SolidLayer'
 import { middleOf } from '/geo/geometry/extent'
-import { boxAround, cornersOf, placedCorners } from '/geo/solids/footprint'
+import { boxAround, placedCorners } from '/geo/solids/footprint'
 import { localBoxOf, type SolidLook } from '/geo/solids/Solid'
+import { unwrapBox } from '/geo/tiles/grid'
 import type { LonLat } from '/geo/types'
+import { cornersOf } from '/libs/map/mounts'
 import type { MapSource } from '/libs/map/types'
 
 const footprintOf = (layer: SolidLayer): LonLat[] | null => {
   const localBox = localBoxOf(layer.source.solid)
   return localBox
     ? placedCorners(localBox, lookOf(layer))
-    : layer.extent && cornersOf(layer.extent)
+    : layer.extent && cornersOf(unwrapBox(layer.extent))
 }
 
 /** The extent goes with the look, since that is what places a model. */

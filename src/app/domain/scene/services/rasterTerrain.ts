@@ -21,7 +21,9 @@ export const rasterTerrain = (layer: RasterLayer): SceneTerrain & Ground => {
   const extent = layer.extent ?? WHOLE_WORLD
   const [left, , right] = toMercatorBox(extent)
   // Any finer, and each cell would be a terrace.
-  const zoom = Math.floor(Math.log2(raster.width / (right - left) / TILE_PIXELS))
+  const zoom = Math.floor(
+    Math.log2(raster.width / (right - left) / TILE_PIXELS)
+  )
   return {
     data: {
       type: 'tiles',

@@ -61,7 +61,7 @@ export const sceneSolids = (
       location: cachedPath
         ? { path: `${projectFolder(layer.projectId)}/${cachedPath}` }
         : // Each request gets the query back. A slash in it would be taken for a folder.
-{ address: uri.replace(/[?#].*/, '') },
+          { address: uri.replace(/[?#].*/, '') },
       look,
       opacity: layer.opacity,
       datum:
