@@ -44,7 +44,7 @@ test('start-up loads only what Projects needs, under a megabyte gzipped @long', 
 
     const { page: french } = await newDevice({ url: host.url, locale: 'fr-CA' })
     await expect(french.locator('html')).toHaveAttribute('lang', 'fr')
-    await expect(french.getByRole('button').first()).toBeVisible()
+    await expect(french.getByRole('button')).toHaveCount(4)
     expect(host.requested.join()).toContain('/fr-')
     await checkLoaded(french, 'In French')
   } finally {
