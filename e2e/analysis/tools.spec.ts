@@ -1,5 +1,8 @@
+import path from 'node:path'
+
 import type { Page } from '@playwright/test'
 
+import { hasSamples, SAMPLES } from '../offline/support'
 import {
   addData,
   button,
@@ -91,13 +94,32 @@ test('tools make layers on the device, offline @long', async ({
   await fill(page, 'End', '60, 10.009')
   await expect(page.getByText(/^Read as/)).toHaveCount(2)
   await tap(page, 'Run')
-  await expect(page.getByText('502 m')).toBeVisible()
+  await expect(page.getByText('502.2 m')).toBeVisible()
   await review(page, 'tools-result')
 
   await tap(page, 'Back')
   await expect(page.getByText('Done', { exact: true })).toHaveCount(2)
   await page.getByText('Recent runs').scrollIntoViewIfNeeded()
   await review(page, 'tools-runs')
+})
+
+test('Reclassify takes ranges, and refuses one that ends below its start @long', async ({
+  device: { page }
+}) => {
+  test.skip(!hasSamples, 'needs the sample files')
+  await createProject(page)
+  await addData(page, path.join(SAMPLES, 'geotiff/dem-swiss-float/dem.tif'))
+  await openTool(page, 'Reclassify')
+  await fill(page, 'Below', '1000')
+  await tap(page, 'Add a range')
+  const secondEnd = page.getByRole('textbox', { name: 'Below' }).last()
+  await secondEnd.fill('500')
+  await tap(page, 'Run')
+  await expect(page.getByText(/must start below its end/)).toBeVisible()
+  await review(page, 'tools-ranges')
+  await secondEnd.fill('')
+  await tap(page, 'Run')
+  await expect(page.getByText('Added “dem – Reclassify”')).toBeVisible()
 })
 
 test('the Python engine runs a tool, and its absence fails one @services', async ({
