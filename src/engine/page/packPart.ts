@@ -5,8 +5,9 @@ import { ByteWriter } from '/engine/formats/ByteWriter'
 import type { EngineHost } from '/engine/host/types'
 import type { PackedPart, PartRequest } from '/engine/jobs/types/stories'
 
-/** After this much, a part that is heading for twice its room is given up. */
-const SAMPLE_BYTES = 6e6
+/** After this much, a part that is heading well past its room is given up. */
+const SAMPLE_BYTES = 4e6
+const MARGIN = 1.15
 const LEAST_SAMPLE_BYTES = 1e6
 /** A multiple of 3, so that the pieces join with no padding between them. */
 const BASE64_PIECE = 3 << 18
@@ -32,7 +33,7 @@ export const packPart = async (
     const estimate = size / share
     if (
       (size > room && size > LEAST_SAMPLE_BYTES) ||
-      (size > SAMPLE_BYTES && estimate > 2 * room)
+      (size > SAMPLE_BYTES && estimate > MARGIN * room)
     )
       return { file: null, size: estimate }
   }
