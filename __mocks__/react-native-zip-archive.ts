@@ -8,6 +8,7 @@ import {
 import { dirname, join } from 'node:path'
 
 import { unzipSync, zipSync } from 'fflate'
+import { Platform } from 'react-native'
 
 type Options = { signal?: AbortSignal }
 
@@ -50,7 +51,12 @@ export const unzip = async (
   stopIfAborted(options)
   for (const [name, bytes] of Object.entries(unzipSync(readFileSync(source)))) {
     if (name.endsWith('/')) continue
-    mkdirSync(dirname(join(folder, name)), { recursive: true })
-    writeFileSync(join(folder, name), bytes)
+    // As zip4j does.
+    const path = join(
+      folder,
+      Platform.OS === 'android' ? name.replaceAll('\\', '/') : name
+    )
+    mkdirSync(dirname(path), { recursive: true })
+    writeFileSync(path, bytes)
   }
 }

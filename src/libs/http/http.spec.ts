@@ -3,6 +3,19 @@ import { LoopbackServer, TileServer } from '/tests/tileServer'
 import { http as phoneHttp } from './index.native'
 import { http as browserHttp } from './index.web'
 
+it('escapes what iOS refuses in an address, and nothing twice', async () => {
+  const server = await new LoopbackServer((request, response) => {
+    response.end(request.url)
+  }).start()
+
+  const { bytes } = await phoneHttp.get(`${server.url}/a%20b?l=x|y&f={"n":[1]}`)
+  await server.stop()
+
+  expect(Buffer.from(bytes).toString()).toBe(
+    '/a%20b?l=x%7Cy&f=%7B%22n%22:%5B1%5D%7D'
+  )
+})
+
 describe.each([
   ['phone', phoneHttp],
   ['browser', browserHttp]

@@ -15,6 +15,12 @@ const payload = (body: HttpBody): string =>
     ? JSON.stringify(body.json)
     : BlobUtil.wrap(nativePath(body.path))
 
+/** The library escapes nothing, and iOS 16 refuses an address with a `|`, a brace or a space in it. */
+const strictUrl = (url: string): string =>
+  url.replace(/(\/\/[^/?#]*)(.*)/s, (_, host: string, rest: string) =>
+    host.concat(rest.replace(/[^\w!#$%&'()*+,./:;=?@~-]+/g, encodeURIComponent))
+  )
+
 /** The library saves an answer whatever its status. */
 const savedError = async (
   path: string,
@@ -40,7 +46,7 @@ const transport: Transport = async (
     ...saving
   }).fetch(
     method,
-    url,
+    strictUrl(url),
     {
       'User-Agent': 'GIS Map',
       ...headers,

@@ -2,6 +2,7 @@ import type { NamedFile } from '/libs/files/types'
 
 /**
  * Photos arrive in staging at full size, with their EXIF data, whose orientation `Image` obeys.
+ * From the iOS camera the orientation is all that is kept.
  * In the browser, call `take` and `pick` straight from a press.
  */
 export interface Photos {

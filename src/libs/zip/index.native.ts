@@ -1,3 +1,4 @@
+import { Platform } from 'react-native'
 import {
   BEST_SPEED,
   listContents,
@@ -11,6 +12,10 @@ import { nativePath, vacateNativePath } from '/libs/files/nativePath'
 import { guardZip } from './guardZip'
 import type { ZipOptions } from './types'
 
+/** Some Windows tools put backslashes between folders. Android's library lists those, and unpacks to folders. */
+const unpackedPath = (path: string): string =>
+  Platform.OS === 'android' ? path.replaceAll('\\', '/') : path
+
 /** The library runs one job at a time and has one stream of progress. */
 const reporting = async (
   work: Promise<unknown>,
@@ -21,7 +26,11 @@ const reporting = async (
 }
 
 export const zip = guardZip({
-  list: zipPath => listContents(nativePath(zipPath)),
+  list: async zipPath =>
+    (await listContents(nativePath(zipPath))).map(entry => ({
+      ...entry,
+      path: unpackedPath(entry.path)
+    })),
   pack: async (folder, zipPath, { signal, onProgress }) => {
     // Android's library would add to an archive that is already there.
     const target = await vacateNativePath(zipPath)

@@ -67,7 +67,9 @@
             <data android:mimeType="application/vnd.google-earth.kmz" />
             <data android:mimeType="application/vnd.pmtiles" />
             <data android:mimeType="application/vnd.sqlite3" />
+            <data android:mimeType="image/tiff" />
             <data android:mimeType="image/vnd.dxf" />
+            <data android:mimeType="model/gltf-binary" />
             <data android:mimeType="text/comma-separated-values" />
             <data android:mimeType="text/csv" />
         </intent-filter>

@@ -30,6 +30,15 @@ export const receive = async (
   }
 }
 
+/** From iOS 26.5 a file on disk is sent empty, with no error. A blob that wraps it is sent whole. */
+const upload = async (url: string, content: Blob): Promise<void> => {
+  await request(url, { method: 'PUT', body: new Blob([content]) })
+  const { headers } = await request(url, { method: 'HEAD' })
+  const size = Number(headers.get('content-length'))
+  if (size !== content.size)
+    throw new Error(`The app received ${size} of ${content.size} bytes`)
+}
+
 export type OutputKind = 'file' | 'database' | 'databaseAsFile'
 
 /** Hands a finished output to the app: over the loopback on a phone, by renaming in the browser. */
@@ -42,7 +51,7 @@ export const deliver = async (
   const path = `${ARRIVALS_FOLDER}/${crypto.randomUUID()}${extension}`
   const content = await entry.close()
 
-  if (dataUrl) await request(dataUrl + path, { method: 'PUT', body: content })
+  if (dataUrl) await upload(dataUrl + path, content)
   else if (entry.path && kind !== 'databaseAsFile')
     await moveEntry(entry.path, path)
   else await writeEntry(path, content)

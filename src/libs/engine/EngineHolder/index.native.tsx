@@ -33,6 +33,8 @@ const EnginePage = ({ page }: { page: Page }): ReactElement => {
         // An address outside the list would be opened in the phone's browser instead of refused.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={({ url }) => url === page.url}
+        // iOS would consult Safe Browsing. Android's manifest turns that off.
+        fraudulentWebsiteWarningEnabled={false}
         onMessage={({ nativeEvent }) =>
           page.receive(JSON.parse(nativeEvent.data) as PageReport)
         }
