@@ -60,6 +60,32 @@ test('every raster sample shows on the map, and answers a tap @long', async ({ d
   await review(page, 'raster-details')
 })
 
+test('a large GeoTIFF gets overviews, its copy outlives it, and a plain TIFF beside it is only a warning @long', async ({ device: { page } }, { outputDir }) => {
+  fs.mkdirSync(outputDir, { recursive: true })
+  const translate = (name: string, options: string) => {
+    const file = path.join(outputDir, name)
+    execFileSync('gdal_translate', ['-q', ...options.split(' '), sample('geotiff/dem-swiss-float/dem.tif'), file])
+    return file
+  }
+  const large = translate('large.tif', '-ot Int16 -outsize 4400 4400')
+  await createProject(page)
+  await tap(page, 'Add Data')
+  await pickFiles(page, 'Choose files', [large, translate('scan.tif', '-co PROFILE=BASELINE')])
+  await expect(page.getByText(/^scan.tif: It does not say where/)).toBeVisible()
+  await tap(page, 'Done')
+  await expectRaster(page)
+  await expect(await tapPixel(page)).toContainText(/Column and row2\d{3}, 2\d{3}/)
+  await tap(page, 'Close')
+
+  await openLayer(page, 'large', 'Duplicate')
+  await tap(page, 'Close')
+  await removeLayer(page, 'large')
+  await page.reload()
+  await openProject(page)
+  await expectRaster(page)
+  fs.rmSync(large)
+})
+
 test('a Zarr store opens from a zip and a folder, and its style changes live and lasts @long', async ({ device }) => {
   let { page } = device
   await createProject(page)

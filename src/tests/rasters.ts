@@ -15,7 +15,7 @@ import type {
 } from '/engine/jobs/types/rasters'
 import { DATA_KEY, zarrNodes } from '/geo/raster/files'
 
-export const rasterFolder = fs.mkdtempSync(path.join(os.tmpdir(), 'rasters-'))
+const rasterFolder = fs.mkdtempSync(path.join(os.tmpdir(), 'rasters-'))
 afterAll(() => fs.rmSync(rasterFolder, { recursive: true, force: true }))
 
 export const scratchPath = (extension: string): string =>

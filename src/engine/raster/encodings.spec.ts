@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import fs from 'node:fs'
+import path from 'node:path'
 
 import { lonLatAt } from '/geo/raster/placement'
 import { cellsByGdal, countDifferent, gdal, openRaster, scratchPath } from '/tests/rasters'
@@ -51,8 +52,8 @@ it.each([
 ])('places a GeoTIFF in %s, and so does GDAL its copy', async proj => {
   const file = scratchPath('tif')
   execFileSync('gdal_translate', ['-q', '-srcwin', '0', '0', '4', '4', '-a_srs', proj, '-mo', 'AREA_OR_POINT=Point', source, file])
-  const cornerByGdal = (path: string): number[] =>
-    execFileSync('gdaltransform', ['-t_srs', 'EPSG:4326', '-output_xy', path], { input: '0 0' })
+  const cornerByGdal = (tiff: string): number[] =>
+    execFileSync('gdaltransform', ['-t_srs', 'EPSG:4326', '-output_xy', tiff], { input: '0 0' })
       .toString().split(' ').map(Number)
   const corner = cornerByGdal(file).map(degrees => expect.closeTo(degrees, 4))
   const copy = await copyOf(file)
@@ -60,6 +61,44 @@ it.each([
   expect(lonLatAt((await openRaster(file)).raster, 0, 0)).toEqual(corner)
   expect(lonLatAt((await openRaster(copy)).raster, 0, 0)).toEqual(corner)
   expect(cornerByGdal(copy)).toEqual(corner)
+})
+
+it('reads a sharded Zarr 3 grid of several steps whose rows run northward', async () => {
+  const folder = scratchPath('zarr')
+  const write = (name: string, content: string | Uint8Array): void => {
+    fs.mkdirSync(path.dirname(`${folder}/${name}`), { recursive: true })
+    fs.writeFileSync(`${folder}/${name}`, content)
+  }
+  const plain = [{ name: 'bytes', configuration: { endian: 'little' } }]
+  const writeArray = (name: string, sizes: Record<string, number>, values: number[], inner?: number[]): void => {
+    const shape = Object.values(sizes)
+    const sharding = { chunk_shape: inner, codecs: plain, index_codecs: plain }
+    const metadata = {
+      zarr_format: 3,
+      node_type: 'array',
+      shape,
+      data_type: 'float64',
+      fill_value: 'NaN',
+      dimension_names: Object.keys(sizes),
+      chunk_grid: { name: 'regular', configuration: { chunk_shape: shape } },
+      chunk_key_encoding: { name: 'default' },
+      codecs: inner ? [{ name: 'sharding_indexed', configuration: sharding }] : plain,
+      attributes: { valid_min: 'NaN' }
+    }
+    write(`${name}/zarr.json`, JSON.stringify(metadata).replace('"valid_min":"NaN"', '"valid_min":NaN'))
+    const index = BigUint64Array.from(inner ? [0n, 32n, 32n, 32n] : [])
+    const parts = [Float64Array.from(values), index].map(({ buffer }) => Buffer.from(buffer))
+    write(`${name}/c/${shape.map(() => 0).join('/')}`, Buffer.concat(parts))
+  }
+  write('zarr.json', '{"zarr_format":3,"node_type":"group"}')
+  writeArray('lon', { lon: 2 }, [10.5, 11.5])
+  writeArray('lat', { lat: 2 }, [50.5, 51.5])
+  writeArray('rain', { time: 2, lat: 2, lon: 2 }, [1, 2, 3, 4, 5, 6, NaN, 8], [1, 2, 2])
+  const { extent, run } = await openRaster(folder)
+
+  expect(extent).toEqual([10, 50, 12, 52])
+  expect((await run('readPixel', { lonLat: [11.9, 50.1], bands: [0, 1] }))!.values).toEqual([2, 6])
+  expect((await run('readPixel', { lonLat: [10.1, 51.9], bands: [0, 1] }))!.values).toEqual([3, null])
 })
 
 it('leaves clear what a mask hides', async () => {

@@ -1,4 +1,4 @@
-import type { Level } from './types'
+import type { Block, Level } from './types'
 
 /** Positions among the raster's own pixels. NaN is nowhere. */
 export interface Places {
@@ -42,30 +42,53 @@ const sortIntoBlocks = (
   const across = Math.ceil(level.width / blockWidth)
   const within = new Int32Array(2 * columns.length)
   const blocks = new Map<number, Runs>()
-  let current = -1
-  let runs: Runs = []
-  for (let at = 0; at <= columns.length; at++) {
-    const column = columns[at] ?? NaN
-    const row = rows[at] ?? NaN
-    let block = -1
-    if (column >= 0 && column < width && row >= 0 && row < height) {
-      const x = Math.min(column * scale[0] + shift[0], level.width - 1) | 0
-      const y = Math.min(row * scale[1] + shift[1], level.height - 1) | 0
-      const blockColumn = (x / blockWidth) | 0
-      const blockRow = (y / blockHeight) | 0
-      within[2 * at] = x - blockColumn * blockWidth
-      within[2 * at + 1] = y - blockRow * blockHeight
-      block = blockRow * across + blockColumn
+  const [scaleX, scaleY] = scale
+  const [shiftX, shiftY] = shift
+  const [lastX, lastY] = [level.width - 1, level.height - 1]
+  // Of the block that the open run is in.
+  let runs: Runs | null = null
+  let left = 0
+  let top = 0
+  for (let at = 0; at < columns.length; at++) {
+    const column = columns[at]!
+    const row = rows[at]!
+    if (!(column >= 0 && column < width && row >= 0 && row < height)) {
+      runs?.push(at)
+      runs = null
+      continue
     }
-    if (block === current) continue
-    if (current >= 0) runs.push(at)
-    current = block
-    if (block < 0) continue
-    runs = blocks.get(block) ?? []
-    blocks.set(block, runs)
-    runs.push(at)
+    const x = Math.min((column * scaleX + shiftX) | 0, lastX)
+    const y = Math.min((row * scaleY + shiftY) | 0, lastY)
+    const isInBlock =
+      x >= left && x < left + blockWidth && y >= top && y < top + blockHeight
+    if (!runs || !isInBlock) {
+      runs?.push(at)
+      left = x - (x % blockWidth)
+      top = y - (y % blockHeight)
+      const block = (top / blockHeight) * across + left / blockWidth
+      runs = blocks.get(block) ?? []
+      blocks.set(block, runs)
+      runs.push(at)
+    }
+    within[2 * at] = x - left
+    within[2 * at + 1] = y - top
   }
+  runs?.push(columns.length)
   return { within, blocks, across }
+}
+
+const copyRuns = (
+  { values, start, columnStep, rowStep }: Block,
+  within: Int32Array,
+  runs: Runs,
+  target: Float64Array
+): void => {
+  for (let run = 0; run < runs.length; run += 2) {
+    for (let at = runs[run]!, end = runs[run + 1]!; at < end; at++) {
+      target[at] =
+        values[start + within[2 * at]! * columnStep + within[2 * at + 1]! * rowStep]!
+    }
+  }
 }
 
 /**
@@ -90,19 +113,7 @@ export const samplePlaces = async (
         Math.floor(id / across),
         band
       )
-      if (!block) continue
-      const { values, start, columnStep, rowStep } = block
-      const target = samples[index]!
-      for (let run = 0; run < runs.length; run += 2) {
-        for (let at = runs[run]!, end = runs[run + 1]!; at < end; at++) {
-          target[at] =
-            values[
-              start +
-                within[2 * at]! * columnStep +
-                within[2 * at + 1]! * rowStep
-            ]!
-        }
-      }
+      if (block) copyRuns(block, within, runs, samples[index]!)
     }
   }
 

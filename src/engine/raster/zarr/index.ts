@@ -128,12 +128,14 @@ export const zarrFormat: RasterFormat = {
       )
     }
     const parts = new Set<string>()
+    let failure: Error | undefined
     for (const path of paths) {
       // An array of a type that the library lacks is no map, and must not hide the others.
-      const map = await openMap(store, path).catch(() => null)
+      const map = await openMap(store, path).catch((error: Error) => void (failure ??= error))
       if (map) parts.add((await openPyramid(store, map))[0]!.array.path)
     }
     if (parts.size === 0) store.explainAbsence()
+    if (parts.size === 0 && failure) throw failure
     return [...parts]
   },
 

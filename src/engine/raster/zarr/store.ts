@@ -1,3 +1,4 @@
+import { strFromU8, strToU8 } from 'fflate'
 import * as zarr from 'zarrita'
 
 import type { RasterStore } from '/engine/jobs/types/rasters'
@@ -21,19 +22,30 @@ export interface ZarrStore {
 
 const METADATA = /\/(\.z[a-z]+|zarr\.json)$/
 
+/** Python writes NaN and the infinities bare, which is not JSON. */
+const asJson = (bytes: Uint8Array): Uint8Array =>
+  strToU8(
+    strFromU8(bytes).replace(
+      /"(?:[^"\\]|\\.)*"|(NaN|-?Infinity)/g,
+      (token, bare) => (bare ? `"${token}"` : token)
+    )
+  )
+
 export const openStore = async (
   { isRemote }: RasterStore,
   files: Files
 ): Promise<ZarrStore> => {
   let failure: Error | undefined
   const plain: zarr.AsyncReadable = {
-    get: key =>
-      requestBytes(files, { key }).catch((error: Error) => {
+    get: async key => {
+      if (!METADATA.test(key)) return requestBytes(files, { key })
+      const bytes = await requestBytes(files, { key }).catch((error: Error) => {
         // The version is found by trying, and a bucket that cannot be listed refuses what it lacks.
-        if (error.name !== UNAVAILABLE || !METADATA.test(key)) throw error
+        if (error.name !== UNAVAILABLE) throw error
         failure ??= error
-        return undefined
-      }),
+      })
+      return bytes ? asJson(bytes) : undefined
+    },
     getRange: async (key, query) => {
       const range =
         'suffixLength' in query

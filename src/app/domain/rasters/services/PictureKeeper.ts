@@ -17,7 +17,7 @@ interface Listeners {
 }
 
 /** Stopping a job ends its worker, with all that it has decoded, so a quick one is left to finish. */
-const PATIENCE_MS = 1500
+const PATIENCE_MS = 4000
 /** The map may still be loading a picture that has been replaced. */
 const KEPT_TURNS = 3
 
