@@ -13,6 +13,7 @@ import {
   wkbOf
 } from '/engine/sql/geometryValues'
 import { Systems } from '/engine/sql/Systems'
+import { UserError } from '/errors/UserError'
 import { loadCrsTable } from '/geo/crs/loadTable'
 import { WGS84 } from '/geo/crs/wgs84'
 
@@ -72,6 +73,12 @@ export const resultToLayer: Job<'resultToLayer'> = async (
       crs: WGS84,
       read: sink => read(sink, rows.pointer!)
     })
+  } catch (error) {
+    if (!(error instanceof UserError)) throw error
+    // An import would offer a choice of CRS. Here the query must name it.
+    const key =
+      error.key === 'importing.notDegrees' ? 'sql.notDegrees' : error.key
+    throw new UserError(key, { source: name, ...error.values })
   } finally {
     rows.finalize()
   }

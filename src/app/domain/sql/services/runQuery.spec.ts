@@ -197,3 +197,13 @@ it.each([
   ])
   expect(warnings).toHaveLength(warningCount)
 })
+
+it('makes no layer of metres that have no SRID', async () => {
+  const result = await runLocalQuery(
+    projectId,
+    'SELECT ST_Point(530000, 180000)'
+  )
+  await expect(
+    addResultAsLayer(projectId, result, 'Grid').catch(errorText)
+  ).resolves.toMatch(/cannot be degrees.*ST_SetSRID/)
+})
