@@ -28,6 +28,8 @@ export const Editor = ({ sql }: { sql: Sql }): ReactElement => {
         placeholder={t('sql.example')}
         multiline
         numberOfLines={isWide ? LINES.wide : LINES.narrow}
+        // iOS otherwise makes the quotes curly.
+        keyboardType="ascii-capable"
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
