@@ -4,8 +4,13 @@ import { runJobInNode } from '/engine/host/node/runJobInNode'
 import type { JobFile } from '/engine/jobs/types'
 import { UserError } from '/errors/UserError'
 import { partName, zarrNodes } from '/geo/raster/files'
-import { fileStore, SIGNATURE_BYTES, type StoreFiles, zarrStores } from '/geo/raster/stores'
 import type { Raster } from '/geo/raster/Raster'
+import {
+  fileStore,
+  SIGNATURE_BYTES,
+  type StoreFiles,
+  zarrStores
+} from '/geo/raster/stores'
 import { errorText } from '/locales/translate'
 
 import type { FileInfo } from './info'
@@ -44,7 +49,12 @@ const describeStore = async (
       count: bands,
       extent,
       raster: {
-        format, width, height, bands, dataType, nodata,
+        format,
+        width,
+        height,
+        bands,
+        dataType,
+        nodata,
         crs: crs.code ?? crs.proj
       }
     }
@@ -59,11 +69,16 @@ export const describeRasters = async ({
   const { stores, loose } = zarrStores(files)
   const rest: JobFile[] = []
   for (const file of loose) {
-    const store = await fileStore(file, readHead(file.path, SIGNATURE_BYTES), sql => readSqliteFile(file.path, query => query(sql)))
+    const store = await fileStore(
+      file,
+      readHead(file.path, SIGNATURE_BYTES),
+      sql => readSqliteFile(file.path, query => query(sql))
+    )
     if (store) stores.push(store)
     if (!store || store.isShared) rest.push(file)
   }
   const layers: FileInfo['layers'] = []
-  for (const store of stores) layers.push(...(await describeStore(store, folder)))
+  for (const store of stores)
+    layers.push(...(await describeStore(store, folder)))
   return { layers, rest }
 }

@@ -3,10 +3,7 @@ import path from 'node:path'
 
 import { withoutExtension } from '/engine/formats/fileNames'
 import { UserError } from '/errors/UserError'
-import {
-  describeMbtiles,
-  isMbtiles
-} from '/geo/tiles/mbtiles'
+import { describeMbtiles, isMbtiles } from '/geo/tiles/mbtiles'
 import { describePmtiles, openPmtiles } from '/geo/tiles/pmtiles'
 import {
   ARCHIVE_SIGNATURE_BYTES,

@@ -17,9 +17,14 @@ import {
 
 test.skip(!hasSamples, 'needs the sample files')
 
-test('NDVI of a raster’s red and near-infrared bands lies from −1 to 1 @long', async ({ device: { page } }, testInfo) => {
+test('NDVI of a raster’s red and near-infrared bands lies from −1 to 1 @long', async ({
+  device: { page }
+}, testInfo) => {
   await createProject(page)
-  await addData(page, path.join(SAMPLES, 'geotiff/landsat-six-bands/L7_ETMs.tif'))
+  await addData(
+    page,
+    path.join(SAMPLES, 'geotiff/landsat-six-bands/L7_ETMs.tif')
+  )
   await expectRaster(page)
   await openMenu(page, 'Tools')
   await page.getByText('NDVI', { exact: true }).tap()
@@ -29,7 +34,9 @@ test('NDVI of a raster’s red and near-infrared bands lies from −1 to 1 @long
   await tap(page, 'Run')
   await expect(page.getByText('Added “L7_ETMs – NDVI”')).toBeVisible()
   await tap(page, 'Show on map')
-  await expect(page.getByRole('region', { name: 'Legend' })).toContainText('NDVI-11')
+  await expect(page.getByRole('region', { name: 'Legend' })).toContainText(
+    'NDVI-11'
+  )
   // Its ramp runs from red through yellow to green, with little blue.
   await expect
     .poll(async () => {
@@ -43,6 +50,10 @@ test('NDVI of a raster’s red and near-infrared bands lies from −1 to 1 @long
   await openLayer(page, 'L7_ETMs – NDVI', 'Export')
   const file = testInfo.outputPath('ndvi.tif')
   await (await download).saveAs(file)
-  const { bands } = JSON.parse(execFileSync('gdalinfo', ['-json', '-stats', file]).toString())
-  expect(bands).toMatchObject([{ minimum: -0.753, maximum: 0.587, mean: -0.064 }])
+  const { bands } = JSON.parse(
+    execFileSync('gdalinfo', ['-json', '-stats', file]).toString()
+  )
+  expect(bands).toMatchObject([
+    { minimum: -0.753, maximum: 0.587, mean: -0.064 }
+  ])
 })

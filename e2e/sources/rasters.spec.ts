@@ -6,7 +6,15 @@ import type { Page } from '@playwright/test'
 import { zipSync } from 'fflate'
 
 import { fileOf } from '../files/support'
-import { addUrl, allow, enterUrl, fill, hasSamples, SAMPLES, submitUrl } from '../offline/support'
+import {
+  addUrl,
+  allow,
+  enterUrl,
+  fill,
+  hasSamples,
+  SAMPLES,
+  submitUrl
+} from '../offline/support'
 import {
   addData,
   button,
@@ -35,7 +43,9 @@ const removeLayer = async (page: Page, name: string) => {
 
 test.skip(!hasSamples, 'needs the sample files')
 
-test('every raster sample shows on the map, and answers a tap @long', async ({ device: { page } }) => {
+test('every raster sample shows on the map, and answers a tap @long', async ({
+  device: { page }
+}) => {
   await createProject(page)
   for (const [file, answer] of Object.entries({
     'geotiff/land-cover-palette/lc.tif': /Band 1: Layer_1\s*\d\d\s/,
@@ -50,7 +60,9 @@ test('every raster sample shows on the map, and answers a tap @long', async ({ d
       await addData(page, sample(file))
       await expectRaster(page)
       await review(page, `raster-${path.parse(file).name}`)
-      await expect(await tapPixel(page)).toContainText(answer, { useInnerText: true })
+      await expect(await tapPixel(page)).toContainText(answer, {
+        useInnerText: true
+      })
       await tap(page, 'Close')
     })
   }
@@ -60,21 +72,33 @@ test('every raster sample shows on the map, and answers a tap @long', async ({ d
   await review(page, 'raster-details')
 })
 
-test('a large GeoTIFF gets overviews, its copy outlives it, and a plain TIFF beside it is only a warning @long', async ({ device: { page } }, { outputDir }) => {
+test('a large GeoTIFF gets overviews, its copy outlives it, and a plain TIFF beside it is only a warning @long', async ({
+  device: { page }
+}, { outputDir }) => {
   fs.mkdirSync(outputDir, { recursive: true })
   const translate = (name: string, options: string) => {
     const file = path.join(outputDir, name)
-    execFileSync('gdal_translate', ['-q', ...options.split(' '), sample('geotiff/dem-swiss-float/dem.tif'), file])
+    execFileSync('gdal_translate', [
+      '-q',
+      ...options.split(' '),
+      sample('geotiff/dem-swiss-float/dem.tif'),
+      file
+    ])
     return file
   }
   const large = translate('large.tif', '-ot Int16 -outsize 4400 4400')
   await createProject(page)
   await tap(page, 'Add Data')
-  await pickFiles(page, 'Choose files', [large, translate('scan.tif', '-co PROFILE=BASELINE')])
+  await pickFiles(page, 'Choose files', [
+    large,
+    translate('scan.tif', '-co PROFILE=BASELINE')
+  ])
   await expect(page.getByText(/^scan.tif: It does not say where/)).toBeVisible()
   await tap(page, 'Done')
   await expectRaster(page)
-  await expect(await tapPixel(page)).toContainText(/Column and row2\d{3}, 2\d{3}/)
+  await expect(await tapPixel(page)).toContainText(
+    /Column and row2\d{3}, 2\d{3}/
+  )
   await tap(page, 'Close')
 
   await openLayer(page, 'large', 'Duplicate')
@@ -86,10 +110,14 @@ test('a large GeoTIFF gets overviews, its copy outlives it, and a plain TIFF bes
   fs.rmSync(large)
 })
 
-test('a Zarr store opens from a zip and a folder, and its style changes live and lasts @long', async ({ device }) => {
+test('a Zarr store opens from a zip and a folder, and its style changes live and lasts @long', async ({
+  device
+}) => {
   let { page } = device
   await createProject(page)
-  const entries = (fs.readdirSync(sample(ZARR), { recursive: true }) as string[])
+  const entries = (
+    fs.readdirSync(sample(ZARR), { recursive: true }) as string[]
+  )
     .filter(name => fs.statSync(path.join(sample(ZARR), name)).isFile())
     .map(name => [name, fs.readFileSync(path.join(sample(ZARR), name))])
   await addData(page, fileOf('sst.zip', zipSync(Object.fromEntries(entries))))
@@ -99,7 +127,9 @@ test('a Zarr store opens from a zip and a folder, and its style changes live and
   await pickFiles(page, 'Choose a folder', sample(ZARR))
   await expectRaster(page)
   const legend = () => page.getByRole('region', { name: 'Legend' })
-  await expect(legend()).toContainText(/analysed_sst · 2005-12-01 09:00 · kelvin289.15291.28/)
+  await expect(legend()).toContainText(
+    /analysed_sst · 2005-12-01 09:00 · kelvin289.15291.28/
+  )
   await expect(await tapPixel(page)).toContainText(/\d{3}\.\d+ kelvin/)
   await review(page, 'raster-pixel')
   await tap(page, 'Close')
@@ -111,8 +141,11 @@ test('a Zarr store opens from a zip and a folder, and its style changes live and
   await expect(page.getByText('Must be above the minimum')).toBeVisible()
   await review(page, 'raster-style')
   await fill(page, 'Maximum', '500')
-  const brightest = async (clip?: typeof ABOVE_SHEET) => Math.max(...(await centreLook(page, clip)).mean)
-  await expect.poll(() => brightest({ ...ABOVE_SHEET, x: 220, width: 60 })).toBeLessThan(20)
+  const brightest = async (clip?: typeof ABOVE_SHEET) =>
+    Math.max(...(await centreLook(page, clip)).mean)
+  await expect
+    .poll(() => brightest({ ...ABOVE_SHEET, x: 220, width: 60 }))
+    .toBeLessThan(20)
   await tap(page, 'Close')
 
   page = await device.restart()
@@ -120,11 +153,15 @@ test('a Zarr store opens from a zip and a folder, and its style changes live and
   await expect(legend()).toContainText('400500')
 })
 
-test('a COG and a Zarr variable are read from a server by ranges, and show from the cache without it @long', async ({ device }, { outputDir }) => {
+test('a COG and a Zarr variable are read from a server by ranges, and show from the cache without it @long', async ({
+  device
+}, { outputDir }) => {
   fs.mkdirSync(outputDir, { recursive: true })
   const cog = path.join(outputDir, 'large.tif')
   execFileSync('gdal_translate', [
-    ...'-q -of COG -outsize 5000 5000 -b 1 -b 2 -b 3 -co COMPRESS=NONE -co BLOCKSIZE=256 -co RESAMPLING=NEAREST'.split(' '),
+    ...'-q -of COG -outsize 5000 5000 -b 1 -b 2 -b 3 -co COMPRESS=NONE -co BLOCKSIZE=256 -co RESAMPLING=NEAREST'.split(
+      ' '
+    ),
     sample('geotiff/aerial-jpeg-cog/cogeo.tif'),
     cog
   ])
@@ -140,7 +177,11 @@ test('a COG and a Zarr variable are read from a server by ranges, and show from 
   await fill(page, 'Address', `${server.url}/sst.zarr/analysed_sst`)
   await submitUrl(page)
   await expectRaster(page)
-  expect(server.served.filter(file => /\/0\.0\.0$/.test(file.path)).map(file => file.path)).toEqual(['/sst.zarr/analysed_sst/0.0.0'])
+  expect(
+    server.served
+      .filter(file => /\/0\.0\.0$/.test(file.path))
+      .map(file => file.path)
+  ).toEqual(['/sst.zarr/analysed_sst/0.0.0'])
   await removeLayer(page, 'analysed_sst')
 
   server.served = []
@@ -149,7 +190,10 @@ test('a COG and a Zarr variable are read from a server by ranges, and show from 
   await tap(page, 'Add Layer')
   await expect(page.getByText(/refused access \(403\)/)).toBeVisible()
   await tap(page, 'Close')
-  await addUrl(page, `${server.url}/large.tif`, { 'Header name': 'X-Key', 'Header value': 'open' })
+  await addUrl(page, `${server.url}/large.tif`, {
+    'Header name': 'X-Key',
+    'Header value': 'open'
+  })
   await expectRaster(page)
   await expect(await tapPixel(page)).toContainText('Band 3')
   await tap(page, 'Close')

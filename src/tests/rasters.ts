@@ -8,11 +8,7 @@ import { decode } from 'fast-png'
 
 import { runJobInNode } from '/engine/host/node/runJobInNode'
 import type { JobFile } from '/engine/jobs/types'
-import type {
-  Frame,
-  Painting,
-  RasterJobs
-} from '/engine/jobs/types/rasters'
+import type { Frame, Painting, RasterJobs } from '/engine/jobs/types/rasters'
 import { DATA_KEY, zarrNodes } from '/geo/raster/files'
 
 const rasterFolder = fs.mkdtempSync(path.join(os.tmpdir(), 'rasters-'))
@@ -22,10 +18,16 @@ export const scratchPath = (extension: string): string =>
   path.join(rasterFolder, `${randomUUID()}.${extension}`)
 
 /** Runs a GDAL program that takes its output last, and gives that file. */
-export const gdal = (command: string, inputs: string[], extension = 'tif'): string => {
+export const gdal = (
+  command: string,
+  inputs: string[],
+  extension = 'tif'
+): string => {
   const [program, ...options] = command.split(/\s+/)
   const output = scratchPath(extension)
-  execFileSync(program!, [...options, '-q', ...inputs, output], { stdio: 'pipe' })
+  execFileSync(program!, [...options, '-q', ...inputs, output], {
+    stdio: 'pipe'
+  })
   return output
 }
 
@@ -42,7 +44,11 @@ export const cellsByGdal = (file: string, options = ''): Float64Array => {
 /** Each raster of a file or a Zarr folder, with the engine's jobs on it. */
 export const openRasters = async (file: string) => {
   const isZarr = fs.statSync(file).isDirectory()
-  const format = isZarr ? 'Zarr' : /\.gpkg$/.test(file) ? 'GeoPackage' : 'GeoTIFF'
+  const format = isZarr
+    ? 'Zarr'
+    : /\.gpkg$/.test(file)
+      ? 'GeoPackage'
+      : 'GeoTIFF'
   const store = { id: randomUUID(), format, isRemote: false } as const
   const keys = isZarr
     ? fs.readdirSync(file, { recursive: true }).map(name => `/${String(name)}`)
@@ -60,9 +66,14 @@ export const openRasters = async (file: string) => {
       name: Name,
       params: Omit<RasterJobs[Name]['params'], 'store' | 'raster'>,
       files: JobFile[] = []
-    ) => runJobInNode(name, files, { store, raster, ...params } as never, options)
+    ) =>
+      runJobInNode(name, files, { store, raster, ...params } as never, options)
     const draw = async (frame: Frame, painting: Painting) => {
-      const drawn = await run('drawRaster', { frame, painting, isCompressed: false })
+      const drawn = await run('drawRaster', {
+        frame,
+        painting,
+        isCompressed: false
+      })
       return decode(fs.readFileSync(drawn.file.path)).data
     }
     return { raster, extent, run, draw }

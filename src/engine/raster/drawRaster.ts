@@ -34,7 +34,9 @@ const levelsFor = (
   { levels, isRemote }: OpenRaster,
   { step, span }: Footprint
 ): Level[] => {
-  const fitting = levels.filter(({ scale }) => scale[0] * step * COARSENESS >= 1)
+  const fitting = levels.filter(
+    ({ scale }) => scale[0] * step * COARSENESS >= 1
+  )
   const usable = levels.slice(Math.max(0, fitting.length - 1))
   const { scale, blockWidth, blockHeight, blockBytes } = usable[0]!
   const blocks =

@@ -71,7 +71,13 @@ export const framePlaces = (
   const places = emptyPlaces(width * height)
   const { columns, rows } = places
 
-  const fill = (y: number, from: number, to: number, a: Pair, b: Pair): void => {
+  const fill = (
+    y: number,
+    from: number,
+    to: number,
+    a: Pair,
+    b: Pair
+  ): void => {
     const middle = (from + to) >> 1
     const share = (middle - from) / (to - from)
     if (to - from > 1) {

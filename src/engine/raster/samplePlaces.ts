@@ -86,7 +86,9 @@ const copyRuns = (
   for (let run = 0; run < runs.length; run += 2) {
     for (let at = runs[run]!, end = runs[run + 1]!; at < end; at++) {
       target[at] =
-        values[start + within[2 * at]! * columnStep + within[2 * at + 1]! * rowStep]!
+        values[
+          start + within[2 * at]! * columnStep + within[2 * at + 1]! * rowStep
+        ]!
     }
   }
 }

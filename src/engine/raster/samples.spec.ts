@@ -4,7 +4,13 @@ import path from 'node:path'
 import { distanceAndBearing } from '/geo/measure/geodesic'
 import { realValue } from '/geo/raster/Raster'
 import type { Box, LonLat } from '/geo/types'
-import { cellsByGdal, countDifferent, gdal, openRaster, openRasters } from '/tests/rasters'
+import {
+  cellsByGdal,
+  countDifferent,
+  gdal,
+  openRaster,
+  openRasters
+} from '/tests/rasters'
 import { SAMPLES } from '/tests/vectorSamples'
 
 interface Expected {
@@ -26,11 +32,16 @@ interface Expected {
 }
 
 const list = path.join(SAMPLES, 'expected.json')
-const samples: Expected[] = fs.existsSync(list) ? JSON.parse(fs.readFileSync(list, 'utf8')) : []
+const samples: Expected[] = fs.existsSync(list)
+  ? JSON.parse(fs.readFileSync(list, 'utf8'))
+  : []
 const fileOf = ({ files }: Expected): string =>
   path.join(SAMPLES, files[0]!).replace(/\/\.zgroup$/, '')
 
-const expectExtent = (extent: Box, { bboxWgs84, datumShiftM }: Expected): void => {
+const expectExtent = (
+  extent: Box,
+  { bboxWgs84, datumShiftM }: Expected
+): void => {
   for (const at of [0, 2]) {
     const corners = [extent, bboxWgs84].map(box => box.slice(at, at + 2))
     const { distanceM } = distanceAndBearing(corners[0]!, corners[1]!)
@@ -60,10 +71,13 @@ for (const sample of samples.filter(({ kind }) => kind === 'raster')) {
     for (const { pixel, centreWgs84: lonLat, values } of sample.probes) {
       const read = await run('readPixel', { lonLat, bands: [...values.keys()] })
       expect([read!.column, read!.row]).toEqual(pixel)
-      expect(countDifferent(read!.values as number[], values, tolerance)).toBe(0)
+      expect(countDifferent(read!.values as number[], values, tolerance)).toBe(
+        0
+      )
     }
     if (!tolerance) {
-      const ends = (stats: Expected['bandStats']) => stats.map(({ min, max }) => [min, max])
+      const ends = (stats: Expected['bandStats']) =>
+        stats.map(({ min, max }) => [min, max])
       expect(ends(raster.stats)).toEqual(ends(sample.bandStats))
     }
     for (const [value, rgba] of Object.entries(sample.palette ?? {})) {
@@ -80,14 +94,19 @@ for (const sample of samples.filter(({ kind }) => kind === 'raster')) {
 for (const sample of samples.filter(({ tileTables }) => tileTables)) {
   it(`reads each tile table of ${sample.id} as GDAL does`, async () => {
     const found = await openRasters(fileOf(sample))
-    expect(found.map(({ raster }) => raster.part)).toEqual(sample.tileTables.map(({ name }) => name))
+    expect(found.map(({ raster }) => raster.part)).toEqual(
+      sample.tileTables.map(({ name }) => name)
+    )
     for (const [index, table] of sample.tileTables.entries()) {
       const { raster, extent, run } = found[index]!
       expect([raster.width, raster.height]).toEqual(table.size)
       expectExtent(extent, table)
       const copy = await run('computeRaster', { operation: { tool: 'copy' } })
       const theirs = cellsByGdal(`GPKG:${fileOf(sample)}:${table.name}`, '-b 1')
-      expect(countDifferent(cellsByGdal(copy.path, '-b 1'), theirs, 4) / theirs.length).toBeLessThan(0.01)
+      expect(
+        countDifferent(cellsByGdal(copy.path, '-b 1'), theirs, 4) /
+          theirs.length
+      ).toBeLessThan(0.01)
     }
   })
 }
@@ -106,7 +125,9 @@ for (const sample of samples.filter(({ id }) => id === 'geotiff/rgb-nodata')) {
     )
     const theirs = cellsByGdal(warped)
     const count = 600 * 500
-    const byBand = theirs.map((_, at) => ours[4 * (at % count) + Math.floor(at / count)]!)
+    const byBand = theirs.map(
+      (_, at) => ours[4 * (at % count) + Math.floor(at / count)]!
+    )
 
     expect(ours[3]).toBe(0)
     expect(countDifferent(byBand, theirs) / theirs.length).toBeLessThan(0.01)

@@ -25,7 +25,11 @@ export interface Level {
   /** What one block takes once decoded. */
   blockBytes: number
   /** Null where the file has none. */
-  readBlock: (column: number, row: number, band: number) => Promise<Block | null>
+  readBlock: (
+    column: number,
+    row: number,
+    band: number
+  ) => Promise<Block | null>
 }
 
 export type Description = Omit<

@@ -4,7 +4,9 @@ import { registerFile } from '/libs/files/webFiles'
 import { stagingPath } from './stagingPath'
 
 export const chooseBrowserFiles = (
-  attributes: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'webkitdirectory'>> & {
+  attributes: Partial<
+    Pick<HTMLInputElement, 'accept' | 'multiple' | 'webkitdirectory'>
+  > & {
     capture?: 'environment'
   }
 ): Promise<File[]> =>

@@ -18,10 +18,14 @@ const noneIfCancelled = (error: unknown): [] => {
 }
 
 const pickFolder: FilePicker['pickFolder'] = async ({ onChosen }) => {
-  const chosen = await pickDirectory({ requestLongTermAccess: false }).catch(noneIfCancelled)
+  const chosen = await pickDirectory({ requestLongTermAccess: false }).catch(
+    noneIfCancelled
+  )
   if (!('uri' in chosen)) return []
   onChosen()
-  return stageFolder(chosen.uri).finally(() => releaseSecureAccess([chosen.uri]))
+  return stageFolder(chosen.uri).finally(() =>
+    releaseSecureAccess([chosen.uri])
+  )
 }
 
 export const filePicker: FilePicker = {

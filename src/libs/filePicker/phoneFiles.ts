@@ -22,10 +22,7 @@ export const stageTemporaryFile = async ({
   name
 }: OfferedFile): Promise<NamedFile> => {
   const path = stagingPath(name)
-  await moveFile(
-    pathOf(uri),
-    await vacateNativePath(path)
-  )
+  await moveFile(pathOf(uri), await vacateNativePath(path))
   return { name, path }
 }
 
@@ -49,7 +46,10 @@ export const stageOfferedFile = async ({
 const copyTree = async (folder: string, name: string): Promise<NamedFile[]> => {
   const staged: NamedFile[] = []
   for (const entry of await readDir(folder)) {
-    const file = { name: `${name}/${entry.name}`, path: stagingPath(entry.name) }
+    const file = {
+      name: `${name}/${entry.name}`,
+      path: stagingPath(entry.name)
+    }
     if (entry.isDirectory()) {
       staged.push(...(await copyTree(entry.path, file.name)))
       continue

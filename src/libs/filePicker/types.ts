@@ -12,5 +12,6 @@ export interface FilePicker {
     onChosen?: () => void
   }) => Promise<NamedFile[]>
   /** The same for all the files of a folder, named by their paths. Null on Android, where a chosen folder cannot be listed. */
-  pickFolder: ((options: { onChosen: () => void }) => Promise<NamedFile[]>) | null
+  pickFolder:
+    ((options: { onChosen: () => void }) => Promise<NamedFile[]>) | null
 }

@@ -10,7 +10,13 @@ import { memo, type ReactElement, useMemo, useState } from 'react'
 
 import { fileUrl } from './bundledAssets.native'
 import { exactLayer } from './exactLayer.native'
-import { cornersOf, GEOJSON_MAX_ZOOM, isLabel, type Mount, mountedLayerId } from './mounts'
+import {
+  cornersOf,
+  GEOJSON_MAX_ZOOM,
+  isLabel,
+  type Mount,
+  mountedLayerId
+} from './mounts'
 import type { MapLayer } from './types'
 
 interface StackedLayerProps {

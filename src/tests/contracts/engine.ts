@@ -52,22 +52,23 @@ export const engineContract: Contract = {
     },
     expected: ['> cba', 5, [0.5, 'in']]
   },
-  'gives a job the files that it asks for, and fails it with the reason when one cannot be had': {
-    observe: async (adapters, folder) => {
-      const path = `${folder}/a`
-      await adapters.files.write(path, bytesOf('abc'))
-      const tail = (last: () => string): Promise<unknown> =>
-        runJob(adapters, 'tail', [], {
-          provide: async ({ key }) =>
-            key === 'last' ? last() : key === 'there' ? path : null
-        })
-      const refusal = tail(() => {
-        throw new Error('No signal')
-      }).catch(({ message }: Error) => message)
-      return [await refusal, await tail(() => path)]
+  'gives a job the files that it asks for, and fails it with the reason when one cannot be had':
+    {
+      observe: async (adapters, folder) => {
+        const path = `${folder}/a`
+        await adapters.files.write(path, bytesOf('abc'))
+        const tail = (last: () => string): Promise<unknown> =>
+          runJob(adapters, 'tail', [], {
+            provide: async ({ key }) =>
+              key === 'last' ? last() : key === 'there' ? path : null
+          })
+        const refusal = tail(() => {
+          throw new Error('No signal')
+        }).catch(({ message }: Error) => message)
+        return [await refusal, await tail(() => path)]
+      },
+      expected: ['No signal', [3, [98, 99], null, 3]]
     },
-    expected: ['No signal', [3, [98, 99], null, 3]]
-  },
   'makes a database that the app adopts and writes to': {
     observe: async (adapters, folder) => {
       const staged = await runJob(adapters, 'create')

@@ -60,7 +60,13 @@ export const SourceTabs = ({
           <Text variant="small" color="textSecondary">
             {t('files.addData.formats')}
           </Text>
-          {pickFolder && <Button variant="text" label={t('rasters.chooseFolder')} onPress={pickFolder} />}
+          {pickFolder && (
+            <Button
+              variant="text"
+              label={t('rasters.chooseFolder')}
+              onPress={pickFolder}
+            />
+          )}
         </>
       )}
     </Sheet>

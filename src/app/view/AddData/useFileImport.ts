@@ -107,7 +107,11 @@ export const useFileImport = (picked: NamedFile[] | undefined): FileImport => {
     staged.current.push(...unpacked)
     let left = unpacked
     for (const addGroups of groupHandlers) {
-      const { layers, rest, warnings = [] } = await addGroups(projectId, left, controls)
+      const {
+        layers,
+        rest,
+        warnings = []
+      } = await addGroups(projectId, left, controls)
       handled.current.push(...layers)
       skipped.current.push(...warnings)
       left = rest

@@ -23,7 +23,11 @@ export const RasterKey = ({
         {legend.kind === 'ramp' ? (
           <RampKey {...legend} />
         ) : (
-          <View style={styles.columns}>{legend.classes.map(entry => <ClassKey key={entry.label} {...entry} />)}</View>
+          <View style={styles.columns}>
+            {legend.classes.map(entry => (
+              <ClassKey key={entry.label} {...entry} />
+            ))}
+          </View>
         )}
       </View>
     )

@@ -38,7 +38,10 @@ export const useFeatureTap = (): ((press: MapPress) => void) => {
     if (second) panels.open('featureChoice', { hits: found.hits })
     else if (first) panels.open('feature', first)
     // Over an aerial photo, a tap beside a feature must still just close its sheet.
-    else if (!top?.name.startsWith('feature') && rastersAt(layers, press.lonLat)[0])
+    else if (
+      !top?.name.startsWith('feature') &&
+      rastersAt(layers, press.lonLat)[0]
+    )
       panels.open('pixel', { lonLat: press.lonLat })
   }
 

@@ -56,7 +56,8 @@ export const useRasterPictures = (layer: RasterLayer): RasterPictures => {
   const needsZoom =
     error instanceof UserError && error.key === 'rasters.error.zoomIn'
   // The Offline badge, or the notice of the server's check, already says it.
-  const isSaid = needsZoom || (serverState !== 'working' && isServerError(error))
+  const isSaid =
+    needsZoom || (serverState !== 'working' && isServerError(error))
   const failure = isSaid ? null : error
   useEffect(() => {
     if (failure === null) return

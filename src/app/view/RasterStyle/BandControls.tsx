@@ -26,7 +26,7 @@ export const BandControls = ({
         key={channel}
         label={t(`rasters.style.${channel}`)}
         options={options}
-        value={rgb[index]!}
+        value={rgb[index] ?? null}
         onChange={chosen =>
           set({
             rgb: rgb.map((other, at) =>

@@ -33,7 +33,7 @@ export const useRasterStyle = (layer: RasterLayer): RasterStyleEditor => {
       set({
         stretch,
         range: roundedRange(
-          stretchRange(layer.source.raster, style, shownBands(style)[0]!)
+          stretchRange(layer.source.raster, style, shownBands(style)[0] ?? 0)
         )
       })
   }

@@ -6,7 +6,13 @@ import { loadSqlite } from '/engine/host/node/loadSqlite'
 import { type ByteStore, openOnStore } from '/engine/host/storeVfs'
 import type { InputFile, ScratchDatabase } from '/engine/host/types'
 import { jobList } from '/engine/jobs/jobList'
-import type { FileRequest, JobFile, JobName, Jobs, StagedFile } from '/engine/jobs/types'
+import type {
+  FileRequest,
+  JobFile,
+  JobName,
+  Jobs,
+  StagedFile
+} from '/engine/jobs/types'
 
 export interface NodeJobOptions<Name extends JobName> {
   /** Where outputs are made. A staged file's `path` is its path on disk. */

@@ -1,4 +1,4 @@
-import { getDecoder, type GeoTIFFImage } from 'geotiff'
+import { type GeoTIFFImage, getDecoder } from 'geotiff'
 
 import { UserError } from '/errors/UserError'
 
@@ -48,7 +48,7 @@ export const blockDecoder = async (
     bitsPerSample: (await tags.loadValue('BitsPerSample')) as number[],
     samplesPerPixel: image.getSamplesPerPixel(),
     JPEGTables: await tags.loadValue('JPEGTables'),
-    LercParameters: await tags.loadValue('LercParameters'),
+    LercParameters: (await tags.loadValue('LercParameters')) as unknown,
     predictor: 1
   }
   const unpacker = await getDecoder(compression, parameters).catch(() => {

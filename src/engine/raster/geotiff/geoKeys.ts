@@ -51,7 +51,9 @@ const isCode = (code?: number): code is number => !!code && code < USER_DEFINED
 
 const terms = (values: Record<string, number | undefined>): string =>
   Object.entries(values)
-    .flatMap(([name, value]) => (value === undefined ? [] : `+${name}=${value}`))
+    .flatMap(([name, value]) =>
+      value === undefined ? [] : `+${name}=${value}`
+    )
     .join(' ')
 
 const datumTerms = async (keys: Numbers): Promise<string | null> => {

@@ -5,7 +5,7 @@ import { ARRAY_TYPES } from '/engine/raster/dataTypes'
 import type { ReadRange } from '/engine/raster/rangeReader'
 import type { Level, Values } from '/engine/raster/types'
 
-import { blockDecoder, type BlockDecoder } from './blockDecoder'
+import { type BlockDecoder, blockDecoder } from './blockDecoder'
 import { dataTypeOf } from './describeTiff'
 
 const LONG_STRIP_BYTES = 2 ** 20

@@ -30,7 +30,12 @@ const placeTags = ({ transform, crs }: Description): Tag[] => {
           [33550, Float64Array.of(a, -d, 0)],
           [33922, Float64Array.of(0, 0, 0, x, y, 0)]
         ]
-      : [[34264, Float64Array.of(a, b, 0, x, c, d, 0, y, 0, 0, 0, 0, 0, 0, 0, 1)]]
+      : [
+          [
+            34264,
+            Float64Array.of(a, b, 0, x, c, d, 0, y, 0, 0, 0, 0, 0, 0, 0, 1)
+          ]
+        ]
   return [
     ...position,
     [34735, Uint16Array.of(1, 1, 0, keys.length, ...keys.flat())],

@@ -78,8 +78,14 @@ const windowAround = (polygons: PixelPolygon[], grid: Grid): Box => {
       continue
     around[0] = Math.min(around[0], Math.max(0, Math.floor(left + SLACK)))
     around[1] = Math.min(around[1], Math.max(0, Math.floor(top + SLACK)))
-    around[2] = Math.max(around[2], Math.min(grid.width, Math.ceil(right - SLACK)))
-    around[3] = Math.max(around[3], Math.min(grid.height, Math.ceil(bottom - SLACK)))
+    around[2] = Math.max(
+      around[2],
+      Math.min(grid.width, Math.ceil(right - SLACK))
+    )
+    around[3] = Math.max(
+      around[3],
+      Math.min(grid.height, Math.ceil(bottom - SLACK))
+    )
   }
   if (around[0] >= around[2] || around[1] >= around[3])
     throw new UserError('rasters.error.maskOutside')
@@ -105,9 +111,17 @@ export const clip = (open: OpenRaster, mask: InputLayer): Recipe => {
       transform: [x, a, b, y, c, d]
     }),
     tile: window => {
-      const moved = { ...window, left: window.left + left, top: window.top + top }
+      const moved = {
+        ...window,
+        left: window.left + left,
+        top: window.top + top
+      }
       if (stripe?.top !== moved.top) {
-        const inside = maskRows(polygons, [left, width], [moved.top, window.height])
+        const inside = maskRows(
+          polygons,
+          [left, width],
+          [moved.top, window.height]
+        )
         stripe = { top: moved.top, inside }
       }
       const { inside } = stripe

@@ -39,7 +39,11 @@ const fillNeighbours = (
     const isBeyond = down < 0 ? isTop : down > 0 && isBottom
     const nearest =
       at + (isBeside ? 0 : across) + (isBeyond ? 0 : down * stride)
-    const outward = isBeyond ? down * stride : isBeside && !isEndRow ? across : 0
+    const outward = isBeyond
+      ? down * stride
+      : isBeside && !isEndRow
+        ? across
+        : 0
     const height = 2 * heights[nearest]! - heights[nearest - outward]!
     nine[index] = Number.isNaN(height) ? heights[at]! : height
   }
@@ -78,7 +82,18 @@ export const hillshade = (
         const at = (y + 1) * stride + x + 1
         if (Number.isNaN(z[at])) continue
         let [n, c, s, from] = [at - stride, at, at + stride, z]
-        if (Number.isNaN(z[n - 1]! + z[n]! + z[n + 1]! + z[c - 1]! + z[c + 1]! + z[s - 1]! + z[s]! + z[s + 1]!)) {
+        if (
+          Number.isNaN(
+            z[n - 1]! +
+              z[n]! +
+              z[n + 1]! +
+              z[c - 1]! +
+              z[c + 1]! +
+              z[s - 1]! +
+              z[s]! +
+              z[s + 1]!
+          )
+        ) {
           fillNeighbours(nine, z, stride, at, [
             left + x === 0,
             left + x === raster.width - 1,

@@ -36,7 +36,10 @@ const openListed = async (
     (scales?.layout ?? scales?.[0]?.datasets ?? [])
       .slice(0, MAX_LEVELS)
       .map(({ path, asset }) => `${folder}${String(path ?? asset)}`)
-      .map(async path => (await openMap(store, path)) ?? openMap(store, `${path}/${name}`))
+      .map(
+        async path =>
+          (await openMap(store, path)) ?? openMap(store, `${path}/${name}`)
+      )
   )
   return levels.filter(level => level !== null)
 }
@@ -104,7 +107,10 @@ const levelOf = (
       )
       return {
         values,
-        start: within.reduce((sum, step, axis) => sum + step * stride[axis]!, 0),
+        start: within.reduce(
+          (sum, step, axis) => sum + step * stride[axis]!,
+          0
+        ),
         columnStep: stride[x]!,
         rowStep: stride[y]!
       }
@@ -131,7 +137,9 @@ export const zarrFormat: RasterFormat = {
     let failure: Error | undefined
     for (const path of paths) {
       // An array of a type that the library lacks is no map, and must not hide the others.
-      const map = await openMap(store, path).catch((error: Error) => void (failure ??= error))
+      const map = await openMap(store, path).catch(
+        (error: Error) => void (failure ??= error)
+      )
       if (map) parts.add((await openPyramid(store, map))[0]!.array.path)
     }
     if (parts.size === 0) store.explainAbsence()

@@ -67,13 +67,21 @@ const withOverviews = async (
       location,
       madeOverviews === 0 ? options : { signal: options.signal }
     )
-    await files.move(file.path, location.pathOf(overviewKey(part, madeOverviews)))
+    await files.move(
+      file.path,
+      location.pathOf(overviewKey(part, madeOverviews))
+    )
     raster = { ...raster, madeOverviews: madeOverviews + 1 }
     coarsestPixels = pixels
   }
-  const stats = await runWithFiles('measureRaster', { store, raster }, location, {
-    signal: options.signal
-  })
+  const stats = await runWithFiles(
+    'measureRaster',
+    { store, raster },
+    location,
+    {
+      signal: options.signal
+    }
+  )
   return { ...found, raster: { ...raster, stats } }
 }
 
@@ -136,7 +144,9 @@ export const addRasters = async (
     )
     const reduced: FoundRaster[] = []
     for (const one of found)
-      reduced.push(await withOverviews(store, one, folder, partOf(options, 0.2, 1)))
+      reduced.push(
+        await withOverviews(store, one, folder, partOf(options, 0.2, 1))
+      )
     throwIfCancelled(options.signal)
     await db.transaction(tx => tx.batch([unmarkDiscard(folder)]))
     return reduced
@@ -151,5 +161,6 @@ export const addGeoTiff = async (
 ): Promise<Layer> => {
   const paths = new Map([[DATA_KEY, path]])
   const staged = { name, format: 'GeoTIFF', paths } as const
-  return (await addRasters(projectId, staged, options))[0]!
+  const [layer] = await addRasters(projectId, staged, options)
+  return layer as Layer
 }

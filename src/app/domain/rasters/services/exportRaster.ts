@@ -19,7 +19,12 @@ export const withGeoTiff = async <Result>(
     layer.source.raster.format === 'GeoTIFF' && !isRemoteSource(layer.source)
   if (isOwnFile) return work(storedPath(layerFolder(layer), DATA_KEY))
   const operation = { tool: 'copy' } as const
-  const { path } = await runOnRaster('computeRaster', layer, { operation }, options)
+  const { path } = await runOnRaster(
+    'computeRaster',
+    layer,
+    { operation },
+    options
+  )
   return work(path).finally(() => files.remove(path))
 }
 

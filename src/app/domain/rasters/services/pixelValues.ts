@@ -20,7 +20,12 @@ const MOST_BANDS = 16
 const FLOAT32_DIGITS = 7
 const SCALED_DIGITS = 12
 
-const valueText = (raster: Raster, band: number, stored: number): string => {
+const valueText = (
+  raster: Raster,
+  band: number,
+  stored: number | null
+): string => {
+  if (stored === null) return t('rasters.nodata')
   const scaling = scalingOf(raster, band)
   const digits = raster.dataType === 'float32' ? FLOAT32_DIGITS : SCALED_DIGITS
   const value = Number(realValue(scaling, stored).toPrecision(digits))
@@ -41,12 +46,9 @@ export const readPixelValues = async (
   return (
     pixel && {
       ...pixel,
-      values: pixel.values.map((stored, index) => ({
-        label: bandName(raster, bands[index]!),
-        value:
-          stored === null
-            ? t('rasters.nodata')
-            : valueText(raster, bands[index]!, stored)
+      values: bands.map((band, index) => ({
+        label: bandName(raster, band),
+        value: valueText(raster, band, pixel.values[index] ?? null)
       }))
     }
   )

@@ -3,7 +3,7 @@ import {
   type RasterLayer
 } from '/app/domain/rasters/models/RasterLayer'
 import { rampColors } from '/app/domain/styling/services/ramps'
-import { scalingOf } from '/geo/raster/Raster'
+import { scalingOf, statsOf } from '/geo/raster/Raster'
 
 import { rasterStyleOf, stretchRange } from './rasterStyle'
 
@@ -30,7 +30,7 @@ export const rasterLegend = (layer: RasterLayer): RasterLegend | null => {
   const style = rasterStyleOf(layer)
   if (style.mode === 'rgb') return null
   if (style.mode === 'palette') {
-    const classes = (raster.stats[0]!.values ?? []).map(value => ({
+    const classes = (statsOf(raster, 0).values ?? []).map(value => ({
       color: raster.palette?.[value] ?? '#000000',
       label: String(value)
     }))
@@ -44,7 +44,8 @@ export const rasterLegend = (layer: RasterLayer): RasterLegend | null => {
     kind: 'ramp',
     title: [
       layer.name,
-      raster.bandCount > 1 && (raster.bandNames[band] || bandName(raster, band)),
+      raster.bandCount > 1 &&
+        (raster.bandNames[band] || bandName(raster, band)),
       unit
     ]
       .filter(Boolean)

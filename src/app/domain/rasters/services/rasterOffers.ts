@@ -27,7 +27,11 @@ const offersAt = async (
     name: partName(raster.part, address.replace(/[?#].*/, '')),
     add: async ({ projectId, name }, { secret, signal }) => {
       const server = { address, secret }
-      const source = await createUrlSource(type, type === 'cog' ? 'COG' : 'Zarr', server)
+      const source = await createUrlSource(
+        type,
+        type === 'cog' ? 'COG' : 'Zarr',
+        server
+      )
       const stats = await runWithFiles(
         'measureRaster',
         { store: { ...store, id: source.id }, raster },
@@ -47,7 +51,8 @@ export const rasterOffers =
       const isVariable =
         error instanceof UserError && error.key === 'rasters.error.zarrArray'
       const [, folder, name, query = ''] =
-        /^([^?#]+\/\/[^?#]+)\/([^/?#]+)\/*([?#].*)?$/.exec(request.address) ?? []
+        /^([^?#]+\/\/[^?#]+)\/([^/?#]+)\/*([?#].*)?$/.exec(request.address) ??
+        []
       if (!isVariable || !name) throw error
       // A variable's coordinates lie beside it.
       return offersAt(type, { ...request, address: `${folder}${query}` }, [

@@ -19,10 +19,10 @@ export const modesFor = (raster: Raster): RasterStyle['mode'][] => [
 /** The bands of a GeoTIFF are usually colours, and those of a Zarr store times or depths. */
 const defaultsFor = (raster: Raster): RasterStyle => {
   const { colorBands, dataType, format } = raster
-  const [mode] = format === 'Zarr' ? (['ramp'] as const) : modesFor(raster)
+  const [mode = 'ramp'] = format === 'Zarr' ? [] : modesFor(raster)
   const isPicture = colorBands !== null && dataType === 'uint8'
   return {
-    mode: mode!,
+    mode,
     rgb: colorBands ?? [0, 1, 2],
     band: 0,
     stretch: isPicture ? 'none' : mode === 'rgb' ? 'percent' : 'minMax',

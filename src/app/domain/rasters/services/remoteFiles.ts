@@ -1,5 +1,9 @@
 import { readSettings } from '/app/domain/settings/services/settings'
-import { bodyOf, isSilence, ServerFault } from '/app/domain/sources/services/serverFaults'
+import {
+  bodyOf,
+  isSilence,
+  ServerFault
+} from '/app/domain/sources/services/serverFaults'
 import type { FileRequest } from '/engine/jobs/types'
 import { UserError } from '/errors/UserError'
 import { DATA_KEY } from '/geo/raster/files'
@@ -19,7 +23,7 @@ const TIMEOUT_MS = 60_000
 /** A key in a store's address, such as a signature, goes with each of its files. */
 const addressOf = (address: string, key: string): string => {
   if (key === DATA_KEY) return address
-  const [, folder, query] = /^([^?#]*?)\/*([?#].*)?$/.exec(address)!
+  const [, folder, query] = /^([^?#]*?)\/*([?#].*)?$/.exec(address) ?? []
   const path = key.split('/').map(encodeURIComponent).join('/')
   return `${folder}${path}${query ?? ''}`
 }
@@ -53,12 +57,14 @@ export const checkZarrServer = async (
   server: Server,
   part: string
 ): Promise<void> => {
-  await fetchFile(server, { key: `${part}/.zarray` }).catch((error: unknown) => {
-    if (isSilence(error)) throw error
-    return fetchFile(server, { key: `${part}/zarr.json` }).then(bytes => {
-      if (!bytes) throw error
-    })
-  })
+  await fetchFile(server, { key: `${part}/.zarray` }).catch(
+    (error: unknown) => {
+      if (isSilence(error)) throw error
+      return fetchFile(server, { key: `${part}/zarr.json` }).then(bytes => {
+        if (!bytes) throw error
+      })
+    }
+  )
 }
 
 /** From the cache where it can be. A raster on a server is taken never to change. */

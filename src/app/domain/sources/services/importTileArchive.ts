@@ -66,7 +66,8 @@ export const isTileArchive = async ({
   const type = await typeOf(path)
   if (type !== 'mbtiles') return type === 'pmtiles'
   return (
-    /\.mbtiles$/i.test(name) || readSqliteFile(path, isMbtiles).catch(() => false)
+    /\.mbtiles$/i.test(name) ||
+    readSqliteFile(path, isMbtiles).catch(() => false)
   )
 }
 
