@@ -21,7 +21,7 @@ export const SceneView = ({
         ref={frame}
         label={label}
         onMessage={link.receive}
-        onStop={props.onStop}
+        onStop={link.stop}
       />
       {!hasStarted && placeholder}
     </View>

@@ -25,6 +25,8 @@ export interface SceneLink {
   controller: MapController
   receive: (envelope: Envelope) => void
   show: (props: SceneViewProps) => void
+  /** The page has died. That is no news once the link is closed. */
+  stop: () => void
   close: () => void
 }
 
@@ -53,7 +55,9 @@ export const createSceneLink = ({
     readRemote: (solidId, address) =>
       readRemote(solidId, address, life.signal).then(toBase64)
   }
-  const stop = (): void => hear({ type: 'stop' })
+  const stop = (): void => {
+    if (!life.signal.aborted) hear({ type: 'stop' })
+  }
   let sentData = new Map<string, MapData>()
   let isServing = false
 
@@ -79,6 +83,7 @@ export const createSceneLink = ({
       const content = { initialCamera, basemap, scheme, solids, terrain }
       call('show', { ...content, sources: changed }).catch(stop)
     },
+    stop,
     close: () => life.abort()
   }
 }

@@ -93,9 +93,21 @@ it("draws footprints on the phone's map, and the solids and tiles in its WebView
   expect(await pixelCount([255, 0, 255])).toBeGreaterThan(5000)
   expect(await pixelCount([129, 44, 0])).toBeGreaterThan(5000)
 
+  // Measuring needs the flat map, and gives the 3D view back afterwards.
+  const ended = webViews.page!
+  await press('More')
+  await press(/^Measure/)
+  await eventually(() => expect(ended.isClosed()).toBe(true))
+  await press('Close')
+  await eventually(() => expect(webViews.page).not.toBe(ended))
+  await eventually(async () =>
+    expect(await drawn()).toMatchObject({ triangles: '4' })
+  )
+
   // As when the system ends the WebView's process.
   await act(() => webViews.page!.close())
   await see(/The 3D view stopped/)
+  await screen.findByRole('button', { name: '3D view' }, PATIENCE)
   await eventually(() =>
     expect(nativeMap.features('footprint-')).not.toEqual([])
   )

@@ -44,6 +44,7 @@ export const SceneFrame = ({
       // An address outside the list would be opened in the phone's browser instead of refused.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === uri}
+      fraudulentWebsiteWarningEnabled={false}
       scrollEnabled={false}
       bounces={false}
       overScrollMode="never"
