@@ -3,5 +3,7 @@ export const VERBATIM = {
   autoCapitalize: 'none',
   autoCorrect: false,
   autoComplete: 'off',
+  // The only way to keep iOS from curling quotes and joining hyphens.
+  keyboardType: 'ascii-capable',
   spellCheck: false
 } as const

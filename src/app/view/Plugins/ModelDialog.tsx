@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import type { ModelEndpoint } from '/app/domain/plugins/services/modelEndpoint'
+import { VERBATIM } from '/app/view/AddUrl/verbatim'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Dialog } from '/ui/Dialog'
@@ -10,8 +11,6 @@ import { Text } from '/ui/Text'
 import { TextField } from '/ui/TextField'
 
 import { useModelForm } from './useModelForm'
-
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const
 
 interface ModelDialogProps {
   stored: ModelEndpoint | null

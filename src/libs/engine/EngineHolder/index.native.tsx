@@ -35,6 +35,7 @@ const EnginePage = ({ page }: { page: Page }): ReactElement => {
         onShouldStartLoadWithRequest={({ url }) => url === page.url}
         // iOS would consult Safe Browsing. Android's manifest turns that off.
         fraudulentWebsiteWarningEnabled={false}
+        webviewDebuggingEnabled={__DEV__}
         onMessage={({ nativeEvent }) =>
           page.receive(JSON.parse(nativeEvent.data) as PageReport)
         }

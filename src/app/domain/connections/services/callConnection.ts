@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate'
 import type { z } from 'zod'
 
 import type { Connection } from '/app/domain/connections/models/Connection'
@@ -6,6 +5,7 @@ import { checkPrivateAddress } from '/app/domain/sources/services/address'
 import { checkOnline } from '/app/domain/sources/services/online'
 import { bodyOf } from '/app/domain/sources/services/serverFaults'
 import { UserError } from '/errors/UserError'
+import { utf8Text } from '/geo/files/utf8Text'
 import { parseJson } from '/geo/tiles/tileMetadata'
 import { http } from '/libs/http'
 import type { HttpOptions, HttpResponse } from '/libs/http/types'
@@ -20,7 +20,7 @@ export interface CallOptions extends Omit<HttpOptions, 'secret'> {
 }
 
 const messageIn = ({ header, bytes }: HttpResponse): unknown => {
-  const text = strFromU8(bytes)
+  const text = utf8Text(bytes)
   const json = parseJson(text)
   if (json) return json.error ?? json.message ?? json.detail
   return /^text\/plain/.test(header('content-type') ?? '') && text
@@ -56,7 +56,7 @@ export const readAnswer = <Answer>(
   schema: z.ZodType<Answer>,
   bytes: Uint8Array
 ): Answer => {
-  const answer = schema.safeParse(parseJson(strFromU8(bytes)))
+  const answer = schema.safeParse(parseJson(utf8Text(bytes)))
   if (!answer.success) throw new UserError('services.connection.notUnderstood')
   return answer.data
 }

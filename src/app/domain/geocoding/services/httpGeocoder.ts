@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate'
-
 import {
   type Geocoder,
   KeyRejected,
@@ -15,6 +13,7 @@ import {
   isRefusal,
   isSilence
 } from '/app/domain/sources/services/serverFaults'
+import { utf8Text } from '/geo/files/utf8Text'
 import { http } from '/libs/http'
 
 import { readPlaces } from './readPlaces'
@@ -45,7 +44,7 @@ export const httpGeocoder = (endpoint: string): Geocoder => ({
         signal,
         timeoutMs: TIMEOUT_MS
       })
-      return readPlaces(strFromU8(bodyOf(response)), query)
+      return readPlaces(utf8Text(bodyOf(response)), query)
     } catch (error) {
       if (isSilence(error)) throw new Unreachable()
       throw isRefusal(error) ? new KeyRejected() : error

@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate'
 import type { z } from 'zod'
 
 import {
@@ -6,6 +5,7 @@ import {
   type PluginCode
 } from '/app/domain/plugins/models/Plugin'
 import { UserError } from '/errors/UserError'
+import { utf8Text } from '/geo/files/utf8Text'
 import { parseJson } from '/geo/tiles/tileMetadata'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
@@ -40,7 +40,7 @@ export const readPluginFile = async ({
       throw new UserError('plugins.install.tooLarge', {
         limit: LARGEST_FILE_MB
       })
-    return parsePlugin(strFromU8(await files.read(path)))
+    return parsePlugin(utf8Text(await files.read(path)))
   } finally {
     await files.remove(path)
   }

@@ -1,10 +1,9 @@
-import { strFromU8 } from 'fflate'
-
 import type { RunControls } from '/app/domain/plugins/models/Proposal'
 import { checkAddress, hostOf } from '/app/domain/sources/services/address'
 import { checkOnline } from '/app/domain/sources/services/online'
 import { namingSource } from '/app/domain/sources/services/serverFaults'
 import { UserError } from '/errors/UserError'
+import { utf8Text } from '/geo/files/utf8Text'
 import { http } from '/libs/http'
 import type { HttpOptions } from '/libs/http/types'
 
@@ -48,5 +47,5 @@ export const sendApproved = async (
     throw new UserError('plugins.stopped.longAnswer', {
       limit: LARGEST_ANSWER_MB
     })
-  return { status, text: strFromU8(bytes) }
+  return { status, text: utf8Text(bytes) }
 }

@@ -1,9 +1,9 @@
-import { strFromU8 } from 'fflate'
 import { v4 as uuid } from 'uuid'
 
 import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import { bodyOf, ServerFault } from '/app/domain/sources/services/serverFaults'
 import { UserError } from '/errors/UserError'
+import { utf8Text } from '/geo/files/utf8Text'
 import { plainText } from '/geo/tiles/tileMetadata'
 import { files } from '/libs/files'
 import { STAGING_FOLDER } from '/libs/files/paths'
@@ -23,7 +23,7 @@ export type SaveAnswer = (
 const checkAnswer = (response: HttpResponse): void => {
   const reason =
     response.status === 400 &&
-    /ExceptionText>([^<]+)/.exec(strFromU8(response.bytes))?.[1]
+    /ExceptionText>([^<]+)/.exec(utf8Text(response.bytes))?.[1]
   if (reason)
     throw new UserError('offline.reason.serviceException', {
       text: plainText(reason).slice(0, 200)

@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate'
 import { z } from 'zod'
 
 import type {
@@ -10,6 +9,7 @@ import { withParameters } from '/app/domain/sources/services/address'
 import { bodyOf } from '/app/domain/sources/services/serverFaults'
 import { UserError } from '/errors/UserError'
 import { readEsriAnswer } from '/geo/files/esriAnswer'
+import { utf8Text } from '/geo/files/utf8Text'
 import { http } from '/libs/http'
 import { t } from '/locales/translate'
 
@@ -54,7 +54,7 @@ const ask = async <Answer>(
     signal,
     timeoutMs: PATIENCE_MS
   })
-  const answer = schema.safeParse(readEsriAnswer(strFromU8(bodyOf(response))))
+  const answer = schema.safeParse(readEsriAnswer(utf8Text(bodyOf(response))))
   if (!answer.success) throw new UserError('services.reason.notFeatureServer')
   return answer.data
 }

@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate'
-
 import type {
   Download,
   FeatureService
@@ -11,6 +9,7 @@ import type {
   WfsCapabilities,
   WfsType
 } from '/engine/jobs/types/services'
+import { utf8Text } from '/geo/files/utf8Text'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
 
@@ -45,7 +44,7 @@ const countFeatures = async (
     length: 8000
   })
   const count = /number(?:Matched|OfFeatures)=["'](\d+)/.exec(
-    strFromU8(head)
+    utf8Text(head)
   )?.[1]
   return count ? Number(count) : null
 }

@@ -1,6 +1,5 @@
-import { strFromU8 } from 'fflate'
-
 import { Cancelled, UserError } from '/errors/UserError'
+import { utf8Text } from '/geo/files/utf8Text'
 import { plainText } from '/geo/tiles/tileMetadata'
 import type { HttpResponse } from '/libs/http/types'
 import { errorText } from '/locales/translate'
@@ -41,7 +40,7 @@ const retryAfterMs = (text: string | null): number | null => {
 /** A WMS reports its errors with status 200. */
 const serviceException = (bytes: Uint8Array): string | undefined =>
   /<(?:\w+:)?ServiceException(?:\s[^>]*)?>(?:\s*<!\[CDATA\[)?([^<\]]*)/.exec(
-    strFromU8(bytes.subarray(0, 2000))
+    utf8Text(bytes.subarray(0, 2000))
   )?.[1]
 
 export const bodyOf = ({ status, header, bytes }: HttpResponse): Uint8Array => {

@@ -1,7 +1,6 @@
-import { strFromU8 } from 'fflate'
-
 import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import { bodyOf } from '/app/domain/sources/services/serverFaults'
+import { utf8Text } from '/geo/files/utf8Text'
 import { parseJson } from '/geo/tiles/tileMetadata'
 import { http } from '/libs/http'
 
@@ -10,4 +9,4 @@ export const fetchJson = async (
   address: string,
   { secret, signal }: UrlRequest
 ): Promise<Record<string, unknown> | null> =>
-  parseJson(strFromU8(bodyOf(await http.get(address, { secret, signal }))))
+  parseJson(utf8Text(bodyOf(await http.get(address, { secret, signal }))))
