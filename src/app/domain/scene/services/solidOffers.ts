@@ -51,7 +51,7 @@ const addCloud: AddFromUrl = async (target, request, scratchPath) => {
   const readRange = remoteRanges(address, secret, signal)
   // Whatever is wrong with the server, the download will say.
   const isRemote = await readRange(COPC_MARK.offset, COPC_MARK.length).then(
-    mark => strFromU8(mark) === 'copc',
+    mark => strFromU8(mark, true) === 'copc',
     () => false
   )
   const whole = isRemote ? null : await download(request, scratchPath())
