@@ -20,9 +20,11 @@ import {
   button,
   choose,
   createProject,
+  DESKTOP,
   expect,
   openLayer,
   openProject,
+  PHONE,
   pickFiles,
   review,
   tap,
@@ -66,6 +68,11 @@ test('every raster sample shows on the map, and answers a tap @long', async ({
       await tap(page, 'Close')
     })
   }
+  await test.step('a wider view is drawn once it is uncovered', async () => {
+    await page.setViewportSize(DESKTOP)
+    await expectRaster(page, { x: 940, y: 400, width: 200, height: 140 })
+    await page.setViewportSize(PHONE)
+  })
   await removeLayer(page, 'small_world_and_byte')
   await openLayer(page, 'utm', 'Zoom To')
   await expectRaster(page, ABOVE_SHEET)
