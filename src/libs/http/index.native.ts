@@ -49,6 +49,8 @@ const transport: Transport = async (
     strictUrl(url),
     {
       'User-Agent': 'GIS Map',
+      // As browsers do. iOS would accept a range of the compressed file.
+      ...(headers.Range && { 'Accept-Encoding': 'identity' }),
       ...headers,
       'RNFB-Response': 'base64'
     },
