@@ -4,7 +4,8 @@ import { type Cell, ROW } from '/engine/exporting/LayerRows'
 import { rawSqlite } from '/engine/formats/rawSqlite'
 import type { AttachedTable } from '/engine/sql/attachTables'
 import type { Callbacks } from '/engine/sql/Callbacks'
-import { asGeom, asNumber } from '/engine/sql/geometryValues'
+import { asGeom, asNumber, sridOf } from '/engine/sql/geometryValues'
+import { boxInArea, isSmallArea } from '/engine/sql/pointInArea'
 import { searchBoxes } from '/engine/sql/searchBoxes'
 import type { Systems } from '/engine/sql/Systems'
 import { UserError } from '/errors/UserError'
@@ -19,13 +20,14 @@ export const indexLookup = (
   callbacks: Callbacks
 ): IndexLookup => {
   const raw = rawSqlite(callbacks.sqlite)
+  const read = raw.sqlite3_column_double
   const searches = new Map<Database, PreparedStatement>()
 
   const searchOf = (db: Database): number => {
     let search = searches.get(db)
     if (!search) {
       search = db.prepare(
-        `SELECT id FROM ${RTREE_TABLE} WHERE maxx >= ? AND maxy >= ? AND minx <= ? AND miny <= ?`
+        `SELECT id, minx, miny, maxx, maxy FROM ${RTREE_TABLE} WHERE maxx >= ? AND maxy >= ? AND minx <= ? AND miny <= ?`
       )
       searches.set(db, search)
       callbacks.onEnd(() => searches.get(db)?.finalize())
@@ -41,13 +43,30 @@ export const indexLookup = (
     if (geom === null || metres === null) return []
 
     const distance = Math.max(0, asNumber(metres))
-    const boxes = searchBoxes(systems, table.placed, asGeom(geom), distance)
+    // A copy, since SQLite's memory may move during the search.
+    const probe = asGeom(geom).slice()
+    const boxes = searchBoxes(systems, table.placed, probe, distance)
+    // Reading a feature costs far more than testing its box against the outline.
+    const sifts =
+      distance === 0 &&
+      sridOf(probe) === table.placed.srid &&
+      isSmallArea(probe)
     const search = searchOf(table.db)
     const ids: number[] = []
     for (const box of boxes) {
       box.forEach((edge, at) => raw.sqlite3_bind_double(search, at + 1, edge))
-      while (raw.sqlite3_step(search) === ROW)
-        ids.push(raw.sqlite3_column_double(search, 0))
+      while (raw.sqlite3_step(search) === ROW) {
+        const isOutside =
+          sifts &&
+          boxInArea(
+            probe,
+            read(search, 1),
+            read(search, 2),
+            read(search, 3),
+            read(search, 4)
+          ) === false
+        if (!isOutside) ids.push(read(search, 0))
+      }
       table.db.checkRc(raw.sqlite3_reset(search))
     }
     return boxes.length > 1 ? [...new Set(ids)] : ids
