@@ -9,7 +9,9 @@ const explain = (error: unknown): never => {
   if (error instanceof UserError || name === UNAVAILABLE || /Quota/.test(name))
     throw error
   throw new UserError('rasters.error.damaged', {
-    reason: String(message ?? error).slice(0, 120)
+    reason: String(message ?? error)
+      .replace(/\s+/g, ' ')
+      .slice(0, 120)
   })
 }
 

@@ -60,9 +60,12 @@ const calculated = (
 }
 
 const clipTo = async (file: string, rings: number[][][]) => {
-  const mask = scratchPath('geojson')
+  const drawn = scratchPath('geojson')
+  const mask = scratchPath('shp')
   const text = JSON.stringify({ type: 'Polygon', coordinates: rings })
-  fs.writeFileSync(mask, text)
+  fs.writeFileSync(drawn, text)
+  // Given degrees, gdalwarp would bend each edge. The tool, like rasterio, moves only the corners.
+  execFileSync('ogr2ogr', ['-t_srs', 'EPSG:31985', mask, drawn])
   const [layer] = await importTestFiles({ 'mask.geojson': text })
   const files = [{ name: 'mask', path: layer!.database.path }]
   return {
@@ -196,13 +199,8 @@ describeWithSamples('on the sample files', () => {
       cellsByGdal(file).filter(Number.isFinite).length
 
     expect(width * height).toBeLessThan(0.75 * 349 * 352)
-    // Of 41,000 cells in 6 bands, the two put one on different sides of the outline.
-    expect(
-      Math.abs(countKept(clipped) - countKept(uncropped))
-    ).toBeLessThanOrEqual(6)
-    expect(
-      countDifferent(cellsByGdal(clipped), cellsByGdal(theirs))
-    ).toBeLessThanOrEqual(6)
+    expect(countKept(clipped)).toBe(countKept(uncropped))
+    expect(countDifferent(cellsByGdal(clipped), cellsByGdal(theirs))).toBe(0)
     await expect(
       clipTo(LANDSAT, [
         [

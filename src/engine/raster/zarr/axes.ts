@@ -2,7 +2,7 @@ import * as zarr from 'zarrita'
 
 import { UserError } from '/errors/UserError'
 
-import type { ZarrArray, ZarrStore } from './store'
+import { attrsOf, type ZarrArray, type ZarrStore } from './store'
 
 const X_NAME = /^(x|lon|longitude|easting)$/i
 const Y_NAME = /^(y|lat|latitude|northing)$/i
@@ -26,7 +26,7 @@ export interface Axes {
 /** Null for an array that is no map. */
 export const axesOf = (array: ZarrArray): Axes | null => {
   const names = (array.dimensionNames ??
-    array.attrs._ARRAY_DIMENSIONS ??
+    attrsOf(array)._ARRAY_DIMENSIONS ??
     []) as string[]
   const x = names.findIndex(name => X_NAME.test(name))
   const y = names.findIndex(name => Y_NAME.test(name))
@@ -69,7 +69,8 @@ export const readSpacing = async (
 }
 
 /** Reads units such as `days since 2002-06-01`. Other calendars than ours keep their numbers. */
-const labeller = ({ attrs }: ZarrArray): ((value: unknown) => string) => {
+const labeller = (axis: ZarrArray): ((value: unknown) => string) => {
+  const attrs = attrsOf(axis)
   const [, unit = '', day, time = '00:00'] =
     /^(\w+) since (\d{4}-\d\d-\d\d)(?:[ T](\d\d:\d\d(?::\d\d)?))?/.exec(
       String(attrs.units)

@@ -7,7 +7,7 @@ import { DATA_TYPES, type DataType } from '/geo/raster/Raster'
 import type { Crs } from '/geo/types'
 
 import { type Axes, openSibling, readBandNames, readSpacing } from './axes'
-import type { ZarrArray, ZarrStore } from './store'
+import { attrsOf, type ZarrArray, type ZarrStore } from './store'
 
 /** As GDAL, the CF conventions and GeoZarr each state it. */
 const crsOf = async (
@@ -15,7 +15,7 @@ const crsOf = async (
   array: ZarrArray,
   xName: string
 ): Promise<Crs> => {
-  const { attrs } = array
+  const attrs = attrsOf(array)
   const mapping = await openSibling(
     store,
     array,
@@ -26,24 +26,25 @@ const crsOf = async (
   const stated = [
     byGdal?.url,
     byGdal?.wkt,
-    mapping?.attrs.crs_wkt,
-    mapping?.attrs.spatial_ref,
-    ...[attrs, group?.attrs].flatMap(on => [
-      on?.['proj:code'],
-      on?.['proj:wkt2'],
-      on?.crs
+    attrsOf(mapping).crs_wkt,
+    attrsOf(mapping).spatial_ref,
+    ...[attrs, attrsOf(group)].flatMap(on => [
+      on['proj:code'],
+      on['proj:wkt2'],
+      on.crs
     ])
   ].find(Boolean)
   if (stated) return resolveCrs(stated as CrsSource)
   const axis = await openSibling(store, array, xName)
-  if (/^lon/i.test(xName) || /^degree/.test(String(axis?.attrs.units)))
+  if (/^lon/i.test(xName) || /^degree/.test(String(attrsOf(axis).units)))
     return WGS84
   throw new UserError('rasters.error.noCrs')
 }
 
 /** Version 2 has no place for nodata but its fill value. In version 3 that is 0 unless said. */
 const nodataOf = (array: ZarrArray, dataType: DataType): number | null => {
-  const { attrs, fillValue } = array
+  const attrs = attrsOf(array)
+  const { fillValue } = array
   const { _FillValue: fill } = attrs
   // xarray writes a float as the Base64 of its double.
   const decoded =
@@ -65,7 +66,8 @@ export const describeZarr = async (
   array: ZarrArray,
   axes: Axes
 ): Promise<Description> => {
-  const { attrs, shape, dtype } = array
+  const attrs = attrsOf(array)
+  const { shape, dtype } = array
   const [left, across] = await readSpacing(store, array, axes.names[axes.x]!)
   const [top, down] = await readSpacing(store, array, axes.names[axes.y]!)
   const dataType = DATA_TYPES.find(type => type === dtype) ?? 'float64'

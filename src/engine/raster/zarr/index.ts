@@ -4,7 +4,7 @@ import { UserError } from '/errors/UserError'
 
 import { type Axes, axesOf } from './axes'
 import { describeZarr } from './describeZarr'
-import { openStore, type ZarrArray, type ZarrStore } from './store'
+import { attrsOf, openStore, type ZarrArray, type ZarrStore } from './store'
 
 interface MapArray {
   array: ZarrArray
@@ -30,7 +30,7 @@ const openListed = async (
   folder: string,
   name: string
 ): Promise<MapArray[]> => {
-  const scales = (await store.open(folder))?.attrs.multiscales as
+  const scales = attrsOf(await store.open(folder)).multiscales as
     { layout?: Entries; 0?: { datasets?: Entries } } | undefined
   const levels = await Promise.all(
     (scales?.layout ?? scales?.[0]?.datasets ?? [])

@@ -20,6 +20,10 @@ export interface ZarrStore {
   explainAbsence: () => void
 }
 
+/** Version 3 may leave them out, whatever the library's types say. */
+export const attrsOf = (node: ZarrNode | null): zarr.Attributes =>
+  node?.attrs ?? {}
+
 const METADATA = /\/(\.z[a-z]+|zarr\.json)$/
 
 /** Python writes NaN and the infinities bare, which is not JSON. */
