@@ -7,7 +7,12 @@ import { ensureTrino } from './system/trino.mjs'
 
 ensureNodeModules()
 ensureBrowser()
-ensureDebian('cgi-mapserver', 'postgresql-15-postgis-3', 'python3-qgis')
+ensureDebian(
+  'cgi-mapserver',
+  'postgresql-15-postgis-3',
+  'python3-qgis',
+  'gdal-bin'
+)
 ensurePython()
 ensureTrino()
 // A filter names browser tests.

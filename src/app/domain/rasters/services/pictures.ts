@@ -32,7 +32,7 @@ const MOST_ENLARGED = 8
 export const removePictures = (pictures: { path: string }[]): void =>
   void Promise.allSettled(pictures.map(({ path }) => files.remove(path)))
 
-export const renderRaster = async (
+const renderRaster = async (
   layer: RasterLayer,
   frame: Frame,
   {
@@ -84,32 +84,18 @@ export const rasterImages = (
   })
 }
 
-const renderTile = async (
+/** A PNG of 256 pixels, with the shown band's values as Terrarium heights and nodata clear. Null outside the raster. */
+export const elevationTile = async (
   layer: RasterLayer,
   { z, x, y }: Tile,
-  options: DrawOptions
+  signal?: AbortSignal
 ): Promise<Uint8Array | null> => {
   const box = boxOf({ z, minX: x, maxX: x, minY: y, maxY: y })
   if (!clipToBounds(box, layer.extent)) return null
-  const frame = { box, width: TILE_PIXELS, height: TILE_PIXELS }
-  const picture = await renderRaster(layer, frame, options)
+  const picture = await renderRaster(
+    layer,
+    { box, width: TILE_PIXELS, height: TILE_PIXELS },
+    { signal, painting: { mode: 'elevation', band: rasterStyleOf(layer).band } }
+  )
   return files.read(picture.path).finally(() => removePictures([picture]))
 }
-
-/** A PNG of 256 pixels in the layer's style. Null outside the raster. */
-export const rasterTile = (
-  layer: RasterLayer,
-  tile: Tile,
-  signal?: AbortSignal
-): Promise<Uint8Array | null> => renderTile(layer, tile, { signal })
-
-/** The same, with the shown band's values as Terrarium heights. Nodata is clear. */
-export const elevationTile = (
-  layer: RasterLayer,
-  tile: Tile,
-  signal?: AbortSignal
-): Promise<Uint8Array | null> =>
-  renderTile(layer, tile, {
-    signal,
-    painting: { mode: 'elevation', band: rasterStyleOf(layer).band }
-  })
