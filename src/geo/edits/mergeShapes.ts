@@ -5,6 +5,7 @@ import type { Geometry, Position } from '/geo/types'
 import { restoreOrdinates } from './ordinates'
 import { unionOf } from './overlay'
 import { type Refusal, refuseIf, withParts } from './parts'
+import { shareVertices } from './shareVertices'
 
 export const whyNotMerge = (geometries: Geometry[]): Refusal => {
   if (geometries.length < 2) return 'editing.refused.mergeNeedsTwo'
@@ -47,7 +48,7 @@ export const mergeShapes = (geometries: Geometry[]): Geometry => {
 
   if (parts[0]!.kind === 'point') return withParts(first, parts)
   if (parts[0]!.kind === 'line') return withParts(first, joinLines(parts))
-  const polygons = parts.map((part): Geometry => ({
+  const polygons = shareVertices(parts).map((part): Geometry => ({
     type: 'Polygon',
     coordinates: part.paths
   }))
