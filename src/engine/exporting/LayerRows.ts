@@ -6,8 +6,8 @@ import type { ExportedLayer } from '/engine/jobs/types/exporting'
 import { transformFor } from '/geo/crs/transform'
 import type { FieldType } from '/geo/fields'
 import { mapPositions } from '/geo/geometry/positions'
-import { decodeGeometry } from '/geo/gpkg/blob'
 import { freeName } from '/geo/gpkg/freeName'
+import { decodeShapeIn } from '/geo/gpkg/heights'
 import { FEATURE_TABLE, GEOMETRY_COLUMN, ID_COLUMN } from '/geo/gpkg/layout'
 import { RECORD_COLUMNS } from '/geo/gpkg/recordColumns'
 import type { Dimensions } from '/geo/gpkg/wkbTypes'
@@ -95,7 +95,7 @@ export class LayerRows {
     ])) {
       const blob = this.cell(statement, 0)
       const stored =
-        blob instanceof Uint8Array ? decodeGeometry(blob, dimensions) : null
+        blob instanceof Uint8Array ? decodeShapeIn(blob, dimensions) : null
       yield {
         geometry:
           stored && !isIdentity

@@ -3,6 +3,7 @@ import type { Cell, LayerRows } from '/engine/exporting/LayerRows'
 import { guessGeometry, readShape } from '/engine/formats/csv/geometryColumns'
 import { writeWkt } from '/geo/geometry/wkt'
 import { freeName } from '/geo/gpkg/freeName'
+import { shapeDimensions } from '/geo/gpkg/heights'
 import type { Geometry } from '/geo/types'
 
 const SAMPLE_ROWS = 200
@@ -39,7 +40,7 @@ export const geometryColumns = (rows: LayerRows): GeometryColumn[] => {
   let isCarried = own.kind !== 'none'
   let arePoints = layer.geometryFamily === 'point'
   const wktOf = (geometry: Geometry | null | undefined): string =>
-    geometry ? writeWkt(geometry, layer) : ''
+    geometry ? writeWkt(geometry, shapeDimensions(geometry, layer)) : ''
   for (const { geometry, cells } of rows.features(
     layer,
     isCarried ? columns : []

@@ -30,9 +30,11 @@ export const restoreOrdinates = (
   shape: Geometry,
   sources: Geometry[]
 ): Geometry => {
-  const paths = sources.flatMap(pathsOf)
-  const dimensions = paths[0]?.[0]?.length ?? 2
-  if (dimensions === 2) return shape
+  const paths = sources
+    .flatMap(pathsOf)
+    .filter(path => path[0]?.[2] !== undefined)
+  const dimensions = paths[0]?.[0]?.length
+  if (!dimensions) return shape
 
   const keyOf = (position: Position): string => `${position[0]} ${position[1]}`
   // Reversed, so that the first source wins where several share a vertex.

@@ -61,6 +61,9 @@ export const geoPackageCore = (crs: Crs): SchemaStatement[] => [
   addCrs(crs)
 ]
 
+/** Of Z in `gpkg_geometry_columns`: a shape of unknown height has none. */
+const OPTIONAL = 2
+
 /** An empty layer file. Its column takes any geometry, since single and multi-part shapes mix. */
 export const geoPackageSchema = ({
   crs,
@@ -78,7 +81,7 @@ export const geoPackageSchema = ({
       `CREATE TABLE ${FEATURE_TABLE} (${ID_COLUMN} INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL, ${GEOMETRY_COLUMN} GEOMETRY${columns})`,
       `CREATE VIRTUAL TABLE ${RTREE_TABLE} USING rtree(id, minx, maxx, miny, maxy)`,
       `INSERT INTO gpkg_contents (table_name, data_type, identifier, srs_id) VALUES ('${FEATURE_TABLE}', 'features', '${FEATURE_TABLE}', ${srsId})`,
-      `INSERT INTO gpkg_geometry_columns VALUES ('${FEATURE_TABLE}', '${GEOMETRY_COLUMN}', 'GEOMETRY', ${srsId}, ${Number(hasZ)}, ${Number(hasM)})`,
+      `INSERT INTO gpkg_geometry_columns VALUES ('${FEATURE_TABLE}', '${GEOMETRY_COLUMN}', 'GEOMETRY', ${srsId}, ${hasZ && !hasM ? OPTIONAL : Number(hasZ)}, ${Number(hasM)})`,
       `INSERT INTO gpkg_extensions VALUES ('${FEATURE_TABLE}', '${GEOMETRY_COLUMN}', 'gpkg_rtree_index', 'http://www.geopackage.org/spec120/#extension_rtree', 'write-only')`
     ].map(sql => ({ sql }))
   ]

@@ -201,7 +201,7 @@ it('moves a point to the GPS position with its height, and draws another with a 
     async () =>
       expect((await stored())[1]).toEqual({
         type: 'Point',
-        coordinates: [9.999, 50.001, 0]
+        coordinates: [9.999, 50.001]
       }),
     PATIENCE
   )

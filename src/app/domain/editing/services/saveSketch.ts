@@ -35,14 +35,14 @@ const validShape = async (sketch: Sketch): Promise<Geometry> => {
   return checked(geometry)
 }
 
-/** The valid geometry of a new feature, ready for its form. A Z or M that nobody measured is 0. */
+/** The valid geometry of a new feature, ready for its form. In a layer with M, what nobody measured is 0. */
 export const finishNewShape = async (
   layer: FeatureLayer,
   sketch: Sketch,
   trims: boolean
 ): Promise<Geometry> => {
   const origin = new Array<number>(
-    2 + Number(layer.table.hasZ) + Number(layer.table.hasM)
+    layer.table.hasM ? 3 + Number(layer.table.hasZ) : 2
   ).fill(0)
   const drawn = mapPositions(await validShape(sketch), position =>
     fillOrdinates(position, origin)

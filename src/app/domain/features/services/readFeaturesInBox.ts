@@ -1,7 +1,7 @@
 import type { Feature } from '/app/domain/features/models/Feature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services/layerFile'
-import { decodeGeometry } from '/geo/gpkg/blob'
+import { decodeShapeIn } from '/geo/gpkg/heights'
 import { layerBoxes } from '/geo/gpkg/layerBoxes'
 import { FEATURE_TABLE, RTREE_TABLE } from '/geo/gpkg/layout'
 import type { Box, Geometry } from '/geo/types'
@@ -59,7 +59,7 @@ export const readFeaturesInBox = async (
     .sort((a, b) => a.fid - b.fid)
     .map(row => ({
       id: row.fid,
-      geometry: decodeGeometry(row.geom, layer.table),
+      geometry: decodeShapeIn(row.geom, layer.table),
       props: Object.fromEntries(
         fields.map(field => [field.id, decodeValue(field, row[field.id])])
       )

@@ -14,7 +14,7 @@ import { PHOTO_NAME } from '/app/domain/photos/services/photoFiles'
 import { UserError } from '/errors/UserError'
 import { partsOf } from '/geo/geometry/paths'
 import { forEachPosition } from '/geo/geometry/positions'
-import { decodeGeometry, encodeGeometry } from '/geo/gpkg/blob'
+import { decodeShapeIn, encodeShapeIn } from '/geo/gpkg/heights'
 import type { Geometry } from '/geo/types'
 import type { SqlValue } from '/libs/database/types'
 
@@ -41,7 +41,7 @@ const encodeShape = (
     if (!Number.isFinite(x) || !Number.isFinite(y))
       throw new UserError('storage.badPosition')
   })
-  return encodeGeometry(geometry, summary)
+  return encodeShapeIn(geometry, summary)
 }
 
 const encodePhotos = (photos: string[]): string | null => {
@@ -88,7 +88,7 @@ export const valuesOfSlots = (
       (values.props ??= {})[slot] = decodeValue(field, value)
     else if (slot === GEOMETRY_SLOT)
       values.geometry = value
-        ? decodeGeometry(value as Uint8Array, state.summary)
+        ? decodeShapeIn(value as Uint8Array, state.summary)
         : null
     else if (slot === 'observation')
       values.observation = value

@@ -56,7 +56,7 @@ export const attributeFacts = (
     }
   })
 
-/** False for the 0 that stands in where a point was collected with no altitude. */
+/** False for the 0 that stands in for no altitude beside an M, or in a point stored by an earlier version. */
 export const hasKnownHeight = ({ geometry, observation }: Feature): boolean =>
   geometry?.type === 'Point' &&
   (geometry.coordinates[2] !== 0 ||
