@@ -1,6 +1,5 @@
 import { useMemo } from 'react'
 
-import { restoreVersion } from '/app/domain/changes/services'
 import {
   type ChangeDetail,
   type ChangeRow,
@@ -11,6 +10,7 @@ import {
   displayGeometry,
   sketchFeatures
 } from '/app/domain/editing/services/displayShape'
+import { restoreWithChildren } from '/app/domain/editing/services/mergedChildren'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useSettings, useTask } from '/app/view/data'
 import { useSketchSource } from '/app/view/EditShape/useSketchSource'
@@ -78,7 +78,7 @@ export const useChange = (
       void task.run(async () => {
         const { featureId } = detail.change
         await saveWithUndo(layer, t('editing.history.restored'), () =>
-          restoreVersion(layer, { featureId, revision, side })
+          restoreWithChildren(layer, { featureId, revision, side })
         )
         onRestored()
       })

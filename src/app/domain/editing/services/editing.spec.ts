@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { undo, undoState } from '/app/domain/changes/services'
+import { listHistory, undo, undoState } from '/app/domain/changes/services'
 import { listDrafts, saveDraft } from '/app/domain/drafts/services'
 import type { EditSession, Sketch } from '/app/domain/editing/models/Sketch'
 import { readFeature } from '/app/domain/features/services'
@@ -33,7 +33,7 @@ import {
 } from '/tests/survey'
 
 import { storeDraft } from './draftKeeper'
-import { stepWithChildren } from './mergedChildren'
+import { restoreWithChildren, stepWithChildren } from './mergedChildren'
 import { openSession } from './openSession'
 import {
   centreOf,
@@ -400,7 +400,7 @@ describe('saving', () => {
     expect(await Promise.all(read)).toEqual(contents)
   })
 
-  it('gives a merged feature the child records of the others, and returns them on undo', async () => {
+  it('gives a merged feature the child records of the others, and returns them on undo or restore', async () => {
     const layer = await newPlots()
     const visits = await addTrees(layer.projectId, {
       geometryFamily: 'none',
@@ -431,6 +431,19 @@ describe('saving', () => {
     await add(visits, { parentKey: c })
     expect(await afterStep('redo')).toEqual([a, b, b, b])
     expect(await afterStep('undo')).toEqual([a, b, c, c])
+
+    await mergeFeatures(layer, [2, 3])
+    await mergeFeatures(layer, [1, 2])
+    const afterRestoring = async (featureId: number) => {
+      const [deletion] = await listHistory(layer, { featureId })
+      const { revision } = deletion!
+      await restoreWithChildren(layer, { featureId, revision, side: 'before' })
+      return parents()
+    }
+    expect(await afterRestoring(3)).toEqual([a, a, c, c])
+    expect(await afterStep('undo')).toEqual([a, a, a, a])
+    expect(await afterStep('redo')).toEqual([a, a, c, c])
+    expect(await afterRestoring(2)).toEqual([a, b, c, c])
   })
 
   it('edits the values of an invalid shape, and takes its shape only once it is repaired', async () => {
