@@ -23,6 +23,8 @@ const EXTRA_FIELDS = [
   'start_time',
   'end_time',
   'marker-color',
+  'stroke-width',
+  'fill-opacity',
   'stroke',
   'fill',
   'Text',

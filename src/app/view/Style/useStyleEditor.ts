@@ -4,6 +4,7 @@ import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import type { Renderer, Style } from '/app/domain/styling/models/Style'
 import { withRenderer } from '/app/domain/styling/services/classify'
 import { fitToData } from '/app/domain/styling/services/restyle'
+import { overridingOwn } from '/app/domain/styling/services/styleForNewLayer'
 import { suggestField } from '/app/domain/styling/services/suggestField'
 import { changeLayer, type Task, useTask } from '/app/view/data'
 
@@ -36,7 +37,10 @@ export const useStyleEditor = (layer: FeatureLayer): StyleEditor => {
   ) => {
     const { current } = latest
     history.record(current.style, control)
-    latest.current = { ...current, style: { ...current.style, ...changes } }
+    latest.current = {
+      ...current,
+      style: { ...current.style, ...overridingOwn(current.style, changes) }
+    }
     changeLayer(current, { style: latest.current.style })
   }
 

@@ -9,12 +9,16 @@ import { NO_FILL } from '/geo/drawing/drawnFeature'
 import { partsOf, type ShapeKind } from '/geo/geometry/paths'
 import type { Geometry } from '/geo/types'
 
-/** Each colour goes in the field that simplestyle GeoJSON has for it, on the shapes that use it. */
-const COLOR_FIELDS: [field: string, style: string, kinds: ShapeKind[]][] = [
-  ['marker-color', 'IconStyle', ['point']],
-  ['stroke', 'LineStyle', ['line', 'polygon']],
-  ['fill', 'PolyStyle', ['polygon']]
-]
+const fillOpacityOf = (style: XmlElement | undefined): number | undefined => {
+  const color = childText(style, 'color') ?? ''
+  const [, alpha] = /^#?([\da-f]{2})[\da-f]{6}$/i.exec(color) ?? []
+  return alpha ? Math.round(parseInt(alpha, 16) / 2.55) / 100 : undefined
+}
+
+const widthOf = (style: XmlElement | undefined): number | undefined => {
+  const width = parseFloat(childText(style, 'width') ?? '')
+  return width >= 0 && width < Infinity ? width : undefined
+}
 
 /** KML writes alpha, blue, green, red. On an icon, white means no tint. */
 const colorOf = (style: XmlElement | undefined): string | undefined => {
@@ -28,6 +32,23 @@ const colorOf = (style: XmlElement | undefined): string | undefined => {
   return /^#[0-9a-f]{6}$/.test(color) && !isUntinted ? color : undefined
 }
 
+type Look = [
+  field: string,
+  type: 'string' | 'number',
+  style: string,
+  read: (style: XmlElement | undefined) => string | number | undefined,
+  kinds: ShapeKind[]
+]
+
+/** Each goes in the field that simplestyle GeoJSON has for it, on the shapes that use it. */
+const LOOKS: Look[] = [
+  ['marker-color', 'string', 'IconStyle', colorOf, ['point']],
+  ['stroke', 'string', 'LineStyle', colorOf, ['line', 'polygon']],
+  ['stroke-width', 'number', 'LineStyle', widthOf, ['line', 'polygon']],
+  ['fill', 'string', 'PolyStyle', colorOf, ['polygon']],
+  ['fill-opacity', 'number', 'PolyStyle', fillOpacityOf, ['polygon']]
+]
+
 /** The shared styles of a document, as they are met. */
 export class KmlStyles {
   private readonly byId = new Map<string | undefined, XmlElement>()
@@ -36,7 +57,7 @@ export class KmlStyles {
     if (style.attributes.id) this.byId.set(style.attributes.id, style)
   }
 
-  colorsOf(placemark: XmlElement, geometry: Geometry | null): NamedValue[] {
+  looksOf(placemark: XmlElement, geometry: Geometry | null): NamedValue[] {
     const linked = this.linkedFrom(placemark)
     const normal = children(linked, 'Pair').find(
       pair => childText(pair, 'key') === 'normal'
@@ -50,12 +71,14 @@ export class KmlStyles {
     const kinds = new Set(
       geometry ? partsOf(geometry).map(({ kind }) => kind) : []
     )
-    return COLOR_FIELDS.filter(([, , used]) =>
+    return LOOKS.filter(([, , , , used]) =>
       used.some(kind => kinds.has(kind))
-    ).map(([field, name]) => [
+    ).map(([field, type, name, read]) => [
       field,
-      'string',
-      styles.map(style => colorOf(child(style, name))).find(Boolean)
+      type,
+      styles
+        .map(style => read(child(style, name)))
+        .find(value => value !== undefined)
     ])
   }
 

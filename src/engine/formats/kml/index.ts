@@ -131,7 +131,7 @@ const scanKml =
         geometries.length === 1 ? geometries[0]! : combineGeometries(geometries)
       const values = [
         ...valuesOf(element, types),
-        ...styles.colorsOf(element, geometry)
+        ...styles.looksOf(element, geometry)
       ]
       emit({ layerKey, layerName, geometry, values })
     }

@@ -37,10 +37,31 @@ it('reads each KML folder as a layer, with types, times and colours', async () =
           ]
         ]
       },
-      values: { name: null, stroke: '#ff0000', fill: '#00ff00' }
+      values: {
+        name: null,
+        stroke: '#ff0000',
+        fill: '#00ff00',
+        'fill-opacity': 0.5
+      }
     },
-    { geometry: null, values: { name: 'Nowhere', stroke: null, fill: null } }
+    {
+      geometry: null,
+      values: {
+        name: 'Nowhere',
+        stroke: null,
+        fill: null,
+        'fill-opacity': null
+      }
+    }
   ])
+})
+
+it('reads the width of a KML line', async () => {
+  const [layer] = await importTestFiles({
+    'a.kml': `<kml><Placemark><Style><LineStyle><width>4.5</width></LineStyle></Style>
+      <LineString><coordinates>0,0 1,1</coordinates></LineString></Placemark></kml>`
+  })
+  expect(layer!.features[0]!.values).toEqual({ 'stroke-width': 4.5 })
 })
 
 it('reads the encoding that the document declares, and expands no entity', async () => {

@@ -74,12 +74,14 @@ export const styleSchema = z.object({
   missing: z
     .object({ color, visible: z.boolean() })
     .default({ color: '#c9ccd1', visible: true }),
-  /** Ids of the fields that hold the colours a file brought. */
+  /** Ids of the fields that hold the colours, line widths and fill opacities a file brought. */
   ownColors: z
     .object({
       fill: z.string().nullable(),
       stroke: z.string().nullable(),
-      marker: z.string().nullable()
+      marker: z.string().nullable(),
+      width: z.string().nullish(),
+      fillOpacity: z.string().nullish()
     })
     .nullable()
     .default(null),

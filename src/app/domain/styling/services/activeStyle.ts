@@ -37,8 +37,10 @@ export const fieldsFor = (
 
 /** The style as it can be drawn now. The stored one is kept, for when a deleted field is restored. */
 export const activeStyle = ({ style, table }: StyledLayer): Style => {
-  const existing = (id: string | null, among = table.fields): string | null =>
-    among.some(field => field.id === id) ? id : null
+  const existing = (
+    id: string | null | undefined,
+    among = table.fields
+  ): string | null => among.find(field => field.id === id)?.id ?? null
   const field = existing(style.field, fieldsFor(style.renderer, table.fields))
   const unclassified =
     (style.renderer === 'categorized' && !field) ||
@@ -55,7 +57,9 @@ export const activeStyle = ({ style, table }: StyledLayer): Style => {
     ownColors: ownColors && {
       fill: existing(ownColors.fill),
       stroke: existing(ownColors.stroke),
-      marker: existing(ownColors.marker)
+      marker: existing(ownColors.marker),
+      width: existing(ownColors.width),
+      fillOpacity: existing(ownColors.fillOpacity)
     }
   }
 }

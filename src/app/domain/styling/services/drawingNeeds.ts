@@ -22,7 +22,7 @@ export const drawingNeeds = (layer: StyledLayer): DrawingNeeds => {
       : []
 
   return {
-    fieldIds: [...new Set(read.filter(id => id !== null))],
+    fieldIds: [...new Set(read.flatMap(id => id ?? []))],
     weightField: renderer === 'heatmap' ? field : null,
     label:
       labelField && renderer !== 'heatmap'

@@ -2,7 +2,7 @@ import { rgb } from 'd3-color'
 
 import { type Style, styleSchema } from '/app/domain/styling/models/Style'
 import { LAYER_COLORS } from '/app/domain/styling/services/ramps'
-import type { FieldDefinition } from '/geo/fields'
+import { type FieldDefinition, isNumeric } from '/geo/fields'
 import type { GeometryFamily } from '/geo/types'
 
 /** A plain polygon lets the ground show through. */
@@ -20,7 +20,30 @@ export const ownColorFields = (
     stroke: named('stroke'),
     marker: named('marker-color', 'icon-color')
   }
-  return Object.values(colors).some(Boolean) ? colors : null
+  const numeric = (name: string): string | undefined =>
+    fields.find(field => field.name === name && isNumeric(field))?.id
+  const own = {
+    ...colors,
+    width: numeric('stroke-width'),
+    fillOpacity: numeric('fill-opacity')
+  }
+  return Object.values(own).some(Boolean) ? own : null
+}
+
+/** A width or a fill opacity that the user sets replaces the file's. */
+export const overridingOwn = (
+  { ownColors }: Style,
+  changes: Partial<Style>
+): Partial<Style> => {
+  const replaced = {
+    ...(('lineWidth' in changes || 'outlineWidth' in changes) && {
+      width: null
+    }),
+    ...('fillOpacity' in changes && { fillOpacity: null })
+  }
+  return ownColors && Object.keys(replaced).length > 0
+    ? { ownColors: { ...ownColors, ...replaced }, ...changes }
+    : changes
 }
 
 export const outlineFor = (color: string): string =>

@@ -75,6 +75,19 @@ export const ownColor = (
     : null
 }
 
+/** The line width or fill opacity that a file gave each feature, held between 0 and `most`. */
+export const ownNumber = (
+  { style }: DrawingPlan,
+  part: 'width' | 'fillOpacity',
+  otherwise: number,
+  most: number
+): Expression | null => {
+  const field = style.renderer === 'single' && style.ownColors?.[part]
+  return field
+    ? ['max', 0, ['min', most, ['number', ['get', field], otherwise]]]
+    : null
+}
+
 export const symbolColor = (
   plan: DrawingPlan,
   part: 'fill' | 'stroke' | 'marker'

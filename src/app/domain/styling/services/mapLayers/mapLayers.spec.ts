@@ -69,7 +69,11 @@ const anyStyle = fc.record({
   varies: fc.constantFrom('color', 'size'),
   marker: fc.constantFrom(...MARKERS),
   dash: fc.constantFrom(...DASHES),
-  ownColors: fc.constantFrom(null, { fill: 'f3', stroke: 'f9', marker: 'f3' }),
+  ownColors: fc.constantFrom(
+    null,
+    { fill: 'f3', stroke: 'f9', marker: 'f3' },
+    { fill: 'f3', stroke: null, marker: null, width: 'f1', fillOpacity: 'f1' }
+  ),
   labelZoomRange: fc.constantFrom([0, 24], [20, 24]),
   zoomRange: fc.constantFrom([0, 24], [3, 12])
 })

@@ -10,6 +10,7 @@ import {
   hasRole,
   isShape,
   ownColor,
+  ownNumber,
   symbolColor,
   zoomForSpacing
 } from './drawingPlan'
@@ -20,6 +21,8 @@ export const DASH_PATTERNS: Record<Style['dash'], number[] | null> = {
   dashed: [3, 2],
   dotted: [1, 1.5]
 }
+
+const WIDEST_LINE = 20
 
 interface Stroke {
   color: string | Expression
@@ -62,6 +65,7 @@ export const polygonLayers = (plan: DrawingPlan): MapLayer[] => {
     !ownFillField(plan) &&
     style.fillOpacity >= 0.3 &&
     roomy > 1
+  const ownOpacity = ownNumber(plan, 'fillOpacity', style.fillOpacity, 1)
 
   return [
     {
@@ -69,12 +73,16 @@ export const polygonLayers = (plan: DrawingPlan): MapLayer[] => {
       type: 'fill',
       paint: {
         'fill-color': symbolColor(plan, 'fill'),
-        'fill-opacity': style.fillOpacity * layer.opacity
+        'fill-opacity': ownOpacity
+          ? ['*', ownOpacity, layer.opacity]
+          : style.fillOpacity * layer.opacity
       }
     },
     stroke(plan, 'polygon', {
       color: ownColor(plan, 'stroke', style.outlineColor) ?? style.outlineColor,
-      width: style.outlineWidth,
+      width:
+        ownNumber(plan, 'width', style.outlineWidth, WIDEST_LINE) ??
+        style.outlineWidth,
       fromZoom: fades ? roomy - 1 : 0,
       opacity: fades
         ? [
@@ -94,7 +102,9 @@ export const polygonLayers = (plan: DrawingPlan): MapLayer[] => {
 export const lineLayers = (plan: DrawingPlan): MapLayer[] => [
   stroke(plan, 'line', {
     color: symbolColor(plan, 'stroke'),
-    width: byRule(plan.rules, rule => rule.scale * plan.style.lineWidth),
+    width:
+      ownNumber(plan, 'width', plan.style.lineWidth, WIDEST_LINE) ??
+      byRule(plan.rules, rule => rule.scale * plan.style.lineWidth),
     opacity: plan.layer.opacity
   })
 ]
