@@ -29,6 +29,7 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
     isFiltered,
     withPhotos,
     photoCount,
+    visitTables,
     task,
     outcome,
     choose,
@@ -110,7 +111,12 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
           )}
           <Switch
             label={t('files.export.withPhotos')}
-            hint={t('files.export.withPhotosHint', { count: photoCount })}
+            hint={[
+              t('files.export.withPhotosHint', { count: photoCount }),
+              ...visitTables.map(({ name }) =>
+                t('files.export.withVisits', { name })
+              )
+            ].join(' ')}
             value={withPhotos}
             onChange={value => choose({ withPhotos: value })}
           />

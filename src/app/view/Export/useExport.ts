@@ -32,6 +32,8 @@ interface ExportState {
   isFiltered: boolean | null
   withPhotos: boolean
   photoCount: number
+  /** Those that go into the zip beside the layer. */
+  visitTables: FeatureLayer[]
   task: Task
   outcome: ExportOutcome | null
   choose: (changes: Partial<Choices>) => void
@@ -61,18 +63,26 @@ export const useExport = ({
     layer ? (await listLayerPhotos(layer, whereSql)).length : 0
   )
   const photoCount = photos.data ?? 0
-  const hasVisits =
-    !!layer &&
-    (!!layer.table.parentLayerId || childTables(layers ?? [], layer).length > 0)
+  const children = layer ? childTables(layers ?? [], layer) : []
+  const hasVisits = !!layer?.table.parentLayerId || children.length > 0
+  // A filter picks features, and the visits of the others must not go along.
+  const visitTables = whereSql
+    ? []
+    : children.filter(({ table }) => table.featureCount > 0)
   const withPhotos = choices.withPhotos ?? (photoCount > 0 || hasVisits)
   const { format } = choices
 
   const start = async (): Promise<void> => {
     if (!layer) return
     setOutcome(null)
-    const shared = await task.run(controls =>
-      shareLayer(layer, { format, whereSql, withPhotos }, controls)
-    )
+    const shared = await task.run(async controls => {
+      // Export may be pressed before the photos have been counted.
+      const zips =
+        choices.withPhotos ??
+        (withPhotos || (await listLayerPhotos(layer, whereSql)).length > 0)
+      const request = { format, whereSql, withPhotos: zips, visitTables }
+      return shareLayer(layer, request, controls)
+    })
     setOutcome(shared ?? null)
   }
 
@@ -83,6 +93,7 @@ export const useExport = ({
     isFiltered: filter ? choices.isFiltered : null,
     withPhotos,
     photoCount,
+    visitTables,
     task,
     outcome,
     choose: changes => {

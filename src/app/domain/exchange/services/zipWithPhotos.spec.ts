@@ -7,6 +7,8 @@ import { unsentEdits } from '/app/domain/layers/services'
 import { device } from '/tests/device'
 import {
   add,
+  addTrees,
+  allFeatures,
   fresh,
   HEIGHT,
   newSurvey,
@@ -62,4 +64,29 @@ it('exports the chosen features with their photos, by relative path, and how eac
   ).toEqual(['bark', 'leaf'])
   expect(Object.keys(entries)).toHaveLength(3)
   expect(await unsentEdits(layer)).toBe(4)
+})
+
+it('takes a layer’s visits along, with their photos and the keys that join them', async () => {
+  const layer = await newSurvey()
+  const visits = await addTrees(layer.projectId, {
+    geometryFamily: 'none',
+    parentLayerId: layer.id
+  })
+  await add(layer, { geometry: point(10, 50) })
+  const [tree] = await allFeatures(layer)
+  const photos = [await takePhoto(layer.projectId, 'rot')]
+  await add(visits, { parentKey: tree!.key, photos })
+
+  await shareLayer(await fresh(layer), {
+    format: 'geojson',
+    withPhotos: true,
+    visitTables: [await fresh(visits)]
+  })
+  const entries = unzipSync(readFileSync(device.shared.at(-1)!))
+  const [parent, visit] = ['Trees.geojson', 'Trees (2).geojson'].map(
+    name => JSON.parse(strFromU8(entries[name]!)).features[0].properties
+  )
+  expect([parent.feature_key, visit.parent_key]).toEqual([tree!.key, tree!.key])
+  expect(strFromU8(entries[visit.photo_1]!)).toBe('rot')
+  expect(await unsentEdits(visits)).toBe(0)
 })

@@ -1,6 +1,7 @@
 import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
+import { freeName } from '/geo/gpkg/freeName'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { RECORDS_TABLE } from '/geo/gpkg/logLayout'
 import { files } from '/libs/files'
@@ -28,12 +29,25 @@ export const listLayerPhotos = async (
 export const zipWithPhotos = (
   layer: Layer,
   dataFiles: NamedFile[],
-  { whereSql, ...options }: WorkOptions & { whereSql?: string } = {}
+  {
+    whereSql,
+    visitTables = [],
+    ...options
+  }: WorkOptions & { whereSql?: string; visitTables?: Layer[] } = {}
 ): Promise<NamedFile & { missingPhotos: number }> =>
   inStagingFolder(async folder => {
-    for (const { name, path } of dataFiles)
-      await files.move(path, `${folder}/${safeFileName(name)}`)
-    const names = await listLayerPhotos(layer, whereSql)
+    const taken = new Set<string>()
+    for (const { name, path } of dataFiles) {
+      const safe = safeFileName(name)
+      const dot = safe.lastIndexOf('.')
+      const free = freeName(safe.slice(0, dot), taken) + safe.slice(dot)
+      await files.move(path, `${folder}/${free}`)
+    }
+    const lists = await Promise.all([
+      listLayerPhotos(layer, whereSql),
+      ...visitTables.map(table => listLayerPhotos(table))
+    ])
+    const names = [...new Set(lists.flat())]
     const packed = await packPhotos(
       layer.projectId,
       names,

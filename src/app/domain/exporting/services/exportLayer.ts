@@ -18,6 +18,8 @@ export interface ExportRequest {
   whereSql?: string
   /** A zip that also holds the photos, and how each feature was captured. */
   withPhotos?: boolean
+  /** Child tables, which such a zip holds as files of their own. */
+  visitTables?: FeatureLayer[]
 }
 
 export interface ExportOutcome {
@@ -66,7 +68,7 @@ export const shareLayer = async (
   request: ExportRequest,
   options: WorkOptions = {}
 ): Promise<ExportOutcome | null> => {
-  const { whereSql, withPhotos } = request
+  const { format, whereSql, withPhotos } = request
   const data = await writeLayer(
     layer,
     request,
@@ -74,10 +76,22 @@ export const shareLayer = async (
   )
   const staged: NamedFile[] = [data]
   try {
+    const visitTables = withPhotos ? (request.visitTables ?? []) : []
+    const visits = []
+    for (const table of visitTables) {
+      const written = await writeLayer(
+        table,
+        { format, withPhotos },
+        partOf(options, 0.5, 0.5)
+      )
+      staged.push(written)
+      visits.push({ table, ...written })
+    }
     const zipped = withPhotos
-      ? await zipWithPhotos(layer, [data], {
+      ? await zipWithPhotos(layer, [data, ...visits], {
           ...partOf(options, 0.5, 1),
-          whereSql
+          whereSql,
+          visitTables
         })
       : null
     const { name, path } = zipped ?? data
@@ -88,6 +102,7 @@ export const shareLayer = async (
     const isWhole =
       !whereSql && (withPhotos || (await listLayerPhotos(layer)).length === 0)
     if (isWhole) await markSent(layer, data.revision)
+    for (const { table, revision } of visits) await markSent(table, revision)
     const missing: Message[] = zipped?.missingPhotos
       ? [
           {
