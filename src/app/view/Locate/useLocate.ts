@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 
 import { watchReadings } from '/app/domain/position/services/freshFix'
 import {
@@ -9,9 +9,12 @@ import {
 import {
   useMap,
   useMapMove,
+  useMapSent,
   useMapSources,
   useViewport
 } from '/app/view/Map/stage'
+import { distanceAndBearing } from '/geo/measure'
+import type { LonLat } from '/geo/types'
 import { compass } from '/libs/compass'
 import type { LocationFault } from '/libs/location/types'
 import { permissions } from '/libs/permissions'
@@ -27,6 +30,8 @@ const STREET_ZOOM = 16
 const PATIENCE_MS = 15_000
 /** Redrawing for every tremor of the compass would keep the map busy. */
 const HEADING_STEP = 5
+/** A place this near the last fix is taken to be the user's own. */
+const OWN_PLACE_M = 10
 
 const explainDenial = async (): Promise<void> => {
   const { openSettings } = permissions
@@ -53,6 +58,7 @@ export const useLocate = (): { mode: LocateMode; onPress: () => void } => {
     fresh: boolean
   } | null>(null)
   const [heading, setHeading] = useState<number | null>(null)
+  const lastFix = useRef<LonLat>(null)
   const watching = mode !== 'off'
 
   const centreOn = (
@@ -75,6 +81,7 @@ export const useLocate = (): { mode: LocateMode; onPress: () => void } => {
   const onReading = useEffectEvent((reading: Reading) => {
     const moved =
       String(reading.fix.lonLat) !== String(position?.reading.fix.lonLat)
+    lastFix.current = reading.fix.lonLat
     if (mode === 'following' && moved) centreOn(reading, position === null)
     setPosition({ reading, fresh: isFresh(reading, Date.now()) })
   })
@@ -98,6 +105,7 @@ export const useLocate = (): { mode: LocateMode; onPress: () => void } => {
     ]
     return () => {
       for (const stop of stops) stop()
+      lastFix.current = null
       setPosition(null)
     }
   }, [watching])
@@ -116,6 +124,14 @@ export const useLocate = (): { mode: LocateMode; onPress: () => void } => {
   useMapMove(
     (_, byUser) => byUser && mode === 'following' && setMode('showing')
   )
+  // Or the next fix would pull the map back from the feature or layer that was asked for.
+  useMapSent(lonLat => {
+    if (mode !== 'following' || !lastFix.current) return
+    const isElsewhere =
+      !lonLat ||
+      distanceAndBearing(lastFix.current, lonLat).distanceM > OWN_PLACE_M
+    if (isElsewhere) setMode('showing')
+  })
   useMapSources(
     'position',
     useMemo(

@@ -1,5 +1,6 @@
 import { createRef, type ReactNode, type RefObject } from 'react'
 
+import type { LonLat } from '/geo/types'
 import type {
   MapController,
   MapInsets,
@@ -38,6 +39,8 @@ export interface Stage {
   panels: PanelStack
   settled: Signal<Viewport | null>
   moving: Signal<{ viewport: Viewport; byUser: boolean } | null>
+  /** Where the app last sent the map. A fit to an extent has no `lonLat`. */
+  sent: Signal<{ lonLat?: LonLat }>
   /** Counts the times that the map has finished drawing. */
   idle: Signal<number>
   insets: Signal<MapInsets>
@@ -55,6 +58,7 @@ export const createStage = (): Stage => {
   const mapRef = createRef<MapController>()
   const settled = createSignal<Viewport | null>(null)
   const insets = createSignal({ top: 0, right: 0, bottom: 0, left: 0 })
+  const sent = createSignal<{ lonLat?: LonLat }>({})
 
   /** Waits for the map's first view, so that a panel may use it from the start. */
   const withMap = <Result>(
@@ -73,24 +77,31 @@ export const createStage = (): Stage => {
   return {
     mapRef,
     map: {
-      moveTo: (camera, options) =>
+      moveTo: (camera, options) => {
+        const { lon, lat } = camera
+        if (lon !== undefined && lat !== undefined)
+          sent.set({ lonLat: [lon, lat] })
         void withMap(map =>
           map.moveTo(camera, { insets: insets.get(), ...options })
-        ),
-      fitBounds: (bounds, options) =>
+        )
+      },
+      fitBounds: (bounds, options) => {
+        sent.set({})
         void withMap(map =>
           map.fitBounds(bounds, {
             insets: insets.get(),
             maxZoom: 17,
             ...options
           })
-        ),
+        )
+      },
       project: lonLat => withMap(map => map.project(lonLat)),
       unproject: point => withMap(map => map.unproject(point)),
       featuresAt: (...query) => withMap(map => map.featuresAt(...query))
     },
     panels: createPanelStack(),
     settled,
+    sent,
     moving: createSignal<ReturnType<Stage['moving']['get']>>(null),
     idle: createSignal(0),
     insets,

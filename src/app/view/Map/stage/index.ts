@@ -11,6 +11,7 @@ import {
   type FeatureLayer,
   isFeatureLayer
 } from '/app/domain/layers/models/Layer'
+import type { LonLat } from '/geo/types'
 import type {
   MapController,
   MapInsets,
@@ -68,6 +69,10 @@ export const useMapMove = (
     useStage().moving,
     move => move && listener(move.viewport, move.byUser)
   )
+
+/** The app sends the map to a place, or with none to an extent. */
+export const useMapSent = (listener: (lonLat?: LonLat) => void): void =>
+  useOnSignal(useStage().sent, ({ lonLat }) => listener(lonLat))
 
 export const useMapIdle = (listener: () => void): void =>
   useOnSignal(useStage().idle, listener)
