@@ -40,7 +40,9 @@ export const useShowAdded = (): ShowAdded => {
     },
     leaveFor: layers => {
       const [first] = layers
-      panels.closeAll()
+      // A map added from Offline Maps has yet to be saved there.
+      if (panels.entries.get().at(-2)?.name === 'offlineMaps') panels.close()
+      else panels.closeAll()
       if (!first) return
       toast(addedText(layers))
       // Its details say what was left out.

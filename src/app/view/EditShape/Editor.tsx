@@ -59,12 +59,14 @@ export const Editor = ({ layer, opened }: EditorProps): ReactElement => {
           disabled={!placeLabel}
           onPress={placing.atTyped}
         />
-        <IconButton
-          captioned
-          icon={Eraser}
-          label={t('editing.deleteVertex')}
-          onPress={editor.deleteVertex}
-        />
+        {editor.deleteVertex && (
+          <IconButton
+            captioned
+            icon={Eraser}
+            label={t('editing.deleteVertex')}
+            onPress={editor.deleteVertex}
+          />
+        )}
         <IconButton
           captioned
           icon={Magnet}

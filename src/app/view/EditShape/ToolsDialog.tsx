@@ -1,5 +1,6 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot'
 import CircleOff from 'lucide-react-native/icons/circle-off'
+import Combine from 'lucide-react-native/icons/combine'
 import Copy from 'lucide-react-native/icons/copy'
 import Move from 'lucide-react-native/icons/move'
 import PenLine from 'lucide-react-native/icons/pen-line'
@@ -23,7 +24,7 @@ import type { Glyph } from '/ui/Icon'
 import { List, ListItem } from '/ui/List'
 import { Switch } from '/ui/Switch'
 
-export type ToolChoice = ToolName | 'deleteFeature' | null
+export type ToolChoice = ToolName | 'merge' | 'deleteFeature' | null
 
 const ICONS: Record<ToolName, Glyph> = {
   move: Move,
@@ -40,12 +41,14 @@ const ICONS: Record<ToolName, Glyph> = {
 interface ToolsDialogProps {
   sketch: Sketch
   isStored: boolean
+  isChanged: boolean
   onAnswer: (choice: ToolChoice) => void
 }
 
 export const ToolsDialog = ({
   sketch,
   isStored,
+  isChanged,
   onAnswer
 }: ToolsDialogProps): ReactElement => {
   const { sharedBoundaries, trimOverlaps } = useSettings()
@@ -80,6 +83,15 @@ export const ToolsDialog = ({
             onPress={() => onAnswer(name)}
           />
         ))}
+        {isStored && !sketch.isCopy && kind !== 'point' && (
+          <ListItem
+            icon={Combine}
+            title={t('editing.tools.merge')}
+            subtitle={isChanged ? t('editing.refused.saveFirst') : undefined}
+            disabled={isChanged}
+            onPress={() => onAnswer('merge')}
+          />
+        )}
         {isStored && !sketch.isCopy && (
           <ListItem
             danger

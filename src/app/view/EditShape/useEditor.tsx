@@ -5,6 +5,7 @@ import type {
   Sketch,
   Timeline
 } from '/app/domain/editing/models/Sketch'
+import { hasWork } from '/app/domain/editing/services/draftKeeper'
 import {
   deleteSelectedVertex,
   placingTarget
@@ -56,7 +57,8 @@ export interface EditorState {
   undo: Action | undefined
   redo: Action | undefined
   stepVertex: ((direction: 1 | -1) => void) | undefined
-  deleteVertex: Action
+  /** A lone point has none to delete. */
+  deleteVertex: Action | undefined
   toggleSnapping: Action
   openTools: Action
   finish: Action
@@ -72,6 +74,8 @@ const titleOf = (
   if (purpose !== 'shape') return t(`editing.doing.${purpose}`)
   if (sketch.isCopy || sketch.isMoving)
     return t(sketch.isCopy ? 'editing.doing.duplicate' : 'editing.doing.move')
+  if (sketch.pieces.length > 0)
+    return t('editing.splitInto', { count: sketch.pieces.length + 1 })
   return `${t(isStored ? 'editing.editShape' : `editing.new.${kindOf(sketch)}`)} · ${name}`
 }
 
@@ -173,15 +177,24 @@ export const useEditor = (
     redo,
     stepVertex:
       sketch.selected && kindOf(sketch) !== 'point' ? stepVertex : undefined,
-    deleteVertex,
+    deleteVertex:
+      sketch.geometry?.type === 'Point' && !sketch.trace
+        ? undefined
+        : deleteVertex,
     toggleSnapping,
     finish,
     close,
     openTools: () =>
       void ask<ToolChoice>(onAnswer => (
-        <ToolsDialog sketch={sketch} isStored={isStored} onAnswer={onAnswer} />
+        <ToolsDialog
+          sketch={sketch}
+          isStored={isStored}
+          isChanged={hasWork(session)}
+          onAnswer={onAnswer}
+        />
       )).then(choice => {
         if (choice === 'deleteFeature') ending.deleteFeature()
+        else if (choice === 'merge') ending.mergeWithOthers()
         else if (choice) step(now => runTool(choice, now, isStored))
       })
   }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 
+import { deletionText } from '/app/domain/collecting/services/visits'
 import { discardDraft } from '/app/domain/drafts/services'
 import type { EditSession } from '/app/domain/editing/models/Sketch'
 import { hasWork, storeDraft } from '/app/domain/editing/services/draftKeeper'
@@ -25,6 +26,7 @@ interface Ending {
   save: () => void
   discard: () => void
   deleteFeature: () => void
+  mergeWithOthers: () => void
 }
 
 const CHECK_AFTER_MS = 400
@@ -98,7 +100,10 @@ export const useEnding = (
           })
         }
         if (!hasWork(now) && sketch.geometry) return leave()
-        const savedId = await saveWithUndo(layer, t('editing.saved'), () =>
+        const count = sketch.pieces.length + 1
+        const message =
+          count > 1 ? t('editing.splitInto', { count }) : t('editing.saved')
+        const savedId = await saveWithUndo(layer, message, () =>
           saveAsking(layer, featureId, now)
         )
         panels.close()
@@ -118,10 +123,20 @@ export const useEnding = (
       }).then(agreed => agreed && end(leave))
     },
 
+    mergeWithOthers: () =>
+      end(async () => {
+        await discardDraft(layer, draftId)
+        panels.replace('selectFeatures', {
+          layerId: layer.id,
+          firstId: featureId as number
+        })
+      }),
+
     deleteFeature: () =>
       end(async () => {
-        await saveWithUndo(layer, t('editing.deleted', { count: 1 }), () =>
-          deleteFeatures(layer, [featureId as number], draftId)
+        const ids = [featureId as number]
+        await saveWithUndo(layer, await deletionText(layer, ids), () =>
+          deleteFeatures(layer, ids, draftId)
         )
         panels.closeAll()
       })

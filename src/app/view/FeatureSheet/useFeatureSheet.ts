@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 
-import { countVisits } from '/app/domain/collecting/services/visits'
+import { deletionText } from '/app/domain/collecting/services/visits'
 import { deleteFeatures } from '/app/domain/editing/services/selectionEdits'
 import type { Feature } from '/app/domain/features/models/Feature'
 import {
@@ -11,22 +11,16 @@ import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
 import { useSettings } from '/app/view/data'
 import { saveWithUndo } from '/app/view/History/savedEdits'
-import {
-  useMap,
-  useMapSources,
-  useOpenProject,
-  usePanels
-} from '/app/view/Map/stage'
+import { useMap, useMapSources, usePanels } from '/app/view/Map/stage'
 import { useMeasures } from '/app/view/useMeasures'
 import { transformFor } from '/geo/crs/transform'
 import { middleOf, wgs84Extent } from '/geo/geometry/extent'
 import { mapPositions } from '/geo/geometry/positions'
 import type { LonLat } from '/geo/types'
-import { t } from '/locales/translate'
+import { highlightSource } from '/libs/map/highlight'
 import type { Fact } from '/ui/Facts'
 import { toastError } from '/ui/Toast'
 
-import { highlightSource } from '/libs/map/highlight'
 import { FEATURE_ZOOM, useInView } from './useInView'
 
 interface FeatureSheetState {
@@ -45,7 +39,6 @@ export const useFeatureSheet = (
   const panels = usePanels()
   const { units } = useSettings()
   const format = useCoordinateFormat()
-  const { layers } = useOpenProject()
   const { id, geometry } = feature
   const { crs } = layer.table
   const hasZ = layer.table.hasZ && hasKnownHeight(feature)
@@ -66,11 +59,7 @@ export const useFeatureSheet = (
   useInView(id, place?.extent ?? null, zoom)
 
   const remove = async (): Promise<void> => {
-    const count = await countVisits(layers, layer, feature)
-    const message =
-      count > 0
-        ? t('collecting.visits.kept', { count })
-        : t('editing.deleted', { count: 1 })
+    const message = await deletionText(layer, [id])
     await saveWithUndo(layer, message, () => deleteFeatures(layer, [id]))
     panels.closeAll()
   }

@@ -1,12 +1,16 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import { useMap, useMapInsets, useMapSize } from '/app/view/Map/stage'
+import { useStage } from '/app/view/Map/stage/contexts'
 import { middleOf } from '/geo/geometry/extent'
 import { longitudeNear } from '/geo/geometry/longitude'
 import type { Box } from '/geo/types'
 
 const MARGIN = 16
 export const FEATURE_ZOOM = { maxZoom: 18 }
+
+/** Panels that have zoomed once. Coming back to one, as from the shape editor, keeps the user's view. */
+const zoomed = new WeakSet<object>()
 
 /** Brings a WGS 84 extent out from under the sheet, or with `zoom` fits the map to it. Anew for each `id`. */
 export const useInView = (
@@ -17,10 +21,16 @@ export const useInView = (
   const map = useMap()
   const insets = useMapInsets()
   const size = useMapSize()
+  const { entries } = useStage().panels
+  const [panel] = useState(() => entries.get().at(-1))
+  const [isFirstShowing] = useState(() => !panel || !zoomed.has(panel))
 
   const bringIntoView = useEffectEvent(async () => {
     if (!extent) return
-    if (zoom) return map.fitBounds(extent, FEATURE_ZOOM)
+    if (zoom && isFirstShowing) {
+      if (panel) zoomed.add(panel)
+      return map.fitBounds(extent, FEATURE_ZOOM)
+    }
     const [west, south, east, north] = extent
     const [[, top], [right]] = await Promise.all([
       map.project([west, north]),

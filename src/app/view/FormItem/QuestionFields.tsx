@@ -109,7 +109,10 @@ export const QuestionFields = ({
             role="radio"
             label={t(`collecting.defaults.${kind}`)}
             selected={kind === defaultKind}
-            onPress={() => change({ defaultKind: kind })}
+            onPress={() =>
+              kind === defaultKind ||
+              change({ defaultKind: kind, defaultValue: null })
+            }
           />
         ))}
       </ChipGroup>
@@ -120,6 +123,22 @@ export const QuestionFields = ({
           entry={question.defaultValue}
           error={errorOf('defaultValue')}
           onChange={defaultValue => change({ defaultValue })}
+        />
+      )}
+      {defaultKind === 'next' && (
+        <TextField
+          label={t('collecting.designer.firstNumber')}
+          hint={t(
+            field.type === 'string'
+              ? 'collecting.designer.firstCodeHint'
+              : 'collecting.designer.firstNumberHint'
+          )}
+          placeholder="1"
+          error={errorOf('defaultValue')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={String(question.defaultValue ?? '')}
+          onChangeText={text => change({ defaultValue: text || null })}
         />
       )}
     </>

@@ -59,7 +59,7 @@ export const ConflictChoice = ({
       <Stack gap="none">
         <Text variant="label">{title}</Text>
         {!!subtitle && (
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
+          <Text variant="small" color="textSecondary" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

@@ -22,9 +22,15 @@ import { Row } from '/ui/Stack'
 
 import { useSelection } from './useSelection'
 
-const SelectionBar = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+const SelectionBar = ({
+  layer,
+  firstId
+}: {
+  layer: FeatureLayer
+  firstId?: number
+}): ReactElement => {
   const styles = useStyles(makeStyles)
-  const selection = useSelection(layer)
+  const selection = useSelection(layer, firstId)
   const savedUndo = useSavedUndo(layer)
   const { count, isBusy } = selection
   const tools = [
@@ -54,7 +60,10 @@ const SelectionBar = ({ layer }: { layer: FeatureLayer }): ReactElement => {
         title={`${t('editing.select.title')} · ${layer.name}`}
         status={
           count > 0
-            ? t('editing.select.count', { count })
+            ? t(
+                count === 1 ? 'editing.select.tapMore' : 'editing.select.count',
+                { count }
+              )
             : t('editing.select.hint')
         }
         onClose={selection.close}
@@ -71,11 +80,12 @@ const SelectionBar = ({ layer }: { layer: FeatureLayer }): ReactElement => {
 }
 
 export const SelectFeaturesPanel = ({
-  layerId
+  layerId,
+  firstId
 }: EditingPanels['selectFeatures']): ReactElement => {
   const layer = useFeatureLayer(layerId)
   return layer ? (
-    <SelectionBar layer={layer} />
+    <SelectionBar layer={layer} firstId={firstId} />
   ) : (
     <LayerGone title={t('editing.select.title')} />
   )

@@ -1,5 +1,9 @@
-import { useMemo, useState } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 
+import {
+  countVisits,
+  deletionText
+} from '/app/domain/collecting/services/visits'
 import { findFeaturesAt } from '/app/domain/drawing/services/findFeaturesAt'
 import {
   readSelected,
@@ -11,10 +15,11 @@ import {
   mergeFeatures,
   setFieldOf
 } from '/app/domain/editing/services/selectionEdits'
+import { readFeature } from '/app/domain/features/services'
+import { featureTitle } from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useTask } from '/app/view/data'
 import { useScreenView } from '/app/view/EditShape/useScreenView'
-import { highlightSource } from '/libs/map/highlight'
 import { saveWithUndo } from '/app/view/History/savedEdits'
 import {
   useMap,
@@ -24,6 +29,7 @@ import {
   usePanels
 } from '/app/view/Map/stage'
 import { UserError } from '/errors/UserError'
+import { highlightSource } from '/libs/map/highlight'
 import type { MapPress } from '/libs/map/types'
 import { useShortcuts } from '/libs/shortcuts'
 import { t } from '/locales/translate'
@@ -44,7 +50,10 @@ interface SelectionState {
   close: () => void
 }
 
-export const useSelection = (layer: FeatureLayer): SelectionState => {
+export const useSelection = (
+  layer: FeatureLayer,
+  firstId?: number
+): SelectionState => {
   const map = useMap()
   const { close } = usePanels()
   const view = useScreenView()
@@ -65,6 +74,13 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
       [selected]
     )
   )
+
+  const selectFirst = useEffectEvent(async () => {
+    const first = firstId !== undefined && (await readSelected(layer, firstId))
+    if (first)
+      setSelected(now => [first, ...now.filter(({ id }) => id !== first.id)])
+  })
+  useEffect(() => void selectFirst().catch(toastError), [])
 
   const toggleAt = async (press: MapPress): Promise<void> => {
     const found = await findFeaturesAt(map, [layer], press)
@@ -98,7 +114,7 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
 
   /** `prepare` asks the user what it needs, and gives the save, or null to do nothing. */
   const edit = (
-    message: string,
+    message: () => Promise<string> | string,
     prepare: () => Promise<(() => Promise<void>) | null>
   ): void =>
     void task.run(async () => {
@@ -106,24 +122,27 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
       if (count === 0) throw new UserError('editing.select.selectFirst')
       const save = await prepare()
       if (!save) return
-      await saveWithUndo(layer, message, save)
+      await saveWithUndo(layer, await message(), save)
       setSelected([])
     })
 
   const remove = (): void =>
-    edit(t('editing.deleted', { count }), async () => {
-      const question = {
-        title: t('editing.select.confirmDelete', { count }),
-        message: t('editing.select.restorable')
+    edit(
+      () => deletionText(layer, ids),
+      async () => {
+        const question = {
+          title: t('editing.select.confirmDelete', { count }),
+          message: t('editing.select.restorable')
+        }
+        return (await confirm({
+          ...question,
+          action: t('common.delete'),
+          danger: true
+        }))
+          ? () => deleteFeatures(layer, ids)
+          : null
       }
-      return (await confirm({
-        ...question,
-        action: t('common.delete'),
-        danger: true
-      }))
-        ? () => deleteFeatures(layer, ids)
-        : null
-    })
+    )
 
   const clear = (): void => setSelected([])
   useShortcuts({
@@ -142,34 +161,46 @@ export const useSelection = (layer: FeatureLayer): SelectionState => {
     remove,
     close,
     merge: () =>
-      edit(t('editing.select.merged', { count }), async () => {
-        if (count < 2) throw new UserError('editing.refused.mergeNeedsTwo')
-        const question = {
-          title: t('editing.select.confirmMerge', { count }),
-          message: t('editing.select.firstWins')
+      edit(
+        () => t('editing.select.merged', { count }),
+        async () => {
+          if (count < 2) throw new UserError('editing.refused.mergeNeedsTwo')
+          const kept = await readFeature(layer, ids[0]!)
+          if (!kept) throw new UserError('storage.featureGone')
+          const hasVisits = (await countVisits(layer, ids.slice(1))) > 0
+          const question = {
+            title: t('editing.select.confirmMerge', { count }),
+            message: t(
+              `editing.select.${hasVisits ? 'firstTakesVisits' : 'firstWins'}`,
+              { name: featureTitle(layer, kept) }
+            )
+          }
+          return (await confirm({
+            ...question,
+            action: t('editing.select.merge')
+          }))
+            ? () => mergeFeatures(layer, ids)
+            : null
         }
-        return (await confirm({
-          ...question,
-          action: t('editing.select.merge')
-        }))
-          ? () => mergeFeatures(layer, ids)
-          : null
-      }),
+      ),
     setField: () =>
-      edit(t('editing.saved'), async () => {
-        if (layer.table.fields.length === 0)
-          throw new UserError('editing.select.noFields')
-        const setting = await ask<FieldSetting | null>(onAnswer => (
-          <SetFieldDialog
-            table={layer.table}
-            count={count}
-            onAnswer={onAnswer}
-          />
-        ))
-        return (
-          setting &&
-          (() => setFieldOf(layer, ids, setting.field, setting.value))
-        )
-      })
+      edit(
+        () => t('editing.saved'),
+        async () => {
+          if (layer.table.fields.length === 0)
+            throw new UserError('editing.select.noFields')
+          const setting = await ask<FieldSetting | null>(onAnswer => (
+            <SetFieldDialog
+              table={layer.table}
+              count={count}
+              onAnswer={onAnswer}
+            />
+          ))
+          return (
+            setting &&
+            (() => setFieldOf(layer, ids, setting.field, setting.value))
+          )
+        }
+      )
   }
 }

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check'
 import FileDiff from 'lucide-react-native/icons/file-diff'
 import Package from 'lucide-react-native/icons/package'
 import type { ReactElement } from 'react'
@@ -7,8 +6,7 @@ import { formatValue } from '/app/domain/collecting/services/formatValue'
 import type { Milestone } from '/app/domain/exchange/services'
 import { sizeText } from '/app/domain/offline/services/sizeText'
 import { t } from '/locales/translate'
-import { Icon } from '/ui/Icon'
-import { List, ListItem, type ListItemProps } from '/ui/List'
+import { List, ListItem } from '/ui/List'
 import { Section } from '/ui/Section'
 import { Select } from '/ui/Select'
 import { Switch } from '/ui/Switch'
@@ -21,11 +19,6 @@ interface ContentOptionsProps {
   fileBytes: number
   onChange: (options: Partial<Options>) => void
 }
-
-const choice = (selected: boolean): Partial<ListItemProps> => ({
-  selected,
-  trailing: selected && <Icon glyph={Check} color="primary" />
-})
 
 export const ContentOptions = ({
   options,
@@ -40,7 +33,7 @@ export const ContentOptions = ({
           icon={Package}
           title={t('exchange.kinds.project')}
           subtitle={t('exchange.share.projectHint')}
-          {...choice(options.kind === 'project')}
+          selected={options.kind === 'project'}
           onPress={() => onChange({ kind: 'project' })}
         />
         <ListItem
@@ -51,7 +44,7 @@ export const ContentOptions = ({
               ? 'exchange.share.changesHint'
               : 'exchange.share.changesUnavailable'
           )}
-          {...choice(options.kind === 'changes')}
+          selected={options.kind === 'changes'}
           disabled={milestones.length === 0}
           onPress={() => onChange({ kind: 'changes' })}
         />

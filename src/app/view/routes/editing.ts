@@ -11,7 +11,8 @@ export interface EditingPanels {
     draftId?: string
     kind?: ShapeKind
   }
-  selectFeatures: { layerId: string }
+  /** `firstId` is selected from the start. */
+  selectFeatures: { layerId: string; firstId?: number }
   history: { layerId: string; featureId?: number }
 }
 

@@ -171,6 +171,8 @@ it('refuses a design that nobody could answer', () => {
       .map(([key]) => key)
 
   expect(problemsOf(tag, {})).toEqual([])
+  expect(problemsOf(tag, { defaultValue: 'T-001' })).toEqual([])
+  expect(problemsOf(tag, { defaultValue: '1' })).toEqual(['defaultValue'])
   expect(problemsOf(tag, { pattern: 'a)(b' })).toEqual(['pattern'])
   expect(
     problemsOf(tag, {

@@ -48,5 +48,10 @@ export const questionProblems = ({
     const asked = { field, question: { ...question, required: true } }
     problems.defaultValue = checkEntry(asked, defaultValue).error
   }
+  if (defaultKind === 'next' && defaultValue !== null) {
+    problems.defaultValue = /\d/.test(String(defaultValue))
+      ? checkEntry({ field, question }, defaultValue).error
+      : { key: 'collecting.designer.noDigits' }
+  }
   return problems
 }

@@ -26,6 +26,15 @@ export const nextNumber = (highest: FieldValue): FieldValue => {
   )
 }
 
+/** With nothing to count on from, it is the question's first number, if it has one. */
+export const numberAfter = (
+  { defaultValue }: FormField['question'],
+  highest: FieldValue
+): FieldValue =>
+  highest === null && defaultValue !== null && defaultValue !== ''
+    ? defaultValue
+    : nextNumber(highest)
+
 const momentValue = ({ type }: FieldDefinition, now: Date): string =>
   type === 'date' ? localDay(now) : now.toISOString()
 
@@ -41,7 +50,7 @@ const defaultOf = (
     case 'last':
       return last[field.id] ?? null
     case 'next':
-      return nextNumber(highest[field.id] ?? null)
+      return numberAfter(question, highest[field.id] ?? null)
     case 'collector':
       return collectorName || null
     case 'none':

@@ -1,7 +1,7 @@
-import type { Entries } from '/app/domain/collecting/models/Answer'
+import type { Entries, FormField } from '/app/domain/collecting/models/Answer'
 import {
   defaultEntries,
-  nextNumber
+  numberAfter
 } from '/app/domain/collecting/services/defaults'
 import type { LeftForm } from '/app/domain/collecting/services/formDrafts'
 import { formFields } from '/app/domain/collecting/services/layerForm'
@@ -13,7 +13,7 @@ import {
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
 import { readSettings } from '/app/domain/settings/services/settings'
-import type { FieldDefinition, FieldValue } from '/geo/fields'
+import type { FieldValue } from '/geo/fields'
 import { FEATURE_TABLE, ID_COLUMN } from '/geo/gpkg/layout'
 
 const RECENT_CODES = 200
@@ -24,7 +24,7 @@ const RECENT_CODES = 200
  */
 const readHighest = async (
   layer: FeatureLayer,
-  field: FieldDefinition,
+  { field, question }: FormField,
   drafts: LeftForm[]
 ): Promise<[string, FieldValue]> => {
   const db = await layerDatabase(layer)
@@ -41,7 +41,8 @@ const readHighest = async (
     ].map(String)
   )
   let highest = decodeValue(field, rows[0]?.value)
-  while (held.delete(String(nextNumber(highest)))) highest = nextNumber(highest)
+  while (held.delete(String(numberAfter(question, highest))))
+    highest = numberAfter(question, highest)
   return [id, highest]
 }
 
@@ -55,7 +56,7 @@ export const readDefaults = async (
   )
   const [[latest], highest] = await Promise.all([
     listObservations(layer, { limit: 1 }),
-    Promise.all(counted.map(({ field }) => readHighest(layer, field, drafts)))
+    Promise.all(counted.map(one => readHighest(layer, one, drafts)))
   ])
   return defaultEntries(layer.table, {
     now: new Date(),

@@ -1,16 +1,40 @@
 import { childTables } from '/app/domain/collecting/services/collectLayers'
-import type { Feature } from '/app/domain/features/models/Feature'
-import { readChildren } from '/app/domain/features/services'
-import type { Layer } from '/app/domain/layers/models/Layer'
+import { readFeatures } from '/app/domain/features/services'
+import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
+import { layerDatabase, listLayers } from '/app/domain/layers/services'
+import { JSON_LIST } from '/app/domain/storage/services/sql'
+import { FEATURE_TABLE } from '/geo/gpkg/layout'
+import { RECORDS_TABLE } from '/geo/gpkg/logLayout'
+import { t } from '/locales/translate'
 
-/** A feature's records in all of its layer's child tables. */
+/** The records of these features in all of their layer's child tables. */
 export const countVisits = async (
-  layers: Layer[],
-  layer: Layer,
-  { key }: Feature
+  layer: LayerRef,
+  ids: number[]
 ): Promise<number> => {
-  const visits = await Promise.all(
-    childTables(layers, layer).map(child => readChildren(child, key))
-  )
-  return visits.flat().length
+  const tables = childTables(await listLayers(layer.projectId), layer)
+  if (tables.length === 0) return 0
+  const keys = (await readFeatures(layer, ids)).map(({ key }) => key)
+  let total = 0
+  for (const table of tables) {
+    const db = await layerDatabase(table)
+    const [row] = await db.query<{ count: number }>(
+      `SELECT count(*) AS count FROM ${RECORDS_TABLE} JOIN ${FEATURE_TABLE} USING (fid) WHERE parent IN ${JSON_LIST}`,
+      [JSON.stringify(keys)]
+    )
+    total += row?.count ?? 0
+  }
+  return total
+}
+
+/** What to say once these features are deleted. Ask before deleting them. */
+export const deletionText = async (
+  layer: LayerRef,
+  ids: number[]
+): Promise<string> => {
+  const count = await countVisits(layer, ids)
+  if (count === 0) return t('editing.deleted', { count: ids.length })
+  return t(`collecting.visits.${ids.length > 1 ? 'keptOfMany' : 'kept'}`, {
+    count
+  })
 }

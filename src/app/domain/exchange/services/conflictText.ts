@@ -6,7 +6,10 @@ import { describeShape } from '/app/domain/editing/services/readout'
 import type { Conflict, Side } from '/app/domain/exchange/models/Merge'
 import type { Feature } from '/app/domain/features/models/Feature'
 import type { FeatureTable } from '/app/domain/layers/models/Layer'
-import { formatLength, type UnitSystem } from '/geo/measure'
+import type { Style } from '/app/domain/styling/models/Style'
+import { transformFor } from '/geo/crs/transform'
+import { distanceAndBearing, formatLength, type UnitSystem } from '/geo/measure'
+import type { LonLat } from '/geo/types'
 import { t } from '/locales/translate'
 
 type FeatureConflict = Extract<Conflict, { kind: 'feature' }>
@@ -30,6 +33,25 @@ const slotName = ({ slot, fields }: FeatureConflict): string => {
   )
 }
 
+/** Digits do not show which of two shapes is right, so this says how far apart, or where to look. */
+const shapeHint = (
+  { slot, mine, theirs }: FeatureConflict,
+  { table, units }: TextContext
+): string | null => {
+  if (slot !== GEOMETRY_SLOT || !table) return null
+  const [from, to] = [mine.value?.geometry, theirs.value?.geometry]
+  if (from?.type !== 'Point' || to?.type !== 'Point')
+    return t('exchange.conflicts.tapToSee')
+  const { toWgs84 } = transformFor(table.crs)
+  const { distanceM } = distanceAndBearing(
+    toWgs84(from.coordinates) as LonLat,
+    toWgs84(to.coordinates) as LonLat
+  )
+  return t('exchange.conflicts.apart', {
+    distance: formatLength(distanceM, units)
+  })
+}
+
 /** What is in dispute, and for a feature, which one. */
 export const conflictHeading = (
   conflict: Conflict,
@@ -45,7 +67,12 @@ export const conflictHeading = (
   const feature = conflict.mine.value ?? conflict.theirs.value
   return {
     title: slotName(conflict),
-    subtitle: feature ? summaryOf(feature, context) : undefined
+    subtitle: [
+      feature && summaryOf(feature, context),
+      shapeHint(conflict, context)
+    ]
+      .filter(Boolean)
+      .join('\n')
   }
 }
 
@@ -70,6 +97,23 @@ const featureText = (
       ? describeShape(geometry, context.table.crs, context.units)
       : ''
   return [shape, accuracy].filter(Boolean).join('\n')
+}
+
+const styleText = (
+  { renderer, field, labelField }: Style,
+  { table }: TextContext
+): string => {
+  const nameOf = (id: string | null): string | undefined =>
+    table?.fields.find(candidate => candidate.id === id)?.name
+  const [by, labels] = [nameOf(field), nameOf(labelField)]
+  const isClassified = renderer === 'categorized' || renderer === 'graduated'
+  return [
+    t(`styling.renderers.${renderer}`),
+    isClassified && by && t('exchange.conflicts.styledBy', { name: by }),
+    labels && t('exchange.conflicts.labels', { name: labels })
+  ]
+    .filter(Boolean)
+    .join('\n')
 }
 
 /** One side of a conflict, in words. */
@@ -100,7 +144,7 @@ export const versionText = (
     case 'name':
       return conflict[side].value
     case 'style':
-      return t(`styling.renderers.${conflict[side].value.renderer}`)
+      return styleText(conflict[side].value, context)
     case 'layer':
       return t(
         conflict[side].value
