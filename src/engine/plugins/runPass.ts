@@ -3,7 +3,7 @@ import { importLayers } from '/engine/importing/importLayers'
 import type { Job } from '/engine/jobs/jobList'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { UserError } from '/errors/UserError'
-import { parseJson } from '/geo/tiles/tileMetadata'
+import { parseJson } from '/geo/files/parseJson'
 
 import { featurePages } from './featurePages'
 import { createSandbox, type Doors } from './sandbox'

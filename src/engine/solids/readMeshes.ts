@@ -1,5 +1,6 @@
 import type { Job } from '/engine/jobs/jobList'
 import { UserError } from '/errors/UserError'
+import { parseJson } from '/geo/files/parseJson'
 import { isGlb } from '/geo/solids/detectSolid'
 import { cutShort, viewOf } from '/geo/solids/lasHeader'
 
@@ -25,19 +26,12 @@ const split = (
   }
 }
 
-const parse = (bytes: Uint8Array): unknown => {
-  try {
-    return JSON.parse(new TextDecoder().decode(bytes))
-  } catch {
-    return null
-  }
-}
-
 export const readMeshes: Job<'readMeshes'> = async ([file], { kind }) => {
   if (file!.size > MAX_MB * 1e6)
     throw new UserError('scene.reason.tooLarge', { limit: MAX_MB })
   const { json, binary } = split(file!.read(0, file!.size))
+  const parsed = parseJson(new TextDecoder().decode(json))
   return kind === 'model'
-    ? describeModel(parse(json), file!.name, binary)
-    : describeTileSet(parse(json), file!.name)
+    ? describeModel(parsed, file!.name, binary)
+    : describeTileSet(parsed, file!.name)
 }

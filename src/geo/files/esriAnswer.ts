@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { UserError } from '/errors/UserError'
-import { parseJson } from '/geo/tiles/tileMetadata'
+import { parseJson } from '/geo/files/parseJson'
 
 /** 498 and 499 are an invalid and a missing token. */
 const REFUSALS = [401, 403, 498, 499]

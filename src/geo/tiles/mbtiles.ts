@@ -1,10 +1,11 @@
 import { UserError } from '/errors/UserError'
+import { parseJson } from '/geo/files/parseJson'
 import type { Box } from '/geo/types'
 
 import { boxOf, flippedRow, type TileRange } from './grid'
 import type { TileArchive } from './TileArchive'
 import { contentOf, formatOf, vectorLayersOf } from './tileBytes'
-import { parseJson, tileMetadataSchema, tileSizeFor } from './tileMetadata'
+import { tileMetadataSchema, tileSizeFor } from './tileMetadata'
 import { MAX_TILE_ZOOM } from './TileSet'
 
 export type MbtilesQuery = <Row>(sql: string) => Promise<Row[]>

@@ -9,6 +9,7 @@ import {
 } from 'pmtiles'
 
 import { UserError } from '/errors/UserError'
+import { parseJson } from '/geo/files/parseJson'
 
 import type { TileArchive } from './TileArchive'
 import {
@@ -17,12 +18,7 @@ import {
   type TileFormat,
   vectorLayersOf
 } from './tileBytes'
-import {
-  parseJson,
-  tileMetadataSchema,
-  tileSizeFor,
-  validBounds
-} from './tileMetadata'
+import { tileMetadataSchema, tileSizeFor, validBounds } from './tileMetadata'
 import { MAX_TILE_ZOOM } from './TileSet'
 
 export type RangeReader = (

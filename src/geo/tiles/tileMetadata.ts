@@ -73,11 +73,3 @@ export const tileMetadataSchema = z.object({
 /** Raster tiles are drawn at 256 points whatever their pixels, so larger ones look sharp. */
 export const tileSizeFor = (content: TileSet['content']): number =>
   content === 'vector' ? 512 : 256
-
-export const parseJson = (text: string): Record<string, unknown> | null => {
-  try {
-    return z.looseObject({}).parse(JSON.parse(text))
-  } catch {
-    return null
-  }
-}

@@ -1,7 +1,6 @@
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { registerFile } from '/libs/files/webFiles'
-
-import { stagingPath } from './stagingPath'
 
 export const chooseBrowserFiles = (
   attributes: Partial<

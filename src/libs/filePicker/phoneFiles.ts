@@ -3,9 +3,8 @@ import { keepLocalCopy } from '@react-native-documents/picker'
 
 import { UserError } from '/errors/UserError'
 import { vacateNativePath } from '/libs/files/nativePath'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
-
-import { stagingPath } from './stagingPath'
 
 /** A file that the system offers, by a `file:` or `content:` address. */
 export interface OfferedFile {

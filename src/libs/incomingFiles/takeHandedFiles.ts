@@ -1,5 +1,5 @@
 import { UserError } from '/errors/UserError'
-import { stagingPath } from '/libs/filePicker/stagingPath'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { writeBlob } from '/libs/files/webFiles'
 

@@ -1,4 +1,4 @@
-import { stagingPath } from '/libs/filePicker/stagingPath'
+import { stagingPath } from '/libs/files/stagingPath'
 import { readBlob, writeBlob } from '/libs/files/webFiles'
 
 import { safeFileName } from './safeFileName'

@@ -4,7 +4,6 @@ import { undo } from '/app/domain/changes/services'
 import { listDrafts, saveDraft } from '/app/domain/drafts/services'
 import type { PreparedMerge } from '/app/domain/exchange/models/Merge'
 import { commitMerge, undoMerge } from '/app/domain/exchange/services'
-import { newStagingPath } from '/app/domain/exchange/services/staging'
 import {
   addField,
   commitEdits,
@@ -30,6 +29,7 @@ import {
 import { databases } from '/libs/database'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
+import { stagingPath } from '/libs/files/stagingPath'
 import { point, SAVE, save } from '/tests/survey'
 import { open, preview, send, sendChanges } from '/tests/team'
 
@@ -50,7 +50,7 @@ const projectNamed = async (name: string) => ({
 })
 
 const stage = async (bytes: Uint8Array): Promise<string> => {
-  const path = newStagingPath()
+  const path = stagingPath()
   await files.write(path, bytes)
   return path
 }

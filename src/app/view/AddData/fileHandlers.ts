@@ -1,5 +1,4 @@
 import { isPackage } from '/app/domain/exchange/services/isPackage'
-import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { importRasters } from '/app/domain/rasters/services/importRasters'
 import {
@@ -9,6 +8,7 @@ import {
 import { openScreen } from '/app/view/navigation'
 import { addSolidFiles } from '/app/view/Scene/addSolidFiles'
 import type { Message } from '/errors/UserError'
+import type { WorkOptions } from '/libs/async/work'
 import type { NamedFile } from '/libs/files/types'
 
 interface LayerHandler {
@@ -16,7 +16,7 @@ interface LayerHandler {
   add: (
     projectId: string,
     file: NamedFile,
-    controls: WorkControls
+    controls: WorkOptions
   ) => Promise<Layer>
 }
 
@@ -24,7 +24,7 @@ interface LayerHandler {
 type GroupHandler = (
   projectId: string,
   offered: NamedFile[],
-  controls: WorkControls
+  controls: WorkOptions
 ) => Promise<{ layers: Layer[]; rest: NamedFile[]; warnings?: Message[] }>
 
 interface ProjectHandler {

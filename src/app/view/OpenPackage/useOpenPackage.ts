@@ -7,8 +7,8 @@ import {
   readPackage,
   restoreProject
 } from '/app/domain/exchange/services'
-import { clearStaging } from '/app/domain/exchange/services/staging'
 import type { Project } from '/app/domain/projects/models/Project'
+import { clearStaging } from '/app/domain/storage/services/staging'
 import { type Task, useTask } from '/app/view/data'
 import { openProjectId, showOnMap } from '/app/view/navigation'
 import type { NamedFile } from '/libs/files/types'

@@ -1,8 +1,8 @@
-import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import { importSolids } from '/app/domain/scene/services/importSolids'
 import type { AskForCrs } from '/app/domain/scene/services/readCloud'
 import { CrsDialog } from '/app/view/Crs/CrsDialog'
 import type { Crs } from '/geo/types'
+import type { WorkOptions } from '/libs/async/work'
 import type { NamedFile } from '/libs/files/types'
 import { errorText, t } from '/locales/translate'
 import { ask, confirm } from '/ui/Dialog/prompts'
@@ -22,6 +22,6 @@ const askForCrs: AskForCrs = async problem => {
 export const addSolidFiles = (
   projectId: string,
   offered: NamedFile[],
-  controls: WorkControls
+  controls: WorkOptions
 ): ReturnType<typeof importSolids> =>
   importSolids(projectId, offered, { ...controls, askForCrs })

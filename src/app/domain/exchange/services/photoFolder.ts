@@ -1,10 +1,9 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { isPhotoWhole } from '/app/domain/photos/services/photoFiles'
 import { photoPath } from '/app/domain/storage/services/paths'
 import { PHOTO_FOLDER } from '/geo/gpkg/recordColumns'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
-
-import { eachInTurn } from './eachInTurn'
 
 export const packedPhotoPath = (folder: string, name: string): string =>
   `${folder}/${PHOTO_FOLDER}/${name}`

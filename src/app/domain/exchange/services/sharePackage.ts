@@ -1,4 +1,5 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
+import { clearStaging } from '/app/domain/storage/services/staging'
+import type { WorkOptions } from '/libs/async/work'
 import { share } from '/libs/share'
 
 import {
@@ -7,7 +8,6 @@ import {
   writePackage,
   type WrittenPackage
 } from './packing/writePackage'
-import { clearStaging } from './staging'
 
 /** Null if the user closed the share sheet: the edits then still count as unsent. */
 export const sharePackage = async (

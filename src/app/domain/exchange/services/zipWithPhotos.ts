@@ -1,16 +1,17 @@
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
 import { freeName } from '/geo/gpkg/freeName'
+import { inStagingFolder } from '/app/domain/storage/services/staging'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { RECORDS_TABLE } from '/geo/gpkg/logLayout'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { safeFileName } from '/libs/share/safeFileName'
 import { zip } from '/libs/zip'
 
 import { packPhotos } from './photoFolder'
-import { inStagingFolder, newStagingPath } from './staging'
 
 /** The photos of a layer's features, or of those that `whereSql` lets through. */
 export const listLayerPhotos = async (
@@ -55,7 +56,7 @@ export const zipWithPhotos = (
       partOf(options, 0, 0.5)
     )
 
-    const path = `${newStagingPath()}.zip`
+    const path = `${stagingPath()}.zip`
     await zip.pack(folder, path, partOf(options, 0.5, 1))
     return {
       name: `${layer.name}.zip`,

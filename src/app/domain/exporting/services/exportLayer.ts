@@ -1,4 +1,3 @@
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import {
   listLayerPhotos,
   zipWithPhotos
@@ -8,6 +7,7 @@ import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerJobFile, markSent } from '/app/domain/layers/services'
 import type { ExportFormat } from '/engine/jobs/types/exporting'
 import type { Message } from '/errors/UserError'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import type { NamedFile } from '/libs/files/types'
 import { share } from '/libs/share'

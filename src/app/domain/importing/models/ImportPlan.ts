@@ -12,8 +12,3 @@ export interface ImportPlan {
   files: NamedFile[]
   sources: PlannedSource[]
 }
-
-export interface WorkControls {
-  signal?: AbortSignal
-  onProgress?: (fraction: number) => void
-}

@@ -1,14 +1,15 @@
 import { v4 as uuid } from 'uuid'
 
-import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import { UserError } from '/errors/UserError'
 import {
   checkArchiveDepth,
   checkArchiveNames,
   isZip
 } from '/geo/files/archives'
+import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 import { pathParts, STAGING_FOLDER } from '/libs/files/paths'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { zip } from '/libs/zip'
 import { errorText } from '/locales/translate'
@@ -16,7 +17,7 @@ import { errorText } from '/locales/translate'
 const unpack = async (
   archive: NamedFile,
   folder: string,
-  controls: WorkControls
+  controls: WorkOptions
 ): Promise<NamedFile[]> => {
   const names = await zip
     .unpack(archive.path, folder, controls)
@@ -46,7 +47,7 @@ export const discardStaged = async (staged: NamedFile[]): Promise<void> => {
 /** Puts the contents of each zip or KMZ in its place, named as `archive.zip/folder/file`. */
 export const unpackArchives = async (
   picked: NamedFile[],
-  controls: WorkControls,
+  controls: WorkOptions,
   depth = 0
 ): Promise<NamedFile[]> => {
   const unpacked: NamedFile[] = []
@@ -63,8 +64,7 @@ export const unpackArchives = async (
         continue
       }
       checkArchiveDepth(file.name, depth)
-      const folder =
-        depth === 0 ? `${STAGING_FOLDER}/${uuid()}` : `${file.path}-${uuid()}`
+      const folder = depth === 0 ? stagingPath() : `${file.path}-${uuid()}`
       folders.push({ ...file, path: folder })
       const contents = await unpack(file, folder, controls)
       unpacked.push(...(await unpackArchives(contents, controls, depth + 1)))

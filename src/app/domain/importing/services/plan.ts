@@ -1,7 +1,6 @@
 import type {
   ImportPlan,
-  PlannedSource,
-  WorkControls
+  PlannedSource
 } from '/app/domain/importing/models/ImportPlan'
 import {
   CRS_ERROR_KEYS,
@@ -9,6 +8,7 @@ import {
   type ReadOptions
 } from '/engine/jobs/types/importing'
 import { UserError } from '/errors/UserError'
+import type { WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import type { NamedFile } from '/libs/files/types'
 
@@ -18,7 +18,7 @@ const layerNames = ({ layers }: InspectedSource): string[] =>
 /** Looks into the files, and chooses all of their layers. */
 export const planImport = async (
   unpacked: NamedFile[],
-  { signal }: WorkControls
+  { signal }: WorkOptions
 ): Promise<ImportPlan> => {
   const { sources } = await engine.run('inspectFiles', unpacked, {}, { signal })
   return {
@@ -47,7 +47,7 @@ export const previewWith = async (
   plan: ImportPlan,
   fileName: string,
   options: ReadOptions,
-  { signal }: WorkControls
+  { signal }: WorkOptions
 ): Promise<ImportPlan> => {
   const { sources } = await engine.run(
     'inspectFiles',

@@ -4,10 +4,7 @@ import {
   keepImportPicture,
   showImportPicture
 } from '/app/domain/drawing/services/importPictures'
-import type {
-  ImportPlan,
-  WorkControls
-} from '/app/domain/importing/models/ImportPlan'
+import type { ImportPlan } from '/app/domain/importing/models/ImportPlan'
 import { chosenSources } from '/app/domain/importing/services/questions'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import {
@@ -18,6 +15,7 @@ import {
 import { styleForNewLayer } from '/app/domain/styling/services'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { Cancelled, type Message } from '/errors/UserError'
+import type { WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 
 export interface ImportOutcome {
@@ -50,7 +48,7 @@ const addLayer = async (
 export const runImport = async (
   projectId: string,
   plan: ImportPlan,
-  controls: WorkControls
+  controls: WorkOptions
 ): Promise<ImportOutcome> => {
   const sources = chosenSources(plan)
   const requests = sources.map(({ fileName, chosenLayers, options }) => ({

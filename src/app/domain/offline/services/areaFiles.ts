@@ -8,7 +8,7 @@ import {
 } from '/app/domain/offline/models/SavedArea'
 import { projectFolder } from '/app/domain/projects/services'
 import { removeTree } from '/app/domain/storage/services/discards'
-import { parseJson } from '/geo/tiles/tileMetadata'
+import { parseJson } from '/geo/files/parseJson'
 import { files } from '/libs/files'
 
 // No file is ever rewritten: an area's state is which of them exist.

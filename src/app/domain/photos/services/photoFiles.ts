@@ -1,12 +1,10 @@
-import { v4 as uuid } from 'uuid'
-
 import { photoPath } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { queryRow } from '/app/domain/storage/services/sql'
 import { explainStorageError } from '/app/domain/storage/services/storageError'
 import { UserError } from '/errors/UserError'
 import { files } from '/libs/files'
-import { STAGING_FOLDER } from '/libs/files/paths'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 
 /** The SHA-256 of the content, and an extension. */
@@ -36,7 +34,7 @@ export const isPhotoWhole = async (
 
 /** The file takes its name only once it is complete. */
 const writePhoto = async (path: string, bytes: Uint8Array): Promise<void> => {
-  const staged = `${STAGING_FOLDER}/${uuid()}`
+  const staged = stagingPath()
   await files.write(staged, bytes)
   await files.remove(path)
   await files.move(staged, path)

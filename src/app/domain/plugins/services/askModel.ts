@@ -3,7 +3,7 @@ import { z } from 'zod'
 import type { ModelCall } from '/app/domain/plugins/models/Outcome'
 import type { RunControls } from '/app/domain/plugins/models/Proposal'
 import { UserError } from '/errors/UserError'
-import { parseJson } from '/geo/tiles/tileMetadata'
+import { parseJson } from '/geo/files/parseJson'
 
 import { readModelEndpoint, readModelKey } from './modelEndpoint'
 import { type Answer, sendApproved } from './sendApproved'

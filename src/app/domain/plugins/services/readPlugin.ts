@@ -5,8 +5,8 @@ import {
   type PluginCode
 } from '/app/domain/plugins/models/Plugin'
 import { UserError } from '/errors/UserError'
+import { parseJson } from '/geo/files/parseJson'
 import { utf8Text } from '/geo/files/utf8Text'
-import { parseJson } from '/geo/tiles/tileMetadata'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
 

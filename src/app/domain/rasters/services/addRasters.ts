@@ -1,8 +1,6 @@
 import { v4 as uuid } from 'uuid'
 
 import { announceAfter } from '/app/domain/changes/services/changeEvents'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
-import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import {
   addSourceLayer,
@@ -22,6 +20,8 @@ import { DATA_KEY, overviewKey, partName, zarrNodes } from '/geo/raster/files'
 import type { StoreFiles } from '/geo/raster/stores'
 import type { Box } from '/geo/types'
 import { throwIfCancelled } from '/libs/async/cancellable'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
 

@@ -1,9 +1,9 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import {
   isRemoteSource,
   type RasterLayer
 } from '/app/domain/rasters/models/RasterLayer'
 import { DATA_KEY } from '/geo/raster/files'
+import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 import { share } from '/libs/share'
 

@@ -1,7 +1,6 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { removeLayer } from '/app/domain/layers/services'
-import { readSqliteFile } from '/app/domain/sources/services/importTileArchive'
+import { readSqliteFile } from '/app/domain/sources/services/readSqliteFile'
 import { namingSource } from '/app/domain/sources/services/serverFaults'
 import { type Message, UserError } from '/errors/UserError'
 import {
@@ -10,6 +9,7 @@ import {
   type StoreFiles,
   zarrStores
 } from '/geo/raster/stores'
+import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
 

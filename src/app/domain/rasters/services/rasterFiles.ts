@@ -1,6 +1,5 @@
 import { v4 as uuid } from 'uuid'
 
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import {
   isRemoteSource,
   type RasterLayer
@@ -15,9 +14,10 @@ import type {
   RasterStore
 } from '/engine/jobs/types/rasters'
 import { UserError } from '/errors/UserError'
+import type { WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
-import { STAGING_FOLDER } from '/libs/files/paths'
+import { stagingPath } from '/libs/files/stagingPath'
 
 import { cachedFile, fetchFile, type Server } from './remoteFiles'
 
@@ -51,7 +51,7 @@ export const runWithFiles = async <Name extends keyof RasterJobs>(
     return engine.run(name, inputs, params, { ...options, provide })
   }
 
-  const folder = `${STAGING_FOLDER}/${uuid()}`
+  const folder = stagingPath()
   let silence: UserError | undefined
   const fetch = async (request: FileRequest): Promise<Uint8Array | null> => {
     // Each further request would wait for its own timeout.

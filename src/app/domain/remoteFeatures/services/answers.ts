@@ -1,12 +1,9 @@
-import { v4 as uuid } from 'uuid'
-
 import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import { bodyOf, ServerFault } from '/app/domain/sources/services/serverFaults'
+import { inStagingFolder } from '/app/domain/storage/services/staging'
 import { UserError } from '/errors/UserError'
 import { utf8Text } from '/geo/files/utf8Text'
 import { plainText } from '/geo/tiles/tileMetadata'
-import { files } from '/libs/files'
-import { STAGING_FOLDER } from '/libs/files/paths'
 import type { NamedFile } from '/libs/files/types'
 import { http } from '/libs/http'
 import type { HttpResponse } from '/libs/http/types'
@@ -39,14 +36,13 @@ export const isRejectedRequest = (error: unknown): boolean =>
       error.key === 'offline.reason.serviceException'
 
 /** Lets `work` download answers into files, which are deleted when it ends. */
-export const withAnswers = async <Result>(
+export const withAnswers = <Result>(
   { secret, signal }: UrlRequest,
   work: (save: SaveAnswer) => Promise<Result>
-): Promise<Result> => {
-  const folder = `${STAGING_FOLDER}/${uuid()}`
-  let count = 0
-  try {
-    return await work(async (address, onProgress) => {
+): Promise<Result> =>
+  inStagingFolder(folder => {
+    let count = 0
+    return work(async (address, onProgress) => {
       const name = `answer-${++count}`
       const toPath = `${folder}/${name}`
       checkAnswer(
@@ -60,7 +56,4 @@ export const withAnswers = async <Result>(
       )
       return { name, path: toPath }
     })
-  } finally {
-    await files.remove(folder).catch(() => undefined)
-  }
-}
+  })

@@ -2,6 +2,7 @@ import type { Download } from '/app/domain/remoteFeatures/models/FeatureService'
 import type { Shortfall } from '/app/domain/remoteFeatures/models/RemoteCopy'
 import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import type { PageReading, PageSummary } from '/engine/jobs/types/services'
+import { partOf } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import type { NamedFile } from '/libs/files/types'
 
@@ -96,11 +97,7 @@ export const downloadPages = (
       'importPages',
       pages.map(page => ({ name: page.name, path: page.path })),
       { name, reading },
-      {
-        signal,
-        onProgress: fraction =>
-          onProgress?.(DOWNLOAD_SHARE + (1 - DOWNLOAD_SHARE) * fraction)
-      }
+      partOf(request, DOWNLOAD_SHARE, 1)
     )
     return {
       imported: { ...imported, format },

@@ -9,6 +9,7 @@ import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import { fileNameIn } from '/app/domain/sources/services/address'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import { UserError } from '/errors/UserError'
+import { partOf } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
 
@@ -43,13 +44,13 @@ const statedShortfall = async (
 
 const downloadFile = (request: UrlRequest): Promise<Download> =>
   withAnswers(request, async save => {
-    const { address, signal, onProgress } = request
-    const { path } = await save(address, fraction => onProgress?.(fraction / 2))
+    const { address } = request
+    const { path } = await save(address, partOf(request, 0, 0.5).onProgress)
     const { layers } = await engine.run(
       'importLayers',
       [{ name: fileNameIn(address), path }],
       { withoutPictures: true },
-      { signal, onProgress: fraction => onProgress?.((1 + fraction) / 2) }
+      partOf(request, 0.5, 1)
     )
     const [imported] = layers
     if (!imported || layers.length > 1)

@@ -1,16 +1,17 @@
 import { v4 as uuid } from 'uuid'
 
-import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { namingSource } from '/app/domain/sources/services/serverFaults'
 import type { ReadMeshes } from '/engine/jobs/types/scene'
-import { Cancelled, UserError } from '/errors/UserError'
+import { UserError } from '/errors/UserError'
 import {
   findSolids,
   type FoundSolid,
   SOLID_HEAD_BYTES
 } from '/geo/solids/detectSolid'
 import { folderOf, partNamesFor, storedName } from '/geo/solids/partNames'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import type { WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
@@ -51,20 +52,18 @@ const referencedParts = (
 export const storeParts = async (
   parts: NamedFile[],
   folder: string,
-  { signal, onProgress }: WorkControls
+  options: WorkOptions
 ): Promise<void> => {
-  for (const [index, { name, path }] of parts.entries()) {
-    if (signal?.aborted) throw new Cancelled()
-    await files.copy(path, `${folder}/${storedName(name)}`)
-    onProgress?.(index / parts.length)
-  }
+  await eachInTurn(parts, options, ({ name, path }) =>
+    files.copy(path, `${folder}/${storedName(name)}`)
+  )
 }
 
 const importSolid = async (
   projectId: string,
   { file, kind }: FoundSolid<NamedFile>,
   offered: NamedFile[],
-  { askForCrs, ...controls }: WorkControls & { askForCrs: AskForCrs }
+  { askForCrs, ...controls }: WorkOptions & { askForCrs: AskForCrs }
 ): Promise<{ layer: Layer; parts: NamedFile[] }> => {
   const target: SolidTarget = {
     projectId,
@@ -110,7 +109,7 @@ const importSolid = async (
 export const importSolids = async (
   projectId: string,
   offered: NamedFile[],
-  controls: WorkControls & { askForCrs: AskForCrs }
+  controls: WorkOptions & { askForCrs: AskForCrs }
 ): Promise<{ layers: Layer[]; rest: NamedFile[] }> => {
   const found = await findSolids(offered, ({ path }) =>
     files.read(path, { offset: 0, length: SOLID_HEAD_BYTES })

@@ -9,11 +9,11 @@ import { hostOf } from '/app/domain/sources/services/address'
 import { remoteRanges } from '/app/domain/sources/services/fetchTiles'
 import { bodyOf } from '/app/domain/sources/services/serverFaults'
 import { createUrlSource } from '/app/domain/sources/services/urlSource'
+import { inStagingFolder } from '/app/domain/storage/services/staging'
 import { UserError } from '/errors/UserError'
 import { partNamesFor, pathOf } from '/geo/solids/partNames'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
-import { STAGING_FOLDER } from '/libs/files/paths'
 import type { NamedFile } from '/libs/files/types'
 import { http } from '/libs/http'
 
@@ -116,14 +116,15 @@ export const solidOffers =
     {
       name: solidName(pathOf(address)) || hostOf(address),
       add: async ({ projectId, name }, request) => {
-        const folder = `${STAGING_FOLDER}/${uuid()}`
         const secret = type === 'tiles3d' ? request.secret : null
         const source = await createUrlSource(type, '', { ...request, secret })
-        return ADDERS[type](
-          { projectId, name, source },
-          request,
-          () => `${folder}/${uuid()}`
-        ).finally(() => files.remove(folder))
+        return inStagingFolder(folder =>
+          ADDERS[type](
+            { projectId, name, source },
+            request,
+            () => `${folder}/${uuid()}`
+          )
+        )
       }
     }
   ]

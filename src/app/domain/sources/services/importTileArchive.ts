@@ -3,11 +3,7 @@ import { v4 as uuid } from 'uuid'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { projectFolder } from '/app/domain/projects/services'
 import { UserError } from '/errors/UserError'
-import {
-  describeMbtiles,
-  isMbtiles,
-  type MbtilesQuery
-} from '/geo/tiles/mbtiles'
+import { describeMbtiles, isMbtiles } from '/geo/tiles/mbtiles'
 import { describePmtiles, openPmtiles } from '/geo/tiles/pmtiles'
 import {
   ARCHIVE_SIGNATURE_BYTES,
@@ -16,13 +12,10 @@ import {
 } from '/geo/tiles/TileArchive'
 import { files } from '/libs/files'
 import type { NamedFile } from '/libs/files/types'
-import { mbtiles } from '/libs/mbtiles'
 
 import { addTileLayer } from './addTileLayer'
+import { readSqliteFile } from './readSqliteFile'
 import { namingSource } from './serverFaults'
-
-/** A sound file answers at once. One with no index, or an endless view, would also hang the map. */
-const QUERY_LIMIT_MS = 20_000
 
 const typeOf = async (
   path: string
@@ -30,17 +23,6 @@ const typeOf = async (
   archiveTypeOf(
     await files.read(path, { offset: 0, length: ARCHIVE_SIGNATURE_BYTES })
   )
-
-export const readSqliteFile = <Result>(
-  path: string,
-  work: (query: MbtilesQuery) => Promise<Result>
-): Promise<Result> => {
-  const limit = new AbortController()
-  const timer = setTimeout(() => limit.abort(), QUERY_LIMIT_MS)
-  return mbtiles
-    .read(path, work, limit.signal)
-    .finally(() => clearTimeout(timer))
-}
 
 const describe = async (
   path: string,

@@ -2,7 +2,6 @@ import {
   decodeValue,
   exactSql
 } from '/app/domain/features/services/fieldValues'
-import type { WorkControls } from '/app/domain/importing/models/ImportPlan'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { addImportedLayer } from '/app/domain/layers/services'
 import { fileSource } from '/app/domain/layers/services/addLayers'
@@ -15,6 +14,7 @@ import { writeWkt } from '/geo/geometry/wkt'
 import { decodeGeometry, wkbOffset } from '/geo/gpkg/blob'
 import { wkbDimensions } from '/geo/gpkg/readWkb'
 import { WKB_CODES } from '/geo/gpkg/wkbTypes'
+import type { WorkOptions } from '/libs/async/work'
 import { databases } from '/libs/database'
 import type { SqlValue } from '/libs/database/types'
 import { engine } from '/libs/engine'
@@ -79,7 +79,7 @@ export const addResultAsLayer = async (
   projectId: string,
   { path, columns, rowCount, systems }: QueryResult,
   name: string,
-  controls: WorkControls = {}
+  controls: WorkOptions = {}
 ): Promise<{ layer: FeatureLayer; warnings: Message[] }> => {
   const imported = await engine.run(
     'resultToLayer',

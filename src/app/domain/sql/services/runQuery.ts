@@ -4,7 +4,7 @@ import { layerJobFile, listLayers } from '/app/domain/layers/services'
 import type { QueryResult } from '/app/domain/sql/models/QueryResult'
 import { MAX_TABLES, type StagedResult } from '/engine/jobs/types/sql'
 import { UserError } from '/errors/UserError'
-import { throwIfCancelled } from '/libs/async/cancellable'
+import { withTimeLimit } from '/libs/async/timeLimit'
 import { engine } from '/libs/engine'
 
 import { isNamedIn, sqlTables } from './sqlTables'
@@ -36,31 +36,19 @@ export const runLocalQuery = async (
     throw new UserError('sql.tooManyTables', { limit: MAX_TABLES })
   const files = await Promise.all(named.map(({ layer }) => layerJobFile(layer)))
   const tables = named.map(({ layer, ...table }) => table)
-  throwIfCancelled(signal)
 
   // Nothing can interrupt a long call into GEOS, so the limit ends the worker, as Cancel does.
-  const limit = new AbortController()
-  const stop = (): void => limit.abort()
-  let timer: ReturnType<typeof setTimeout> | undefined
-  signal?.addEventListener('abort', stop)
-  try {
-    const staged = await engine.run(
-      'runSql',
-      files,
-      { sql, tables },
-      {
-        signal: limit.signal,
-        onEvent: () => (timer = setTimeout(stop, timeoutMs))
-      }
+  const overrun = new UserError('sql.timedOut', { seconds: timeoutMs / 1000 })
+  return resultOf(
+    await withTimeLimit({ limitMs: timeoutMs, overrun, signal }, clock =>
+      engine.run(
+        'runSql',
+        files,
+        { sql, tables },
+        { signal: clock.signal, onEvent: clock.start }
+      )
     )
-    return resultOf(staged)
-  } catch (error) {
-    if (!limit.signal.aborted || signal?.aborted) throw error
-    throw new UserError('sql.timedOut', { seconds: timeoutMs / 1000 })
-  } finally {
-    clearTimeout(timer)
-    signal?.removeEventListener('abort', stop)
-  }
+  )
 }
 
 export const runRemoteQuery = async (

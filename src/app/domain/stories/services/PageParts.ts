@@ -1,9 +1,9 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { discardStaged } from '/app/domain/importing/services/archives'
 import type { PackedPart, PartRequest } from '/engine/jobs/types/stories'
+import type { WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
-import { stagingPath } from '/libs/filePicker/stagingPath'
 import { files } from '/libs/files'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { pageFiles } from '/libs/pageFiles'
 
@@ -20,7 +20,7 @@ export class PageParts {
   }
 
   /** Marks a staged file to be deleted with the others. */
-  own(path = stagingPath('')): NamedFile {
+  own(path = stagingPath()): NamedFile {
     const file = { name: path, path }
     this.staged.push(file)
     return file

@@ -1,12 +1,12 @@
 import { strToU8 } from 'fflate'
 import i18next from 'i18next'
 
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import { listLayers } from '/app/domain/layers/services'
 import { sizeText } from '/app/domain/offline/services/sizeText'
 import type { Project } from '/app/domain/projects/models/Project'
 import { readProject } from '/app/domain/projects/services'
 import { UserError } from '/errors/UserError'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { pageFiles } from '/libs/pageFiles'
 import { share } from '/libs/share'
 import { t } from '/locales/translate'

@@ -4,7 +4,6 @@ import {
   allOf,
   shownClassesSql
 } from '/app/domain/drawing/services/shownClasses'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerJobFile } from '/app/domain/layers/services'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
@@ -16,6 +15,7 @@ import {
 import { neededFields } from '/geo/drawing/drawnValues'
 import { isSmallLayer } from '/geo/drawing/limits'
 import type { FieldDefinition } from '/geo/fields'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import type { FeatureData, PageLayer } from '/viewer/standalone/document'
 

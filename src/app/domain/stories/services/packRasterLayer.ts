@@ -1,8 +1,8 @@
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { rasterImages } from '/app/domain/rasters/services/pictures'
 import { pictureSources } from '/app/domain/rasters/services/pictureSources'
 import { rasterLegend } from '/app/domain/rasters/services/rasterLegend'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import type { PageLayer } from '/viewer/standalone/document'
 
 import type { PageParts } from './PageParts'

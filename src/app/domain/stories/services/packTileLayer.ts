@@ -1,7 +1,7 @@
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import { projectFolder } from '/app/domain/projects/services'
 import type { TileLayer } from '/app/domain/sources/models/TileLayer'
 import { tileMapLayers } from '/app/domain/sources/services/tileStyle'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
 import type { PageLayer } from '/viewer/standalone/document'

@@ -1,4 +1,3 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { isFeatureLayer, type Layer } from '/app/domain/layers/models/Layer'
 import {
   isRasterLayer,
@@ -6,6 +5,7 @@ import {
 } from '/app/domain/rasters/models/RasterLayer'
 import { isTileLayer } from '/app/domain/sources/models/TileLayer'
 import type { Slide } from '/app/domain/stories/models/Slide'
+import type { WorkOptions } from '/libs/async/work'
 import type { PageLayer } from '/viewer/standalone/document'
 
 import { packFeatureLayer } from './packFeatureLayer'

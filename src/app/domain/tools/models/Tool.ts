@@ -1,9 +1,9 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import type { FeatureLayer, Layer } from '/app/domain/layers/models/Layer'
 import type { LayerValues } from '/app/domain/layers/services'
 import type { StagedFile } from '/engine/jobs/types'
 import type { ImportedLayer } from '/engine/jobs/types/importing'
 import type { Message } from '/errors/UserError'
+import type { WorkOptions } from '/libs/async/work'
 
 import type { Inputs, Params } from './Param'
 

@@ -1,4 +1,3 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerJobFile } from '/app/domain/layers/services'
 import type { ToolOutput } from '/app/domain/tools/models/Tool'
@@ -7,6 +6,7 @@ import type {
   FeatureToolParams,
   ToolLayer
 } from '/engine/jobs/types/tools'
+import type { WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 
 export const toolLayerOf = ({

@@ -1,4 +1,3 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { searchPlaces } from '/app/domain/geocoding/services/searchPlaces'
 import type { FeatureLayer, Field } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
@@ -7,6 +6,7 @@ import { Cancelled, UserError } from '/errors/UserError'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { cancellable } from '/libs/async/cancellable'
 import { delay } from '/libs/async/delay'
+import type { WorkOptions } from '/libs/async/work'
 import { errorText, t } from '/locales/translate'
 
 const MAX_ADDRESSES = 10_000

@@ -5,7 +5,6 @@ import {
   callConnection,
   readAnswer
 } from '/app/domain/connections/services/callConnection'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import { writeLayer } from '/app/domain/exporting/services/exportLayer'
 import { discardStaged } from '/app/domain/importing/services/archives'
 import {
@@ -17,6 +16,7 @@ import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { withGeoTiff } from '/app/domain/rasters/services/exportRaster'
 import type { Inputs, ParamValues } from '/app/domain/tools/models/Param'
 import type { Tool } from '/app/domain/tools/models/Tool'
+import { partOf, type WorkOptions } from '/libs/async/work'
 
 /** A large layer on a slow line. The user can cancel. */
 const UPLOAD_TIMEOUT_MS = 3_600_000

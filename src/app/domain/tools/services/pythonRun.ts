@@ -1,4 +1,3 @@
-import { v4 as uuid } from 'uuid'
 import { z } from 'zod'
 
 import type { Connection } from '/app/domain/connections/models/Connection'
@@ -7,16 +6,16 @@ import {
   readAnswer
 } from '/app/domain/connections/services/callConnection'
 import { listConnections } from '/app/domain/connections/services/connections'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import type { Inputs } from '/app/domain/tools/models/Param'
 import type { Tool, ToolOutput } from '/app/domain/tools/models/Tool'
 import { toolRunSchema } from '/app/domain/tools/models/ToolRun'
 import { Cancelled, UserError } from '/errors/UserError'
 import { cancellable } from '/libs/async/cancellable'
 import { delay } from '/libs/async/delay'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
-import { STAGING_FOLDER } from '/libs/files/paths'
+import { stagingPath } from '/libs/files/stagingPath'
 import { errorText, t } from '/locales/translate'
 
 import { createdSchema, sendInputs } from './pythonInputs'
@@ -86,7 +85,7 @@ export const runInPython = async (
 ): Promise<ToolOutput> => {
   const [connection] = listConnections('python')
   if (!connection) throw new UserError('tools.errors.noPython')
-  const path = `${STAGING_FOLDER}/${uuid()}`
+  const path = stagingPath()
   const madeThere: (string | Promise<string>)[] = []
   try {
     const params = await sendInputs(connection, tool, inputs, {

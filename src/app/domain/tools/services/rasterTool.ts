@@ -1,4 +1,3 @@
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import {
@@ -7,6 +6,7 @@ import {
 } from '/app/domain/rasters/services/rasterFiles'
 import type { ToolOutput } from '/app/domain/tools/models/Tool'
 import type { RasterOperation } from '/engine/jobs/types/rasters'
+import type { WorkOptions } from '/libs/async/work'
 
 /** The form offers only raster layers for such a parameter. */
 export const runRasterTool = async (

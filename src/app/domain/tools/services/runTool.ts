@@ -1,11 +1,11 @@
 import { v4 as uuid } from 'uuid'
 
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { listLayers } from '/app/domain/layers/services'
 import type { ToolRequest, ToolRun } from '/app/domain/tools/models/ToolRun'
 import { Cancelled, UserError } from '/errors/UserError'
 import { freeName } from '/geo/gpkg/freeName'
+import type { WorkOptions } from '/libs/async/work'
 import { errorText, messageText, t } from '/locales/translate'
 
 import { addOutput } from './addOutput'

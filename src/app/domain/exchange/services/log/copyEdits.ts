@@ -1,5 +1,4 @@
 import type { Versions } from '/app/domain/changes/models/Versions'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { insertKeys } from '/app/domain/features/services/commitEdits'
 import { exactSql } from '/app/domain/features/services/fieldValues'
 import {
@@ -10,6 +9,7 @@ import {
 } from '/app/domain/storage/services/sql'
 import { CHANGES_TABLE, EDITS_TABLE, RECORDS_TABLE } from '/geo/gpkg/logLayout'
 import { throwIfCancelled } from '/libs/async/cancellable'
+import type { WorkOptions } from '/libs/async/work'
 import type { Queryable, SqlValue, Statement } from '/libs/database/types'
 
 const ROWS_PER_READ = 1000

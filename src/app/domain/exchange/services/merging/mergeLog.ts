@@ -2,7 +2,6 @@ import type { Versions } from '/app/domain/changes/models/Versions'
 import { logChanges } from '/app/domain/changes/services/logChanges'
 import { closeEdit, openEdit } from '/app/domain/changes/services/saveEdit'
 import type { Choices, MergePreview } from '/app/domain/exchange/models/Merge'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import {
   copyEdits,
   listUnseenEdits
@@ -13,6 +12,7 @@ import {
   readVersions,
   writeSummary
 } from '/app/domain/layers/services/layerState'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import type { Queryable, Transaction } from '/libs/database/types'
 
 import { CONFLICTS, findConflicts } from './findConflicts'

@@ -15,7 +15,6 @@ import {
   emptyPreview,
   type LayerMerge
 } from '/app/domain/exchange/models/Merge'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { arrivedRecord } from '/app/domain/exchange/services/packing/arrivals'
 import { blaming } from '/app/domain/exchange/services/packing/readPackage'
 import {
@@ -37,6 +36,7 @@ import { readLayer } from '/app/domain/layers/services/readLayers'
 import { layerFilePath } from '/app/domain/storage/services/paths'
 import { type Message, UserError } from '/errors/UserError'
 import { EDITS_TABLE } from '/geo/gpkg/logLayout'
+import type { WorkOptions } from '/libs/async/work'
 import { databases } from '/libs/database'
 import type { Queryable } from '/libs/database/types'
 

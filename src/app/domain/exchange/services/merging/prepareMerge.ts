@@ -2,8 +2,6 @@ import { v4 as uuid } from 'uuid'
 
 import type { ReceivedPackage } from '/app/domain/exchange/models/Manifest'
 import type { PreparedMerge } from '/app/domain/exchange/models/Merge'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
-import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
 import { readAllRecords } from '/app/domain/layers/services/layerRecords'
 import { readProjectRecord } from '/app/domain/projects/services/projectRecord'
 import {
@@ -14,6 +12,8 @@ import { layerFilePath } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
 import { UserError } from '/errors/UserError'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import type { WorkOptions } from '/libs/async/work'
 
 import { prepareLayer } from './prepareLayer'
 

@@ -4,10 +4,10 @@ import {
   contentFolder,
   type ReceivedPackage
 } from '/app/domain/exchange/models/Manifest'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { unpackPhotos } from '/app/domain/exchange/services/photoFolder'
 import type { LayerRecord } from '/app/domain/layers/models/LayerRecord'
 import { projectFolder } from '/app/domain/storage/services/paths'
+import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 import { t } from '/locales/translate'
 

@@ -1,8 +1,6 @@
 import { strToU8 } from 'fflate'
 
 import { FILE_PATH } from '/app/domain/exchange/models/Manifest'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
-import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
 import {
   areaPlanSchema,
   isFinished,
@@ -11,6 +9,8 @@ import {
 import { listAreas } from '/app/domain/offline/services/areaFiles'
 import { listFileTree } from '/app/domain/storage/services/fileTree'
 import { projectFolder } from '/app/domain/storage/services/paths'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 
 import { tilesWithoutSecrets } from './withoutSecrets'

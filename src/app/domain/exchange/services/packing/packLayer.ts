@@ -3,13 +3,11 @@ import {
   type Versions
 } from '/app/domain/changes/models/Versions'
 import type { LayerData } from '/app/domain/exchange/models/Manifest'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import {
   copyEdits,
   keepIds,
   listUnseenEdits
 } from '/app/domain/exchange/services/log/copyEdits'
-import { inStagingFolder } from '/app/domain/exchange/services/staging'
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 import { layerDatabase, layerPath } from '/app/domain/layers/services/layerFile'
 import {
@@ -18,7 +16,9 @@ import {
 } from '/app/domain/layers/services/layerState'
 import { LOG_SCHEMA } from '/app/domain/layers/services/layerTables'
 import { statementsOf } from '/app/domain/storage/services/sql'
+import { inStagingFolder } from '/app/domain/storage/services/staging'
 import { CHANGES_TABLE } from '/geo/gpkg/logLayout'
+import type { WorkOptions } from '/libs/async/work'
 import { databases } from '/libs/database'
 import type { Queryable } from '/libs/database/types'
 import { files } from '/libs/files'

@@ -12,13 +12,7 @@ import {
   receivedPath
 } from '/app/domain/exchange/models/Manifest'
 import { MANIFEST_NAME } from '/app/domain/exchange/models/packageNames'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
-import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
 import { packedPhotoPath } from '/app/domain/exchange/services/photoFolder'
-import {
-  clearStaging,
-  newStagingPath
-} from '/app/domain/exchange/services/staging'
 import type { LayerRecord } from '/app/domain/layers/models/LayerRecord'
 import {
   liveFields,
@@ -27,12 +21,16 @@ import {
 } from '/app/domain/layers/services/layerState'
 import { isPhotoWhole } from '/app/domain/photos/services/photoFiles'
 import { isNewerFormat } from '/app/domain/storage/services/migrate'
+import { clearStaging } from '/app/domain/storage/services/staging'
 import { diskFault } from '/app/domain/storage/services/storageError'
 import { compileFilter } from '/app/domain/table/services/expression/compile'
 import { Cancelled, UserError } from '/errors/UserError'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { databases } from '/libs/database'
 import type { Queryable } from '/libs/database/types'
 import { files } from '/libs/files'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { zip } from '/libs/zip'
 
@@ -136,7 +134,7 @@ export const readPackage = async (
   file: Pick<NamedFile, 'path'>,
   options: WorkOptions = {}
 ): Promise<ReceivedPackage> => {
-  const folder = newStagingPath()
+  const folder = stagingPath()
   try {
     await zip.unpack(
       file.path,

@@ -5,7 +5,6 @@ import {
   type ReceivedPackage,
   receivedPath
 } from '/app/domain/exchange/models/Manifest'
-import type { WorkOptions } from '/app/domain/exchange/models/Work'
 import { claimLayerFile } from '/app/domain/layers/services/layerFile'
 import { writeRecord } from '/app/domain/layers/services/layerRecords'
 import {
@@ -23,6 +22,7 @@ import { layerFilePath } from '/app/domain/storage/services/paths'
 import { createProjectDatabase } from '/app/domain/storage/services/projectFile'
 import { UserError } from '/errors/UserError'
 import { freeName } from '/geo/gpkg/freeName'
+import type { WorkOptions } from '/libs/async/work'
 import { databases } from '/libs/database'
 
 import { arrivedRecord, unpackFiles } from './arrivals'

@@ -12,13 +12,7 @@ import {
   MANIFEST_NAME,
   PACKAGE_EXTENSION
 } from '/app/domain/exchange/models/packageNames'
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
-import { eachInTurn } from '/app/domain/exchange/services/eachInTurn'
 import { packPhotos } from '/app/domain/exchange/services/photoFolder'
-import {
-  inStagingFolder,
-  newStagingPath
-} from '/app/domain/exchange/services/staging'
 import {
   isPresent,
   type LayerRecord
@@ -28,11 +22,15 @@ import { readAllRecords } from '/app/domain/layers/services/layerRecords'
 import { readAllItems } from '/app/domain/projects/services/projectItems'
 import { readProjectRecord } from '/app/domain/projects/services/projectRecord'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
+import { inStagingFolder } from '/app/domain/storage/services/staging'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
 import { currentText } from '/app/domain/table/services/expression/compile'
 import { type Message, UserError } from '/errors/UserError'
 import { freeName } from '/geo/gpkg/freeName'
+import { eachInTurn } from '/libs/async/eachInTurn'
+import { partOf, type WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
+import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
 import { safeFileName } from '/libs/share/safeFileName'
 import { zip } from '/libs/zip'
@@ -209,7 +207,7 @@ export const writePackage = (
     const [manifest, revisions] = await inProjectTurn(projectId, () =>
       fillFolder(packing, partOf(options, 0, 0.5))
     )
-    const path = newStagingPath() + PACKAGE_EXTENSION
+    const path = stagingPath() + PACKAGE_EXTENSION
     await zip.pack(folder, path, partOf(options, 0.5, 1))
 
     const name = t(`exchange.fileName.${content.kind}`, {

@@ -1,7 +1,7 @@
 import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import { bodyOf } from '/app/domain/sources/services/serverFaults'
+import { parseJson } from '/geo/files/parseJson'
 import { utf8Text } from '/geo/files/utf8Text'
-import { parseJson } from '/geo/tiles/tileMetadata'
 import { http } from '/libs/http'
 
 /** Null if the answer is not a JSON object. */

@@ -4,8 +4,8 @@ import { bodyOf } from '/app/domain/sources/services/serverFaults'
 import type { WmsCapabilities, WmsLayer } from '/engine/jobs/types/offline'
 import { UserError } from '/errors/UserError'
 import { engine } from '/libs/engine'
-import { stagingPath } from '/libs/filePicker/stagingPath'
 import { files } from '/libs/files'
+import { stagingPath } from '/libs/files/stagingPath'
 import { http } from '/libs/http'
 
 const TILE_PIXELS = 512

@@ -1,4 +1,3 @@
-import { partOf } from '/app/domain/exchange/models/Work'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
 import { defineTool, type Findings } from '/app/domain/tools/models/Tool'
@@ -9,6 +8,7 @@ import {
 } from '/app/domain/tools/services/lookUpAddresses'
 import { FEATURE_TABLE, ID_COLUMN } from '/geo/gpkg/layout'
 import { GEOMETRY_FAMILIES } from '/geo/types'
+import { partOf } from '/libs/async/work'
 import { t } from '/locales/translate'
 
 const LOOKING_UP = 0.95

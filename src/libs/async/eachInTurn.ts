@@ -1,5 +1,5 @@
-import { partOf, type WorkOptions } from '/app/domain/exchange/models/Work'
 import { throwIfCancelled } from '/libs/async/cancellable'
+import { partOf, type WorkOptions } from '/libs/async/work'
 
 /** Works through a list, reporting progress and stopping when cancelled. */
 export const eachInTurn = async <Item, Result>(
