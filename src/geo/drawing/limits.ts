@@ -9,9 +9,14 @@ export const DOT_SIZE = 2
 /** From here on points are not clustered, so that those at one address can be tapped. */
 export const UNCLUSTERED_ZOOM = 19
 
-/** A small layer is always drawn from its exact geometry, and needs no overview. */
-export const isSmallLayer = (counts: {
+interface Counts {
   featureCount: number
   vertexCount: number
-}): boolean =>
-  counts.featureCount * FEATURE_LOAD + counts.vertexCount <= SMALL_LAYER_LOAD
+}
+
+export const loadOf = ({ featureCount, vertexCount }: Counts): number =>
+  featureCount * FEATURE_LOAD + vertexCount
+
+/** A small layer can be drawn from its exact geometry at every zoom, with no overview. */
+export const isSmallLayer = (counts: Counts): boolean =>
+  loadOf(counts) <= SMALL_LAYER_LOAD

@@ -25,10 +25,10 @@ interface Loaded {
   shapes: ExactShape[]
 }
 
-const isTooMuch = (entries: ShapeEntry[]): boolean =>
-  entries.length > LIMIT.features ||
+const isTooMuch = (entries: ShapeEntry[], share: number): boolean =>
+  entries.length > share * LIMIT.features ||
   (entries.length > LIMIT.alwaysFeatures &&
-    entries.reduce((sum, { bytes }) => sum + bytes, 0) > LIMIT.bytes)
+    entries.reduce((sum, { bytes }) => sum + bytes, 0) > share * LIMIT.bytes)
 
 /** Exact features from SQLite. After a pan or an edit it reads only those that it does not hold. */
 export class ExactSource {
@@ -54,11 +54,12 @@ export class ExactSource {
     )
   }
 
-  /** False, with nothing changed, when the scope holds too much to draw exactly. */
+  /** False, with nothing changed, when the scope holds too much to draw exactly in this `share` of the limit. */
   async load(
     layer: FeatureLayer,
     wanted: Recipe,
-    scope: Scope
+    scope: Scope,
+    share = 1
   ): Promise<boolean> {
     const { loaded } = this
     if (
@@ -67,8 +68,9 @@ export class ExactSource {
     )
       return true
 
-    const entries = await listShapes(layer, wanted, scope, LIMIT.features + 1)
-    if (isTooMuch(entries)) return false
+    const most = Math.floor(share * LIMIT.features)
+    const entries = await listShapes(layer, wanted, scope, most + 1)
+    if (isTooMuch(entries, share)) return false
 
     const isReusable = loaded !== null && serves(loaded.recipe, wanted)
     const recipe = isReusable ? loaded.recipe : wanted

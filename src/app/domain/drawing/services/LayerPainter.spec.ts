@@ -26,6 +26,7 @@ import {
   SPECIES
 } from '/tests/survey'
 
+import { type Room, shareRoom } from './crowding'
 import {
   dropImportPictures,
   keepImportPicture,
@@ -39,7 +40,7 @@ afterEach(() => {
   jest.restoreAllMocks()
 })
 
-const paint = (layer: FeatureLayer, zoom: number) => {
+const paint = (layer: FeatureLayer, zoom: number, room?: Room) => {
   const seen = {
     picture: null as Picture | null,
     status: null as DrawingStatus | null
@@ -56,7 +57,7 @@ const paint = (layer: FeatureLayer, zoom: number) => {
       bounds: [lon - reach, lat - reach, lon + reach, lat + reach]
     })
   }
-  painter.setLayer(layer)
+  painter.setLayer(layer, room)
   look(zoom)
 
   const until = async (
@@ -160,6 +161,49 @@ describe('a small layer', () => {
       '#ff0000'
     ])
     expect(scan).not.toHaveBeenCalled()
+  })
+})
+
+describe('many small layers', () => {
+  const holding = (
+    layer: FeatureLayer,
+    featureCount: number
+  ): FeatureLayer => ({
+    ...layer,
+    table: { ...layer.table, featureCount, vertexCount: featureCount }
+  })
+
+  it('are drawn whole, the lightest first, only as far as the map holds them', async () => {
+    const survey = await newSurvey()
+    const layers = [9000, 9000, 9000, 9000, 1e6, 30].map(count =>
+      holding(survey, count)
+    )
+    expect(layers.map(shareRoom(layers))).toEqual([
+      { isWhole: true, sharers: 1 },
+      { isWhole: true, sharers: 1 },
+      { isWhole: true, sharers: 1 },
+      { isWhole: false, sharers: 2 },
+      { isWhole: false, sharers: 2 },
+      { isWhole: true, sharers: 1 }
+    ])
+  })
+
+  it('come from overviews beyond that, or exactly if the engine fails', async () => {
+    const crowded = { isWhole: false, sharers: 10_000 }
+    const surveyOfSix = async (): Promise<FeatureLayer> => {
+      const survey = await newSurvey()
+      for (let step = 0; step < 6; step++)
+        await add(survey, { geometry: point(10 + step / 50, 50.05) })
+      return fresh(survey)
+    }
+    const cut = await paint(await surveyOfSix(), 9, crowded).until(Boolean)
+    expect(cut.data.type).toBe('archive')
+    expect(countOf(await drawn(cut))).toBe(6)
+
+    jest.spyOn(engine, 'run').mockRejectedValue(new Error('No engine'))
+    const exact = await paint(await surveyOfSix(), 9, crowded).until(Boolean)
+    expect(exact.data.type).toBe('geojson')
+    expect(await drawn(exact)).toHaveLength(6)
   })
 })
 

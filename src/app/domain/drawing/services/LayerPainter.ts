@@ -2,11 +2,11 @@ import type { Overview } from '/app/domain/drawing/models/Overview'
 import type { DrawingStatus, Picture } from '/app/domain/drawing/models/Picture'
 import type { Recipe } from '/app/domain/drawing/models/Recipe'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
-import { isSmallLayer } from '/geo/drawing/limits'
 import { boxHolds, padBox } from '/geo/drawing/viewBoxes'
 import type { MapData, Viewport } from '/libs/map/types'
 
 import { chooseOverview, fulfils, reaches } from './chooseOverview'
+import { type Room, roomAlone } from './crowding'
 import { ExactSource } from './ExactSource'
 import { OverviewKeeper } from './OverviewKeeper'
 import { OverviewPatch, PATCH_LIMIT } from './OverviewPatch'
@@ -26,6 +26,7 @@ export interface PainterListeners {
 
 interface Wanted {
   layer: FeatureLayer
+  room: Room
   recipe: Recipe
   viewport: Viewport
 }
@@ -33,6 +34,7 @@ interface Wanted {
 /** Keeps one layer's picture right as the layer changes and the map moves. It does nothing in between. */
 export class LayerPainter {
   private layer: FeatureLayer | null = null
+  private room: Room = { isWhole: false, sharers: 1 }
   private viewport: Viewport | null = null
   private picture: Picture | null = null
   private error: unknown = null
@@ -41,7 +43,7 @@ export class LayerPainter {
   private isWorking = false
   private isClosed = false
   /** The last view that held too much to draw exactly. */
-  private tooDense: Wanted | null = null
+  private tooDense: (Wanted & { share: number }) | null = null
   private recutTimer?: ReturnType<typeof setTimeout>
 
   private readonly exact = new ExactSource()
@@ -53,11 +55,11 @@ export class LayerPainter {
 
   constructor(private readonly listeners: PainterListeners) {}
 
-  setLayer(layer: FeatureLayer): void {
+  setLayer(layer: FeatureLayer, room = roomAlone(layer)): void {
     this.layer = layer
+    this.room = room
     // Looked for while the map starts. A failure shows when they are needed.
-    if (!isSmallLayer(layer.table))
-      this.keeper.open(layer).catch(() => undefined)
+    if (!room.isWhole) this.keeper.open(layer).catch(() => undefined)
     // A new colour shows at once, whatever is being read.
     if (this.picture) this.show(this.picture)
     this.refresh()
@@ -91,6 +93,7 @@ export class LayerPainter {
       try {
         await this.paint({
           layer: this.layer,
+          room: this.room,
           recipe: recipeOf(this.layer),
           viewport: this.viewport
         })
@@ -104,12 +107,9 @@ export class LayerPainter {
   }
 
   private async paint(wanted: Wanted): Promise<void> {
-    const { layer, recipe, viewport } = wanted
+    const { layer, room, recipe, viewport } = wanted
     const { zoom } = viewport.camera
-    if (
-      isSmallLayer(layer.table) &&
-      (await this.exact.load(layer, recipe, { box: null }))
-    ) {
+    if (room.isWhole && (await this.exact.load(layer, recipe, { box: null }))) {
       this.isBehind = false
       return this.show({
         layer,
@@ -133,7 +133,8 @@ export class LayerPainter {
         : isCloseUp
           ? 0
           : Math.floor(zoom)
-    const cut = (): void => this.keeper.cut({ ...plan, layer, firstZoom })
+    const cut = (): void =>
+      this.keeper.cut({ ...plan, layer, firstZoom, sharers: room.sharers })
     this.isBehind = !isRight || !overview.isComplete
     if (this.isBehind) cut()
     else this.keeper.settle(plan)
@@ -143,7 +144,9 @@ export class LayerPainter {
     // The overview fills the view while exact features are on their way.
     if (overview && !(isCloseUp && isCovered))
       await this.showOverview(wanted, overview)
-    const isExact = isCloseUp && (await this.showExact(wanted))
+    // Until its first overview comes, nothing says how far out exact features would be too many.
+    const share = overview || this.keeper.failure ? 1 : 1 / room.sharers
+    const isExact = isCloseUp && (await this.showExact(wanted, share))
     if (overview && isCloseUp && isCovered && !isExact)
       await this.showOverview(wanted, overview)
 
@@ -158,12 +161,13 @@ export class LayerPainter {
     }
   }
 
-  private async showExact(wanted: Wanted): Promise<boolean> {
+  private async showExact(wanted: Wanted, share: number): Promise<boolean> {
     const { layer, recipe, viewport } = wanted
     const { tooDense } = this
     const { box: held } = this.exact
     const isHopeless =
       tooDense?.layer === layer &&
+      tooDense.share >= share &&
       viewport.camera.zoom < tooDense.viewport.camera.zoom + 0.5 &&
       boxHolds(padBox(viewport.bounds, READ_MARGIN), tooDense.viewport.bounds)
     if (isHopeless) return false
@@ -171,8 +175,8 @@ export class LayerPainter {
     const isRoomy =
       held !== null && boxHolds(held, padBox(viewport.bounds, LEAST_MARGIN))
     const box = isRoomy ? held : padBox(viewport.bounds, READ_MARGIN)
-    const isLoaded = await this.exact.load(layer, recipe, { box })
-    this.tooDense = isLoaded ? null : wanted
+    const isLoaded = await this.exact.load(layer, recipe, { box }, share)
+    this.tooDense = isLoaded ? null : { ...wanted, share }
     if (isLoaded)
       this.show({
         layer,

@@ -6,6 +6,7 @@ import type { StagedOverview } from '/engine/jobs/types/drawing'
 import { UserError } from '/errors/UserError'
 import { PLAIN_NEEDS } from '/geo/drawing/drawnFeature'
 import { neededFields } from '/geo/drawing/drawnValues'
+import { isSmallLayer } from '/geo/drawing/limits'
 import { throwIfCancelled } from '/libs/async/cancellable'
 import { delay } from '/libs/async/delay'
 import { createQueue } from '/libs/async/queue'
@@ -19,6 +20,8 @@ import { allOf } from './shownClasses'
 /** While a slider is dragged, only the value at which it rests is cut. */
 const RESTART_MS = 200
 const MOST_SPARE_FIELDS = 24
+/** More layers than this switch to exact geometry closer up, so that together they hold as much. */
+const UNCROWDED_LAYERS = 3
 
 /** One layer is cut at a time, so that a project of many stays within a phone's memory. */
 const inTurn = createQueue()
@@ -27,6 +30,8 @@ export interface CutRequest extends OverviewPlan {
   layer: FeatureLayer
   /** Asks for an early archive up to this zoom, when the map has nothing right to show. */
   firstZoom: number | null
+  /** How many layers on the map are drawn from overviews. */
+  sharers: number
 }
 
 interface Cutting extends CutRequest {
@@ -112,7 +117,7 @@ export class OverviewKeeper {
   }
 
   private async run(cutting: Cutting): Promise<void> {
-    const { layer, recipe, classSql, firstZoom } = cutting
+    const { layer, recipe, classSql, firstZoom, sharers } = cutting
     const { signal } = cutting.abort
     throwIfCancelled(signal)
     const { revision, ...file } = await layerJobFile(layer)
@@ -145,6 +150,7 @@ export class OverviewKeeper {
         crs,
         featureCount,
         firstZoom,
+        exactCapacity: Math.min(1, UNCROWDED_LAYERS / sharers),
         needs: recipe.needs,
         fields: neededFields(recipe.needs, fields),
         filterSql: allOf(recipe.filterSql, classSql),
@@ -169,7 +175,7 @@ export class OverviewKeeper {
     }
   }
 
-  /** None when the layer has a spare overview that is up to date, or this cut leaves classes out. */
+  /** None when the layer is quick to cut again or has a spare overview that is up to date, or this cut leaves classes out. */
   private spareFields(
     { layer, recipe, classSql }: CutRequest,
     revision: number
@@ -180,7 +186,7 @@ export class OverviewKeeper {
         own.revision === revision &&
         own.recipe.filterSql === recipe.filterSql
     )
-    return hasSpare || classSql !== null
+    return hasSpare || classSql !== null || isSmallLayer(layer.table)
       ? []
       : layer.table.fields
           .filter(({ type }) => type !== 'json' && type !== 'binary')

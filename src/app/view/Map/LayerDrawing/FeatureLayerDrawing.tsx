@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react'
 
 import type { Picture } from '/app/domain/drawing/models/Picture'
+import type { Room } from '/app/domain/drawing/services/crowding'
 import {
   type ImportPicture,
   retireImportPicture
@@ -27,12 +28,17 @@ const useLingeringPatch = (patch: Picture['patch']): Picture['patch'] => {
 
 interface Props {
   layer: FeatureLayer
+  room: Room
   /** Drawn until the layer has a picture of its own. */
   importPicture: ImportPicture | undefined
 }
 
-export const FeatureLayerDrawing = ({ layer, importPicture }: Props): null => {
-  const picture = usePicture(layer)
+export const FeatureLayerDrawing = ({
+  layer,
+  room,
+  importPicture
+}: Props): null => {
+  const picture = usePicture(layer, room)
   const patch = useLingeringPatch(picture?.patch ?? null)
   const hiddenIds = useHiddenIds(layer.id)
   const [id, setId] = useState(layer.id)

@@ -1,5 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react'
 
+import { shareRoom } from '/app/domain/drawing/services/crowding'
 import {
   importPictures,
   onImportPictures
@@ -21,6 +22,7 @@ export const LayerDrawing = (): ReactElement => {
   const drawn = layers
     .filter(isFeatureLayer)
     .filter(({ visible, table }) => visible && table.geometryFamily !== 'none')
+  const roomOf = shareRoom(drawn)
 
   return (
     <>
@@ -28,6 +30,7 @@ export const LayerDrawing = (): ReactElement => {
         <FeatureLayerDrawing
           key={layer.id}
           layer={layer}
+          room={roomOf(layer)}
           importPicture={pictures.find(({ layerId }) => layerId === layer.id)}
         />
       ))}

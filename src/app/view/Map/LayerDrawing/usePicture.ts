@@ -1,13 +1,17 @@
 import { useLayoutEffect, useRef, useState } from 'react'
 
 import type { Picture } from '/app/domain/drawing/models/Picture'
+import type { Room } from '/app/domain/drawing/services/crowding'
 import { LayerPainter } from '/app/domain/drawing/services/LayerPainter'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { useMapMove, useViewport } from '/app/view/Map/stage'
 
 import { setDrawingStatus } from './drawingStatus'
 
-export const usePicture = (layer: FeatureLayer): Picture | null => {
+export const usePicture = (
+  layer: FeatureLayer,
+  { isWhole, sharers }: Room
+): Picture | null => {
   const [picture, setPicture] = useState<Picture | null>(null)
   const painter = useRef<LayerPainter>(null)
   const viewport = useViewport()
@@ -25,7 +29,10 @@ export const usePicture = (layer: FeatureLayer): Picture | null => {
       setDrawingStatus(id, undefined)
     }
   }, [id])
-  useLayoutEffect(() => painter.current?.setLayer(layer), [layer])
+  useLayoutEffect(
+    () => painter.current?.setLayer(layer, { isWhole, sharers }),
+    [layer, isWhole, sharers]
+  )
   useLayoutEffect(() => {
     if (viewport) painter.current?.setViewport(viewport)
   }, [viewport])
