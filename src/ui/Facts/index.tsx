@@ -6,6 +6,7 @@ import { List } from '/ui/List'
 import { Text } from '/ui/Text'
 import { toast, toastError } from '/ui/Toast'
 import { Touchable } from '/ui/Touchable'
+import { useFirstThenAll } from '/ui/useFirstThenAll'
 
 import { styles } from './styles'
 
@@ -32,7 +33,7 @@ const copy = ({ label, value }: Fact): void =>
 /** Named values to read. A tap copies one. */
 export const Facts = ({ facts }: { facts: Fact[] }): ReactElement => (
   <List>
-    {facts.map((fact, index) => (
+    {useFirstThenAll(facts).map((fact, index) => (
       <Touchable
         key={index}
         accessibilityHint={t('common.tapToCopy')}

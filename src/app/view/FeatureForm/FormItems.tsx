@@ -1,15 +1,15 @@
-import { memo, type ReactElement, useState } from 'react'
-import { View } from 'react-native'
+import { memo, type ReactElement } from 'react'
 
 import type { Entries, Entry } from '/app/domain/collecting/models/Answer'
 import { checkForm } from '/app/domain/collecting/services/checkForm'
 import type { FormSource } from '/app/domain/collecting/services/layerForm'
 import { visibleItems } from '/app/domain/collecting/services/visibility'
 import type { Props } from '/app/domain/features/models/Feature'
-import { FieldInput } from '/app/view/FieldInput'
 import { messageText } from '/locales/translate'
 import { Text } from '/ui/Text'
+import { useFirstThenAll } from '/ui/useFirstThenAll'
 
+import { FormQuestion } from './FormQuestion'
 import type { FormScroll } from './useFormScroll'
 
 interface FormItemsProps {
@@ -30,14 +30,14 @@ const Items = ({
   onChange,
   register
 }: FormItemsProps): ReactElement => {
-  const [leftIds, setLeftIds] = useState<string[]>([])
   const shown = { ...stored, ...entries }
   const { errors } = checkForm(source, entries, stored)
   const fields = new Map(source.fields.map(field => [field.id, field]))
+  const items = useFirstThenAll(visibleItems(source, shown))
 
   return (
     <>
-      {visibleItems(source, shown).map(item => {
+      {items.map(item => {
         if (item.kind === 'section') {
           return (
             <Text key={item.id} role="heading" aria-level={2} variant="strong">
@@ -47,18 +47,19 @@ const Items = ({
         }
         const { fieldId: id } = item
         const field = fields.get(id)
-        const error = (showsAllErrors || leftIds.includes(id)) && errors[id]
+        const error = errors[id]
         return (
           field && (
-            <View key={id} ref={register?.(id)} collapsable={false}>
-              <FieldInput
-                formField={{ field, question: item }}
-                entry={shown[id] ?? null}
-                error={error ? messageText(error) : null}
-                onChange={entry => onChange(id, entry)}
-                onBlur={() => errors[id] && setLeftIds(ids => [...ids, id])}
-              />
-            </View>
+            <FormQuestion
+              key={id}
+              field={field}
+              question={item}
+              entry={shown[id] ?? null}
+              error={error ? messageText(error) : null}
+              showsError={showsAllErrors}
+              onChange={onChange}
+              register={register}
+            />
           )
         )
       })}

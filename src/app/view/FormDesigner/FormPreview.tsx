@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useCallback, useState } from 'react'
 
+import type { Entry } from '/app/domain/collecting/models/Answer'
 import { defaultEntries } from '/app/domain/collecting/services/defaults'
 import type { FormSource } from '/app/domain/collecting/services/layerForm'
 import { useSettings } from '/app/view/data'
@@ -21,6 +22,11 @@ export const FormPreview = ({
       highest: {}
     })
   )
+  const setEntry = useCallback(
+    (fieldId: string, entry: Entry) =>
+      setEntries(before => ({ ...before, [fieldId]: entry })),
+    []
+  )
   return (
     <>
       <Notice message={t('collecting.designer.previewNote')} />
@@ -28,9 +34,7 @@ export const FormPreview = ({
         source={source}
         entries={entries}
         showsAllErrors={false}
-        onChange={(fieldId, entry) =>
-          setEntries({ ...entries, [fieldId]: entry })
-        }
+        onChange={setEntry}
       />
     </>
   )

@@ -14,18 +14,20 @@ import { List, ListItem } from '/ui/List'
 import { Row } from '/ui/Stack'
 import { Text } from '/ui/Text'
 import { toastError } from '/ui/Toast'
+import { useFirstThenAll } from '/ui/useFirstThenAll'
 
 import { WIDGET_ICONS } from './WidgetChips'
 
 export const ItemList = ({ layer }: { layer: FeatureLayer }): ReactElement => {
   const { items } = formOf(layer.table)
+  const drawn = useFirstThenAll(items)
   if (items.length === 0) {
     return <Text color="textSecondary">{t('collecting.designer.empty')}</Text>
   }
 
   return (
     <List>
-      {items.map((item, index) => {
+      {drawn.map((item, index) => {
         const id = itemId(item)
         const name =
           item.label || layer.table.fields.find(field => field.id === id)?.name

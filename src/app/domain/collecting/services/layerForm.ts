@@ -21,8 +21,7 @@ export const plainQuestion = ({ id, type }: FieldDefinition): Question =>
 export const itemId = (item: FormItem): string =>
   item.kind === 'field' ? item.fieldId : item.id
 
-/** The designed form, brought in line with the fields: new ones are added and deleted ones go. */
-export const formOf = ({ fields, form }: FormSource): Form => {
+const alignedForm = ({ fields, form }: FormSource): Form => {
   const designed = form ?? formSchema.parse({})
   const fieldIds = new Set(fields.map(field => field.id))
   const kept = designed.items
@@ -35,6 +34,16 @@ export const formOf = ({ fields, form }: FormSource): Form => {
   const asked = new Set(kept.map(itemId))
   const added = fields.filter(field => !asked.has(field.id)).map(plainQuestion)
   return { ...designed, items: [...kept, ...added] }
+}
+
+/** A form is asked for several times at each keystroke, and its questions must stay the same objects. */
+const known = new WeakMap<FormSource, Form>()
+
+/** The designed form, brought in line with the fields: new ones are added and deleted ones go. */
+export const formOf = (source: FormSource): Form => {
+  const form = known.get(source) ?? alignedForm(source)
+  known.set(source, form)
+  return form
 }
 
 /** Every field with its question, in the form's order. */
