@@ -5,6 +5,7 @@ import {
   inLayerTransaction,
   layerDatabase
 } from '/app/domain/layers/services/layerFile'
+import { remembered } from '/app/domain/layers/services/remembered'
 import { JSON_LIST } from '/app/domain/storage/services/sql'
 import { inLayerTurn } from '/app/domain/storage/services/turns'
 import { DRAFTS_TABLE } from '/geo/gpkg/logLayout'
@@ -54,10 +55,16 @@ const parseContent = (text: string): Pick<Draft, 'content' | 'isDamaged'> => {
   }
 }
 
+const hasDrafts = remembered(
+  async db =>
+    (await db.query(`SELECT 1 FROM ${DRAFTS_TABLE} LIMIT 1`)).length > 0
+)
+
 /** In the order in which they were last stored, after every write that was asked for earlier. */
 export const listDrafts = (layer: LayerRef, kind?: string): Promise<Draft[]> =>
   inLayerTurn(layer, async () => {
     const db = await layerDatabase(layer)
+    if (!(await hasDrafts(db))) return []
     const rows = await db.query<{
       id: string
       kind: string

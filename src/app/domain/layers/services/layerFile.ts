@@ -10,9 +10,11 @@ import { DRAFTS_TABLE, STATE_TABLE } from '/geo/gpkg/logLayout'
 import { databases } from '/libs/database'
 import type { Database, Transaction } from '/libs/database/types'
 
+import { dropActivityNote } from './activityNotes'
 import { readRecord } from './layerRecords'
 import { readLayerState, writeSummary } from './layerState'
 import { LAYER_FORMAT } from './layerTables'
+import { forgetReads } from './remembered'
 
 /** Spares each save a read of `project.sqlite`. By connection, so that it ends with the project. */
 const knownPaths = new WeakMap<Database, Map<string, string>>()
@@ -47,7 +49,12 @@ export const inLayerTransaction = <Result>(
   layer: LayerRef,
   work: (tx: Transaction) => Promise<Result>
 ): Promise<Result> =>
-  inLayerTurn(layer, async () => (await layerDatabase(layer)).transaction(work))
+  inLayerTurn(layer, async () => {
+    const path = await layerPath(layer)
+    await dropActivityNote(await projectDatabase(layer.projectId), path)
+    const db = await openLayerFile(path)
+    return db.transaction(work).finally(() => forgetReads(db))
+  })
 
 const readRevision = async (db: Database): Promise<number> =>
   (

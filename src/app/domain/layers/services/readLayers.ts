@@ -13,6 +13,9 @@ import { t } from '/locales/translate'
 import { layerDatabase } from './layerFile'
 import { readRecords } from './layerRecords'
 import { liveFields, readLayerState } from './layerState'
+import { remembered } from './remembered'
+
+const currentState = remembered(readLayerState)
 
 const withoutTable = (projectId: string, record: LayerRecord): Layer => {
   const {
@@ -57,7 +60,7 @@ const loadLayer = async (
   if (!record.fileId) return withoutTable(projectId, record)
   try {
     const db = await layerDatabase({ projectId, id: record.id })
-    return layerFrom(projectId, record, await readLayerState(db))
+    return layerFrom(projectId, record, await currentState(db))
   } catch (cause) {
     const error = t(
       isNewerFormat(cause) ? 'storage.newerFormat' : 'storage.layerDamaged'

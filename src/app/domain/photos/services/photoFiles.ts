@@ -3,6 +3,7 @@ import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { queryRow } from '/app/domain/storage/services/sql'
 import { explainStorageError } from '/app/domain/storage/services/storageError'
 import { UserError } from '/errors/UserError'
+import type { Queryable, Statement } from '/libs/database/types'
 import { files } from '/libs/files'
 import { stagingPath } from '/libs/files/stagingPath'
 import type { NamedFile } from '/libs/files/types'
@@ -12,6 +13,9 @@ export const PHOTO_NAME = /^[0-9a-f]{64}\.[a-z]{3,4}$/
 
 /** By then the system has flushed a file that nobody could fsync. */
 const SETTLED_MS = 10 * 60_000
+
+/** More than one, so that the copies dwindle again after a burst of photos. */
+const RELEASED_PER_PHOTO = 2
 
 const SIGNATURES: [extension: string, start: RegExp][] = [
   ['png', /^.PNG/s],
@@ -40,7 +44,27 @@ const writePhoto = async (path: string, bytes: Uint8Array): Promise<void> => {
   await files.move(staged, path)
 }
 
-/** The bytes are committed in SQLite too, until a later start finds the file whole. */
+const releaseCopy = (name: string): Statement => ({
+  sql: 'DELETE FROM fresh_photos WHERE name = ?',
+  params: [name]
+})
+
+/** Or a day's photos would all be stored twice, and all be checked at the next start. */
+const settledCopies = async (
+  projectId: string,
+  db: Queryable
+): Promise<string[]> => {
+  const oldest = await db.query<{ name: string }>(
+    'SELECT name FROM fresh_photos WHERE stored_at < ? ORDER BY rowid LIMIT ?',
+    [Date.now() - SETTLED_MS, RELEASED_PER_PHOTO]
+  )
+  const settled: string[] = []
+  for (const { name } of oldest)
+    if (await isPhotoWhole(photoPath(projectId, name), name)) settled.push(name)
+  return settled
+}
+
+/** The bytes are committed in SQLite too, until a later photo or start finds the file whole. */
 const keepPhoto = async (projectId: string, path: string): Promise<string> => {
   const bytes = await files.read(path)
   if (bytes.length === 0) throw new UserError('storage.photoEmpty')
@@ -49,11 +73,16 @@ const keepPhoto = async (projectId: string, path: string): Promise<string> => {
   const target = photoPath(projectId, name)
   const db = await projectDatabase(projectId)
   if (!(await isPhotoWhole(target, name))) await writePhoto(target, bytes)
-  await db.query('INSERT OR REPLACE INTO fresh_photos VALUES (?, ?, ?)', [
-    name,
-    Date.now(),
-    bytes
-  ])
+  const settled = await settledCopies(projectId, db)
+  await db.transaction(tx =>
+    tx.batch([
+      ...settled.map(releaseCopy),
+      {
+        sql: 'INSERT OR REPLACE INTO fresh_photos VALUES (?, ?, ?)',
+        params: [name, Date.now(), bytes]
+      }
+    ])
+  )
   return name
 }
 
@@ -79,7 +108,7 @@ export const repairPhotos = async (projectId: string): Promise<void> => {
       )
       await writePhoto(path, bytes)
     } else if (Math.abs(Date.now() - storedAt) > SETTLED_MS) {
-      await db.query('DELETE FROM fresh_photos WHERE name = ?', [name])
+      await db.batch([releaseCopy(name)])
     }
   }
 }

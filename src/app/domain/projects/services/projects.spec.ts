@@ -62,6 +62,38 @@ it('lists a project with its layers, its unsent edits and the time of its last s
   })
 })
 
+it('lists a project again without opening its layers, and still counts the next save', async () => {
+  const layer = await newSurvey()
+  await add(layer, {})
+  await listProjects()
+
+  const open = jest.spyOn(databases, 'open')
+  expect(await summaryOf(layer.projectId)).toMatchObject({ unsentEdits: 1 })
+  expect(open.mock.calls.filter(([path]) => path.includes(layer.id))).toEqual(
+    []
+  )
+  open.mockRestore()
+
+  await add(layer, {})
+  expect(await summaryOf(layer.projectId)).toMatchObject({ unsentEdits: 2 })
+})
+
+it('lets go of the spare copies of settled photos as more are taken, but not of a broken one', async () => {
+  const { projectId } = await newSurvey()
+  const broken = await takePhoto(projectId, 'first')
+  await takePhoto(projectId, 'second')
+  const recent = await takePhoto(projectId, 'third')
+  const db = await projectDatabase(projectId)
+  await db.query('UPDATE fresh_photos SET stored_at = 0 WHERE name <> ?', [
+    recent
+  ])
+  writeFileSync(nativePath(photoPath(projectId, broken)), '')
+
+  const last = await takePhoto(projectId, 'fourth')
+  const copies = await db.query('SELECT name FROM fresh_photos ORDER BY rowid')
+  expect(copies.map(({ name }) => name)).toEqual([broken, recent, last])
+})
+
 it('duplicates a project into an independent copy of the same lineage', async () => {
   const layer = await newSurvey()
   const photo = await takePhoto(layer.projectId, 'oak')

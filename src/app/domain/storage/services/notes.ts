@@ -19,3 +19,8 @@ export const writeNote = (name: string, value: unknown): Statement => ({
   sql: 'INSERT OR REPLACE INTO notes VALUES (?, ?)',
   params: [name, JSON.stringify(value)]
 })
+
+export const deleteNote = (name: string): Statement => ({
+  sql: 'DELETE FROM notes WHERE name = ?',
+  params: [name]
+})
