@@ -1,9 +1,7 @@
-import fs from 'node:fs/promises'
-
 import { solidName } from '/app/domain/scene/services/solidName'
 import { runJobInNode } from '/engine/host/node/runJobInNode'
 import type { JobFile } from '/engine/jobs/types'
-import { UserError } from '/errors/UserError'
+import { UserError, withSource } from '/errors/UserError'
 import {
   findSolids,
   type FoundSolid,
@@ -13,15 +11,8 @@ import type { Solid } from '/geo/solids/Solid'
 import { errorText } from '/locales/translate'
 
 import type { FileInfo } from './info'
+import { readHead } from './inputFiles'
 import type { Input } from './readLayers'
-
-const readHead = async ({ path }: JobFile): Promise<Uint8Array> => {
-  const handle = await fs.open(path)
-  const { buffer, bytesRead } = await handle
-    .read(new Uint8Array(SOLID_HEAD_BYTES))
-    .finally(() => handle.close())
-  return buffer.subarray(0, bytesRead)
-}
 
 const countOf = (solid: Solid): number | null => {
   if (solid.kind === 'pointcloud') return solid.pointCount
@@ -48,7 +39,7 @@ const describe = async (
     }
   } catch (error) {
     if (error instanceof UserError && !error.key.startsWith('scene.'))
-      throw new UserError(error.key, { source, ...error.values })
+      throw withSource(error, source)
     throw new UserError('files.inSource', { source, reason: errorText(error) })
   }
 }
@@ -58,7 +49,9 @@ export const describeSolids = async (
   input: Input
 ): Promise<FileInfo | null> => {
   const layers: FileInfo['layers'] = []
-  for (const found of await findSolids(input.files, readHead))
-    layers.push(await describe(found, input))
+  const solids = await findSolids(input.files, async ({ path }) =>
+    readHead(path, SOLID_HEAD_BYTES)
+  )
+  for (const found of solids) layers.push(await describe(found, input))
   return layers.length > 0 ? { layers, warnings: [] } : null
 }

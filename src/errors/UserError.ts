@@ -17,6 +17,12 @@ export class UserError extends Error implements Message {
   }
 }
 
+/** Many texts name the file or layer at fault, which the code that throws them does not know. */
+export const withSource = (
+  { key, values }: Message,
+  source: string
+): UserError => new UserError(key, { source, ...values })
+
 /** The user stopped the work, so there is nothing to report. */
 export class Cancelled extends Error {
   override name = 'Cancelled'

@@ -3,7 +3,7 @@ import type { InputFile } from '/engine/host/types'
 import { writeLayer } from '/engine/importing/writeLayer'
 import type { Job } from '/engine/jobs/jobList'
 import type { PageReading, PageSummary } from '/engine/jobs/types/services'
-import { UserError } from '/errors/UserError'
+import { UserError, withSource } from '/errors/UserError'
 
 import { esriPages } from './esriPages'
 import { gmlPages } from './gmlPages'
@@ -83,8 +83,6 @@ export const importPages: Job<'importPages'> = (
       read: (sink: FeatureSink) => readPages(pages, reader, sink)
     }
     return writeLayer(host, layer).catch((error: unknown) => {
-      throw error instanceof UserError
-        ? new UserError(error.key, { source: name, ...error.values })
-        : error
+      throw error instanceof UserError ? withSource(error, name) : error
     })
   })

@@ -8,7 +8,7 @@ import type {
   VectorFormat
 } from '/engine/formats/types'
 import type { InputFile } from '/engine/host/types'
-import { UserError } from '/errors/UserError'
+import { UserError, withSource } from '/errors/UserError'
 
 export interface Source {
   file: InputFile
@@ -56,7 +56,7 @@ export const sourceError = (
 ): UserError => {
   const source = file.name
   if (error instanceof UserError) {
-    return new UserError(error.key, { source, ...error.values })
+    return withSource(error, source)
   }
   const reason = String((error as Partial<Error> | null)?.message ?? error)
   return /SQLITE_(FULL|IOERR)|quota|disk is full|ENOSPC/i.test(reason)

@@ -1,35 +1,17 @@
 import type { Geos } from '/engine/geos/Geos'
-import { longitudeNear } from '/geo/geometry/longitude'
-import { partsOf } from '/geo/geometry/paths'
+import { unwrapPath } from '/geo/geometry/longitude'
+import { partsOf, singleShape } from '/geo/geometry/paths'
 import { boundingBox, mapPositions } from '/geo/geometry/positions'
-import type { Box, Geometry, Position } from '/geo/types'
-
-export const boxPolygon = ([minX, minY, maxX, maxY]: Box): Geometry => ({
-  type: 'Polygon',
-  coordinates: [
-    [
-      [minX, minY],
-      [minX, maxY],
-      [maxX, maxY],
-      [maxX, minY],
-      [minX, minY]
-    ]
-  ]
-})
+import { boxPolygon } from '/geo/gpkg/boxes'
+import type { Geometry, Position } from '/geo/types'
 
 const WORLD = boxPolygon([-180, -90, 180, 90])
 
-/** With no jump at the antimeridian. A ring around a pole then ends a whole turn from its start. */
-const unwrap = (ring: Position[]): Position[] => {
-  let lon = ring[0]![0]!
-  return ring.map(([x, y]) => [(lon = longitudeNear(x!, lon)), y!])
-}
-
 export const crossesAntimeridian = (ring: Position[]): boolean =>
-  unwrap(ring).some(([lon]) => Math.abs(lon!) > 180)
+  unwrapPath(ring).some(([lon]) => Math.abs(lon!) > 180)
 
 const fillRing = (geos: Geos, stored: Position[], pole: number): Geometry => {
-  const ring = unwrap(stored)
+  const ring = unwrapPath(stored)
   const [start, end] = [ring[0]!, ring.at(-1)!]
   if (Math.abs(end[0]! - start[0]!) > 180)
     ring.push([end[0]!, pole], [start[0]!, pole], start)
@@ -59,7 +41,7 @@ const fillRing = (geos: Geos, stored: Position[], pole: number): Geometry => {
     pieces
       .flatMap(partsOf)
       .filter(({ kind }) => kind === 'polygon')
-      .map(({ paths }) => ({ type: 'Polygon', coordinates: paths }))
+      .map(singleShape)
   )
 }
 

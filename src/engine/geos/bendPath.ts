@@ -1,4 +1,4 @@
-import { midpoint, planarDistance } from '/engine/geos/localFrame'
+import { distanceBetween, midpoint } from '/geo/geometry/segments'
 import type { Position } from '/geo/types'
 
 /** A shorter edge bends by about a millimetre. */
@@ -22,10 +22,10 @@ export interface Bending {
 export const bendPath = (path: Place[], bending: Bending): Place[] => {
   const bent = path.slice(0, 1)
   const add = (from: Place, to: Place, halvings: number): void => {
-    const isLong = planarDistance(from.metres, to.metres) > SHORT_EDGE_M
+    const isLong = distanceBetween(from.metres, to.metres) > SHORT_EDGE_M
     if (isLong && halvings < MAX_HALVINGS) {
       const middle = bending.halfway(from, to)
-      const gap = planarDistance(
+      const gap = distanceBetween(
         bending.toMetres(midpoint(from.stored, to.stored)),
         midpoint(from.metres, to.metres)
       )

@@ -4,12 +4,13 @@ import {
 } from '/engine/geos/antimeridian'
 import { bendPath, pathInMetres, type Place } from '/engine/geos/bendPath'
 import type { Geos } from '/engine/geos/Geos'
-import { localFrame, midpoint, planarDistance } from '/engine/geos/localFrame'
+import { localFrame } from '/engine/geos/localFrame'
 import { UserError } from '/errors/UserError'
 import { isGeographic, transformFor } from '/geo/crs/transform'
 import { longitudeNear } from '/geo/geometry/longitude'
-import { type Part, partsOf } from '/geo/geometry/paths'
+import { type Part, partsOf, singleShape } from '/geo/geometry/paths'
 import { boundingBox, mapPositions } from '/geo/geometry/positions'
+import { distanceBetween, midpoint } from '/geo/geometry/segments'
 import { distanceAndBearing } from '/geo/measure/geodesic'
 import type { Crs, Geometry, Position } from '/geo/types'
 
@@ -27,18 +28,19 @@ interface Buffering {
   segments: number
 }
 
-const geometryOf = ({ kind, paths }: Part): Geometry => {
-  if (kind === 'polygon') return { type: 'Polygon', coordinates: paths }
-  return paths[0]!.length === 1
-    ? { type: 'Point', coordinates: paths[0]![0]! }
-    : { type: 'LineString', coordinates: paths[0]! }
-}
+/** GEOS refuses a line of one vertex. */
+const geometryOf = (part: Part): Geometry =>
+  singleShape(
+    part.kind === 'line' && part.paths[0]!.length === 1
+      ? { ...part, kind: 'point' }
+      : part
+  )
 
 /** Web Mercator has its two ends at the antimeridian. A polar or a Pacific grid goes on across it. */
 const endsAtAntimeridian = (crs: Crs, lat: number): boolean => {
   const { fromWgs84 } = transformFor(crs)
   const [west, east] = [fromWgs84([179.99, lat]), fromWgs84([-179.99, lat])]
-  return planarDistance(west, east) > 100_000
+  return distanceBetween(west, east) > 100_000
 }
 
 const polygonInCrs = (

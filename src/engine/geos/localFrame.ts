@@ -1,3 +1,4 @@
+import { RADIANS } from '/geo/geometry/angles'
 import { destination, distanceAndBearing } from '/geo/measure/geodesic'
 import type { Position } from '/geo/types'
 
@@ -6,8 +7,6 @@ export interface LocalFrame {
   toMetres: (lonLat: Position) => Position
   toLonLat: (metres: Position) => Position
 }
-
-const RADIANS = Math.PI / 180
 
 /** The azimuthal equidistant projection: true from its centre, and within 0.1% up to 500 km from it. */
 export const localFrame = (centre: Position): LocalFrame => ({
@@ -21,11 +20,3 @@ export const localFrame = (centre: Position): LocalFrame => ({
   toLonLat: ([x, y]) =>
     destination(centre, Math.hypot(x!, y!), Math.atan2(x!, y!) / RADIANS)
 })
-
-export const midpoint = (a: Position, b: Position): Position => [
-  (a[0]! + b[0]!) / 2,
-  (a[1]! + b[1]!) / 2
-]
-
-export const planarDistance = (a: Position, b: Position): number =>
-  Math.hypot(a[0]! - b[0]!, a[1]! - b[1]!)

@@ -1,6 +1,7 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm'
 
-import { type Batch, viewOf } from '/engine/importing/batch'
+import type { Batch } from '/engine/importing/batch'
+import { viewOf } from '/geo/files/viewOf'
 
 /** The current batch of a stream, with a copy in SQLite's memory from which to bind text and blobs. */
 export class LoadedBatch {

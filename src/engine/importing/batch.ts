@@ -1,3 +1,5 @@
+import { viewOf } from '/geo/files/viewOf'
+
 /**
  * A run of features from one of a layer's two little-endian streams, which cost the garbage
  * collector nothing.
@@ -27,9 +29,6 @@ export const POINT_HEADER_BYTES = 8
 /** With an envelope. */
 export const SHAPE_HEADER_BYTES = 40
 export const ENVELOPE_FLAG = 0x02
-
-export const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
 
 /** Visits the features that have a geometry. Gives the id that follows the batch's last. */
 export const forEachWkb = (

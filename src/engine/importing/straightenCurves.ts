@@ -1,5 +1,5 @@
-import { viewOf } from '/engine/importing/batch'
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 import { wkbDimensions } from '/geo/gpkg/readWkb'
 import type { Geometry, Position } from '/geo/types'
 

@@ -10,13 +10,13 @@ import {
   END_OF_ROW,
   FLOAT,
   INT32,
-  INT64,
-  viewOf
+  INT64
 } from '/engine/importing/batch'
 import type { BatchStore } from '/engine/importing/BatchStore'
 import { LoadedBatch } from '/engine/importing/LoadedBatch'
 import { RowInserter } from '/engine/importing/RowInserter'
 import type { FieldDefinition } from '/geo/fields'
+import { viewOf } from '/geo/files/viewOf'
 import {
   FEATURE_TABLE,
   GEOMETRY_COLUMN,

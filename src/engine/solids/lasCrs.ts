@@ -1,6 +1,7 @@
 import { sourceCrsOf } from '/engine/formats/sourceCrs'
 import type { SourceCrs } from '/engine/formats/types'
-import { type LasHeader, viewOf } from '/geo/solids/lasHeader'
+import { viewOf } from '/geo/files/viewOf'
+import type { LasHeader } from '/geo/solids/lasHeader'
 import type { Crs } from '/geo/types'
 
 const WKT_RECORD = 2112

@@ -1,8 +1,9 @@
 import type { LazPerf } from 'laz-perf'
 
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 import { type CopcNode, copcNodesWithin, isCopc } from '/geo/solids/copcNodes'
-import { cutShort, type LasHeader, viewOf } from '/geo/solids/lasHeader'
+import { cutShort, type LasHeader } from '/geo/solids/lasHeader'
 import type { RangeReader } from '/geo/tiles/pmtiles'
 
 import { allocate, startLazDecoder } from './lazDecoder'

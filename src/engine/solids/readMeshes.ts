@@ -1,8 +1,9 @@
 import type { Job } from '/engine/jobs/jobList'
 import { UserError } from '/errors/UserError'
 import { parseJson } from '/geo/files/parseJson'
+import { viewOf } from '/geo/files/viewOf'
 import { isGlb } from '/geo/solids/detectSolid'
-import { cutShort, viewOf } from '/geo/solids/lasHeader'
+import { cutShort } from '/geo/solids/lasHeader'
 
 import { describeModel } from './describeModel'
 import { describeTileSet } from './describeTileSet'

@@ -3,6 +3,7 @@ import { requireCrs } from '/engine/importing/layerCrs'
 import type { Job } from '/engine/jobs/jobList'
 import { Projector } from '/engine/tiles/Projector'
 import { UserError } from '/errors/UserError'
+import { crsLabel } from '/geo/crs/crsLabel'
 import { mercatorX, mercatorY } from '/geo/drawing/mercator'
 import { middleOf } from '/geo/geometry/extent'
 import { isCopc } from '/geo/solids/copcNodes'
@@ -133,7 +134,7 @@ export const readPointCloud: Job<'readPointCloud'> = async (
       classCounts: Object.fromEntries(
         [...sample.classCounts.entries()].filter(([, count]) => count > 0)
       ),
-      crsName: crs.code ? `${crs.name} (${crs.code})` : crs.name,
+      crsName: crsLabel(crs),
       origin,
       heights: [low * heightUnit, high * heightUnit]
     },

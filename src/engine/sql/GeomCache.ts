@@ -1,6 +1,7 @@
 import QuickLRU from 'quick-lru'
 
 import type { Geom } from '/engine/sql/geometryValues'
+import { viewOf } from '/geo/files/viewOf'
 
 const MOST_KEPT = 64
 /** The header, which holds the CRS and the box. */
@@ -15,7 +16,7 @@ const keyOf = (geom: Geom): number => {
 
 const isSame = (kept: DataView, geom: Geom): boolean => {
   if (kept.byteLength !== geom.length) return false
-  const view = new DataView(geom.buffer, geom.byteOffset, geom.length)
+  const view = viewOf(geom)
   let at = 0
   for (; at + 4 <= geom.length; at += 4)
     if (kept.getInt32(at, true) !== view.getInt32(at, true)) return false

@@ -1,5 +1,6 @@
 import type { Cell } from '/engine/exporting/LayerRows'
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 import { forEachPosition } from '/geo/geometry/positions'
 import { readWkt } from '/geo/geometry/wkt'
 import { decodeGeometry, encodeGeometry, wkbOffset } from '/geo/gpkg/blob'
@@ -12,9 +13,6 @@ export type Geom = Uint8Array
 
 export const NO_SRID = 0
 const EWKB_SRID_FLAG = 0x20000000
-
-const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
 
 export const isGeom = (cell: Cell): cell is Geom =>
   cell instanceof Uint8Array &&

@@ -13,7 +13,7 @@ import {
   wkbOf
 } from '/engine/sql/geometryValues'
 import { Systems } from '/engine/sql/Systems'
-import { UserError } from '/errors/UserError'
+import { UserError, withSource } from '/errors/UserError'
 import { loadCrsTable } from '/geo/crs/loadTable'
 import { WGS84 } from '/geo/crs/wgs84'
 
@@ -78,7 +78,7 @@ export const resultToLayer: Job<'resultToLayer'> = async (
     // An import would offer a choice of CRS. Here the query must name it.
     const key =
       error.key === 'importing.notDegrees' ? 'sql.notDegrees' : error.key
-    throw new UserError(key, { source: name, ...error.values })
+    throw withSource({ key, values: error.values }, name)
   } finally {
     rows.finalize()
   }

@@ -1,4 +1,3 @@
-import { boxPolygon } from '/engine/geos/antimeridian'
 import { addFields } from '/engine/tools/InputLayer'
 import { centreOf, eastward } from '/engine/tools/shapes'
 import type { FeatureTool, ToolContext } from '/engine/tools/types'
@@ -7,6 +6,7 @@ import { GlobeIndex } from '/geo/analysis/GlobeIndex'
 import { clarkEvans, requireEnough } from '/geo/analysis/statistics'
 import { transformFor } from '/geo/crs/transform'
 import { boundingBox, mapPositions } from '/geo/geometry/positions'
+import { boxPolygon } from '/geo/gpkg/boxes'
 import { areaOf, distanceAndBearing } from '/geo/measure/geodesic'
 import type { Geometry, Position } from '/geo/types'
 

@@ -1,4 +1,3 @@
-import { boxPolygon } from '/engine/geos/antimeridian'
 import { Cutter, type Piece } from '/engine/tools/Cutter'
 import type { Row } from '/engine/tools/InputLayer'
 import { joinParts, partsOfKind, repairedGeometry } from '/engine/tools/shapes'
@@ -8,6 +7,7 @@ import type { FieldDefinition } from '/geo/fields'
 import { middleOf, widthOf } from '/geo/geometry/extent'
 import { longitudeNear } from '/geo/geometry/longitude'
 import { boundingBox, mapPositions } from '/geo/geometry/positions'
+import { boxPolygon } from '/geo/gpkg/boxes'
 import type { Box, Geometry } from '/geo/types'
 
 const READING = 0.2

@@ -2,7 +2,7 @@ import type { Geos, Shape } from '/engine/geos/Geos'
 import { isGeographic } from '/geo/crs/transform'
 import { combineGeometries } from '/geo/geometry/combine'
 import { wrapLongitude } from '/geo/geometry/longitude'
-import { partsOf, type ShapeKind } from '/geo/geometry/paths'
+import { partsOf, type ShapeKind, singleShape } from '/geo/geometry/paths'
 import { boundingBox, mapPositions } from '/geo/geometry/positions'
 import type { Crs, Geometry, Position } from '/geo/types'
 
@@ -41,12 +41,7 @@ export const kindOf = (geometry: Geometry): ShapeKind => {
 export const partsOfKind = (geometry: Geometry, kind: ShapeKind): Geometry[] =>
   partsOf(geometry)
     .filter(part => part.kind === kind && part.paths[0]?.length)
-    .map(({ paths }) => {
-      if (kind === 'polygon') return { type: 'Polygon', coordinates: paths }
-      return kind === 'line'
-        ? { type: 'LineString', coordinates: paths[0]! }
-        : { type: 'Point', coordinates: paths[0]![0]! }
-    })
+    .map(singleShape)
 
 export const joinParts = (parts: Geometry[]): Geometry | null =>
   parts.length === 1 ? parts[0]! : combineGeometries(parts)

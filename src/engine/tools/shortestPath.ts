@@ -3,7 +3,7 @@ import type { FeatureTool } from '/engine/tools/types'
 import { Network } from '/geo/analysis/Network'
 import { transformFor } from '/geo/crs/transform'
 import { WGS84 } from '/geo/crs/wgs84'
-import { longitudeNear } from '/geo/geometry/longitude'
+import { unwrapPath } from '/geo/geometry/longitude'
 import { pathsOf } from '/geo/geometry/paths'
 import { distanceAndBearing, lengthOf } from '/geo/measure/geodesic'
 import type { Geometry } from '/geo/types'
@@ -18,10 +18,9 @@ export const shortestPath: FeatureTool<'shortestPath'> = {
 
     const route = network.route(start, end)
     // The line carries on past the antimeridian, and not back around the world.
-    let lon = route[0]![0]!
     const line: Geometry = {
       type: 'LineString',
-      coordinates: route.map(([x, y]) => [(lon = longitudeNear(x!, lon)), y!])
+      coordinates: unwrapPath(route)
     }
     addFields(sink, [
       { name: 'length_m', type: 'number' },

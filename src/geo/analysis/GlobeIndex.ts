@@ -1,9 +1,8 @@
+import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from '/geo/crs/wgs84'
+import { RADIANS } from '/geo/geometry/angles'
 import type { Position } from '/geo/types'
 
-const EQUATOR_M = 6_378_137
-const ECCENTRICITY_SQUARED = 0.00669437999014
 const MEAN_RADIUS_M = 6_371_008.8
-const RADIANS = Math.PI / 180
 const LEAF_SIZE = 48
 
 /** The straight line through the earth between the ends of a way over it. */
@@ -12,7 +11,8 @@ export const chordOf = (distanceM: number): number =>
 
 const inSpace = ([lon, lat]: Position): number[] => {
   const sine = Math.sin(lat! * RADIANS)
-  const radius = EQUATOR_M / Math.sqrt(1 - ECCENTRICITY_SQUARED * sine ** 2)
+  const radius =
+    EQUATOR_RADIUS_M / Math.sqrt(1 - ECCENTRICITY_SQUARED * sine ** 2)
   const fromAxis = radius * Math.cos(lat! * RADIANS)
   return [
     fromAxis * Math.cos(lon! * RADIANS),

@@ -1,11 +1,10 @@
+import { RADIANS } from '/geo/geometry/angles'
 import { wrapLongitude } from '/geo/geometry/longitude'
 import type { Box } from '/geo/types'
 
 /** The width of a tile, and of the whole world at zoom 0, in screen points. */
 export const TILE_POINTS = 512
 export const MAX_LATITUDE = 85.0511287798066
-
-const RADIANS = Math.PI / 180
 
 /** From 0 at 180° west to 1 at 180° east. */
 export const mercatorX = (lon: number): number => lon / 360 + 0.5

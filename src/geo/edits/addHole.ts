@@ -1,4 +1,4 @@
-import { partsOf } from '/geo/geometry/paths'
+import { partsOf, singleShape } from '/geo/geometry/paths'
 import {
   assertValid,
   GeometryProblem,
@@ -12,7 +12,6 @@ import {
   type Refusal,
   refuseIf,
   replaceAt,
-  singleShape,
   withParts
 } from './parts'
 

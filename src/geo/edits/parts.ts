@@ -1,5 +1,5 @@
 import { type Message, UserError } from '/errors/UserError'
-import { type Part, partsOf } from '/geo/geometry/paths'
+import { type Part, partsOf, singleShape } from '/geo/geometry/paths'
 import type { Geometry, Position } from '/geo/types'
 
 /** A ring's closing position is not a vertex of its own: it follows index 0. */
@@ -14,13 +14,6 @@ export type Refusal = Message['key'] | null
 
 export const refuseIf = (refusal: Refusal): void => {
   if (refusal) throw new UserError(refusal)
-}
-
-export const singleShape = ({ kind, paths }: Part): Geometry => {
-  if (kind === 'polygon') return { type: 'Polygon', coordinates: paths }
-  return kind === 'line'
-    ? { type: 'LineString', coordinates: paths[0]! }
-    : { type: 'Point', coordinates: paths[0]![0]! }
 }
 
 /** A geometry of these parts. It stays multi-part if `like` was, and becomes so if it must. */

@@ -1,6 +1,6 @@
 import { UserError } from '/errors/UserError'
 import { planarArea } from '/geo/geometry/jsts'
-import { type Part, partsOf, pathsOf } from '/geo/geometry/paths'
+import { type Part, partsOf, pathsOf, singleShape } from '/geo/geometry/paths'
 import { distanceBetween } from '/geo/geometry/segments'
 import { assertValid } from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
@@ -8,13 +8,7 @@ import type { Geometry, Position } from '/geo/types'
 import { crossingsOf, overshoot, verticesBetween } from './crossings'
 import { restoreOrdinates } from './ordinates'
 import { facesOf } from './overlay'
-import {
-  isAllOfKind,
-  type Refusal,
-  refuseIf,
-  singleShape,
-  withParts
-} from './parts'
+import { isAllOfKind, type Refusal, refuseIf, withParts } from './parts'
 
 export const whyNotSplit = (geometry: Geometry): Refusal =>
   isAllOfKind(geometry, 'point') ? 'editing.refused.notPoints' : null

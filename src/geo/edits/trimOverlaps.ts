@@ -1,6 +1,6 @@
 import { UserError } from '/errors/UserError'
 import { planarArea } from '/geo/geometry/jsts'
-import { partsOf } from '/geo/geometry/paths'
+import { partsOf, singleShape } from '/geo/geometry/paths'
 import {
   assertValid,
   GeometryProblem,
@@ -10,13 +10,7 @@ import type { Geometry } from '/geo/types'
 
 import { restoreOrdinates } from './ordinates'
 import { differenceOf } from './overlay'
-import {
-  isAllOfKind,
-  type Refusal,
-  refuseIf,
-  singleShape,
-  withParts
-} from './parts'
+import { isAllOfKind, type Refusal, refuseIf, withParts } from './parts'
 
 /** Pieces under this share of the drawn area are rounding slivers along a shared edge. */
 const SLIVER_SHARE = 1e-9

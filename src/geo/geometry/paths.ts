@@ -49,3 +49,10 @@ export const withoutRepeats = (path: Position[]): Position[] =>
   path.filter(
     (position, index) => index === 0 || !isSamePlace(position, path[index - 1]!)
   )
+
+export const singleShape = ({ kind, paths }: Part): Geometry => {
+  if (kind === 'polygon') return { type: 'Polygon', coordinates: paths }
+  return kind === 'line'
+    ? { type: 'LineString', coordinates: paths[0]! }
+    : { type: 'Point', coordinates: paths[0]![0]! }
+}

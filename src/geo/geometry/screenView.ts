@@ -1,5 +1,6 @@
 import type { Camera } from '/geo/camera'
 import { latitudeAt, mercatorY, TILE_POINTS } from '/geo/drawing/mercator'
+import { RADIANS } from '/geo/geometry/angles'
 import type { Box, LonLat, Position } from '/geo/types'
 
 import { boundingBox } from './positions'
@@ -16,7 +17,6 @@ export interface ScreenView {
   toLonLat: (pixel: Position) => LonLat
 }
 
-const RADIANS = Math.PI / 180
 /** MapLibre's eye is this many map heights from the centre. */
 const EYE_HEIGHTS = 1.5
 

@@ -55,3 +55,9 @@ export const segmentBox = (start: Position, end: Position): Box => [
   Math.max(start[0]!, end[0]!),
   Math.max(start[1]!, end[1]!)
 ]
+
+/** In the plane. */
+export const midpoint = (a: Position, b: Position): Position => [
+  (a[0]! + b[0]!) / 2,
+  (a[1]! + b[1]!) / 2
+]

@@ -1,4 +1,5 @@
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 import { boundingBox } from '/geo/geometry/positions'
 import { readWkb } from '/geo/gpkg/readWkb'
 import type { Dimensions } from '/geo/gpkg/wkbTypes'
@@ -72,7 +73,7 @@ export const blobBox = (blob: Uint8Array): Box | null => {
   if (blob[3]! & FLAGS.empty) return null
   if (offset === FIXED_BYTES) return boundingBox(decodeGeometry(blob))
 
-  const view = new DataView(blob.buffer, blob.byteOffset, blob.byteLength)
+  const view = viewOf(blob)
   const little = Boolean(blob[3]! & FLAGS.littleEndian)
   const edge = (index: number): number =>
     view.getFloat64(FIXED_BYTES + 8 * index, little)

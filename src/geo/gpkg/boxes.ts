@@ -1,4 +1,4 @@
-import type { LineString } from 'geojson'
+import type { LineString, Polygon } from 'geojson'
 
 import type { Box } from '/geo/types'
 
@@ -18,3 +18,16 @@ export const boxOutline = ([minX, minY, maxX, maxY]: Box): LineString => {
     ]
   }
 }
+
+export const boxPolygon = ([minX, minY, maxX, maxY]: Box): Polygon => ({
+  type: 'Polygon',
+  coordinates: [
+    [
+      [minX, minY],
+      [minX, maxY],
+      [maxX, maxY],
+      [maxX, minY],
+      [minX, minY]
+    ]
+  ]
+})

@@ -1,6 +1,7 @@
 import type { LineString, Point, Polygon } from 'geojson'
 
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 import { type Dimensions, WKB_CODES } from '/geo/gpkg/wkbTypes'
 import type { Geometry, Position } from '/geo/types'
 
@@ -124,7 +125,7 @@ const decode = <Result>(
   wanted: Dimensions | undefined,
   read: (cursor: Cursor) => Result
 ): Result => {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+  const view = viewOf(bytes)
   try {
     return read({
       view,

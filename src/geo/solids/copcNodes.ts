@@ -1,6 +1,7 @@
+import { viewOf } from '/geo/files/viewOf'
 import type { RangeReader } from '/geo/tiles/pmtiles'
 
-import { cutShort, type LasHeader, readUint64, viewOf } from './lasHeader'
+import { cutShort, type LasHeader, readUint64 } from './lasHeader'
 
 export interface CopcNode {
   level: number

@@ -1,9 +1,7 @@
 import { metresPerPoint } from '/geo/camera'
+import { ECCENTRICITY_SQUARED, EQUATOR_RADIUS_M } from '/geo/crs/wgs84'
 import { TILE_POINTS } from '/geo/drawing/mercator'
-
-const RADIANS = Math.PI / 180
-const RADIUS = 6378137
-const ECCENTRICITY_SQUARED = 6.69437999014e-3
+import { RADIANS } from '/geo/geometry/angles'
 
 /** The width of the Web Mercator world, in metres of its sphere at this latitude. */
 export const worldMetres = (lat: number): number =>
@@ -18,4 +16,4 @@ export const mercatorPerMetre = (lat: number): [number, number] => {
 
 /** Nearer than this to the Earth's centre, coordinates can only be a model's own. */
 export const isOnEarth = (position: number[]): boolean =>
-  Math.hypot(...position) > RADIUS * 0.9
+  Math.hypot(...position) > EQUATOR_RADIUS_M * 0.9

@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate'
 
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 import type { RangeReader } from '/geo/tiles/pmtiles'
 
 type Triple = [number, number, number]
@@ -26,9 +27,6 @@ const RECORD_BYTES_BY_FORMAT = [20, 28, 26, 34, 57, 63, 30, 36, 38, 59, 67]
 const MAX_RECORDS = 1000
 const MAX_RECORD_BYTES = 1e6
 const WANTED_RECORDS = /^(LASF_Projection (2112|3473[567])|liblas 2112|copc 1)$/
-
-export const viewOf = (bytes: Uint8Array): DataView =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
 
 export const readUint64 = (view: DataView, at: number): number =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32

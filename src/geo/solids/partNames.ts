@@ -2,6 +2,8 @@ import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex } from '@noble/hashes/utils.js'
 import { strToU8 } from 'fflate'
 
+import { percentDecoded } from '/geo/files/percentDecoded'
+
 /** The files of a tile set or a model refer to each other as if they lay here. It is never contacted. */
 const PARTS_DOMAIN = '.parts.invalid'
 
@@ -10,18 +12,9 @@ export const folderOf = (name: string): string => name.replace(/[^/]*$/, '')
 export const partAddress = (name: string, owner = 'any'): string =>
   `https://${owner}${PARTS_DOMAIN}/${name.split('/').map(encodeURIComponent).join('/')}`
 
-const decoded = (text: string): string => {
-  try {
-    return decodeURIComponent(text)
-  } catch {
-    // Exporters often write a name such as `50%.png` as it is.
-    return text
-  }
-}
-
 /** An address's path, as a file's name. */
 export const pathOf = (address: string): string =>
-  decoded(new URL(address).pathname.slice(1))
+  percentDecoded(new URL(address).pathname.slice(1))
 
 /**
  * The names under which a reference may have been picked: as it is written, or with no folder,

@@ -3,6 +3,7 @@ import { TilesRenderer, WGS84_ELLIPSOID } from '3d-tiles-renderer/three'
 import { GLTFExtensionsPlugin } from '3d-tiles-renderer/three/plugins'
 import { Matrix4 } from 'three'
 
+import { RADIANS } from '/geo/geometry/angles'
 import type { TileSet3d } from '/geo/solids/Solid'
 
 import { withHeaders } from './decoders'
@@ -12,7 +13,6 @@ import { dressMeshes } from './materials'
 import type { SceneSolid } from './protocol'
 import { openSolidFiles } from './solidFiles'
 
-const RADIANS = Math.PI / 180
 /** For all tile sets together. A phone ends a WebView that takes much more. */
 const CACHE_BYTES = 300e6
 

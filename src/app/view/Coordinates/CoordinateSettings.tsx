@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react'
 
 import { CrsDialog } from '/app/view/Crs/CrsDialog'
-import { crsLabel } from '/app/view/Crs/CrsPicker'
 import { updateSettings } from '/app/view/data'
 import { formatCoordinates, type Notation, NOTATIONS } from '/geo/coordinates'
+import { crsLabel } from '/geo/crs/crsLabel'
 import { t } from '/locales/translate'
 import { Select } from '/ui/Select'
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 
+import { crsLabel } from '/geo/crs/crsLabel'
 import type { Crs, LonLat } from '/geo/types'
 import { t } from '/locales/translate'
 import { PickerField } from '/ui/Select/PickerField'
@@ -14,9 +15,6 @@ interface CrsPickerProps {
   hint?: string
   error?: string
 }
-
-export const crsLabel = ({ name, code }: Crs): string =>
-  code ? `${name} (${code})` : name
 
 /** A field that opens the searchable list of coordinate systems. */
 export const CrsPicker = ({

@@ -15,6 +15,7 @@ import { changeLayer, type Task, useSettings, useTask } from '/app/view/data'
 import { arrangeLayers } from '/app/view/data/layerChanges'
 import { useMap, useOpenProject, usePanels } from '/app/view/Map/stage'
 import { solidFacts } from '/app/view/SolidDetails/solidFacts'
+import { crsLabel } from '/geo/crs/crsLabel'
 import type { Raster } from '/geo/raster/Raster'
 import type { Crs } from '/geo/types'
 import { t } from '/locales/translate'
@@ -35,9 +36,9 @@ interface LayerDetails {
   remove: () => void
 }
 
-const crsFact = ({ name, code }: Crs): Fact => ({
+const crsFact = (crs: Crs): Fact => ({
   label: t('layers.crs'),
-  value: code ? `${name} (${code})` : name
+  value: crsLabel(crs)
 })
 
 const rasterFacts = ({

@@ -3,15 +3,15 @@ import type {
   Difference
 } from '/app/domain/plugins/services/describeEdits'
 import { valueText } from '/app/view/Table/valueText'
-import { boundingBox, forEachPosition } from '/geo/geometry/positions'
+import { countPositions } from '/geo/geometry/paths'
+import { boundingBox } from '/geo/geometry/positions'
 import type { Geometry } from '/geo/types'
 import { t } from '/locales/translate'
 
 const shapeText = (geometry: Geometry | null): string => {
   const box = geometry && boundingBox(geometry)
   if (!box) return t('common.none')
-  let count = 0
-  forEachPosition(geometry, () => count++)
+  const count = countPositions(geometry)
   const place = [box[1] + box[3], box[0] + box[2]]
     .map(sum => (sum / 2).toFixed(6))
     .join(', ')

@@ -4,6 +4,7 @@ import { ColumnType } from 'flatgeobuf/lib/mjs/flat-geobuf/column-type.js'
 import { decodeUtf8 } from '/engine/formats/codePages'
 import type { SourceValue } from '/engine/formats/types'
 import type { FieldType } from '/geo/fields'
+import { viewOf } from '/geo/files/viewOf'
 
 type Fixed = [
   type: FieldType,
@@ -41,7 +42,7 @@ export const readProperties = (
 ): SourceValue[] => {
   const values: SourceValue[] = []
   if (!bytes) return values
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length)
+  const view = viewOf(bytes)
   for (let at = 0; at + 2 < bytes.length;) {
     const index = view.getUint16(at, true)
     const type = columns[index]?.type

@@ -1,6 +1,7 @@
 import { release } from '/engine/formats/release'
 import type { InputFile } from '/engine/host/types'
 import { UserError } from '/errors/UserError'
+import { viewOf } from '/geo/files/viewOf'
 
 const CHUNK_BYTES = 4 << 20
 const JUMP_BYTES = 4 << 10
@@ -28,7 +29,7 @@ export class FileWindow {
     release(this.bytes)
     const bytes = this.file.read(offset, Math.max(length, this.ahead))
     this.bytes = bytes
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+    this.view = viewOf(bytes)
     this.start = offset
     return 0
   }

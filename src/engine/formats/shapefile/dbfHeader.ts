@@ -1,6 +1,7 @@
 import { damagedPart } from '/engine/formats/shapefile/FileWindow'
 import type { InputFile } from '/engine/host/types'
 import type { FieldType } from '/geo/fields'
+import { viewOf } from '/geo/files/viewOf'
 
 const BLOCK_BYTES = 32
 const END_OF_FIELDS = 0x0d
@@ -36,7 +37,7 @@ const typeOf = (kind: string, decimals: number): FieldType => {
 export const readDbfHeader = (file: InputFile): DbfHeader => {
   const bytes = file.read(0, 0xffff)
   if (bytes.length < BLOCK_BYTES) throw damagedPart(file)
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
+  const view = viewOf(bytes)
   const recordCount = view.getUint32(4, true)
   const firstRecord = view.getUint16(8, true)
   const recordBytes = view.getUint16(10, true)

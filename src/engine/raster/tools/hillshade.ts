@@ -1,11 +1,10 @@
 import type { Recipe } from '/engine/raster/geotiff/writeGeoTiff'
 import type { OpenRaster, Window } from '/engine/raster/types'
+import { RADIANS } from '/geo/geometry/angles'
 import { distanceAndBearing } from '/geo/measure/geodesic'
 import { type Grid, lonLatAt, type Pair } from '/geo/raster/placement'
 
 import { oneBandLike, type Operation, readRealValues } from './cellTools'
-
-const RADIANS = Math.PI / 180
 
 /** Ground metres eastward to the next column, and northward to the next row. */
 const cellSize = (grid: Grid, column: number, row: number): Pair => {

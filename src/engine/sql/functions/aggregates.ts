@@ -1,4 +1,3 @@
-import { boxPolygon } from '/engine/geos/antimeridian'
 import {
   dimensionsOf,
   type Geom,
@@ -9,6 +8,7 @@ import {
 import { combineGeometries } from '/geo/geometry/combine'
 import { isSamePlace, partsOf } from '/geo/geometry/paths'
 import { blobBox, decodeGeometry } from '/geo/gpkg/blob'
+import { boxPolygon } from '/geo/gpkg/boxes'
 import type { Box, Geometry, Position } from '/geo/types'
 
 import { throughGeos } from './processing'

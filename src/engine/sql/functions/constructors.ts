@@ -1,4 +1,3 @@
-import { boxPolygon } from '/engine/geos/antimeridian'
 import {
   asGeom,
   asNumber,
@@ -19,6 +18,7 @@ import { isSamePlace } from '/geo/geometry/paths'
 import { mapPositions } from '/geo/geometry/positions'
 import { writeWkt } from '/geo/geometry/wkt'
 import { decodeGeometry } from '/geo/gpkg/blob'
+import { boxPolygon } from '/geo/gpkg/boxes'
 import type { Box, Geometry } from '/geo/types'
 
 import type { Argument, Scalar } from './types'

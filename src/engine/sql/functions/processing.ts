@@ -1,4 +1,3 @@
-import { boxPolygon } from '/engine/geos/antimeridian'
 import { bufferMetres } from '/engine/geos/bufferMetres'
 import type { Shape } from '/engine/geos/Geos'
 import {
@@ -14,6 +13,7 @@ import {
   wkbOf
 } from '/engine/sql/geometryValues'
 import { blobBox } from '/geo/gpkg/blob'
+import { boxPolygon } from '/geo/gpkg/boxes'
 
 import type { Scalar, Space } from './types'
 

@@ -1,5 +1,6 @@
 import type { LayerSummary } from '/app/domain/layers/models/LayerState'
 import { queryRow } from '/app/domain/storage/services/sql'
+import { viewOf } from '/geo/files/viewOf'
 import { combineExtents, wgs84Extent, widthOf } from '/geo/geometry/extent'
 import { decodeGeometry } from '/geo/gpkg/blob'
 import { boxOutline } from '/geo/gpkg/boxes'
@@ -30,7 +31,7 @@ const readRootBoxes = async (tx: Queryable): Promise<Box[]> => {
     tx,
     `SELECT data FROM ${RTREE_TABLE}_node WHERE nodeno = 1`
   )
-  const view = new DataView(data.buffer, data.byteOffset, data.byteLength)
+  const view = viewOf(data)
   return Array.from({ length: view.getUint16(2) }, (_, cell) => {
     const edge = (index: number): number =>
       view.getFloat32(12 + 24 * cell + 4 * index)

@@ -1,8 +1,7 @@
 import type { Feature } from 'geojson'
 
 import { transformFor } from '/geo/crs/transform'
-import { singleShape } from '/geo/edits/parts'
-import { type Part, partsOf } from '/geo/geometry/paths'
+import { type Part, partsOf, singleShape } from '/geo/geometry/paths'
 import { mapPositions } from '/geo/geometry/positions'
 import type { Crs, Geometry } from '/geo/types'
 

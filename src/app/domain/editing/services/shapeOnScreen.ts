@@ -1,6 +1,5 @@
 import type { Transform } from '/geo/crs/transform'
-import { singleShape } from '/geo/edits/parts'
-import { type Part, partsOf } from '/geo/geometry/paths'
+import { type Part, partsOf, singleShape } from '/geo/geometry/paths'
 import {
   distanceOffScreen,
   type Pixel,

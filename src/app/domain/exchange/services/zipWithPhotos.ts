@@ -1,7 +1,7 @@
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { layerDatabase } from '/app/domain/layers/services'
-import { freeName } from '/geo/gpkg/freeName'
 import { inStagingFolder } from '/app/domain/storage/services/staging'
+import { freeName } from '/geo/gpkg/freeName'
 import { FEATURE_TABLE } from '/geo/gpkg/layout'
 import { RECORDS_TABLE } from '/geo/gpkg/logLayout'
 import { partOf, type WorkOptions } from '/libs/async/work'

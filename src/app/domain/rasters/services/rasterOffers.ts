@@ -4,6 +4,7 @@ import type { UrlRequest } from '/app/domain/sources/models/UrlSource'
 import type { FindOffers, LayerOffer } from '/app/domain/sources/models/UrlType'
 import { createUrlSource } from '/app/domain/sources/services/urlSource'
 import { UserError } from '/errors/UserError'
+import { percentDecoded } from '/geo/files/percentDecoded'
 import { partName } from '/geo/raster/files'
 
 import { addRasterLayer } from './addRasters'
@@ -56,6 +57,6 @@ export const rasterOffers =
       if (!isVariable || !name) throw error
       // A variable's coordinates lie beside it.
       return offersAt(type, { ...request, address: `${folder}${query}` }, [
-        `/${decodeURIComponent(name)}`
+        `/${percentDecoded(name)}`
       ])
     })

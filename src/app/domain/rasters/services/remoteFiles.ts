@@ -1,4 +1,4 @@
-import { readSettings } from '/app/domain/settings/services/settings'
+import { isOffline } from '/app/domain/sources/services/online'
 import {
   bodyOf,
   isSilence,
@@ -9,7 +9,6 @@ import { UserError } from '/errors/UserError'
 import { DATA_KEY } from '/geo/raster/files'
 import { http } from '/libs/http'
 import type { SecretHeader } from '/libs/http/types'
-import { network } from '/libs/network'
 import { tileStore } from '/libs/tileCache/tileStore'
 
 export interface Server {
@@ -33,8 +32,7 @@ export const fetchFile = async (
   { address, secret, signal }: Server,
   { key, range }: FileRequest
 ): Promise<Uint8Array | null> => {
-  if (readSettings().forceOffline || !network.isConnected())
-    throw new UserError('offline.reason.unreachable')
+  if (isOffline()) throw new UserError('offline.reason.unreachable')
   const response = await http.get(addressOf(address, key), {
     secret,
     signal,

@@ -9,6 +9,7 @@ import type {
   WfsCapabilities,
   WfsType
 } from '/engine/jobs/types/services'
+import { percentDecoded } from '/geo/files/percentDecoded'
 import { utf8Text } from '/geo/files/utf8Text'
 import { engine } from '/libs/engine'
 import { files } from '/libs/files'
@@ -108,7 +109,7 @@ export const wfs: FeatureService = request =>
     const capabilities = await engine.run('readWfsCapabilities', [file], null, {
       signal
     })
-    const wanted = decodeURIComponent(
+    const wanted = percentDecoded(
       /[?&]typenames?=([^&]+)/i.exec(address)?.[1] ?? ''
     )
     const named = capabilities.types.filter(({ name }) => name === wanted)

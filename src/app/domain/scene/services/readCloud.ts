@@ -1,6 +1,6 @@
 import { CRS_ERROR_KEYS } from '/engine/jobs/types/importing'
 import type { ReadCloud } from '/engine/jobs/types/scene'
-import { UserError } from '/errors/UserError'
+import { UserError, withSource } from '/errors/UserError'
 import type { Crs } from '/geo/types'
 import { engine } from '/libs/engine'
 import type { JobOptions } from '/libs/engine/types'
@@ -25,9 +25,7 @@ export const readCloud = async (
   } catch (error) {
     if (!(error instanceof UserError && CRS_ERROR_KEYS.includes(error.key)))
       throw error
-    const chosen = await askForCrs?.(
-      new UserError(error.key, { source, ...error.values })
-    )
+    const chosen = await askForCrs?.(withSource(error, source))
     if (!chosen) throw new UserError('scene.reason.noCrs')
     return readCloud(source, options, askForCrs, chosen)
   }

@@ -1,4 +1,5 @@
 import { UserError } from '/errors/UserError'
+import { percentDecoded } from '/geo/files/percentDecoded'
 import { errorText } from '/locales/translate'
 
 /** Browsers copy a template's braces escaped. */
@@ -83,13 +84,8 @@ export const withParameters = (
 }
 
 /** The last part of the address's path, or else its host. */
-export const fileNameIn = (address: string): string => {
-  const name =
+export const fileNameIn = (address: string): string =>
+  percentDecoded(
     new URL(address).pathname.split('/').filter(Boolean).at(-1) ??
-    hostOf(address)
-  try {
-    return decodeURIComponent(name)
-  } catch {
-    return name
-  }
-}
+      hostOf(address)
+  )
