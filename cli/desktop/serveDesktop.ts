@@ -10,6 +10,10 @@ import sirv from 'sirv'
 
 import { handedFilesPath, HANDOVER_PREFIX } from '/libs/incomingFiles/handover'
 
+import { readOffer, withOffer } from './offers'
+
+const JOIN_TIMEOUT_MS = 5000
+
 const HEADERS = {
   'Cache-Control': 'no-cache',
   'Content-Security-Policy': "frame-ancestors 'self'",
@@ -26,6 +30,31 @@ const FILE_HEADERS = {
 /** Another site can point its own name at 127.0.0.1, and would then be allowed to read the answers. */
 const LOCAL_HOST = /^(127\.0\.0\.1|localhost)(:\d+)?$/
 
+const HANDED_PATH = /^\/handed\/([\da-f-]{36})\/(\d*)$/
+
+const namesOf = (files: string[]): string =>
+  JSON.stringify(files.map(file => path.basename(file)))
+
+const addressOf = (port: number, token: string, files: string[]): string =>
+  `http://127.0.0.1:${port}/${files.length > 0 ? HANDOVER_PREFIX + token : ''}`
+
+/** Has the `gismap` that holds the port serve the files too. Null if some other program holds it. */
+export const joinDesktop = (
+  files: string[],
+  port: number
+): Promise<string | null> =>
+  withOffer(files, async token => {
+    const list = `http://127.0.0.1:${port}/${handedFilesPath(token)}`
+    const answer = await fetch(list, {
+      redirect: 'error',
+      signal: AbortSignal.timeout(JOIN_TIMEOUT_MS)
+    }).then(
+      response => response.text(),
+      () => null
+    )
+    return answer === namesOf(files) ? addressOf(port, token, files) : null
+  })
+
 /**
  * Serves the built app on loopback, and `files` behind a path that is random at each start.
  * Gives the address that opens the app with them.
@@ -35,9 +64,8 @@ export const serveDesktop = async (
   files: string[],
   port: number
 ): Promise<string> => {
-  const token = randomUUID()
-  const listPath = `/${handedFilesPath(token)}`
-  const fileAt = new Map(files.map((file, index) => [listPath + index, file]))
+  const ownToken = randomUUID()
+  const filesByToken = new Map<string, string[]>([[ownToken, files]])
   const serveApp = sirv(appFolder)
 
   const server = http.createServer((request, response) => {
@@ -49,11 +77,12 @@ export const serveDesktop = async (
     if (method !== 'GET' && method !== 'HEAD')
       return response.writeHead(405).end()
 
-    if (url === listPath) {
-      const names = files.map(file => path.basename(file))
-      return response.writeHead(200, FILE_HEADERS).end(JSON.stringify(names))
-    }
-    const file = fileAt.get(url)
+    const [, token, index] = HANDED_PATH.exec(url) ?? []
+    const handed = token && (filesByToken.get(token) ?? readOffer(token))
+    if (handed) filesByToken.set(token, handed)
+    if (handed && !index)
+      return response.writeHead(200, FILE_HEADERS).end(namesOf(handed))
+    const file = handed && handed[Number(index)]
     if (file) {
       response.writeHead(200, FILE_HEADERS)
       // A failure breaks the connection, which the app reports.
@@ -65,6 +94,5 @@ export const serveDesktop = async (
   })
 
   await once(server.listen(port, '127.0.0.1'), 'listening')
-  const address = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`
-  return files.length > 0 ? address + HANDOVER_PREFIX + token : address
+  return addressOf((server.address() as AddressInfo).port, ownToken, files)
 }

@@ -5,7 +5,7 @@ import { t } from '/locales/translate'
 
 import { fileWithParts } from '../inputFiles'
 import { openWindow } from './openWindow'
-import { serveDesktop } from './serveDesktop'
+import { joinDesktop, serveDesktop } from './serveDesktop'
 
 /** The browser keeps data by origin, so moving to another port would hide the user's projects. */
 const chosenPort = (): number => {
@@ -15,7 +15,7 @@ const chosenPort = (): number => {
   return Number(port)
 }
 
-/** Starts serving the app, which keeps the process alive, and gives the lines to print. */
+/** Starts serving the app, which keeps the process alive, or joins one that does. Gives the lines to print. */
 export const startDesktop = async (
   named: string[],
   shouldOpen: boolean
@@ -26,8 +26,11 @@ export const startDesktop = async (
   const appFolder = fileURLToPath(
     new URL(/* @vite-ignore */ '../web', import.meta.url)
   )
-  const url = await serveDesktop(appFolder, files, port).catch(
-    ({ message }: Error) => {
+  const { url, hasJoined } = await serveDesktop(appFolder, files, port).then(
+    url => ({ url, hasJoined: false }),
+    async ({ code, message }: NodeJS.ErrnoException) => {
+      const url = code === 'EADDRINUSE' && (await joinDesktop(files, port))
+      if (url) return { url, hasJoined: true }
       throw new UserError('about.desktop.cannotServe', {
         port,
         reason: message
@@ -38,6 +41,6 @@ export const startDesktop = async (
   return [
     t('about.desktop.running', { url }),
     ...(hasFailed ? [t('about.desktop.noBrowser')] : []),
-    t('about.desktop.stop')
+    t(hasJoined ? 'about.desktop.joined' : 'about.desktop.stop')
   ]
 }

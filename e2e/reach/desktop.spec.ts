@@ -1,8 +1,10 @@
-import { spawnSync } from 'node:child_process'
+import { execFile, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 import fs from 'node:fs'
 import http from 'node:http'
+import type { AddressInfo } from 'node:net'
 import path from 'node:path'
+import { promisify } from 'node:util'
 
 import manifest from '../../package.json' with { type: 'json' }
 import { pointShapefile } from '../files/support'
@@ -73,10 +75,24 @@ test('gismap opens the named files in a window of its own, and serves nothing el
       })
     expect(gismap('--version').stdout).toBe(`${manifest.version}\n`)
     expect(gismap('--help').stdout).toContain('--no-open')
-    expect(gismap('--no-open')).toMatchObject({
-      status: 1,
-      stderr: expect.stringContaining(`Cannot serve on port ${address.port}`)
-    })
+
+    write('later.csv', 'name,lon,lat\nc,9.3,50')
+    const joined = gismap('--no-open', 'later.csv')
+    expect(joined.status).toBe(0)
+    const second = await page.context().newPage()
+    await second.goto(/http:\S+/.exec(joined.stdout)![0])
+    await page.close()
+    await tap(second, 'Add layer')
+    await expect(second.getByText('Added later')).toBeVisible()
+
+    const stranger = http.createServer((_, answer) => answer.end('Hello'))
+    await once(stranger.listen(0, '127.0.0.1'), 'listening')
+    const { port } = stranger.address() as AddressInfo
+    await expect(
+      promisify(execFile)(process.execPath, [BIN, '--no-open'], {
+        env: { ...process.env, PORT: String(port) }
+      }).finally(() => stranger.close())
+    ).rejects.toThrow(`Cannot serve on port ${port}`)
     expect(gismap('absent.gpkg')).toMatchObject({
       status: 1,
       stderr: 'absent.gpkg is not a file that can be read.\n'
