@@ -9,9 +9,12 @@ import { ID_COLUMN } from '/geo/gpkg/layout'
 import { FLAT } from '/geo/gpkg/wkbTypes'
 import type { Geometry } from '/geo/types'
 
+import { estimateFeatures } from './estimateFeatures'
 import { packPart, type Piece } from './packPart'
 
 const PIECE_LENGTH = 1 << 19
+/** Nearer to its room than this, a layer is packed to be sure. */
+const ESTIMATE_MARGIN = 1.15
 const ID: Column = { name: ID_COLUMN, type: 'integer', sql: ID_COLUMN }
 
 /** To about a centimetre. */
@@ -22,17 +25,16 @@ const valueOf = (cell: NonNullable<Cell>, type: FieldType): FieldValue => {
   return type === 'boolean' ? cell !== 0 : cell
 }
 
-function* piecesOf(rows: LayerRows, vertexCount: number): Generator<Piece> {
+function* piecesOf(rows: LayerRows): Generator<Piece> {
   const { fields, crs } = rows.layer
   const { isIdentity } = transformFor(crs)
   const encoder = new TextEncoder()
   let text = '{"type":"FeatureCollection","features":['
-  let [read, written, vertices] = [0, 0, 0]
+  let [read, written] = [0, 0]
 
   const compact = (geometry: Geometry): Geometry => {
     let previous: number | undefined
     return mapPositions(geometry, ([lon = NaN, lat = NaN]) => {
-      vertices++
       // Reprojection wraps at the antimeridian, which would draw a band around the world.
       previous = isIdentity ? lon : longitudeNear(lon, previous ?? lon)
       return [rounded(previous), rounded(lat)]
@@ -58,12 +60,7 @@ function* piecesOf(rows: LayerRows, vertexCount: number): Generator<Piece> {
     }
     text += (written++ > 0 ? ',' : '') + JSON.stringify(feature)
     if (text.length < PIECE_LENGTH) continue
-    // The larger share makes the smaller estimate, so a few large shapes at the start refuse nothing.
-    const share = Math.min(
-      1,
-      Math.max(read / rows.count, vertices / (vertexCount || Infinity))
-    )
-    yield { bytes: encoder.encode(text), share }
+    yield { bytes: encoder.encode(text), share: read / rows.count }
     text = ''
   }
   yield { bytes: encoder.encode(`${text}]}`), share: 1 }
@@ -71,10 +68,13 @@ function* piecesOf(rows: LayerRows, vertexCount: number): Generator<Piece> {
 
 export const packFeatures: Job<'packFeatures'> = async (
   [file],
-  { layer, vertexCount, ...request },
+  { layer, ...request },
   host
 ) => {
   const { db } = await file!.openDatabase()
   const rows = new LayerRows(host.sqlite, db, layer, host.progress)
-  return packPart(piecesOf(rows, vertexCount), request, host)
+  const estimate = estimateFeatures(rows, piecesOf)
+  return estimate && estimate > ESTIMATE_MARGIN * request.room
+    ? { file: null, size: estimate }
+    : packPart(piecesOf(rows), request, host)
 }

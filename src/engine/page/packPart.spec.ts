@@ -4,7 +4,7 @@ import type { EngineHost } from '/engine/host/types'
 
 import { packPart } from './packPart'
 
-it('gives a part up early when it is heading far past its room, and says about how large it is', async () => {
+it('gives a part up once it is past its room, and says about how large it is', async () => {
   const noise = new Uint8Array(randomBytes(1e6))
   let read = 0
   function* pieces() {
@@ -14,7 +14,7 @@ it('gives a part up early when it is heading far past its room, and says about h
 
   const { file, size } = await packPart(
     pieces(),
-    { part: 'noise', room: 38e6 },
+    { part: 'noise', room: 8e6 },
     host
   )
 

@@ -5,10 +5,9 @@ import { ByteWriter } from '/engine/formats/ByteWriter'
 import type { EngineHost } from '/engine/host/types'
 import type { PackedPart, PartRequest } from '/engine/jobs/types/stories'
 
-/** After this much, a part that is heading well past its room is given up. */
-const SAMPLE_BYTES = 4e6
-const MARGIN = 1.15
+/** A part that does not fit is read this far, for an estimate of its size. */
 const LEAST_SAMPLE_BYTES = 1e6
+const BASE64_GROWTH = 4 / 3
 /** A multiple of 3, so that the pieces join with no padding between them. */
 const BASE64_PIECE = 3 << 18
 
@@ -18,6 +17,18 @@ export interface Piece {
   share: number
 }
 
+const gzipInto = (take: (bytes: Uint8Array) => void): Gzip =>
+  new Gzip({ level: 3, mtime: 0 }, take)
+
+/** The bytes that `packPart` would write. */
+export const packedSize = (pieces: Iterable<Piece>): number => {
+  let length = 0
+  const gzip = gzipInto(bytes => void (length += bytes.length))
+  for (const { bytes } of pieces) gzip.push(bytes)
+  gzip.push(new Uint8Array(), true)
+  return length * BASE64_GROWTH
+}
+
 /** Writes gzip as base64, in which no text of a user's can be taken for markup. */
 export const packPart = async (
   pieces: Iterable<Piece>,
@@ -25,17 +36,13 @@ export const packPart = async (
   host: EngineHost
 ): Promise<PackedPart> => {
   const packed = new ByteWriter()
-  const gzip = new Gzip({ level: 3, mtime: 0 }, bytes => packed.append(bytes))
+  const gzip = gzipInto(bytes => packed.append(bytes))
   for (const { bytes, share } of pieces) {
     gzip.push(bytes)
     host.progress(share)
-    const size = (packed.length * 4) / 3
-    const estimate = size / share
-    if (
-      (size > room && size > LEAST_SAMPLE_BYTES) ||
-      (size > SAMPLE_BYTES && estimate > MARGIN * room)
-    )
-      return { file: null, size: estimate }
+    const size = packed.length * BASE64_GROWTH
+    if (size > Math.max(room, LEAST_SAMPLE_BYTES))
+      return { file: null, size: size / share }
   }
   gzip.push(new Uint8Array(), true)
 

@@ -16,7 +16,7 @@ export interface PackedPart {
 export interface StoryJobs {
   /** Takes one layer file, and packs it as GeoJSON with properties by field id. */
   packFeatures: {
-    params: PartRequest & { layer: ExportedLayer; vertexCount: number }
+    params: PartRequest & { layer: ExportedLayer }
     result: PackedPart
     event: never
   }

@@ -56,30 +56,13 @@ export const packFeatureLayer = async (
   options: WorkOptions
 ): Promise<PageLayer> => {
   const { revision, ...file } = await layerJobFile(layer)
-  const { geometryFamily, crs, featureCount, vertexCount } = layer.table
+  const { geometryFamily, crs, featureCount } = layer.table
   const { needs, filterSql: ownFilter } = recipeOf(layer)
   const filterSql = allOf(ownFilter, shownClassesSql(layer))
   const fields = shownFields(layer)
   const isSmall = isSmallLayer(layer.table)
 
-  const exported = {
-    name: layer.name,
-    geometryFamily,
-    crs,
-    hasZ: false,
-    hasM: false,
-    fields,
-    whereSql: filterSql ?? undefined
-  }
-  await parts.add(layer.id, request =>
-    engine.run(
-      'packFeatures',
-      [file],
-      { ...request, layer: exported, vertexCount },
-      partOf(options, 0, isSmall ? 1 : 0.5)
-    )
-  )
-
+  // The overview first: the features take longer, and need not be packed if no room is left.
   let overview: FeatureData['overview']
   if (!isSmall && parts.fits) {
     const { complete } = await engine.run(
@@ -95,15 +78,34 @@ export const packFeatureLayer = async (
         spareFields: [],
         exactCapacity: EXACT_CAPACITY
       },
-      partOf(options, 0.5, 0.8)
+      partOf(options, 0, 0.3)
     )
     overview = { part: `${layer.id}-overview`, exactZoom: complete.exactZoom }
     await parts.addFile(
       overview.part,
       parts.own(complete.file.path),
-      partOf(options, 0.8, 1)
+      partOf(options, 0.3, 0.5)
     )
   }
+
+  const exported = {
+    name: layer.name,
+    geometryFamily,
+    crs,
+    hasZ: false,
+    hasM: false,
+    fields,
+    whereSql: filterSql ?? undefined
+  }
+  await parts.add(layer.id, request =>
+    engine.run(
+      'packFeatures',
+      [file],
+      { ...request, layer: exported },
+      partOf(options, isSmall ? 0 : 0.5, 1)
+    )
+  )
+
   return pageFeatureLayer(
     layer,
     { part: layer.id, fields, overview },
