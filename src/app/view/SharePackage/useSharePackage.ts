@@ -49,6 +49,9 @@ interface ShareState {
   undo: () => void
 }
 
+/** A package is also the backup, so its files go along unasked while it stays easy to send. */
+const INCLUDED_BYTES = 50e6
+
 const readFacts = async (projectId: string): Promise<Facts> => ({
   project: await readProjectSummary(projectId),
   milestones: await listMilestones(projectId),
@@ -69,11 +72,13 @@ export const useSharePackage = (projectId: string): ShareState => {
     readFacts(projectId)
   )
   const task = useTask()
-  const [options, setOptions] = useState<Options>({
+  const [chosen, setOptions] = useState<Partial<Options>>({})
+  const options: Options = {
     kind: 'project',
-    withFiles: false,
-    since: 0
-  })
+    withFiles: (facts.data?.fileBytes ?? 0) <= INCLUDED_BYTES,
+    since: 0,
+    ...chosen
+  }
   const [sent, setSent] = useState<WrittenPackage | null>(null)
 
   const send = (): void =>
