@@ -17,3 +17,16 @@ export const metresPerPoint = ({
   zoom
 }: Pick<Camera, 'lat' | 'zoom'>): number =>
   (EQUATOR_M * Math.cos((lat * Math.PI) / 180)) / (512 * 2 ** zoom)
+
+/** Whether two cameras differ by less than shows on a screen. */
+export const looksSame = (one: Camera, other: Camera): boolean => {
+  const degreesPerPoint = 360 / (512 * 2 ** one.zoom)
+  const turn = (from: number, to: number): number =>
+    Math.abs(((to - from + 540) % 360) - 180)
+  return (
+    Math.hypot(turn(one.lon, other.lon), one.lat - other.lat) <
+      degreesPerPoint &&
+    Math.abs(one.zoom - other.zoom) < 0.01 &&
+    Math.hypot(turn(one.bearing, other.bearing), one.pitch - other.pitch) < 0.5
+  )
+}

@@ -16,7 +16,12 @@ import { makeStyles } from './styles'
 import { Swatch } from './Swatch'
 import { useLegendRules } from './useLegendRules'
 
-export const LayerKey = ({ layer }: { layer: FeatureLayer }): ReactElement => {
+interface LayerKeyProps {
+  layer: FeatureLayer
+  readOnly?: boolean
+}
+
+export const LayerKey = ({ layer, readOnly }: LayerKeyProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { style, rules } = useLegendRules(layer)
   const family = layer.table.geometryFamily
@@ -45,6 +50,17 @@ export const LayerKey = ({ layer }: { layer: FeatureLayer }): ReactElement => {
           low={t('styling.low')}
           high={t('styling.high')}
         />
+      ) : readOnly ? (
+        rules
+          .filter(({ visible }) => visible)
+          .map(rule => (
+            <View key={rule.key} style={styles.row}>
+              <Swatch family={family} style={style} rule={rule} />
+              <Text variant="small" style={styles.label}>
+                {rule.label}
+              </Text>
+            </View>
+          ))
       ) : (
         rules.map(rule => (
           <Touchable

@@ -3,50 +3,23 @@ import ListIcon from 'lucide-react-native/icons/list'
 import type { ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import {
-  type FeatureLayer,
-  isFeatureLayer,
-  type Layer
-} from '/app/domain/layers/models/Layer'
-import {
-  isShownRaster,
-  type RasterLayer
-} from '/app/domain/rasters/models/RasterLayer'
-import { rasterStyleOf } from '/app/domain/rasters/services/rasterStyle'
+import { isFeatureLayer } from '/app/domain/layers/models/Layer'
 import { activeStyle } from '/app/domain/styling/services/activeStyle'
 import { useStyles } from '/app/theme'
 import { updateSettings, useSettings } from '/app/view/data'
-import { useOpenProject } from '/app/view/Map/stage'
-import { useIs3d } from '/app/view/Scene/useIs3d'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'
 import { IconButton } from '/ui/IconButton'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
-import { LayerKey } from './LayerKey'
-import { hasPointKey, PointKey } from './PointKey'
-import { RasterKey } from './RasterKey'
+import { Key, useKeyedLayers } from './Keys'
 import { makeStyles } from './styles'
-
-const hasKey = (layer: Layer): layer is FeatureLayer | RasterLayer =>
-  isFeatureLayer(layer)
-    ? layer.visible && layer.table.geometryFamily !== 'none'
-    : isShownRaster(layer) && rasterStyleOf(layer).mode !== 'rgb'
-
-const Key = ({ layer }: { layer: Layer }): ReactElement | null => {
-  if (isFeatureLayer(layer)) return <LayerKey layer={layer} />
-  if (isShownRaster(layer)) return <RasterKey layer={layer} />
-  return hasPointKey(layer) ? <PointKey layer={layer} /> : null
-}
 
 export const Legend = (): ReactElement | null => {
   const styles = useStyles(makeStyles)
   const { legendOpen } = useSettings()
-  const is3d = useIs3d()
-  const shown = useOpenProject()
-    .layers.filter(layer => hasKey(layer) || (is3d && hasPointKey(layer)))
-    .reverse()
+  const shown = useKeyedLayers()
   const toggle = (): void => updateSettings({ legendOpen: !legendOpen })
 
   // Plain layers need no key beyond their swatch in Layers, so the map stays clear.

@@ -15,7 +15,7 @@ import { Text } from '/ui/Text'
 import { useStory } from './useStory'
 
 export const StoryPanel = (): ReactElement => {
-  const { slides, error, add, edit, play, showMenu } = useStory()
+  const { slides, error, layerCount, add, edit, play, showMenu } = useStory()
   const hasSlides = !!slides?.length
 
   const footer = slides && (
@@ -54,7 +54,7 @@ export const StoryPanel = (): ReactElement => {
               key={slide.id}
               title={slide.title}
               subtitle={t('stories.layerCount', {
-                count: slide.visibleLayerIds.length
+                count: layerCount(slide)
               })}
               leading={
                 <Text variant="strong" color="primary">

@@ -11,16 +11,20 @@ import {
 } from '/app/domain/stories/services/slides'
 import { useProjectItems } from '/app/view/data'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
+import { useIs3d } from '/app/view/Scene/useIs3d'
 import { errorText, t } from '/locales/translate'
 import { askChoice, confirm } from '/ui/Dialog/prompts'
 import { toastError } from '/ui/Toast'
 
 import { useCameraReader } from './presentation'
+import { useOpenIn3d } from './useOpenIn3d'
 
 interface StoryState {
   /** Undefined while they load. */
   slides: Slide[] | undefined
   error: string | null
+  /** A layer that a merge removed stays in a slide's list, for when the merge is undone. */
+  layerCount: (slide: Slide) => number
   add: () => void
   edit: (slide: Slide) => void
   play: (from: number) => void
@@ -30,10 +34,16 @@ interface StoryState {
 export const useStory = (): StoryState => {
   const { project, layers } = useOpenProject()
   const { open } = usePanels()
+  const is3d = useIs3d()
+  const openIn3d = useOpenIn3d()
   const readCamera = useCameraReader()
   const { data, error } = useProjectItems(slideStore, project.id)
   const slides = data ?? []
-  const play = (from: number): void => open('storyPlayer', { slides, from })
+  const play = (from: number): void =>
+    openIn3d(
+      slides.some(slide => slide.is3d),
+      () => open('storyPlayer', { slides, from })
+    )
 
   const remove = async ({ id, title }: Slide): Promise<void> => {
     const agreed = await confirm({
@@ -83,12 +93,15 @@ export const useStory = (): StoryState => {
   return {
     slides: data,
     error: error && errorText(error),
+    layerCount: ({ visibleLayerIds }) =>
+      layers.filter(({ id }) => visibleLayerIds.includes(id)).length,
     add: () =>
       open('slide', {
-        slide: nextSlide(slides, readCamera().seen, layers),
+        slide: { ...nextSlide(slides, readCamera().seen, layers), is3d },
         isNew: true
       }),
-    edit: slide => open('slide', { slide, isNew: false }),
+    edit: slide =>
+      openIn3d(!!slide.is3d, () => open('slide', { slide, isNew: false })),
     play,
     showMenu: slide => void showMenu(slide).catch(toastError)
   }

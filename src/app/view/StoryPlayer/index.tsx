@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react'
-import type { ScrollView } from 'react-native'
+import { type ScrollView, View } from 'react-native'
 
+import { Key, useKeyedLayers } from '/app/view/Legend/Keys'
 import type { PanelProps } from '/app/view/routes'
 import { SlideText } from '/app/view/Story/SlideText'
 import { t } from '/locales/translate'
@@ -14,6 +15,7 @@ export const StoryPlayer = (
   props: PanelProps['storyPlayer']
 ): ReactElement | null => {
   const { slide, index, inspected, dismiss, show } = useStoryPlayer(props)
+  const keyed = useKeyedLayers()
   const count = props.slides.length
   const scroller = useRef<ScrollView>(null)
   useEffect(() => {
@@ -67,6 +69,13 @@ export const StoryPlayer = (
       footer={footer}
     >
       <SlideText markdown={slide.body} />
+      {keyed.length > 0 && (
+        <View role="group" aria-label={t('styling.legend')}>
+          {keyed.map(layer => (
+            <Key key={layer.id} readOnly layer={layer} />
+          ))}
+        </View>
+      )}
     </Sheet>
   )
 }

@@ -4,8 +4,8 @@ import type { Slide } from '/app/domain/stories/models/Slide'
 import { usePanels } from '/app/view/Map/stage'
 import type { PanelProps } from '/app/view/routes'
 import { usePresentation } from '/app/view/Story/presentation'
-import { useFraming } from '/app/view/Story/useFraming'
 
+import { useFraming } from './useFraming'
 import { type Inspected, useInspection } from './useInspection'
 
 interface PlayerState {
@@ -24,7 +24,7 @@ export const useStoryPlayer = ({
   const panels = usePanels()
   const [index, setIndex] = useState(from)
   const slide = slides[index]
-  const [inspected, dismiss] = useInspection(useFraming(slide, 'fly'))
+  const [inspected, dismiss] = useInspection(useFraming(slide))
 
   usePresentation(slide?.visibleLayerIds ?? null, { restoresCamera: true })
 

@@ -12,34 +12,25 @@ import { Button } from '/ui/Button'
 import { Notice } from '/ui/Notice'
 import { Section } from '/ui/Section'
 import { Sheet } from '/ui/Sheet'
-import { Row, Stack } from '/ui/Stack'
+import { Stack } from '/ui/Stack'
 import { Switch } from '/ui/Switch'
 import { TextField } from '/ui/TextField'
 
 import { useSlideEditor } from './useSlideEditor'
 
 export const SlidePanel = (props: PanelProps['slide']): ReactElement => {
-  const { draft, layers, titleError, task, change, showLayer, keepView, save } =
+  const { draft, layers, titleError, task, change, showLayer, save } =
     useSlideEditor(props)
   const titleField = useRef<TextInput>(null)
 
   const footer = (
     <Stack grow gap="s">
       {task.error && <Notice tone="error" message={task.error} />}
-      <Row>
-        <Button
-          grow
-          variant="secondary"
-          label={t('stories.slide.keepView')}
-          onPress={keepView}
-        />
-        <Button
-          grow
-          busy={task.running}
-          label={t('common.save')}
-          onPress={() => save() || titleField.current?.focus()}
-        />
-      </Row>
+      <Button
+        busy={task.running}
+        label={t('common.save')}
+        onPress={() => save() || titleField.current?.focus()}
+      />
     </Stack>
   )
 

@@ -6,11 +6,11 @@ import { mapLayersOf, slideStore } from '/app/domain/stories/services/slides'
 import { type Task, useTask } from '/app/view/data'
 import { useLeaveGuard, useOpenProject, usePanels } from '/app/view/Map/stage'
 import type { PanelProps } from '/app/view/routes'
-import { useCameraReader, usePresentation } from '/app/view/Story/presentation'
-import { useFraming } from '/app/view/Story/useFraming'
+import { usePresentation } from '/app/view/Story/presentation'
 import { t } from '/locales/translate'
 import { confirm } from '/ui/Dialog/prompts'
-import { toast } from '/ui/Toast'
+
+import { useSlideView } from './useSlideView'
 
 interface SlideEditor {
   draft: Slide
@@ -20,7 +20,6 @@ interface SlideEditor {
   task: Task
   change: (changes: Partial<Slide>) => void
   showLayer: (layerId: string, isShown: boolean) => void
-  keepView: () => void
   /** False when the title is missing. */
   save: () => boolean
 }
@@ -32,18 +31,18 @@ const askToDiscard = (): Promise<boolean> =>
     danger: true
   })
 
-export const useSlideEditor = ({ slide }: PanelProps['slide']): SlideEditor => {
+export const useSlideEditor = (props: PanelProps['slide']): SlideEditor => {
+  const { slide } = props
   const { project, layers } = useOpenProject()
   const panels = usePanels()
   const task = useTask()
-  const readCamera = useCameraReader()
+  const view = useSlideView(props)
   const [draft, setDraft] = useState(slide)
   const [hasTried, setHasTried] = useState(false)
   const hasTitle = draft.title.trim() !== ''
 
   usePresentation(draft.visibleLayerIds, { restoresCamera: false })
-  useLeaveGuard(draft === slide ? null : askToDiscard)
-  const letGo = useFraming(slide, 'ease')
+  useLeaveGuard(draft === slide && !view.hasMoved ? null : askToDiscard)
 
   const change = (changes: Partial<Slide>): void =>
     setDraft(now => ({ ...now, ...changes }))
@@ -58,16 +57,11 @@ export const useSlideEditor = ({ slide }: PanelProps['slide']): SlideEditor => {
       const others = draft.visibleLayerIds.filter(id => id !== layerId)
       change({ visibleLayerIds: isShown ? [...others, layerId] : others })
     },
-    keepView: () => {
-      letGo()
-      change({ camera: readCamera().seen })
-      toast(t('stories.slide.viewKept'))
-    },
     save: () => {
       setHasTried(true)
       if (hasTitle)
         void task.run(async ({ signal }) => {
-          await slideStore.save(project.id, draft)
+          await slideStore.save(project.id, { ...draft, ...view.read() })
           if (!signal.aborted) panels.close()
         })
       return hasTitle

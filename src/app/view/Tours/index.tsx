@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 import { tourStore } from '/app/domain/stories/services/tours'
 import { useProjectItems } from '/app/view/data'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
+import { useOpenIn3d } from '/app/view/Story/useOpenIn3d'
 import { errorText, t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { EmptyState } from '/ui/EmptyState'
@@ -20,6 +21,7 @@ import { showTourMenu } from './tourActions'
 export const ToursPanel = (): ReactElement => {
   const projectId = useOpenProject().project.id
   const { open } = usePanels()
+  const openIn3d = useOpenIn3d()
   const { data: tours, error } = useProjectItems(tourStore, projectId)
 
   return (
@@ -60,7 +62,9 @@ export const ToursPanel = (): ReactElement => {
                   }
                 />
               }
-              onPress={() => open('tourPlayer', { tour })}
+              onPress={() =>
+                openIn3d(!!tour.is3d, () => open('tourPlayer', { tour }))
+              }
             />
           ))}
         </List>

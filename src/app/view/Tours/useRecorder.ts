@@ -9,6 +9,7 @@ import {
   useOpenProject,
   usePanels
 } from '/app/view/Map/stage'
+import { useIs3d } from '/app/view/Scene/useIs3d'
 import { useCameraReader } from '/app/view/Story/presentation'
 import { errorText, t } from '/locales/translate'
 import { toast } from '/ui/Toast'
@@ -22,6 +23,7 @@ interface RecorderState {
 export const useRecorder = (): RecorderState => {
   const projectId = useOpenProject().project.id
   const panels = usePanels()
+  const is3d = useIs3d()
   const readCamera = useCameraReader()
   const [recorder] = useState(() => new PathRecorder(readCamera().whole))
   const [seconds, setSeconds] = useState(0)
@@ -33,7 +35,7 @@ export const useRecorder = (): RecorderState => {
     if (isSaving.current) return false
     isSaving.current = true
     try {
-      if (recorder.hasMoved) await addTour(projectId, recorder.keyframes)
+      if (recorder.hasMoved) await addTour(projectId, recorder.keyframes, is3d)
       else toast(t('stories.tours.notMoved'), { tone: 'info' })
       return true
     } catch (reason) {
@@ -41,7 +43,7 @@ export const useRecorder = (): RecorderState => {
       isSaving.current = false
       return false
     }
-  }, [projectId, recorder])
+  }, [projectId, recorder, is3d])
   const stop = (): void => void keep().then(isKept => isKept && panels.close())
 
   useMapMove(({ camera }) => recorder.add(camera, Date.now()))

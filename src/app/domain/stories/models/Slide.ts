@@ -14,6 +14,8 @@ export const slideSchema = z.object({
   body: z.string().max(MAX_BODY_LENGTH),
   /** Of the part of the map that no sheet covers, so that it frames the same place on any screen. */
   camera: cameraSchema,
+  /** Its view was set in 3D. */
+  is3d: z.boolean().optional(),
   visibleLayerIds: z.array(z.uuid())
 })
 

@@ -12,6 +12,8 @@ export const tourSchema = z.object({
   keyframes: z
     .array(z.object({ t: z.number().min(0), camera: cameraSchema }))
     .min(2),
+  /** It was recorded in 3D. */
+  is3d: z.boolean().optional(),
   /** The keyframes keep their recorded times, and are stretched to this. */
   durationMs: z
     .number()

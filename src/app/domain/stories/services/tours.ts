@@ -10,7 +10,8 @@ export const tourStore = projectItems('tour', tourSchema)
 /** Saves a recording at its own pace, under the first free name. */
 export const addTour = async (
   projectId: string,
-  keyframes: Keyframe[]
+  keyframes: Keyframe[],
+  is3d = false
 ): Promise<void> => {
   const names = (await tourStore.list(projectId)).map(({ name }) => name)
   const nameOf = (number: number): string =>
@@ -24,6 +25,7 @@ export const addTour = async (
     id: uuid(),
     name: nameOf(number),
     keyframes,
+    is3d,
     durationMs: Math.min(max, Math.max(min, seconds)) * 1000
   })
 }

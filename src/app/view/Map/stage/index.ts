@@ -74,6 +74,9 @@ export const useMapMove = (
 export const useMapSent = (listener: (lonLat?: LonLat) => void): void =>
   useOnSignal(useStage().sent, ({ lonLat }) => listener(lonLat))
 
+export const useMapSettle = (listener: () => void): void =>
+  useOnSignal(useStage().settled, listener)
+
 export const useMapIdle = (listener: () => void): void =>
   useOnSignal(useStage().idle, listener)
 
