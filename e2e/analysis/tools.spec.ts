@@ -154,7 +154,7 @@ test('the Python engine runs a tool, and its absence fails one @services', async
     await engine.stop()
   }
 
-  await tap(page, 'Run again')
+  await tap(page, 'Change inputs')
   await tap(page, 'Run')
   await expect(page.getByText(/^Python engine: .*reach/)).toBeVisible()
   await expect(button(page, 'Show on map')).toBeHidden()

@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs'
-import { createRequire } from 'node:module'
 import path from 'node:path'
 
 import type { Page } from '@playwright/test'
 import { zipSync } from 'fflate'
 import { PNG } from 'pngjs'
 
-import type * as Solids from '../../src/tests/solids'
 import { addUrl } from '../offline/support'
 import {
   addData,
@@ -22,28 +20,22 @@ import {
   tap,
   test
 } from '../support'
-
-// Jest shares that module, so it loads as CommonJS.
-const {
+import {
+  asFile,
+  colorCount,
+  expectDrawn,
+  GROUND_BROWN,
   groundPoints,
   hasSamples,
   lasFile,
+  MIDDLE,
   SAMPLES,
   solidSamples,
   squareModel,
   startSolidServer
-}: typeof Solids = createRequire(import.meta.url)('../../src/tests/solids')
+} from './solidSupport'
 
-/** A part of a phone's map that no control covers. */
-const MIDDLE = { x: 20, y: 200, width: 290, height: 380 }
 const FIRST_LAYER_COLOR = '#e0561b'
-const GROUND_BROWN = '#a8703a'
-
-const asFile = (name: string, buffer: Buffer) => ({
-  name,
-  mimeType: 'application/octet-stream',
-  buffer
-})
 
 /** A case of several files, as the zip that it would be downloaded in. */
 const sampleFile = ({ id, files }: any) => {
@@ -58,21 +50,6 @@ const sampleFile = ({ id, files }: any) => {
     Buffer.from(zipSync(Object.fromEntries(entries)))
   )
 }
-
-const expectDrawn = async (
-  page: Page,
-  kind: 'points' | 'triangles',
-  count: number
-) => {
-  await expect(page.frameLocator('iframe').locator('body')).toHaveAttribute(
-    `data-${kind}`,
-    String(count)
-  )
-  await mapDrawn(page)
-}
-
-const colorCount = async (page: Page, color: string) =>
-  (await pixelsOf(page, [color], MIDDLE))[0].length
 
 const picture = async (page: Page) =>
   PNG.sync.read(await page.screenshot({ clip: MIDDLE })).data

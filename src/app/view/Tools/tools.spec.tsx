@@ -1,5 +1,17 @@
-import { fromApp, press, renderApp, restartApp, see, type } from '/tests/app'
+import { act, screen, waitFor } from '@testing-library/react-native'
+
+import {
+  fromApp,
+  PATIENCE,
+  press,
+  renderApp,
+  restartApp,
+  see,
+  type
+} from '/tests/app'
 import { openFromMenu, openSurvey, storedIn, survey } from '/tests/fieldwork'
+import { phone } from '/tests/phone'
+import { LoopbackServer } from '/tests/tileServer'
 
 it('buffers a layer, and remembers its runs, also one that a crash ended', async () => {
   await renderApp()
@@ -35,4 +47,38 @@ it('buffers a layer, and remembers its runs, also one that a crash ended', async
   await see('Done')
   await press(/Failed/)
   await see('The app closed before the run ended.')
+})
+
+it('stops a run by Cancel or by leaving, and adds no layer', async () => {
+  const silent = await new LoopbackServer(() => undefined).start()
+  phone.onPowerOff(() => silent.stop())
+  await renderApp()
+  const { add, newSurvey, point, SPECIES } = survey()
+  const trees = await newSurvey()
+  await add(trees, { geometry: point(10, 70), props: { [SPECIES]: 'Elm St' } })
+  await act(async () =>
+    fromApp('/app/view/data').updateSettings({ geocoderUrl: silent.url })
+  )
+  await openSurvey()
+  await openFromMenu('Tools')
+  await press(/^Batch Geocode/)
+  await press(/^Address field/)
+  await press(/species/i, 'radio')
+
+  await press('Run')
+  await press('Cancel')
+  await see('The run was cancelled. No layer was added.')
+
+  await press('Run')
+  await see('Running')
+  await press('Back')
+  await press('Keep running')
+  await press('Back')
+  await press('Stop')
+  await waitFor(
+    () => expect(screen.getAllByText('Cancelled')).toHaveLength(2),
+    PATIENCE
+  )
+  const { listLayers } = fromApp('/app/domain/layers/services')
+  expect(await listLayers(trees.projectId)).toHaveLength(1)
 })
