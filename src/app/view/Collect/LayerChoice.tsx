@@ -28,7 +28,7 @@ export const LayerChoice = ({
   onNewLayer
 }: LayerChoiceProps): ReactElement => {
   const locked = useOpenProject().layers.filter(
-    ({ table, editable }) => table && !editable
+    ({ table, editable, source }) => table && !editable && !source.remote
   )
 
   return (

@@ -6,6 +6,7 @@ import Waypoints from 'lucide-react-native/icons/waypoints'
 import type { ReactElement } from 'react'
 
 import { drawableLayers } from '/app/domain/editing/services/openSession'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
@@ -49,9 +50,7 @@ export const LayerChoice = (): ReactElement => {
                 icon={ICONS[kind]}
                 title={layer.name}
                 subtitle={t(
-                  layer.editable
-                    ? `editing.new.${kind}`
-                    : 'editing.refused.locked'
+                  layer.editable ? `editing.new.${kind}` : lockedKey(layer)
                 )}
                 disabled={!layer.editable}
                 onPress={() =>

@@ -17,6 +17,7 @@ import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { ChildRecords } from '/app/view/ChildRecords'
 import { ParentLink } from '/app/view/ChildRecords/ParentLink'
 import { useLayerQuery } from '/app/view/data'
+import { lockLabel } from '/app/view/Layers/layerSummary'
 import { useFeatureLayer, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
 import { PhotoStrip } from '/app/view/PhotoStrip'
@@ -57,7 +58,9 @@ const FeatureView = ({
   return (
     <Sheet
       title={title}
-      subtitle={editable ? layer.name : `${layer.name} · ${t('layers.locked')}`}
+      subtitle={
+        editable ? layer.name : `${layer.name} · ${lockLabel(layer.source)}`
+      }
       footer={
         <>
           {zoomTo && (

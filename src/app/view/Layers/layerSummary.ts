@@ -1,6 +1,9 @@
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { t } from '/locales/translate'
 
+export const lockLabel = ({ remote }: Layer['source']): string =>
+  t(remote ? 'services.remote.readOnly' : 'layers.locked')
+
 /** What a layer holds and the state that it is in, on one line. */
 export const layerSummary = (
   { table, source, editable }: Layer,
@@ -19,7 +22,7 @@ export const layerSummary = (
     ),
     table.filter && t('layers.filtered'),
     source.remote?.shortfall && t('services.remote.incomplete'),
-    !editable && t(source.remote ? 'services.remote.readOnly' : 'layers.locked')
+    !editable && lockLabel(source)
   ]
     .filter(Boolean)
     .join(' · ')

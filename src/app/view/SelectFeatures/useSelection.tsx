@@ -18,6 +18,7 @@ import {
 import { readFeature } from '/app/domain/features/services'
 import { featureTitle } from '/app/domain/inspecting/services/describeFeature'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { useTask } from '/app/view/data'
 import { useScreenView } from '/app/view/EditShape/useScreenView'
 import { saveWithUndo } from '/app/view/History/savedEdits'
@@ -118,7 +119,7 @@ export const useSelection = (
     prepare: () => Promise<(() => Promise<void>) | null>
   ): void =>
     void task.run(async () => {
-      if (!layer.editable) throw new UserError('editing.refused.locked')
+      if (!layer.editable) throw new UserError(lockedKey(layer))
       if (count === 0) throw new UserError('editing.select.selectFirst')
       const save = await prepare()
       if (!save) return

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { FieldInput } from '/app/view/FieldInput'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Dialog } from '/ui/Dialog'
 import { Notice } from '/ui/Notice'
 
-import { lockedText } from './lockedText'
 import { type OpenCell, useCellEditor } from './useCellEditor'
 
 interface CellDialogProps {
@@ -59,7 +59,7 @@ export const CellDialog = ({
       {editor.isAsking && (
         <Notice tone="warning" message={t('table.unsaved')} />
       )}
-      {!layer.editable && <Notice tone="info" message={lockedText(layer)} />}
+      {!layer.editable && <Notice tone="info" message={t(lockedKey(layer))} />}
     </Dialog>
   )
 }

@@ -15,6 +15,7 @@ import {
   renameField
 } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { openScreen } from '/app/view/navigation'
 import type { FieldDefinition } from '/geo/fields'
 import { errorText, t } from '/locales/translate'
@@ -22,7 +23,6 @@ import { askChoice, askText, confirm } from '/ui/Dialog/prompts'
 import type { Glyph } from '/ui/Icon'
 import { toastError } from '/ui/Toast'
 
-import { lockedText } from './lockedText'
 import type { TableView } from './useTableView'
 
 interface MenuEntry {
@@ -146,7 +146,7 @@ export const offerTableMenu = (
   addField: () => void
 ): void => {
   const { projectId, id: layerId, editable } = layer
-  offer(layer.name, editable ? undefined : lockedText(layer), [
+  offer(layer.name, editable ? undefined : t(lockedKey(layer)), [
     {
       title: t('table.menu.addField'),
       icon: Plus,

@@ -5,6 +5,7 @@ import { discardDraft } from '/app/domain/drafts/services'
 import type { FeatureValues } from '/app/domain/features/models/Feature'
 import { commitEdits } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { unmeasured } from '/app/domain/position/services/capture'
 import { layerPosition } from '/app/domain/position/services/layerPosition'
 import { shownCapture } from '/app/domain/position/services/positioning'
@@ -32,7 +33,7 @@ export const saveForm = async (
   layer: FeatureLayer,
   state: FormState
 ): Promise<number> => {
-  if (!layer.editable) throw new UserError('collecting.form.locked')
+  if (!layer.editable) throw new UserError(lockedKey(layer))
   const { draftId, stored, entries, photos, parentKey } = state
   const { props, errors } = checkForm(layer.table, entries, stored?.props)
   const [error] = Object.values(errors)

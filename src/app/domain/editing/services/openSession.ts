@@ -7,6 +7,7 @@ import {
   isFeatureLayer,
   type Layer
 } from '/app/domain/layers/models/Layer'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { UserError } from '/errors/UserError'
 import { countPositions, type ShapeKind } from '/geo/geometry/paths'
 
@@ -48,7 +49,7 @@ export const openSession = async (
 ): Promise<EditSession> => {
   const [usualKind] = kindsOf(layer)
   if (!usualKind) throw new UserError('editing.refused.noShapes')
-  if (!layer.editable) throw new UserError('editing.refused.locked')
+  if (!layer.editable) throw new UserError(lockedKey(layer))
 
   const stored = (await listShapeDrafts(layer)).find(({ id, draft }) =>
     request.draftId

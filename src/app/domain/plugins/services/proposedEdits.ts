@@ -5,6 +5,7 @@ import type {
 import { commitEdits } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { readFeatureLayer } from '/app/domain/layers/services'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import {
   MOST_EDITS,
   type ProposedEdit
@@ -17,8 +18,8 @@ import { matchingEdits } from './matchingEdits'
 
 type PlainEdit = Exclude<ProposedEdit, { where: string }>
 
-const checkUnlocked = ({ editable }: FeatureLayer): void => {
-  if (!editable) throw new UserError('editing.refused.locked')
+const checkUnlocked = (layer: FeatureLayer): void => {
+  if (!layer.editable) throw new UserError(lockedKey(layer))
 }
 
 const editChecker = ({

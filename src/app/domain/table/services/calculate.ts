@@ -8,6 +8,7 @@ import {
 import { CONVERT_SQL } from '/app/domain/features/services/setField'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { layerJobFile } from '/app/domain/layers/services'
+import { lockedKey } from '/app/domain/layers/services/lockedKey'
 import { UserError } from '/errors/UserError'
 import type { FieldDefinition, FieldValue } from '/geo/fields'
 import { FEATURE_TABLE, GEOMETRY_COLUMN } from '/geo/gpkg/layout'
@@ -64,7 +65,7 @@ const store = async (
   source: FieldSource,
   controls: Controls
 ): Promise<number> => {
-  if (!layer.editable) throw new UserError('table.locked')
+  if (!layer.editable) throw new UserError(lockedKey(layer))
   return setField(layer, field.id, source, {
     ...controls,
     label: { key: 'table.labels.calculate', values: { name: field.name } }
