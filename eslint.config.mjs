@@ -26,6 +26,7 @@ const boundary = (files, forbidden) => ({
   }
 })
 const engineInternals = '/engine/(?!jobs/types)'
+const viewerInternals = '/viewer/(?!scene/protocol|standalone/document)'
 
 export default defineConfig(
   {
@@ -112,12 +113,27 @@ export default defineConfig(
       ]
     }
   },
-  boundary(['src/geo/**'], ['/(app|engine|libs|ui|redux)', 'react']),
-  boundary(['src/engine/**'], ['/(app|libs|ui|redux)', 'react']),
-  boundary(['src/libs/**'], ['/(app/(domain|view)|redux)', engineInternals]),
-  boundary(['src/ui/**'], ['/(app/(domain|view)|geo|engine|redux)']),
-  boundary(['src/app/domain/**'], ['/(app/view|ui)', engineInternals]),
-  boundary(['src/app/view/**'], ['/libs/database', engineInternals]),
+  boundary(['src/geo/**'], ['/(app|engine|libs|ui|redux|viewer)', 'react']),
+  boundary(['src/engine/**'], ['/(app|libs|ui|redux|viewer)', 'react']),
+  boundary(
+    ['src/libs/**'],
+    ['/(app/(domain|view)|redux)', engineInternals, viewerInternals]
+  ),
+  boundary(['src/ui/**'], ['/(app/(domain|view)|geo|engine|redux|viewer)']),
+  boundary(
+    ['src/app/domain/**'],
+    ['/(app/view|ui)', engineInternals, viewerInternals]
+  ),
+  boundary(['src/app/view/**'], ['/libs/database', engineInternals, '/viewer']),
+  boundary(
+    ['src/viewer/**'],
+    [
+      '/app/(?!theme|domain/(stories|styling))',
+      '/libs/(?!map/|files/(paths|webFiles))',
+      '/(engine|ui|redux)',
+      'react'
+    ]
+  ),
   {
     files: tests,
     languageOptions: { globals: globals.jest },
