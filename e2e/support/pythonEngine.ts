@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+
 import { ensurePython } from '../../scripts/system/python.mjs'
 import { freePort } from './postgis'
 import { startProgram } from './startProgram'
@@ -10,19 +14,26 @@ export const startPythonEngine = async ({
   const { python, env: activated } = ensurePython()
   const port = await freePort()
   const [url, user, password] = [`http://127.0.0.1:${port}`, 'ada', 'sésame']
-  const stop = await startProgram(
+  // A killed server cannot delete its own scratch folder.
+  const TMPDIR = mkdtempSync(path.join(os.tmpdir(), 'gismap-python-'))
+  const kill = await startProgram(
     python,
     ['-m', 'gismap_engine', '--port', String(port), '--origin', origin],
     {
       env: {
         ...activated,
         ...env,
+        TMPDIR,
         GISMAP_USER: user,
         GISMAP_PASSWORD: password
       }
     },
     async () => (await fetch(`${url}/health`)).status === 401
   )
+  const stop = async () => {
+    await kill()
+    rmSync(TMPDIR, { recursive: true, force: true })
+  }
   return { url, user, password, stop }
 }
 

@@ -2,7 +2,7 @@ import { findOnPath, run } from './commands.mjs'
 import { ensureDebian } from './install.mjs'
 
 /** The headless shell comes first, as it starts in half the time. Undefined means Playwright's own Chromium. */
-export const browserPath = () =>
+const browserPath = () =>
   process.env.CHROMIUM_PATH ??
   findOnPath(
     'chromium-headless-shell',

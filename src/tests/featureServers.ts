@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http'
 
+import { LoopbackServer } from './loopbackServer'
 import { requireOutsideJest } from './outsideJest'
-import { LoopbackServer } from './tileServer'
 
 /** A grid of points near (10, 50), fifty to a row. */
 export const hydrants = (count: number, name = 'Hydrant') =>

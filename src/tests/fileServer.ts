@@ -1,7 +1,7 @@
 import fs from 'node:fs'
 import path from 'node:path'
 
-import { LoopbackServer } from './tileServer'
+import { LoopbackServer } from './loopbackServer'
 
 export interface ServedFile {
   path: string

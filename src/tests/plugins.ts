@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers'
 
-import { LoopbackServer } from './tileServer'
+import { LoopbackServer } from './loopbackServer'
 
 /** A plugin file whose one command, `run`, has this body. It may use the parameters `layerId` and `what`. */
 export const pluginSource = (body: string, manifest: object = {}): string =>

@@ -4,7 +4,7 @@ import path from 'node:path'
 
 import { PNG } from 'pngjs'
 
-import { LoopbackServer } from './tileServer'
+import { LoopbackServer } from './loopbackServer'
 
 export const SAMPLES = path.resolve('../shared/samples')
 export const hasSamples = existsSync(SAMPLES)

@@ -1,14 +1,10 @@
 import { readFileSync } from 'node:fs'
-import {
-  createServer,
-  type IncomingHttpHeaders,
-  type IncomingMessage,
-  type ServerResponse
-} from 'node:http'
-import type { AddressInfo } from 'node:net'
+import type { IncomingHttpHeaders } from 'node:http'
 import { gzipSync } from 'node:zlib'
 
 import { PNG } from 'pngjs'
+
+import { type Handler, LoopbackServer } from './loopbackServer'
 
 export const COLORS = {
   xyz: '#d000d0',
@@ -37,7 +33,7 @@ const field = (number: number, bytes: number[]) => [
 
 /** One layer, `plots`, with a polygon over the whole tile. */
 const SQUARE = [9, 0, 0, 26, 0x80, 0x40, 0, 0, 0x80, 0x40, 0xff, 0x3f, 0, 15]
-export const VECTOR_TILE = Buffer.from(
+const VECTOR_TILE = Buffer.from(
   field(3, [
     0x78,
     2,
@@ -98,33 +94,6 @@ const tileFor = (path: string): Buffer | undefined => {
   return kind === 'portal'
     ? Buffer.from('<html>Sign in to the hotel network</html>')
     : undefined
-}
-
-type Handler = (request: IncomingMessage, response: ServerResponse) => void
-
-/** A loopback server that can be stopped and started again on its port. */
-export class LoopbackServer {
-  url = ''
-  private server = createServer((request, response) =>
-    this.handle(request, response)
-  )
-
-  constructor(protected handle: Handler = () => undefined) {}
-
-  async start() {
-    const port = this.url ? Number(new URL(this.url).port) : 0
-    await new Promise<void>(resolve =>
-      this.server.listen(port, '127.0.0.1', resolve)
-    )
-    this.url = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`
-    return this
-  }
-
-  async stop() {
-    const closed = new Promise(resolve => this.server.close(resolve))
-    this.server.closeAllConnections()
-    await closed
-  }
 }
 
 export interface SeenRequest {

@@ -64,7 +64,7 @@ export interface Sample {
 }
 
 /** With archives unpacked, as the app does before the engine sees them. */
-export const sampleFiles = ({ files }: Sample): TestFiles =>
+const sampleFiles = ({ files }: Sample): TestFiles =>
   Object.fromEntries(
     files.flatMap(file => {
       const bytes = new Uint8Array(fs.readFileSync(path.join(SAMPLES, file)))

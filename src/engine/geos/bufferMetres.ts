@@ -14,7 +14,7 @@ import { distanceBetween, midpoint } from '/geo/geometry/segments'
 import { distanceAndBearing } from '/geo/measure/geodesic'
 import type { Crs, Geometry, Position } from '/geo/types'
 
-export const MAX_BUFFER_M = 5_000_000
+const MAX_BUFFER_M = 5_000_000
 /** How far from its centre a local frame is used. */
 const REACH_M = 400_000
 /** Edges are followed to this share of the distance. */

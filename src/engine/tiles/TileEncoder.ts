@@ -7,7 +7,7 @@ import type { FieldValue } from '/geo/fields'
 import { POINT, POLYGON, type ShapeKind } from './Shapes'
 
 /** A sixteenth of a screen point, which is as fine as the maps draw. */
-export const TILE_EXTENT = 8192
+const TILE_EXTENT = 8192
 
 // Field numbers and commands of the Mapbox Vector Tile specification, version 2.
 const TILE = { layer: 3 }

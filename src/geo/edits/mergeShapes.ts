@@ -7,7 +7,7 @@ import { unionOf } from './overlay'
 import { type Refusal, refuseIf, withParts } from './parts'
 import { shareVertices } from './shareVertices'
 
-export const whyNotMerge = (geometries: Geometry[]): Refusal => {
+const whyNotMerge = (geometries: Geometry[]): Refusal => {
   if (geometries.length < 2) return 'editing.refused.mergeNeedsTwo'
   const kinds = new Set(geometries.flatMap(partsOf).map(part => part.kind))
   return kinds.size === 1 ? null : 'editing.refused.mergeKinds'

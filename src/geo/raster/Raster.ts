@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-export const RASTER_FORMATS = ['GeoTIFF', 'GeoPackage', 'Zarr'] as const
+const RASTER_FORMATS = ['GeoTIFF', 'GeoPackage', 'Zarr'] as const
 export const DATA_TYPES = [
   'uint8',
   'int8',

@@ -1,4 +1,5 @@
-import { LoopbackServer, TileServer } from '/tests/tileServer'
+import { LoopbackServer } from '/tests/loopbackServer'
+import { TileServer } from '/tests/tileServer'
 
 import { http as phoneHttp } from './index.native'
 import { http as browserHttp } from './index.web'

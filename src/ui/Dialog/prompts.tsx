@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react'
 
+import { t } from '/locales/translate'
 import { createSignal, useSignal } from '/ui/signal'
 
 import {
@@ -29,6 +30,10 @@ export const ask = <Answer,>(
 
 export const confirm = (question: Confirmation): Promise<boolean> =>
   ask(onAnswer => <ConfirmDialog {...question} onAnswer={onAnswer} />)
+
+/** A text with nothing to decide. */
+export const inform = (title: string, message: string): void =>
+  void confirm({ title, message, action: t('common.ok'), cancel: null })
 
 /** Null when cancelled. */
 export const askText = (question: TextQuestion): Promise<string | null> =>

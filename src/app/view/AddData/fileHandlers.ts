@@ -42,7 +42,7 @@ export const layerHandlers: LayerHandler[] = [
 ]
 
 /** Files that are a whole project. They are offered first, as they were picked. */
-export const projectHandlers: ProjectHandler[] = [
+const projectHandlers: ProjectHandler[] = [
   { accepts: isPackage, open: file => openScreen('openPackage', { file }) }
 ]
 

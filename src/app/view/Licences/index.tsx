@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { goBack } from '/app/view/navigation'
 import libraries from '/assets/licences.json'
 import { t } from '/locales/translate'
-import { confirm } from '/ui/Dialog/prompts'
+import { inform } from '/ui/Dialog/prompts'
 import { List, ListItem } from '/ui/List'
 import { Screen } from '/ui/Screen'
 
@@ -12,12 +12,7 @@ const showLicence = ({
   licence,
   text
 }: (typeof libraries)[number]): void =>
-  void confirm({
-    title: name,
-    message: text || `${licence}\n\n${t('about.libraries.noText')}`,
-    action: t('common.ok'),
-    cancel: null
-  })
+  inform(name, text || `${licence}\n\n${t('about.libraries.noText')}`)
 
 export const LicencesScreen = (): ReactElement => (
   <Screen

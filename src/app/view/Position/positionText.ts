@@ -10,7 +10,7 @@ import { SHORT_UNITS } from './LengthField'
 import type { Gps } from './useGps'
 
 /** Rounded up, so that it never looks better than it is. Below a metre it keeps centimetres. */
-export const accuracyText = (accuracyM: number, units: UnitSystem): string => {
+const accuracyText = (accuracyM: number, units: UnitSystem): string => {
   const steps = accuracyM < 1 ? 100 : 10
   const rounded = Math.ceil(accuracyM * steps - 1e-6) / steps
   return `±${formatLength(rounded, units)}`

@@ -6,7 +6,7 @@ import { openScreen } from '/app/view/navigation'
 import { installation } from '/libs/installation'
 import type { InstallationState } from '/libs/installation/types'
 import { t } from '/locales/translate'
-import { askChoice, confirm } from '/ui/Dialog/prompts'
+import { askChoice, inform } from '/ui/Dialog/prompts'
 import { toastError } from '/ui/Toast'
 
 interface InstallationControls extends InstallationState {
@@ -17,12 +17,7 @@ interface InstallationControls extends InstallationState {
 
 const install = async (): Promise<void> => {
   if (await installation.install()) return
-  await confirm({
-    title: t('about.eviction.install'),
-    message: t('about.eviction.installByHand'),
-    action: t('common.ok'),
-    cancel: null
-  })
+  inform(t('about.eviction.install'), t('about.eviction.installByHand'))
 }
 
 const backUp = async (projects: ProjectSummary[]): Promise<void> => {

@@ -9,7 +9,7 @@ import { type FieldDefinition, isNumeric } from '/geo/fields'
 import { GridScroller, Pinned } from '/libs/gridScroller'
 import type { GridScrollerHandle } from '/libs/gridScroller/types'
 import { t } from '/locales/translate'
-import { confirm } from '/ui/Dialog/prompts'
+import { inform } from '/ui/Dialog/prompts'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
@@ -41,9 +41,6 @@ const Head = ({
   </View>
 )
 
-const showWhole = (title: string, message: string): void =>
-  void confirm({ title, message, action: t('common.ok'), cancel: null })
-
 const ResultRow = memo(
   ({ row, layout }: { row: TableRow; layout: GridLayout }): ReactElement => {
     const { drawn, skippedWidth, idWidth, rowHeight, styles } = layout
@@ -63,7 +60,7 @@ const ResultRow = memo(
             <View key={field.id} role="cell" style={[styles.slot, { width }]}>
               <Touchable
                 aria-label={`${field.name}: ${text}`}
-                onPress={() => showWhole(field.name, text)}
+                onPress={() => inform(field.name, text)}
                 style={[styles.cell, isNumeric(field) && styles.numeric]}
               >
                 <PlainText

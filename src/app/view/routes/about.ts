@@ -1,14 +1,12 @@
 import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type AboutPanels = Record<never, never>
-
 export interface AboutScreens {
   about: Record<never, never>
   licences: Record<never, never>
 }
 
-export const aboutRoutes: Routes<AboutPanels, AboutScreens> = {
+export const aboutRoutes: Routes<unknown, AboutScreens> = {
   screens: {
     about: lazyView(() => import('/app/view/About'), 'AboutScreen'),
     licences: lazyView(() => import('/app/view/Licences'), 'LicencesScreen')

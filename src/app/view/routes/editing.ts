@@ -16,9 +16,7 @@ export interface EditingPanels {
   history: { layerId: string; featureId?: number }
 }
 
-export type EditingScreens = Record<never, never>
-
-export const editingRoutes: Routes<EditingPanels, EditingScreens> = {
+export const editingRoutes: Routes<EditingPanels> = {
   panels: {
     editShape: lazyView(() => import('/app/view/EditShape'), 'EditShapePanel'),
     selectFeatures: lazyView(

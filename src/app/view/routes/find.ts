@@ -10,9 +10,7 @@ export interface FindPanels {
   measure: Record<never, never>
 }
 
-export type FindScreens = Record<never, never>
-
-export const findRoutes: Routes<FindPanels, FindScreens> = {
+export const findRoutes: Routes<FindPanels> = {
   panels: {
     find: lazyView(() => import('/app/view/Find'), 'FindPanel'),
     place: lazyView(() => import('/app/view/Find/Place'), 'PlacePanel'),

@@ -1,38 +1,26 @@
-import { type AboutPanels, aboutRoutes, type AboutScreens } from './about'
+import { aboutRoutes, type AboutScreens } from './about'
 import {
   type CollectingPanels,
   collectingRoutes,
   type CollectingScreens
 } from './collecting'
-import {
-  type EditingPanels,
-  editingRoutes,
-  type EditingScreens
-} from './editing'
+import { type EditingPanels, editingRoutes } from './editing'
 import {
   type ExchangePanels,
   exchangeRoutes,
   type ExchangeScreens
 } from './exchange'
 import { type FilesPanels, filesRoutes, type FilesScreens } from './files'
-import { type FindPanels, findRoutes, type FindScreens } from './find'
-import {
-  type OfflinePanels,
-  offlineRoutes,
-  type OfflineScreens
-} from './offline'
-import { type PluginPanels, pluginRoutes, type PluginScreens } from './plugins'
-import { type RasterPanels, rasterRoutes, type RasterScreens } from './rasters'
-import { type ScenePanels, sceneRoutes, type SceneScreens } from './scene'
-import {
-  type ServicePanels,
-  serviceRoutes,
-  type ServiceScreens
-} from './services'
-import { type SqlPanels, sqlRoutes, type SqlScreens } from './sql'
+import { type FindPanels, findRoutes } from './find'
+import { type OfflinePanels, offlineRoutes } from './offline'
+import { pluginRoutes, type PluginScreens } from './plugins'
+import { type RasterPanels, rasterRoutes } from './rasters'
+import { sceneRoutes } from './scene'
+import { serviceRoutes, type ServiceScreens } from './services'
+import { sqlRoutes, type SqlScreens } from './sql'
 import { type StoryPanels, storyRoutes, type StoryScreens } from './stories'
-import { type TablePanels, tableRoutes, type TableScreens } from './table'
-import { type ToolPanels, toolRoutes, type ToolScreens } from './tools'
+import { tableRoutes, type TableScreens } from './table'
+import { type ToolPanels, toolRoutes } from './tools'
 import type { Routes } from './types'
 import {
   type ViewingPanels,
@@ -45,30 +33,18 @@ export type PanelProps = ViewingPanels &
   FindPanels &
   CollectingPanels &
   EditingPanels &
-  TablePanels &
   OfflinePanels &
   ExchangePanels &
   RasterPanels &
-  ServicePanels &
-  ScenePanels &
-  SqlPanels &
   ToolPanels &
-  StoryPanels &
-  PluginPanels &
-  AboutPanels
+  StoryPanels
 export type ScreenProps = ViewingScreens &
   FilesScreens &
-  FindScreens &
   CollectingScreens &
-  EditingScreens &
   TableScreens &
-  OfflineScreens &
   ExchangeScreens &
-  RasterScreens &
   ServiceScreens &
-  SceneScreens &
   SqlScreens &
-  ToolScreens &
   StoryScreens &
   PluginScreens &
   AboutScreens

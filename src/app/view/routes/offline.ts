@@ -7,9 +7,7 @@ export interface OfflinePanels {
   saveArea: { layerIds: string[] }
 }
 
-export type OfflineScreens = Record<never, never>
-
-export const offlineRoutes: Routes<OfflinePanels, OfflineScreens> = {
+export const offlineRoutes: Routes<OfflinePanels> = {
   panels: {
     offlineMaps: lazyView(
       () => import('/app/view/OfflineMaps'),

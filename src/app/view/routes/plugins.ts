@@ -1,14 +1,12 @@
 import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type PluginPanels = Record<never, never>
-
 export interface PluginScreens {
   plugins: Record<never, never>
   pluginCommand: { projectId: string; pluginId: string; commandId: string }
 }
 
-export const pluginRoutes: Routes<PluginPanels, PluginScreens> = {
+export const pluginRoutes: Routes<unknown, PluginScreens> = {
   screens: {
     plugins: lazyView(() => import('/app/view/Plugins'), 'PluginsScreen'),
     pluginCommand: lazyView(

@@ -8,9 +8,7 @@ export interface RasterPanels {
   pixel: { lonLat: LonLat }
 }
 
-export type RasterScreens = Record<never, never>
-
-export const rasterRoutes: Routes<RasterPanels, RasterScreens> = {
+export const rasterRoutes: Routes<RasterPanels> = {
   panels: {
     rasterStyle: lazyView(
       () => import('/app/view/RasterStyle'),

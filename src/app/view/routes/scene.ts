@@ -1,11 +1,7 @@
 import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type ScenePanels = Record<never, never>
-
-export type SceneScreens = Record<never, never>
-
-export const sceneRoutes: Routes<ScenePanels, SceneScreens> = {
+export const sceneRoutes: Routes = {
   mapCompanions: [
     lazyView(() => import('/app/view/Scene/SolidLayers'), 'SolidLayers')
   ]

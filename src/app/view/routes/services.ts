@@ -3,14 +3,12 @@ import type { ConnectionKind } from '/app/domain/connections/models/Connection'
 import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type ServicePanels = Record<never, never>
-
 export interface ServiceScreens {
   /** With no id, a new connection of that kind. */
   connection: { kind: ConnectionKind; connectionId?: string }
 }
 
-export const serviceRoutes: Routes<ServicePanels, ServiceScreens> = {
+export const serviceRoutes: Routes<unknown, ServiceScreens> = {
   screens: {
     connection: lazyView(
       () => import('/app/view/Connections'),

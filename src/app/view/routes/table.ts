@@ -3,8 +3,6 @@ import { MapFilters } from '/app/view/MapFilters'
 import { lazyView } from './lazyView'
 import type { Routes } from './types'
 
-export type TablePanels = Record<never, never>
-
 interface OfLayer {
   projectId: string
   layerId: string
@@ -18,7 +16,7 @@ export interface TableScreens {
   calculateField: OfLayer & { fieldId?: string }
 }
 
-export const tableRoutes: Routes<TablePanels, TableScreens> = {
+export const tableRoutes: Routes<unknown, TableScreens> = {
   screens: {
     table: lazyView(() => import('/app/view/Table'), 'TableScreen'),
     tableFilter: lazyView(

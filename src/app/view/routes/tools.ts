@@ -9,9 +9,7 @@ export interface ToolPanels {
   tool: { toolId: string; run?: ToolRun }
 }
 
-export type ToolScreens = Record<never, never>
-
-export const toolRoutes: Routes<ToolPanels, ToolScreens> = {
+export const toolRoutes: Routes<ToolPanels> = {
   panels: {
     tools: lazyView(() => import('/app/view/Tools'), 'ToolsPanel'),
     tool: lazyView(() => import('/app/view/ToolForm'), 'ToolPanel')

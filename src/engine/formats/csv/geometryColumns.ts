@@ -61,7 +61,7 @@ export const namedAxes = (
 }
 
 /** With either decimal mark, grouped digits, or minutes and seconds. */
-export const readOrdinate = (cell = ''): number => {
+const readOrdinate = (cell = ''): number => {
   if (cell.trim() === '') return NaN
   const plain = Number(cell)
   if (Number.isFinite(plain)) return plain
@@ -101,7 +101,7 @@ const readJsonShape = (text: string): Shape | null => {
   return readWkt(type === 'Point' ? `POINT (${lists})` : `${type} ${lists}`)
 }
 
-export const readShapeCell = (cell = ''): Shape | null => {
+const readShapeCell = (cell = ''): Shape | null => {
   const text = cell.trim()
   if (WKT_START.test(text)) return readWkt(text)
   try {

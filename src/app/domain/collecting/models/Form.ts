@@ -12,7 +12,7 @@ export const WIDGETS = [
   'multiChoice',
   'readOnly'
 ] as const
-export const DEFAULT_KINDS = [
+const DEFAULT_KINDS = [
   'none',
   'value',
   'now',
@@ -62,7 +62,7 @@ export const questionSchema = z.object({
 })
 
 /** A heading. Its condition also hides the questions under it. */
-export const sectionSchema = z.object({
+const sectionSchema = z.object({
   kind: z.literal('section'),
   id: z.string(),
   label: z.string(),

@@ -3,7 +3,7 @@ import { z } from 'zod'
 export const MAX_PHOTOS = 5
 
 /** What a height is measured from. `unknown` is a browser's, which does not say. */
-export const ALTITUDE_DATUMS = ['ellipsoid', 'seaLevel', 'unknown'] as const
+const ALTITUDE_DATUMS = ['ellipsoid', 'seaLevel', 'unknown'] as const
 
 /** How and when a feature's position was obtained. */
 export const observationSchema = z.object({

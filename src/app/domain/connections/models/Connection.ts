@@ -1,8 +1,4 @@
-export const CONNECTION_KINDS = [
-  'remoteDb',
-  'remoteDistributed',
-  'python'
-] as const
+const CONNECTION_KINDS = ['remoteDb', 'remoteDistributed', 'python'] as const
 export type ConnectionKind = (typeof CONNECTION_KINDS)[number]
 
 /** A server of the user's own. Its password is in the secure store. */

@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers'
 
 import { readSettings } from '/app/domain/settings/services/settings'
 import { errorText } from '/locales/translate'
-import { LoopbackServer } from '/tests/tileServer'
+import { LoopbackServer } from '/tests/loopbackServer'
 
 import { checkConnection, newConnection } from './connectionForm'
 import { readPassword, removeConnection, saveConnection } from './connections'

@@ -20,7 +20,7 @@ import type { Box, Geometry, LonLat, Position } from '/geo/types'
 
 import { exceptSql } from './neighbours'
 
-export const SNAP_RADIUS = 16
+const SNAP_RADIUS = 16
 /** In screen points. A wide read serves many frames of a drag; dense data gets a narrower one. */
 const REACHES = [96, SNAP_RADIUS, 3]
 const MOST_FEATURES = 300

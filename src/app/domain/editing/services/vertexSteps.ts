@@ -78,7 +78,7 @@ export const moveShapeStep = (
   to: Position
 ): Sketch => changeActiveShape(sketch, shape => moveShape(shape, from, to))
 
-export const whyNotDeleteSelected = ({
+const whyNotDeleteSelected = ({
   trace,
   geometry,
   selected

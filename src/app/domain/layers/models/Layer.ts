@@ -6,14 +6,14 @@ import { styleSchema } from '/app/domain/styling/models/Style'
 import { FIELD_TYPES } from '/geo/fields'
 import { GEOMETRY_FAMILIES } from '/geo/types'
 
-export const fieldSchema = z.object({
+const fieldSchema = z.object({
   id: z.string().regex(/^f[0-9a-f]+$/),
   layerId: z.uuid(),
   name: z.string(),
   type: z.enum(FIELD_TYPES)
 })
 
-export const crsSchema = z.object({
+const crsSchema = z.object({
   name: z.string(),
   code: z.string().nullable(),
   proj: z.string(),

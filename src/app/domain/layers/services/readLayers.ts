@@ -30,7 +30,7 @@ const withoutTable = (projectId: string, record: LayerRecord): Layer => {
   return { ...own, projectId, sourceId: record.source.id, table: null }
 }
 
-export const layerFrom = (
+const layerFrom = (
   projectId: string,
   record: LayerRecord,
   state: LayerState

@@ -22,7 +22,7 @@ import { readRecord, readRecords, writeRecord } from './layerRecords'
 import { readVersions } from './layerState'
 
 /** The files that no other layer needs. */
-export const ownPaths = (
+const ownPaths = (
   projectId: string,
   record: LayerRecord,
   records: LayerRecord[]

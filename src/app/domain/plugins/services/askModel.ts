@@ -53,7 +53,7 @@ export const contentOf = (answer: Answer): string => {
 }
 
 /** Models wrap JSON in code fences and remarks, and some think aloud first. */
-export const objectIn = (content: string): Record<string, unknown> => {
+const objectIn = (content: string): Record<string, unknown> => {
   const reply = content.split('</think>').at(-1) ?? ''
   const object = parseJson(
     reply.slice(reply.indexOf('{'), reply.lastIndexOf('}') + 1)

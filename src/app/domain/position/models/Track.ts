@@ -2,13 +2,13 @@ import { z } from 'zod'
 
 import type { LayerRef } from '/app/domain/layers/models/LayerRecord'
 
-export const trackFiltersSchema = z.object({
+const trackFiltersSchema = z.object({
   minDistanceM: z.number().min(0),
   minIntervalS: z.number().min(0),
   accuracyLimitM: z.number().positive()
 })
 
-export const trackPointSchema = z.object({
+const trackPointSchema = z.object({
   lonLat: z.tuple([z.number(), z.number()]),
   /** Milliseconds since 1970. */
   timestamp: z.number(),

@@ -5,7 +5,7 @@ import {
 import { queryRow } from '/app/domain/storage/services/sql'
 import type { Queryable, Statement } from '/libs/database/types'
 
-export const projectRecordSchema = projectSchema.omit({
+const projectRecordSchema = projectSchema.omit({
   id: true,
   layerIds: true
 })

@@ -8,7 +8,7 @@ import type { NamedFile } from '/libs/files/types'
 
 import { isRejectedRequest, withAnswers } from './answers'
 
-export const MAX_REMOTE_FEATURES = 1_000_000
+const MAX_REMOTE_FEATURES = 1_000_000
 /** Of the progress. Importing takes the rest. */
 const DOWNLOAD_SHARE = 0.8
 

@@ -13,7 +13,7 @@ export const isTemplate = (text: string): boolean =>
  * Brings the usual spellings of a template to one. Subdomains serve the same tiles, so the first
  * stands for all, and the source keeps a single origin.
  */
-export const normalTemplate = (text: string): string =>
+const normalTemplate = (text: string): string =>
   withBraces(text)
     .replace(/{(z|x|-?y)}/gi, placeholder => placeholder.toLowerCase())
     .replace(/{s}/g, 'a')

@@ -65,7 +65,7 @@ const rasters = (
 })
 
 /** In the order shown. Of the patterns that match an address, the last one wins. */
-export const URL_TYPES = {
+const URL_TYPES = {
   wms: tiles('wms', 'wms', /wms|\/ows\b|mapserv|GetCapabilities/i),
   xyz: tiles('xyz', '{z}/{x}/{y}.png', /{z}/i),
   vectortile: tiles('vectortile', '{z}/{x}/{y}.pbf', /\.(pbf|mvt|json)(\?|$)/i),

@@ -3,7 +3,6 @@ import { z } from 'zod'
 import { projectItems } from '/app/domain/projects/services/projectItems'
 
 export const SQL_ENGINES = ['local', 'remoteDb', 'remoteDistributed'] as const
-export type SqlEngine = (typeof SQL_ENGINES)[number]
 
 const querySchema = z.object({
   id: z.uuid(),

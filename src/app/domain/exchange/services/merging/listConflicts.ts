@@ -30,7 +30,7 @@ import { CONFLICTS } from './findConflicts'
 import { HEADS } from './heads'
 
 /** Nobody weighs more than this many one by one: the rest are settled together. */
-export const MAX_LISTED = 200
+const MAX_LISTED = 200
 
 /** Names a question in the same way on every try, whatever row ids the features get. */
 export const QUESTION_SQL = `coalesce((SELECT key FROM ${RECORDS_TABLE} WHERE fid = conflict.fid), conflict.fid) || '/' || item`
