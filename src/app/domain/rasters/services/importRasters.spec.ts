@@ -5,7 +5,7 @@ import { listLayers, removeLayer } from '/app/domain/layers/services'
 import { createProject, projectFolder } from '/app/domain/projects/services'
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { files } from '/libs/files'
-import { open, send } from '/tests/team'
+import { merge, open, send } from '/tests/team'
 
 import { importRasters } from './importRasters'
 import { readPixelValues } from './pixelValues'
@@ -26,7 +26,18 @@ itWithSamples(
       await files.write(file.path, fs.readFileSync(path.join(STORE, name)))
       staged.push(file)
     }
+    const teammate = { projectId: await open(await send({ projectId })) }
     await importRasters(projectId, staged, {})
+
+    // A merge that lacks the files names the layers, and a later one fills them.
+    const bare = await send({ projectId }, { kind: 'project', withFiles: false })
+    await merge(teammate, bare)
+    const merged = async () => (await listLayers(teammate.projectId)).at(-1)!
+    expect((await merged()).source.status).toBe('error')
+    await merge(teammate, await send({ projectId }))
+    expect(
+      await readPixelValues((await merged()) as RasterLayer, [-27.8, 40.2])
+    ).toMatchObject({ values: [{ value: '290.312 kelvin' }] })
 
     const received = await open(await send({ projectId }))
     const [top, ...others] = (
