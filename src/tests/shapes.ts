@@ -1,3 +1,5 @@
+import { mergeShapes } from '/geo/edits/mergeShapes'
+import { atOnce } from '/geo/steps'
 import type { Geometry, Position } from '/geo/types'
 
 export const square = (x: number, y: number, side: number): Position[] => [
@@ -17,3 +19,6 @@ export const line = (...coordinates: Position[]): Geometry => ({
   type: 'LineString',
   coordinates
 })
+
+export const merged = (geometries: Geometry[]): Geometry =>
+  atOnce(mergeShapes(geometries))

@@ -5,14 +5,13 @@ import { pathsOf } from '/geo/geometry/paths'
 import { distanceBetween, interpolate } from '/geo/geometry/segments'
 import { validateGeometry } from '/geo/geometry/validateGeometry'
 import type { Geometry, Position } from '/geo/types'
-import { line, polygon, square } from '/tests/shapes'
+import { line, merged, polygon, square } from '/tests/shapes'
 
 import { addHole } from './addHole'
 import { addPart } from './addPart'
 import { continueLine } from './continueLine'
 import { deleteVertex } from './deleteVertex'
 import { insertVertex } from './insertVertex'
-import { mergeShapes } from './mergeShapes'
 import { moveShape } from './moveShape'
 import { moveVertex } from './moveVertex'
 import { removeHole } from './removeHole'
@@ -245,27 +244,23 @@ describe('split, reshape, merge and trim', () => {
   })
 
   it('dissolves polygons, joins lines and gathers points', () => {
-    const merged = mergeShapes([
+    const both = merged([
       polygon(measured(square(0, 0, 2))),
       polygon(measured(square(2, 0, 2)))
     ])
-    expect([merged.type, planarArea(merged)]).toEqual(['Polygon', 8])
-    expect(positionsOf(merged)).toEqual(measured(positionsOf(merged)))
+    expect([both.type, planarArea(both)]).toEqual(['Polygon', 8])
+    expect(positionsOf(both)).toEqual(measured(positionsOf(both)))
     expect(
-      mergeShapes([
-        line([0, 0], [1, 0]),
-        line([3, 0], [2, 0]),
-        line([2, 0], [1, 0])
-      ])
+      merged([line([0, 0], [1, 0]), line([3, 0], [2, 0]), line([2, 0], [1, 0])])
     ).toEqual(line([0, 0], [1, 0], [2, 0], [3, 0]))
     expect(
-      mergeShapes([
+      merged([
         { type: 'Point', coordinates: [0, 0] },
         { type: 'Point', coordinates: [1, 1] }
       ]).type
     ).toBe('MultiPoint')
     expect(() =>
-      mergeShapes([line([0, 0], [1, 0]), polygon(square(0, 0, 1))])
+      merged([line([0, 0], [1, 0]), polygon(square(0, 0, 1))])
     ).toThrow('mergeKinds')
   })
 
@@ -373,7 +368,7 @@ describe('for any shape', () => {
         expect(totalArea(pieces) / area).toBeCloseTo(1, 8)
         expect(pieces.map(validateGeometry).filter(Boolean)).toEqual([])
         expect(positionsOf(...pieces)).toEqual(expect.arrayContaining(ring))
-        expect(planarArea(mergeShapes(pieces)) / area).toBeCloseTo(1, 8)
+        expect(planarArea(merged(pieces)) / area).toBeCloseTo(1, 8)
       }),
       options
     )

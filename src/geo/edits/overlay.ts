@@ -14,11 +14,16 @@ const polygonsOf = (result: JstsGeometry): Part[] =>
     ? []
     : partsOf(fromJsts(result)).filter(part => part.kind === 'polygon')
 
-export const unionOf = (polygons: Geometry[]): Part[] =>
+const togetherInJsts = (polygons: Part[]): JstsGeometry =>
+  toJsts({
+    type: 'MultiPolygon',
+    coordinates: polygons.map(({ paths }) => paths)
+  })
+
+/** Within each list, no two polygons overlap or share an edge. */
+export const unionOf = (some: Part[], others: Part[]): Part[] =>
   polygonsOf(
-    polygons
-      .map(toJsts)
-      .reduce((sum, next) => Overlay.union(sum, next) as JstsGeometry)
+    Overlay.union(togetherInJsts(some), togetherInJsts(others)) as JstsGeometry
   )
 
 export const differenceOf = (polygon: Geometry, others: Geometry[]): Part[] =>

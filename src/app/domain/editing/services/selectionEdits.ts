@@ -3,6 +3,7 @@ import { commitEdits, readFeatures } from '/app/domain/features/services'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { mergeShapes } from '/geo/edits/mergeShapes'
 import type { FieldDefinition, FieldValue } from '/geo/fields'
+import { inSlices } from '/libs/async/slices'
 
 import { mergeLabel, moveChildren, returnChildren } from './mergedChildren'
 
@@ -50,8 +51,8 @@ export const mergeFeatures = async (
   const features = (await readFeatures(layer, ids)).filter(
     ({ geometry }) => geometry
   )
-  const geometry = mergeShapes(
-    features.flatMap(feature => feature.geometry ?? [])
+  const geometry = await inSlices(
+    mergeShapes(features.flatMap(feature => feature.geometry ?? []))
   )
   const [kept, ...others] = features as [Feature, ...Feature[]]
   const merge = { into: kept.key, from: others.map(({ key }) => key) }
