@@ -1,9 +1,11 @@
 import Flatbush from 'flatbush'
 
 import type { Geos, Shape } from '/engine/geos/Geos'
+import { boxInArea, isSmallArea } from '/engine/sql/pointInArea'
 import { kindOf, partsOfKind, repaired } from '/engine/tools/shapes'
 import { boundingBox } from '/geo/geometry/positions'
-import type { Dimensions } from '/geo/gpkg/wkbTypes'
+import { encodeGeometry } from '/geo/gpkg/blob'
+import { type Dimensions, FLAT } from '/geo/gpkg/wkbTypes'
 import type { Geometry } from '/geo/types'
 
 export interface Piece {
@@ -16,11 +18,13 @@ export interface Piece {
 export class Cutter {
   private readonly boxes: Flatbush | null = null
   private readonly prepared = new Map<number, [Shape, prepared: number]>()
+  private readonly blobs: (Uint8Array | undefined)[]
 
   constructor(
     private readonly geos: Geos,
     private readonly polygons: Geometry[]
   ) {
+    this.blobs = Array.from({ length: polygons.length })
     if (polygons.length === 0) return
     this.boxes = new Flatbush(polygons.length)
     for (const polygon of polygons) this.boxes.add(...boundingBox(polygon)!)
@@ -35,10 +39,8 @@ export class Cutter {
     const near = this.boxes?.search(...box).sort((a, b) => a - b) ?? []
     if (near.length === 0) return []
     if (geometry.type === 'Point') {
-      const holds = (index: number): number =>
-        api.GEOSPreparedIntersectsXY(this.prepare(index)[1], box[0], box[1])
       return near
-        .filter(index => geos.isTrue(holds(index)))
+        .filter(index => this.holds(index, box[0], box[1]))
         .map(index => ({ index, parts: [geometry] }))
     }
 
@@ -63,6 +65,22 @@ export class Cutter {
       this.geos.api.GEOSPreparedGeom_destroy(prepared)
       this.geos.api.GEOSGeom_destroy(polygon)
     }
+  }
+
+  /** Preparing a small polygon costs more than all its tests, so GEOS decides only near an edge. */
+  private holds(index: number, x: number, y: number): boolean {
+    const { geos } = this
+    const blob = (this.blobs[index] ??= encodeGeometry(this.polygons[index]!, {
+      ...FLAT,
+      srsId: 0
+    }))
+    const isInside = isSmallArea(blob) ? boxInArea(blob, x, y, x, y) : null
+    return (
+      isInside ??
+      geos.isTrue(
+        geos.api.GEOSPreparedIntersectsXY(this.prepare(index)[1], x, y)
+      )
+    )
   }
 
   private prepare(index: number): [Shape, prepared: number] {

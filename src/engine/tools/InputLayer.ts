@@ -32,7 +32,9 @@ export const addFields = (
 }
 
 export const isEmpty = (geometry: Geometry): boolean =>
-  pathsOf(geometry).every(path => path.length === 0)
+  geometry.type === 'Point'
+    ? geometry.coordinates.length === 0
+    : pathsOf(geometry).every(path => path.length === 0)
 
 /** A layer as a tool reads it: with heights, and without measures. */
 export class InputLayer {

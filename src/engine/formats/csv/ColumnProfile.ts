@@ -27,7 +27,10 @@ const numberReading = (mark: string, groupMarks: string): Reading => {
   const groups = new RegExp(`[${groupMarks}]`, 'g')
   return text => {
     if (!pattern.test(text)) return undefined
-    const value = Number(text.replace(groups, '').replace(mark, '.'))
+    // Most numbers can be read as they stand.
+    const value =
+      (mark === '.' && Number(text)) ||
+      Number(text.replace(groups, '').replace(mark, '.'))
     return Number.isFinite(value) ? value : undefined
   }
 }
@@ -90,7 +93,10 @@ const asText: Reading = text =>
   /^'+\s*[=+\-@\t\r]/.test(text) ? text.slice(1) : text
 
 /** Word processors and some locales write a minus sign that is not the hyphen. */
-const tidy = (cell: string): string => cell.trim().replace(/^\u2212/, '-')
+const tidy = (cell: string): string => {
+  const text = cell.trim()
+  return text[0] === '\u2212' ? `-${text.slice(1)}` : text
+}
 
 export interface ColumnReading {
   type: FieldType
