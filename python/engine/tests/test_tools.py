@@ -92,6 +92,12 @@ def test_dissolve_keeps_the_features_with_no_value() -> None:
     assert features("dissolve", field="kind")["count"].tolist() == [2, 1]
 
 
+def test_dissolve_counts_only_the_features_that_have_a_shape() -> None:
+    put_layer("layer", [None, "POINT(0 0)", "POINT(1 0)"], kind=["oak", "ash", "oak"])
+    merged = features("dissolve", field="kind")
+    assert merged[["kind", "count"]].to_numpy().tolist() == [["ash", 1], ["oak", 1]]
+
+
 def test_a_path_needs_lines_that_join() -> None:
     put_layer("layer", ["LINESTRING(0 0, 1 0)", "LINESTRING(2 0, 3 0)"])
     with pytest.raises(ToolError, match="No lines connect"):

@@ -10,7 +10,13 @@ import shapely
 
 from gismap_engine import params
 from gismap_engine.report import progress
-from gismap_engine.tools.features import Column, read_features, write_shaped
+from gismap_engine.tools.features import (
+    Column,
+    Features,
+    has_shape,
+    read_features,
+    write_shaped,
+)
 from gismap_engine.tools.globe import WGS84, centroids, of_dimension
 
 MARGIN_DEGREES = 5
@@ -61,7 +67,9 @@ def intersect(_: params.Intersect) -> Path:
 
 
 def dissolve(given: params.Dissolve) -> Path:
-    layer = read_features("layer")
+    whole = read_features("layer")
+    kept = has_shape(whole.shapes)
+    layer = Features(whole.shapes[kept].reset_index(drop=True), whole.rows(kept))
     by = [] if given.field is None else [layer.column(given.field)]
     keys = by[0].values if by else np.zeros(len(layer.shapes))
     groups, _ = pd.factorize(keys, use_na_sentinel=False)
