@@ -116,6 +116,7 @@ const addLayers = (
       return added
     } catch (error) {
       for (const layer of added) await removeLayer(layer)
+      await files.remove(`${projectFolder(projectId)}/${cachedPath}`)
       throw error
     }
   })

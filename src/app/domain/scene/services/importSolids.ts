@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid'
 
 import type { Layer } from '/app/domain/layers/models/Layer'
+import { removeLayer } from '/app/domain/layers/services'
 import { namingSource } from '/app/domain/sources/services/serverFaults'
 import type { ReadMeshes } from '/engine/jobs/types/scene'
 import { UserError } from '/errors/UserError'
@@ -105,7 +106,7 @@ const importSolid = async (
   return { layer, parts }
 }
 
-/** Adds each point cloud, 3D tile set and model among the files, and gives back the other files. */
+/** Adds each point cloud, 3D tile set and model among the files, or none, and gives back the other files. */
 export const importSolids = async (
   projectId: string,
   offered: NamedFile[],
@@ -116,15 +117,20 @@ export const importSolids = async (
   )
   const layers: Layer[] = []
   const taken = new Set<NamedFile>()
-  for (const solid of found) {
-    const { layer, parts } = await importSolid(
-      projectId,
-      solid,
-      offered,
-      controls
-    ).catch(namingSource(solid.file.name))
-    layers.push(layer)
-    for (const part of parts) taken.add(part)
+  try {
+    for (const solid of found) {
+      const { layer, parts } = await importSolid(
+        projectId,
+        solid,
+        offered,
+        controls
+      ).catch(namingSource(solid.file.name))
+      layers.push(layer)
+      for (const part of parts) taken.add(part)
+    }
+  } catch (error) {
+    for (const layer of layers) await removeLayer(layer)
+    throw error
   }
   const isSpent = (file: NamedFile): boolean =>
     taken.has(file) || (found.length > 0 && PAPERWORK.test(file.name))
