@@ -37,3 +37,22 @@ body,
 [role='heading'] {
   user-select: none;
 }
+/* Two tones, drawn inside, so that it shows on any colour and in a list that clips its rows. */
+:is([tabindex='0'], button):not(input, textarea, [role='none']):focus-visible {
+  outline: 2px solid CanvasText;
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px Canvas;
+}
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+div:has(> input[type^='date']:focus-visible) {
+  outline: 2px solid CanvasText;
+}
+@media (hover: hover) {
+  :is(button, [role='radio'], [role='checkbox'], [role='tab']):not(
+      [aria-disabled='true']
+    ):hover {
+    background-image: linear-gradient(#8882, #8882);
+  }
+}

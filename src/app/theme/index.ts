@@ -1,8 +1,10 @@
 import { useMemo, useSyncExternalStore } from 'react'
 import { Appearance, useWindowDimensions } from 'react-native'
 
+import { useFontScale } from '/libs/textSize'
+
 import { type Colors, darkColors, lightColors } from './colors'
-import { WIDE_WINDOW } from './metrics'
+import { LARGE_TEXT, WIDE_WINDOW } from './metrics'
 
 export type { Colors } from './colors'
 export * from './metrics'
@@ -15,16 +17,27 @@ export interface Theme {
 const light: Theme = { scheme: 'light', colors: lightColors }
 const dark: Theme = { scheme: 'dark', colors: darkColors }
 
-const onSchemeChange = (listener: () => void): (() => void) => {
-  const subscription = Appearance.addChangeListener(listener)
-  return () => subscription.remove()
+const themeOf = (scheme?: string | null): Theme =>
+  scheme === 'dark' ? dark : light
+
+// Asked only once: a browser that is asked again just as the scheme changes sends no event for it.
+let current = themeOf(Appearance.getColorScheme())
+const listeners = new Set<() => void>()
+Appearance.addChangeListener(({ colorScheme }) => {
+  current = themeOf(colorScheme)
+  listeners.forEach(listener => listener())
+})
+
+const subscribe = (listener: () => void): (() => void) => {
+  listeners.add(listener)
+  return () => void listeners.delete(listener)
 }
 
-// Not `useColorScheme`: on the web it subscribes anew on each render, and so misses a change.
 export const useTheme = (): Theme =>
-  useSyncExternalStore(onSchemeChange, () =>
-    Appearance.getColorScheme() === 'dark' ? dark : light
-  )
+  useSyncExternalStore(subscribe, () => current)
+
+/** The system's text is so large that what stood side by side must stand one under another. */
+export const useHasLargeText = (): boolean => useFontScale() >= LARGE_TEXT
 
 export const useIsWide = (): boolean =>
   useWindowDimensions().width >= WIDE_WINDOW

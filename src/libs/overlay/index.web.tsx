@@ -2,6 +2,8 @@ import type { ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native'
 import Modal from 'react-native-modal'
 
+import { useFocusScope } from '/libs/focus'
+
 import type { OverlayProps } from './types'
 
 const NO_MARGIN = { margin: 0 }
@@ -14,6 +16,8 @@ export const Overlay = ({
 }: OverlayProps): ReactElement => {
   const { width, height } = useWindowDimensions()
 
+  // The modal takes the focus and keeps it, but forgets the opener if a field inside was quicker.
+  useFocusScope()
   return (
     <Modal
       isVisible

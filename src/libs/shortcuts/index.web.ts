@@ -22,7 +22,9 @@ const keyName = ({
 
 const belongsToControl = ({ target, key }: KeyboardEvent): boolean => {
   const pressable =
-    key === 'Enter' || key === ' ' ? ', button, [role=button]' : ''
+    key === 'Enter' || key === ' '
+      ? ', button, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]'
+      : ''
   return (
     target instanceof Element &&
     target.closest(`input, textarea, select, [aria-modal=true]${pressable}`) !==

@@ -2,4 +2,6 @@
 export type OnSystemBack = (handler: () => boolean) => () => void
 
 /** Hears a Back that no handler took. The handler gives false to let it leave the app. */
-export type OnUnhandledBack = OnSystemBack
+export type OnUnhandledBack = (
+  handler: (cause: 'back' | 'escape') => boolean
+) => () => void

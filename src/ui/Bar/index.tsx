@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { space, useStyles } from '/app/theme'
+import { useFocusScope } from '/libs/focus'
 import { DockContext } from '/ui/Sheet/dock'
 
 import { makeStyles } from './styles'
@@ -17,6 +18,7 @@ interface BarProps {
 export const Bar = ({ label, children }: BarProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { bottom } = useSafeAreaInsets()
+  const scope = useFocusScope()
   const { onCover } = use(DockContext)
 
   return (
@@ -27,6 +29,7 @@ export const Bar = ({ label, children }: BarProps): ReactElement => {
       }
     >
       <View
+        ref={scope}
         role="region"
         aria-label={label}
         style={[styles.bar, { paddingBottom: bottom + space.s }]}

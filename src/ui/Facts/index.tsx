@@ -7,6 +7,7 @@ import { Text } from '/ui/Text'
 import { toast, toastError } from '/ui/Toast'
 import { Touchable } from '/ui/Touchable'
 import { useFirstThenAll } from '/ui/useFirstThenAll'
+import { useHasLargeText } from '/app/theme'
 
 import { styles } from './styles'
 
@@ -31,26 +32,33 @@ const copy = ({ label, value }: Fact): void =>
     .then(() => toast(t('common.copied', { label })), toastError)
 
 /** Named values to read. A tap copies one. */
-export const Facts = ({ facts }: { facts: Fact[] }): ReactElement => (
-  <List>
-    {useFirstThenAll(facts).map((fact, index) => (
-      <Touchable
-        key={index}
-        accessibilityHint={t('common.tapToCopy')}
-        disabled={!fact.value}
-        onPress={() => copy(fact)}
-        style={styles.fact}
-      >
-        <Text variant="small" color="textSecondary" style={styles.label}>
-          {fact.label}
-        </Text>
-        <Text
-          color={fact.value === null ? 'textSecondary' : 'text'}
-          style={styles.value}
+export const Facts = ({ facts }: { facts: Fact[] }): ReactElement => {
+  const isStacked = useHasLargeText()
+  return (
+    <List>
+      {useFirstThenAll(facts).map((fact, index) => (
+        <Touchable
+          key={index}
+          accessibilityHint={t('common.tapToCopy')}
+          disabled={!fact.value}
+          onPress={() => copy(fact)}
+          style={[styles.fact, isStacked && styles.stacked]}
         >
-          {fact.value === null ? '—' : shown(fact.value)}
-        </Text>
-      </Touchable>
-    ))}
-  </List>
-)
+          <Text
+            variant="small"
+            color="textSecondary"
+            style={!isStacked && styles.label}
+          >
+            {fact.label}
+          </Text>
+          <Text
+            color={fact.value === null ? 'textSecondary' : 'text'}
+            style={!isStacked && styles.value}
+          >
+            {fact.value === null ? '—' : shown(fact.value)}
+          </Text>
+        </Touchable>
+      ))}
+    </List>
+  )
+}

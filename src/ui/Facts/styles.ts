@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: space.s
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   label: { flex: 1 },
   value: { flex: 2, minWidth: 0 }
 })

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { useStyles } from '/app/theme'
+import { MOST_CHROME_SCALE, useStyles } from '/app/theme'
 import { Text } from '/ui/Text'
 
 import { makeStyles } from './styles'
@@ -43,6 +43,7 @@ export const FieldFrame = ({
         <Text
           aria-hidden
           variant="caption"
+          maxFontSizeMultiplier={MOST_CHROME_SCALE}
           color={focused && !error ? 'primary' : ink}
           numberOfLines={1}
           style={styles.label}

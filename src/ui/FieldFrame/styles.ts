@@ -21,7 +21,8 @@ export const makeStyles = (colors: Colors) =>
     invalid: { borderColor: colors.error },
     label: {
       position: 'absolute',
-      top: -9,
+      top: 0,
+      transform: [{ translateY: '-56%' }],
       left: 11,
       maxWidth: '90%',
       paddingHorizontal: space.xs,

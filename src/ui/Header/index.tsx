@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { MOST_CHROME_SCALE } from '/app/theme'
 import { t } from '/locales/translate'
 import { IconButton } from '/ui/IconButton'
 import { Text } from '/ui/Text'
@@ -30,11 +31,21 @@ export const Header = ({
       <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />
     )}
     <View style={[styles.titles, !onBack && styles.indented]}>
-      <Text role="heading" variant="title" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MOST_CHROME_SCALE}
+        numberOfLines={2}
+      >
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="small"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MOST_CHROME_SCALE}
+        >
           {subtitle}
         </Text>
       )}

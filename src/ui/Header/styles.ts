@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.xs
   },
-  titles: { flex: 1, paddingVertical: space.xs, paddingHorizontal: space.xs },
+  titles: { flex: 1, paddingVertical: 6, paddingHorizontal: space.xs },
   indented: { paddingLeft: 12 }
 })

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { useStyles } from '/app/theme'
+import { MOST_CHROME_SCALE, useStyles } from '/app/theme'
 import { type Glyph, Icon } from '/ui/Icon'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
@@ -17,6 +17,8 @@ interface IconButtonProps {
   narrow?: boolean
   /** Stands by itself over the map. */
   floating?: boolean
+  /** Is the view's main action, where its label has no room. */
+  filled?: boolean
   active?: boolean
   disabled?: boolean
 }
@@ -28,11 +30,13 @@ export const IconButton = ({
   captioned,
   narrow,
   floating,
+  filled,
   active,
   disabled
 }: IconButtonProps): ReactElement => {
   const styles = useStyles(makeStyles)
-  const ink = disabled ? 'textDisabled' : active ? 'primary' : 'text'
+  const usualInk = filled ? 'onPrimary' : active ? 'primary' : 'text'
+  const ink = disabled ? 'textDisabled' : usualInk
 
   return (
     <Touchable
@@ -47,6 +51,7 @@ export const IconButton = ({
         captioned && styles.captioned,
         narrow && styles.narrow,
         floating && styles.floating,
+        filled && styles.filled,
         active && styles.active
       ]}
     >
@@ -56,7 +61,8 @@ export const IconButton = ({
           variant="caption"
           color={ink}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MOST_CHROME_SCALE}
+          style={styles.caption}
         >
           {label}
         </Text>

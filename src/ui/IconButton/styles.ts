@@ -12,12 +12,14 @@ export const makeStyles = (colors: Colors) =>
       justifyContent: 'center'
     },
     captioned: {
+      flexShrink: 1,
       minWidth: 56,
       minHeight: 52,
       paddingHorizontal: 4,
       borderRadius: radius.list,
       gap: 2
     },
+    caption: { maxWidth: '100%' },
     narrow: { minWidth: TOUCH_TARGET, paddingHorizontal: 2 },
     floating: {
       minWidth: 48,
@@ -25,5 +27,6 @@ export const makeStyles = (colors: Colors) =>
       backgroundColor: colors.paper,
       boxShadow: FLOATING_SHADOW
     },
+    filled: { minWidth: 52, minHeight: 52, backgroundColor: colors.primary },
     active: { backgroundColor: colors.primarySoft }
   })

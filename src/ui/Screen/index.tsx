@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '/app/theme'
+import { useFocusScope } from '/libs/focus'
 import { Header, type HeaderProps } from '/ui/Header'
 import { Scroller } from '/ui/Scroller'
 
@@ -27,6 +28,7 @@ export const Screen = ({
 }: ScreenProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const { top, right, bottom, left } = useSafeAreaInsets()
+  const scope = useFocusScope()
   const column = !fill && styles.column
 
   return (
@@ -38,7 +40,7 @@ export const Screen = ({
         { paddingLeft: left, paddingRight: right }
       ]}
     >
-      <View style={[styles.head, { paddingTop: top }]}>
+      <View ref={scope} style={[styles.head, { paddingTop: top }]}>
         <View style={column}>
           <Header {...header} />
         </View>

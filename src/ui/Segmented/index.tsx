@@ -33,7 +33,7 @@ export const Segmented = <Value extends string | number>({
       aria-label={label}
       style={styles.group}
     >
-      {options.map((option, index) => {
+      {options.map(option => {
         const selected = option.value === value
         const ink = selected ? 'primary' : 'text'
         return (
@@ -44,17 +44,14 @@ export const Segmented = <Value extends string | number>({
               : { role: 'radio', 'aria-checked': selected })}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              index > 0 && styles.divided,
-              selected && styles.selected
-            ]}
+            style={[styles.segment, selected && styles.selected]}
           >
             {option.icon && <Icon glyph={option.icon} color={ink} size={18} />}
             <Text
               variant={selected ? 'label' : 'small'}
               color={ink}
               align="center"
+              style={styles.label}
             >
               {option.label}
             </Text>

@@ -10,7 +10,8 @@ import {
 import { type ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useIsWide, useStyles } from '/app/theme'
+import { useHasLargeText, useIsWide, useStyles } from '/app/theme'
+import { useFocusScope } from '/libs/focus'
 import { t } from '/locales/translate'
 import { Header, type HeaderProps } from '/ui/Header'
 import { IconButton } from '/ui/IconButton'
@@ -47,9 +48,10 @@ export const Sheet = ({
   const styles = useStyles(makeStyles)
   const wide = useIsWide()
   const insets = useSafeAreaInsets()
+  const scope = useFocusScope()
   const dock = use(DockContext)
   const { size, maxHeight, dragHandlers, toggle } = useSheetHeight(
-    initialSize,
+    useHasLargeText() && initialSize === 'half' ? 'full' : initialSize,
     dock.height
   )
   const [height, setHeight] = useState(0)
@@ -58,6 +60,7 @@ export const Sheet = ({
 
   return (
     <View
+      ref={scope}
       role="region"
       aria-label={header.title}
       style={[

@@ -5,8 +5,9 @@ import {
 } from 'react-native'
 
 import { type Colors, useTheme } from '/app/theme'
+import { sizeText } from '/libs/textSize'
 
-import { variants } from './styles'
+import { SIZES, variants } from './styles'
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants
@@ -22,10 +23,12 @@ export const Text = ({
   ...props
 }: TextProps): ReactElement => {
   const { colors } = useTheme()
+  const mostScale = props.maxFontSizeMultiplier
   return (
     <NativeText
       style={[
         variants[variant],
+        !!mostScale && sizeText(SIZES[variant], mostScale),
         { color: colors[color], textAlign: align },
         style
       ]}

@@ -32,7 +32,7 @@ export const TextField = ({
       <TextInput
         aria-label={label}
         aria-invalid={!!error}
-        placeholderTextColor={colors.textDisabled}
+        placeholderTextColor={colors.placeholder}
         style={[styles.input, input.multiline && styles.multiline]}
         onFocus={event => {
           setFocused(true)

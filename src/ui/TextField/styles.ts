@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { type Colors, fonts, space } from '/app/theme'
+import { sizeText } from '/libs/textSize'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
@@ -11,7 +12,7 @@ export const makeStyles = (colors: Colors) =>
       paddingHorizontal: 15,
       paddingVertical: 12,
       fontFamily: fonts.regular,
-      fontSize: 16,
+      ...sizeText({ fontSize: 16 }),
       color: colors.text,
       outlineWidth: 0,
       outlineStyle: 'solid'

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
-import { useStyles } from '/app/theme'
+import { space, useStyles } from '/app/theme'
+import { useFontScale } from '/libs/textSize'
 import { type Glyph, Icon } from '/ui/Icon'
+import { SIDE_PANEL_WIDTH } from '/ui/Sheet/styles'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
 
@@ -15,6 +17,9 @@ export interface Tile {
   danger?: boolean
 }
 
+/** What the longest word of a label needs, at the usual text size. */
+const LEAST_WIDTH = { small: 96, caption: 84 }
+
 /** Actions in a grid, which takes less of the map than a list. */
 export const Tiles = ({
   tiles,
@@ -25,6 +30,11 @@ export const Tiles = ({
 }): ReactElement => {
   const styles = useStyles(makeStyles)
 
+  const variant = columns > 3 ? 'caption' : 'small'
+  const width =
+    Math.min(useWindowDimensions().width, SIDE_PANEL_WIDTH) - space.l
+  const room = Math.floor(width / (LEAST_WIDTH[variant] * useFontScale()))
+  const fitting = Math.max(1, Math.min(columns, room))
   return (
     <View style={styles.grid}>
       {tiles
@@ -34,19 +44,20 @@ export const Tiles = ({
             key={label}
             style={[
               styles.cell,
-              { width: `${Math.floor(1e4 / columns) / 100}%` }
+              { width: `${Math.floor(1e4 / fitting) / 100}%` }
             ]}
           >
             <Touchable
               aria-label={label}
               onPress={() => onPress()}
-              style={styles.tile}
+              style={[styles.tile, fitting === 1 && styles.row]}
             >
               <Icon glyph={icon} color={danger ? 'error' : 'primary'} />
               <Text
-                variant={columns > 3 ? 'caption' : 'small'}
+                variant={variant}
                 color={danger ? 'error' : 'text'}
-                align="center"
+                align={fitting === 1 ? undefined : 'center'}
+                style={styles.label}
               >
                 {label}
               </Text>

@@ -9,12 +9,21 @@ export const makeStyles = (colors: Colors) =>
     tile: {
       flexGrow: 1,
       minHeight: 68,
-      padding: space.xs,
+      paddingHorizontal: 2,
+      paddingTop: 10,
+      paddingBottom: 6,
       gap: space.xs,
       alignItems: 'center',
-      justifyContent: 'center',
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radius.list
-    }
+    },
+    row: {
+      minHeight: 52,
+      flexDirection: 'row',
+      gap: 12,
+      paddingHorizontal: 12,
+      paddingTop: 6
+    },
+    label: { flexShrink: 1, maxWidth: '100%' }
   })

@@ -8,12 +8,15 @@ import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Segmented } from '/ui/Segmented'
 import { Sheet } from '/ui/Sheet'
+import { Stack } from '/ui/Stack'
 import { Text } from '/ui/Text'
 
 import { ImportErrors } from './ImportErrors'
 import type { FileImport } from './useFileImport'
 import { useShowAdded } from './useShowAdded'
 
+/** As tall as the URL tab, so that the tabs stay under the finger. */
+const TAB_BODY = { minHeight: 280 }
 const TABS = ['file', 'url', 'place'] as const
 
 export const SourceTabs = ({
@@ -39,36 +42,38 @@ export const SourceTabs = ({
         value={tab}
         onChange={setTab}
       />
-      {tab === 'place' && <SearchPlaceTab />}
-      {tab === 'url' && (
-        <UrlTab
-          projectId={project.id}
-          onAdded={layer => {
-            zoomTo([layer])
-            leaveFor([layer])
-          }}
-        />
-      )}
-      {tab === 'file' && (
-        <>
-          <ImportErrors error={task.error} plan={plan} />
-          <Button
-            icon={FolderOpen}
-            label={t('files.addData.choose')}
-            onPress={pick}
+      <Stack style={TAB_BODY}>
+        {tab === 'place' && <SearchPlaceTab />}
+        {tab === 'url' && (
+          <UrlTab
+            projectId={project.id}
+            onAdded={layer => {
+              zoomTo([layer])
+              leaveFor([layer])
+            }}
           />
-          <Text variant="small" color="textSecondary">
-            {t('files.addData.formats')}
-          </Text>
-          {pickFolder && (
+        )}
+        {tab === 'file' && (
+          <>
+            <ImportErrors error={task.error} plan={plan} />
             <Button
-              variant="text"
-              label={t('rasters.chooseFolder')}
-              onPress={pickFolder}
+              icon={FolderOpen}
+              label={t('files.addData.choose')}
+              onPress={pick}
             />
-          )}
-        </>
-      )}
+            <Text variant="small" color="textSecondary">
+              {t('files.addData.formats')}
+            </Text>
+            {pickFolder && (
+              <Button
+                variant="text"
+                label={t('rasters.chooseFolder')}
+                onPress={pickFolder}
+              />
+            )}
+          </>
+        )}
+      </Stack>
     </Sheet>
   )
 }

@@ -45,8 +45,11 @@ const crashScreen = (reason: string, retry: () => void): ReactElement => (
   </Screen>
 )
 
-const leaveScreen = (): boolean => {
-  const canLeave = navigation.canGoBack()
+const leaveScreen = (cause: 'back' | 'escape'): boolean => {
+  // One Escape too many must not close the project.
+  const stays =
+    cause === 'escape' && navigation.getCurrentRoute()?.name === 'map'
+  const canLeave = !stays && navigation.canGoBack()
   if (canLeave) goBack()
   return canLeave
 }

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useIsWide, useStyles } from '/app/theme'
+import { MOST_CHROME_SCALE, useIsWide, useStyles } from '/app/theme'
 import { Companions } from '/app/view/App/Companions'
 import { Legend } from '/app/view/Legend'
 import { LocateButton } from '/app/view/Locate'
@@ -24,15 +24,20 @@ import { useOpenProject, useStage } from './stage/contexts'
 import { makeStyles } from './styles'
 import { Toolbar } from './Toolbar'
 
+/** Below this height of uncovered map, its buttons would run into each other. */
+const ROOM_FOR_BUTTONS = 230
+
 export const MapControls = (): ReactElement => {
   const styles = useStyles(makeStyles)
   const { project } = useOpenProject()
-  const { map, panels, insets, settled } = useStage()
+  const { map, panels, insets, settled, size } = useStage()
   const safe = useSafeAreaInsets()
   const wide = useIsWide()
   const { left, bottom } = useSignal(insets)
   const hasPanel = useSignal(panels.entries).length > 0
   const footCovered = hasPanel && left <= safe.left
+  const room = useSignal(size).height - safe.top - bottom
+  const crowded = footCovered && room < ROOM_FOR_BUTTONS && styles.hidden
   const zoomBy = (step: number): void =>
     map.moveTo(
       { zoom: (settled.get()?.camera.zoom ?? 0) + step },
@@ -60,6 +65,7 @@ export const MapControls = (): ReactElement => {
         <Text
           role="heading"
           variant="strong"
+          maxFontSizeMultiplier={MOST_CHROME_SCALE}
           numberOfLines={1}
           style={styles.title}
         >
@@ -76,12 +82,12 @@ export const MapControls = (): ReactElement => {
           <View style={styles.companions}>
             <Companions of={routes.mapCompanions} />
           </View>
-          <View style={styles.key}>
+          <View style={[styles.key, crowded]}>
             {!footCovered && <Legend />}
             <ScaleBar />
           </View>
         </View>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, crowded]}>
           <View style={styles.group}>
             <Compass />
             <DimensionToggle />

@@ -7,21 +7,28 @@ import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
 import { useStyles } from '/app/theme'
+import { useFontScale } from '/libs/textSize'
 import { t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { IconButton } from '/ui/IconButton'
 
 import { useStage } from './stage/contexts'
-import { makeStyles } from './styles'
+import { makeStyles, TOOLBAR_WIDTH } from './styles'
 
 const ROOM_FOR_ICON = 385
 const ROOM_FOR_MARGINS = 360
+const ROOM_FOR_LABEL = 310
 
 export const Toolbar = (): ReactElement => {
   const styles = useStyles(makeStyles)
   const { start } = useStage().panels
-  const { width, fontScale } = useWindowDimensions()
-  const narrow = width / fontScale < ROOM_FOR_MARGINS
+  const { width } = useWindowDimensions()
+  const room = Math.min(width, TOOLBAR_WIDTH) / useFontScale()
+  const narrow = room < ROOM_FOR_MARGINS
+  const collect = {
+    label: t('map.collect'),
+    onPress: () => start('collect', {})
+  }
 
   return (
     <View role="toolbar" aria-label={t('map.toolbar')} style={styles.toolbar}>
@@ -53,11 +60,14 @@ export const Toolbar = (): ReactElement => {
         label={t('map.more')}
         onPress={() => start('menu', {})}
       />
-      <Button
-        icon={width / fontScale >= ROOM_FOR_ICON ? MapPinPlus : undefined}
-        label={t('map.collect')}
-        onPress={() => start('collect', {})}
-      />
+      {room < ROOM_FOR_LABEL ? (
+        <IconButton filled icon={MapPinPlus} {...collect} />
+      ) : (
+        <Button
+          icon={room >= ROOM_FOR_ICON ? MapPinPlus : undefined}
+          {...collect}
+        />
+      )}
     </View>
   )
 }

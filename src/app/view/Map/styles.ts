@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native'
 
 import { type Colors, FLOATING_SHADOW, radius, space } from '/app/theme'
 
+export const TOOLBAR_WIDTH = 460
+
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.ground },
@@ -21,7 +23,6 @@ export const makeStyles = (colors: Colors) =>
       pointerEvents: 'box-none'
     },
     titleBar: {
-      // A tall sheet pushes the scale bar up, and it passes beneath.
       zIndex: 1,
       maxWidth: 440,
       flexDirection: 'row',
@@ -55,11 +56,12 @@ export const makeStyles = (colors: Colors) =>
       gap: space.s,
       pointerEvents: 'box-none'
     },
+    hidden: { display: 'none' },
     group: { gap: space.s, pointerEvents: 'box-none' },
     toolbar: {
       alignSelf: 'center',
       width: '100%',
-      maxWidth: 460,
+      maxWidth: TOOLBAR_WIDTH,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'space-between',

@@ -17,6 +17,7 @@ import type { ReactElement } from 'react'
 import { useOpenProject, usePanels } from '/app/view/Map/stage'
 import { openScreen } from '/app/view/navigation'
 import { t } from '/locales/translate'
+import { Section } from '/ui/Section'
 import { Sheet } from '/ui/Sheet'
 import { Tiles } from '/ui/Tiles'
 
@@ -30,80 +31,94 @@ export const MapMenu = (): ReactElement => {
 
   return (
     <Sheet title={t('map.more')} size="full">
-      <Tiles
-        tiles={[
-          {
-            icon: SquarePlus,
-            label: t('map.newLayer'),
-            onPress: () => replace('newLayer', {})
-          },
-          {
-            icon: ListChecks,
-            label: t('map.observations'),
-            onPress: () => replace('observations', {})
-          },
-          {
-            icon: Footprints,
-            label: t('map.recordTrack'),
-            onPress: () => replace('recordTrack', {})
-          },
-          {
-            icon: Ruler,
-            label: t('map.measure'),
-            onPress: () => replace('measure', {})
-          },
-          {
-            icon: Navigation,
-            label: t('map.goTo'),
-            onPress: () => replace('goTo', {})
-          },
-          {
-            icon: CloudOff,
-            label: t('map.offlineMaps'),
-            onPress: () => replace('offlineMaps', {})
-          },
-          {
-            icon: Database,
-            label: t('map.sql'),
-            onPress: () => leaveFor('sql', { projectId })
-          },
-          {
-            icon: Wrench,
-            label: t('map.tools'),
-            onPress: () => replace('tools', {})
-          },
-          {
-            icon: BookOpen,
-            label: t('map.story'),
-            onPress: () => replace('story', {})
-          },
-          {
-            icon: Video,
-            label: t('map.tour'),
-            onPress: () => replace('tours', {})
-          },
-          {
-            icon: Share,
-            label: t('map.export'),
-            onPress: () => leaveFor('export', { projectId })
-          },
-          {
-            icon: Package,
-            label: t('map.shareProject'),
-            onPress: () => leaveFor('sharePackage', { projectId })
-          },
-          {
-            icon: Puzzle,
-            label: t('plugins.title'),
-            onPress: () => leaveFor('plugins', {})
-          },
-          {
-            icon: Settings,
-            label: t('projects.settings.title'),
-            onPress: () => leaveFor('settings', {})
-          }
-        ]}
-      />
+      <Section title={t('map.groups.field')}>
+        <Tiles
+          tiles={[
+            {
+              icon: SquarePlus,
+              label: t('map.newLayer'),
+              onPress: () => replace('newLayer', {})
+            },
+            {
+              icon: ListChecks,
+              label: t('map.observations'),
+              onPress: () => replace('observations', {})
+            },
+            {
+              icon: Footprints,
+              label: t('map.recordTrack'),
+              onPress: () => replace('recordTrack', {})
+            },
+            {
+              icon: Ruler,
+              label: t('map.measure'),
+              onPress: () => replace('measure', {})
+            },
+            {
+              icon: Navigation,
+              label: t('map.goTo'),
+              onPress: () => replace('goTo', {})
+            },
+            {
+              icon: CloudOff,
+              label: t('map.offlineMaps'),
+              onPress: () => replace('offlineMaps', {})
+            }
+          ]}
+        />
+      </Section>
+      <Section title={t('map.groups.desk')}>
+        <Tiles
+          tiles={[
+            {
+              icon: Database,
+              label: t('map.sql'),
+              onPress: () => leaveFor('sql', { projectId })
+            },
+            {
+              icon: Wrench,
+              label: t('map.tools'),
+              onPress: () => replace('tools', {})
+            },
+            {
+              icon: Puzzle,
+              label: t('plugins.title'),
+              onPress: () => leaveFor('plugins', {})
+            },
+            {
+              icon: BookOpen,
+              label: t('map.story'),
+              onPress: () => replace('story', {})
+            },
+            {
+              icon: Video,
+              label: t('map.tour'),
+              onPress: () => replace('tours', {})
+            }
+          ]}
+        />
+      </Section>
+      <Section title={t('map.groups.project')}>
+        <Tiles
+          tiles={[
+            {
+              icon: Share,
+              label: t('map.export'),
+              onPress: () => leaveFor('export', { projectId })
+            },
+            {
+              icon: Package,
+              label: t('map.shareProject'),
+              onPress: () => leaveFor('sharePackage', { projectId })
+            },
+            {
+              icon: Settings,
+              label: t('projects.settings.title'),
+              onPress: () => leaveFor('settings', {})
+            }
+          ]}
+        />
+      </Section>
     </Sheet>
   )
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { useStyles } from '/app/theme'
+import { MOST_CHROME_SCALE } from '/app/theme'
 import { useStage } from '/app/view/Map/stage/contexts'
 import { makeStyles } from '/app/view/Map/styles'
 import { t } from '/locales/translate'
@@ -21,7 +22,7 @@ export const DimensionToggle = (): ReactElement | null => {
       onPress={() => wants3d.set(!is3d)}
       style={styles.compass}
     >
-      <Text variant="strong" maxFontSizeMultiplier={1.3}>
+      <Text variant="strong" maxFontSizeMultiplier={MOST_CHROME_SCALE}>
         {t(is3d ? 'scene.toggle.short2d' : 'scene.toggle.short3d')}
       </Text>
     </Touchable>

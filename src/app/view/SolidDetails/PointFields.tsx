@@ -14,7 +14,9 @@ export const PointFields = ({
   onChange
 }: LookProps & { cloud: PointCloud }): ReactElement => (
   <>
-    <Text variant="label">{t('scene.coloring.label')}</Text>
+    <Text variant="label" color="textSecondary">
+      {t('scene.coloring.label')}
+    </Text>
     <Segmented
       label={t('scene.coloring.label')}
       options={POINT_COLORINGS.filter(

@@ -23,12 +23,12 @@ export const Attribution = ({
     <Touchable
       role="button"
       aria-expanded={isWhole}
-      hitSlop={12}
-      style={styles.attribution}
+      style={styles.attributionTarget}
       onPress={() => setWhole(!isWhole)}
     >
       <Text
         variant="caption"
+        style={styles.attribution}
         color="textSecondary"
         numberOfLines={isWhole ? undefined : 1}
       >

@@ -1,6 +1,7 @@
 import Square from 'lucide-react-native/icons/square'
 import type { ReactElement } from 'react'
 
+import { space } from '/app/theme'
 import { t } from '/locales/translate'
 import { Bar } from '/ui/Bar'
 import { Button } from '/ui/Button'
@@ -15,7 +16,7 @@ export const TourRecorder = (): ReactElement => {
   return (
     <Bar label={t('stories.tours.recorder')}>
       {error && <Notice tone="error" message={error} />}
-      <Row gap="m">
+      <Row gap="m" style={{ paddingLeft: space.s }}>
         <Stack grow gap="none">
           <Text variant="strong" color="error">
             {t('stories.tours.recording', { seconds })}

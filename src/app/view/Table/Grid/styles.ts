@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { type Colors, fonts, space } from '/app/theme'
+import { sizeText } from '/libs/textSize'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
@@ -31,7 +32,7 @@ export const makeStyles = (colors: Colors) =>
     value: {
       flexShrink: 1,
       fontFamily: fonts.regular,
-      fontSize: 14,
+      ...sizeText({ fontSize: 14 }),
       fontVariant: ['tabular-nums'],
       color: colors.text
     },

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native'
 import type { TableRow } from '/app/domain/table/models/TableView'
 import { TOUCH_TARGET, useStyles } from '/app/theme'
 import type { FieldDefinition } from '/geo/fields'
+import { useFontScale } from '/libs/textSize'
 
 import { columnsWithin, ID_WIDTH, widenToFit, type Widths } from './columns'
 import type { GridLayout } from './layout'
@@ -21,7 +22,8 @@ export const useGridLayout = (
   onScrollX: (x: number) => void
 } => {
   const styles = useStyles(makeStyles)
-  const { width: windowWidth, fontScale } = useWindowDimensions()
+  const { width: windowWidth } = useWindowDimensions()
+  const fontScale = useFontScale()
   const [left, setLeft] = useState(0)
   const [known, setKnown] = useState<Widths>({})
   const widths = useMemo(
