@@ -5,33 +5,36 @@ import type { UseFocusScope } from './types'
 
 const CHOICES = '[role=radio], [role=checkbox], [role=switch], [role=tab]'
 
-/** Oldest first. A sheet replaces the one that opened it, so the way back may be several steps long. */
-let openers: HTMLElement[] = []
+const MOST_REMEMBERED = 100
 
-const remember = (opener: Element | null): void => {
-  openers = openers.filter(known => known.isConnected && known !== opener)
+/** Newest first. A sheet replaces the one that opened it, so the way back may be several steps long. */
+let trail: HTMLElement[] = []
+
+addEventListener('focusin', ({ target }) => {
   // Going back to a text field would raise a phone's keyboard.
-  if (opener instanceof HTMLElement && !opener.matches('body, input, textarea'))
-    openers.push(opener)
-}
+  if (target instanceof HTMLElement && !target.matches('input, textarea'))
+    trail = [
+      target,
+      ...trail.filter(known => known.isConnected && known !== target)
+    ].slice(0, MOST_REMEMBERED)
+})
 
 const handBack = (): void => {
-  for (const opener of [...openers].reverse())
+  for (const element of trail)
     if (document.activeElement === document.body)
-      opener.focus({ preventScroll: true })
+      element.focus({ preventScroll: true })
 }
 
 export const useFocusScope: UseFocusScope = () => {
   const view = useRef<View>(null)
-  // Read before a field inside takes the focus for itself.
   const [opener] = useState(() => document.activeElement)
   useEffect(() => {
-    remember(opener)
     const scope: unknown = view.current
-    if (scope instanceof HTMLElement) {
+    // A field may have taken the focus for itself.
+    const isFree = [opener, document.body].includes(document.activeElement)
+    if (scope instanceof HTMLElement && isFree) {
       scope.tabIndex = -1
-      if ([opener, document.body].includes(document.activeElement))
-        scope.focus({ preventScroll: true })
+      scope.focus({ preventScroll: true })
     }
     return () => queueMicrotask(handBack)
   }, [opener])

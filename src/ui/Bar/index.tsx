@@ -2,9 +2,10 @@ import { type ReactElement, type ReactNode, use } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { space, useStyles } from '/app/theme'
+import { MOST_CHROME_SCALE, space, useStyles } from '/app/theme'
 import { useFocusScope } from '/libs/focus'
 import { DockContext } from '/ui/Sheet/dock'
+import { TextScaleLimit } from '/ui/Text/limit'
 
 import { makeStyles } from './styles'
 
@@ -34,7 +35,7 @@ export const Bar = ({ label, children }: BarProps): ReactElement => {
         aria-label={label}
         style={[styles.bar, { paddingBottom: bottom + space.s }]}
       >
-        {children}
+        <TextScaleLimit value={MOST_CHROME_SCALE}>{children}</TextScaleLimit>
       </View>
     </View>
   )

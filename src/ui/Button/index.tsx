@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
 
-import { useStyles, useTheme } from '/app/theme'
+import { LARGE_TEXT, useStyles, useTheme } from '/app/theme'
 import { type Glyph, Icon } from '/ui/Icon'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
@@ -49,6 +49,7 @@ export const Button = ({
         styles.button,
         styles[variant],
         grow && styles.grow,
+        grow && label.includes(' ') && styles.wrapping,
         disabled && variant !== 'text' && styles.disabled
       ]}
     >
@@ -57,7 +58,13 @@ export const Button = ({
       ) : (
         icon && <Icon glyph={icon} color={ink} size={20} />
       )}
-      <Text variant="strong" color={ink} align="center" style={styles.label}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={LARGE_TEXT}
+        color={ink}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,20 +1,22 @@
 import { StyleSheet } from 'react-native'
 
-import { type Colors, radius, space } from '/app/theme'
+import { type Colors, space } from '/app/theme'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
     button: {
       minHeight: 48,
-      paddingHorizontal: 20,
+      paddingHorizontal: space.m,
       paddingVertical: space.s,
-      borderRadius: radius.pill,
+      // A pill on one line, which stays a box on two.
+      borderRadius: 26,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: space.s
     },
-    grow: { flexGrow: 1, flexShrink: 1 },
+    grow: { flexGrow: 1 },
+    wrapping: { flexShrink: 1 },
     label: { flexShrink: 1 },
     primary: { backgroundColor: colors.primary },
     danger: { backgroundColor: colors.error },

@@ -49,6 +49,8 @@ export const IconButton = ({
       style={[
         styles.button,
         captioned && styles.captioned,
+        // Only a caption of several words can wrap.
+        captioned && label.includes(' ') && styles.shrinking,
         narrow && styles.narrow,
         floating && styles.floating,
         filled && styles.filled,
@@ -60,7 +62,8 @@ export const IconButton = ({
         <Text
           variant="caption"
           color={ink}
-          numberOfLines={1}
+          numberOfLines={2}
+          align="center"
           maxFontSizeMultiplier={MOST_CHROME_SCALE}
           style={styles.caption}
         >

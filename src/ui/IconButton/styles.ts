@@ -12,13 +12,16 @@ export const makeStyles = (colors: Colors) =>
       justifyContent: 'center'
     },
     captioned: {
-      flexShrink: 1,
-      minWidth: 56,
+      alignSelf: 'stretch',
+      justifyContent: 'flex-start',
+      minWidth: 52,
       minHeight: 52,
-      paddingHorizontal: 4,
+      paddingHorizontal: 3,
+      paddingVertical: 5,
       borderRadius: radius.list,
       gap: 2
     },
+    shrinking: { flexShrink: 1 },
     caption: { maxWidth: '100%' },
     narrow: { minWidth: TOUCH_TARGET, paddingHorizontal: 2 },
     floating: {

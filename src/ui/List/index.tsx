@@ -7,7 +7,7 @@ import {
 } from 'react'
 import { View } from 'react-native'
 
-import { useStyles } from '/app/theme'
+import { useHasLargeText, useStyles } from '/app/theme'
 import { type Glyph, Icon } from '/ui/Icon'
 import { Text } from '/ui/Text'
 import { Touchable } from '/ui/Touchable'
@@ -61,16 +61,18 @@ export const ListItem = ({
   disabled
 }: ListItemProps): ReactElement => {
   const styles = useStyles(makeStyles)
+  // Large text needs the icon's room more than the icon does.
+  const isLarge = useHasLargeText()
   const ink = disabled ? 'textDisabled' : danger ? 'error' : undefined
   const content = (
     <>
-      {(icon || leading) && (
+      {(icon ? !isLarge : leading) && (
         <View style={styles.leading}>
           {icon ? <Icon glyph={icon} color={ink ?? 'primary'} /> : leading}
         </View>
       )}
       <View style={styles.texts}>
-        <Text color={ink} numberOfLines={2}>
+        <Text color={ink} numberOfLines={isLarge ? 4 : 2}>
           {title}
         </Text>
         {!!subtitle && (

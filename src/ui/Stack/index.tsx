@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react'
+import { Children, type ReactElement, type ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 
-import { space } from '/app/theme'
+import { space, useHasLargeText } from '/app/theme'
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none'
@@ -46,3 +46,19 @@ export const Row = ({
     {...props}
   />
 )
+
+/** Fields that share a row equally, or stand one under another when the text is large. */
+export const FieldRow = ({
+  children
+}: {
+  children: ReactNode
+}): ReactElement =>
+  useHasLargeText() ? (
+    <Stack>{children}</Stack>
+  ) : (
+    <Row>
+      {Children.map(children, child => (
+        <Stack grow>{child}</Stack>
+      ))}
+    </Row>
+  )

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, use } from 'react'
 import {
   Text as NativeText,
   type TextProps as NativeTextProps
@@ -7,6 +7,7 @@ import {
 import { type Colors, useTheme } from '/app/theme'
 import { sizeText } from '/libs/textSize'
 
+import { TextScaleLimit } from './limit'
 import { SIZES, variants } from './styles'
 
 export interface TextProps extends NativeTextProps {
@@ -23,7 +24,7 @@ export const Text = ({
   ...props
 }: TextProps): ReactElement => {
   const { colors } = useTheme()
-  const mostScale = props.maxFontSizeMultiplier
+  const mostScale = use(TextScaleLimit) ?? props.maxFontSizeMultiplier
   return (
     <NativeText
       style={[
@@ -33,6 +34,7 @@ export const Text = ({
         style
       ]}
       {...props}
+      maxFontSizeMultiplier={mostScale}
     />
   )
 }

@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
 
-import { MOST_CHROME_SCALE } from '/app/theme'
 import { t } from '/locales/translate'
 import { IconButton } from '/ui/IconButton'
 import { Row, Stack } from '/ui/Stack'
@@ -26,18 +25,12 @@ export const BarHeading = ({
   <Row gap="xs">
     <IconButton icon={X} label={closeLabel} onPress={onClose} />
     <Stack grow gap="none">
-      <Text
-        role="heading"
-        variant="label"
-        maxFontSizeMultiplier={MOST_CHROME_SCALE}
-        numberOfLines={1}
-      >
+      <Text role="heading" variant="label" numberOfLines={1}>
         {title}
       </Text>
       <Text
         aria-live="polite"
         variant="small"
-        maxFontSizeMultiplier={MOST_CHROME_SCALE}
         color="textSecondary"
         numberOfLines={2}
       >

@@ -17,6 +17,7 @@ import { t } from '/locales/translate'
 import { IconButton } from '/ui/IconButton'
 import { useSignal } from '/ui/signal'
 import { Text } from '/ui/Text'
+import { TextScaleLimit } from '/ui/Text/limit'
 
 import { Compass } from './Compass'
 import { ScaleBar } from './ScaleBar'
@@ -30,12 +31,13 @@ const ROOM_FOR_BUTTONS = 230
 export const MapControls = (): ReactElement => {
   const styles = useStyles(makeStyles)
   const { project } = useOpenProject()
-  const { map, panels, insets, settled, size } = useStage()
+  const { map, panels, insets, isFootCovered, settled, size } = useStage()
   const safe = useSafeAreaInsets()
   const wide = useIsWide()
   const { left, bottom } = useSignal(insets)
   const hasPanel = useSignal(panels.entries).length > 0
-  const footCovered = hasPanel && left <= safe.left
+  const hasBar = useSignal(isFootCovered)
+  const footCovered = hasPanel && (!wide || hasBar)
   const room = useSignal(size).height - safe.top - bottom
   const crowded = footCovered && room < ROOM_FOR_BUTTONS && styles.hidden
   const zoomBy = (step: number): void =>
@@ -83,8 +85,10 @@ export const MapControls = (): ReactElement => {
             <Companions of={routes.mapCompanions} />
           </View>
           <View style={[styles.key, crowded]}>
-            {!footCovered && <Legend />}
-            <ScaleBar />
+            <TextScaleLimit value={MOST_CHROME_SCALE}>
+              {!footCovered && <Legend />}
+              <ScaleBar />
+            </TextScaleLimit>
           </View>
         </View>
         <View style={[styles.buttons, crowded]}>

@@ -27,7 +27,7 @@ const crashSheet = (reason: string, retry: () => void): ReactElement => (
 )
 
 export const PanelOutlet = (): ReactElement | null => {
-  const { panels, insets, size } = useStage()
+  const { panels, insets, isFootCovered, size } = useStage()
   const entries = useSignal(panels.entries)
   const { height } = useSignal(size)
   const safe = useSafeAreaInsets()
@@ -39,15 +39,17 @@ export const PanelOutlet = (): ReactElement | null => {
       height: height - safe.top - space.s,
       onClose: () => panels.leave(panels.closeAll),
       onBack: stacked ? () => panels.leave(panels.close) : undefined,
-      onCover: ({ left, bottom }) =>
+      onCover: ({ left, bottom }) => {
+        isFootCovered.set(bottom > 0)
         insets.set({
           top: safe.top + TITLE_BAR_HEIGHT,
           right: safe.right,
           left: left || safe.left,
           bottom: bottom || safe.bottom + TOOLBAR_HEIGHT
         })
+      }
     }),
-    [height, safe, panels, insets, stacked]
+    [height, safe, panels, insets, isFootCovered, stacked]
   )
   useLayoutEffect(() => {
     if (!top) dock.onCover({ left: 0, bottom: 0 })

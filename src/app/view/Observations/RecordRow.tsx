@@ -39,7 +39,7 @@ export const RecordRow = ({
       leading={
         photo && <Photo projectId={layer.projectId} name={photo} size={32} />
       }
-      trailing={
+      badge={
         detailed &&
         feature.dirty && (
           <Badge tone="warning" label={t('collecting.observations.unsent')} />

@@ -2,7 +2,7 @@ import Save from 'lucide-react-native/icons/save'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { useIsWide } from '/app/theme'
+import { useHasLargeText, useIsWide } from '/app/theme'
 import { goBack } from '/app/view/navigation'
 import type { ScreenProps } from '/app/view/routes'
 import { t } from '/locales/translate'
@@ -26,6 +26,7 @@ export const SqlScreen = ({
 }: ScreenProps['sql']): ReactElement => {
   const sql = useSql(projectId, approvedSql)
   const saved = useSavedQueries(projectId, sql)
+  const isLarge = useHasLargeText()
   const isWide = useIsWide()
 
   return (
@@ -49,7 +50,11 @@ export const SqlScreen = ({
         >
           <Editor sql={sql} />
         </Scroller>
-        <Stack grow gap="none" style={styles.output}>
+        <Stack
+          grow
+          gap="none"
+          style={isLarge ? styles.outputWithLargeText : styles.output}
+        >
           <View style={styles.tabs}>
             <Segmented
               tabs

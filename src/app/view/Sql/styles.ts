@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
   editorBody: { paddingHorizontal: space.m, paddingTop: space.s },
   runRow: { alignItems: 'flex-end' },
   output: { minHeight: 120 },
+  outputWithLargeText: { minHeight: '62%' },
   tabs: { paddingHorizontal: space.m, paddingTop: space.m },
   pane: { padding: space.m, gap: space.m },
   summary: { paddingHorizontal: space.m, paddingVertical: space.s },

@@ -4,10 +4,10 @@ import { type Colors, radius, space, TOUCH_TARGET } from '/app/theme'
 
 export const makeStyles = (colors: Colors) =>
   StyleSheet.create({
-    renderers: { flexDirection: 'row', gap: space.xs },
+    renderers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
     renderer: {
       flexGrow: 1,
-      flexShrink: 1,
+      minWidth: TOUCH_TARGET,
       minHeight: 56,
       gap: 2,
       paddingHorizontal: 2,

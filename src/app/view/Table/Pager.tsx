@@ -6,6 +6,7 @@ import type { ReactElement } from 'react'
 
 import { PAGE_SIZE } from '/app/domain/table/models/TableView'
 import { useStyles } from '/app/theme'
+import { MOST_CHROME_SCALE } from '/app/theme'
 import { t } from '/locales/translate'
 import { askText } from '/ui/Dialog/prompts'
 import { IconButton } from '/ui/IconButton'
@@ -65,6 +66,7 @@ export const Pager = ({ page, total, onPage }: PagerProps): ReactElement => {
         style={styles.pageNumber}
       >
         <Text
+          maxFontSizeMultiplier={MOST_CHROME_SCALE}
           variant="label"
           align="center"
           color={pages === 1 ? 'textSecondary' : 'primary'}

@@ -41,7 +41,7 @@ export const Tools = ({ layer, view }: ToolsProps): ReactElement => {
           onSearch={search => view.update({ search })}
         />
       </View>
-      <Row wrap>
+      <Row wrap style={styles.chips}>
         <Chip
           icon={Funnel}
           label={t('table.filter.title')}

@@ -9,7 +9,8 @@ export const makeStyles = (colors: Colors) =>
       paddingVertical: space.s,
       columnGap: space.m
     },
-    search: { flexGrow: 1, flexBasis: 320, maxWidth: 480 },
+    search: { flexGrow: 1, flexShrink: 1, flexBasis: 320, maxWidth: 480 },
+    chips: { flexShrink: 1 },
     filter: {
       flexBasis: '100%',
       paddingLeft: 12,

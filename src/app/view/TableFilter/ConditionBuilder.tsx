@@ -10,7 +10,7 @@ import { errorText, t } from '/locales/translate'
 import { Button } from '/ui/Button'
 import { Segmented } from '/ui/Segmented'
 import { Select } from '/ui/Select'
-import { Row, Stack } from '/ui/Stack'
+import { FieldRow, Stack } from '/ui/Stack'
 
 import { Suggestions } from './Suggestions'
 import type { FilterEditor } from './useFilterEditor'
@@ -44,28 +44,23 @@ export const ConditionBuilder = ({
           onChange={joiner => change({ joiner })}
         />
       )}
-      <Row>
-        <Stack grow>
-          <FieldSelect
-            fields={layer.table.fields}
-            field={field}
-            onChange={fieldId =>
-              change({ fieldId, operator: null, entry: null })
-            }
-          />
-        </Stack>
-        <Stack grow>
-          <Select
-            label={t('table.filter.operator')}
-            value={operator}
-            options={operatorsFor(field.type).map(value => ({
-              value,
-              label: t(`table.operators.${value}`)
-            }))}
-            onChange={next => change({ operator: next })}
-          />
-        </Stack>
-      </Row>
+      <FieldRow>
+        <FieldSelect
+          fields={layer.table.fields}
+          field={field}
+          onChange={fieldId => change({ fieldId, operator: null, entry: null })}
+        />
+
+        <Select
+          label={t('table.filter.operator')}
+          value={operator}
+          options={operatorsFor(field.type).map(value => ({
+            value,
+            label: t(`table.operators.${value}`)
+          }))}
+          onChange={next => change({ operator: next })}
+        />
+      </FieldRow>
       {takesValue(operator) && (
         <Stack key={field.id} gap="s">
           <FieldInput

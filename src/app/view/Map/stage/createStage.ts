@@ -44,6 +44,8 @@ export interface Stage {
   /** Counts the times that the map has finished drawing. */
   idle: Signal<number>
   insets: Signal<MapInsets>
+  /** A sheet or a bar lies where the toolbar would be. */
+  isFootCovered: Signal<boolean>
   size: Signal<{ width: number; height: number }>
   /** Set while a story or tour has the map. Neither its layers nor its camera are saved. */
   presentation: Signal<Presentation | null>
@@ -104,6 +106,7 @@ export const createStage = (): Stage => {
     sent,
     moving: createSignal<ReturnType<Stage['moving']['get']>>(null),
     idle: createSignal(0),
+    isFootCovered: createSignal(false),
     insets,
     size: createSignal({ width: 0, height: 0 }),
     presentation: createSignal<Presentation | null>(null),
