@@ -13,6 +13,14 @@ export type DeviceOptions = Parameters<
   typeof chromium.launchPersistentContext
 >[1]
 
+/** `CPU_SLOWDOWN=4` makes the page four times slower, like a cheap phone's. Workers keep their speed. */
+const slowDown = async (page: Page) => {
+  const rate = Number(process.env.CPU_SLOWDOWN)
+  if (!(rate > 1)) return
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setCPUThrottlingRate', { rate })
+}
+
 /** A phone-sized Chromium with touch and a profile on disk, so that data outlives the browser. */
 export class Device {
   context!: BrowserContext
@@ -58,6 +66,7 @@ export class Device {
         this.faults.push(`Request to ${url}`)
     })
     this.page = this.context.pages()[0]
+    await slowDown(this.page)
     await this.page.goto(this.url)
     return this.page
   }

@@ -116,7 +116,7 @@ export const ExportScreen = (props: FilesScreens['export']): ReactElement => {
               ...visitTables.map(({ name }) =>
                 t('files.export.withVisits', { name })
               )
-            ].join(' ')}
+            ].join('\n')}
             value={withPhotos}
             onChange={value => choose({ withPhotos: value })}
           />

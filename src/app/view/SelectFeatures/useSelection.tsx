@@ -166,7 +166,7 @@ export const useSelection = (
         () => t('editing.select.merged', { count }),
         async () => {
           if (count < 2) throw new UserError('editing.refused.mergeNeedsTwo')
-          const kept = await readFeature(layer, ids[0]!)
+          const kept = await readFeature(layer, ids[0] as number)
           if (!kept) throw new UserError('storage.featureGone')
           const hasVisits = (await countVisits(layer, ids.slice(1))) > 0
           const question = {
