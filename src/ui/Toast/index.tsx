@@ -88,6 +88,8 @@ export const toastWhile = <Result,>(
   })
 }
 
+export const dismissToast = (): void => Toast.hide()
+
 export const toastError = (error: unknown): void =>
   toast(errorText(error), { tone: 'error' })
 

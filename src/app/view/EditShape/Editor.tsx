@@ -5,7 +5,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Magnet from 'lucide-react-native/icons/magnet'
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 
 import type { EditSession } from '/app/domain/editing/models/Sketch'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
@@ -17,6 +17,7 @@ import { Button } from '/ui/Button'
 import { IconButton } from '/ui/IconButton'
 import { Notice } from '/ui/Notice'
 import { Row } from '/ui/Stack'
+import { dismissToast } from '/ui/Toast'
 
 import { BarHeading } from './BarHeading'
 import { makeStyles } from './styles'
@@ -31,6 +32,8 @@ export const Editor = ({ layer, opened }: EditorProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const editor = useEditor(layer, opened)
   const { placing, placeLabel, stepVertex, isInTool } = editor
+  // The last save's Undo would cover vertices, and a tap meant for one would take that save back.
+  useEffect(() => dismissToast(), [])
 
   return (
     <Bar label={t('editing.editor')}>
