@@ -23,19 +23,29 @@ import { tableMenu } from '../table/tableActions'
 import { readWithGdal, validateGeoPackage } from './gdal'
 
 /** Forty districts of Massachusetts that share their edges, in its state plane. */
-const SHAPEFILE = path.join(SAMPLES, 'shapefile/senate-upper-case-dbf/mixedcase.zip')
+const SHAPEFILE = path.join(
+  SAMPLES,
+  'shapefile/senate-upper-case-dbf/mixedcase.zip'
+)
 const [SPLIT, MERGED] = [1, 14]
 const LABEL_HALO = '#ffffff'
 
 // Longitude and latitude.
-const CUT = [[-73.55, 42.295], [-72.65, 42.295]]
+const CUT = [
+  [-73.55, 42.295],
+  [-72.65, 42.295]
+]
 const IN_KEPT_PIECE = [-73.1, 42.55]
 const IN_CUT_OFF_PIECE = [-73.3, 42.15]
 const IN_NEIGHBOUR = [-72.8, 42.15]
-const CORNERS = [[-73.265, 42.746], [-73.428, 42.295]]
+const CORNERS = [
+  [-73.265, 42.746],
+  [-73.428, 42.295]
+]
 const BULGE = [-73.55, 42.55]
 
-const editor = (page: Page) => page.getByRole('region', { name: 'Shape editor' })
+const editor = (page: Page) =>
+  page.getByRole('region', { name: 'Shape editor' })
 
 const startTool = async (page: Page, name: string) => {
   await tap(page, 'Edit shape')
@@ -96,13 +106,17 @@ test('a projected Shapefile is styled, split, merged, reshaped, measured and exp
     await page.getByRole('tab', { name: 'Labels' }).tap()
     await mapDrawn(page)
     const clip = { x: 20, y: 130, width: 290, height: 170 }
-    const halos = async () => (await pixelsOf(page, [LABEL_HALO], clip))[0].length
+    const halos = async () =>
+      (await pixelsOf(page, [LABEL_HALO], clip))[0].length
     const unlabelled = await halos()
     await choose(page, 'Label field', 'SENDISTNUM')
     await expect.poll(halos).toBeGreaterThan(unlabelled + 50)
     await review(page, 'parcels-styled')
     await tap(page, 'Close')
-    expect(await legendClasses(page)).toMatchObject([{ label: '(D)' }, { label: '(R)' }])
+    expect(await legendClasses(page)).toMatchObject([
+      { label: '(D)' },
+      { label: '(R)' }
+    ])
   })
 
   const touch = await test.step('find a district and split it', async () => {
@@ -169,12 +183,19 @@ test('a projected Shapefile is styled, split, merged, reshaped, measured and exp
 
   await test.step('GDAL finds those edits and no others', () => {
     // GDAL wants the parts' names in one case.
-    for (const [name, bytes] of Object.entries(unzipSync(readFileSync(SHAPEFILE))))
-      writeFileSync(testInfo.outputPath(path.basename(name).toLowerCase()), bytes)
+    for (const [name, bytes] of Object.entries(
+      unzipSync(readFileSync(SHAPEFILE))
+    ))
+      writeFileSync(
+        testInfo.outputPath(path.basename(name).toLowerCase()),
+        bytes
+      )
     const before = districts(testInfo.outputPath('senate.shp'), 'geometry')
     const after = districts(exported, 'geom')
     validateGeoPackage(exported)
-    expect(String(execFileSync('gdalsrsinfo', ['-o', 'epsg', exported]))).toContain('EPSG:26986')
+    expect(
+      String(execFileSync('gdalsrsinfo', ['-o', 'epsg', exported]))
+    ).toContain('EPSG:26986')
 
     expect([...after.keys()]).toEqual([...before.keys()])
     for (const [number, { geometry, area, SHAPE_AREA }] of after) {
@@ -186,18 +207,30 @@ test('a projected Shapefile is styled, split, merged, reshaped, measured and exp
 
     const [kept, merged] = [after.get(SPLIT)!, after.get(MERGED)!]
     expect([kept.isValid, merged.isValid]).toEqual([1, 1])
-    expect(merged.geometry).toMatchObject({ type: 'Polygon', coordinates: { length: 1 } })
+    expect(merged.geometry).toMatchObject({
+      type: 'Polygon',
+      coordinates: { length: 1 }
+    })
     expect(Math.abs(merged.hairlines)).toBeLessThan(1)
 
     // Snapped, the new stretch runs from a corner of the file to one of the merged district.
     const ring: number[][] = kept.geometry.coordinates[0].slice(1)
     const tip = ring.findIndex(([x]) => ring.every(([other]) => x <= other))
-    const [south, north] = [ring.at(tip - 1)!, ring[(tip + 1) % ring.length]].sort((a, b) => a[1] - b[1])
+    const [south, north] = [
+      ring.at(tip - 1)!,
+      ring[(tip + 1) % ring.length]
+    ].sort((a, b) => a[1] - b[1])
     expect(before.get(SPLIT)!.geometry.coordinates[0]).toContainEqual(north)
     expect(merged.geometry.coordinates[0]).toContainEqual(south)
 
     const [x, y] = ring[tip]
-    const bulge = Math.abs((north[0] - x) * (south[1] - y) - (south[0] - x) * (north[1] - y)) / 2
-    expect(kept.area + merged.area - bulge).toBeCloseTo(before.get(SPLIT)!.area + before.get(MERGED)!.area, 1)
+    const bulge =
+      Math.abs(
+        (north[0] - x) * (south[1] - y) - (south[0] - x) * (north[1] - y)
+      ) / 2
+    expect(kept.area + merged.area - bulge).toBeCloseTo(
+      before.get(SPLIT)!.area + before.get(MERGED)!.area,
+      1
+    )
   })
 })

@@ -63,7 +63,9 @@ const collect = async (device: Device, trees: Tree[], photo: Photo) => {
     const [lon, lat] = tree.lonLat.map(degrees => degrees.toFixed(6))
     await expect(field(page, 'Tag')).toHaveValue(tree.Tag)
     await gps.moveTo(tree.lonLat)
-    await expect(positionCard(page)).toContainText(new RegExp(`${lat}\\D+${lon}`))
+    await expect(positionCard(page)).toContainText(
+      new RegExp(`${lat}\\D+${lon}`)
+    )
     // The form remembers the species of the last tree.
     if ((await field(page, 'Species').inputValue()) !== tree.Species)
       await field(page, 'Species').fill(tree.Species)
@@ -137,22 +139,26 @@ test('thirty trees are surveyed offline, corrected, merged with a second deviceâ
     await tap(page, 'Close')
   })
 
-  await test.step('save a basemap of the site, and go offline', async () => {
-    await startGps(ana, TREES[0].lonLat)
-    await tap(page, 'Locate')
-    await expect(page.getByRole('img', { name: /^Scale bar: \d+ m$/ })).toBeVisible()
-    await tap(page, 'Locate')
-    await openMenu(page, 'Offline Maps')
-    await tap(page, 'Add a map')
-    await page.getByRole('tab', { name: 'URL' }).tap()
-    await fill(page, 'Address', `${server.url}/xyz/{z}/{x}/{y}.png`)
-    await tap(page, 'Add Layer')
-    await tap(page, 'Save This Area')
-    for (let level = 0; level < 2; level++) await tap(page, 'Decrease Detail')
-    await tap(page, 'Download')
-    await expect(page.getByText(READY)).toBeVisible({ timeout: 60_000 })
-    await ana.goOffline()
-  }).finally(() => server.stop())
+  await test
+    .step('save a basemap of the site, and go offline', async () => {
+      await startGps(ana, TREES[0].lonLat)
+      await tap(page, 'Locate')
+      await expect(
+        page.getByRole('img', { name: /^Scale bar: \d+ m$/ })
+      ).toBeVisible()
+      await tap(page, 'Locate')
+      await openMenu(page, 'Offline Maps')
+      await tap(page, 'Add a map')
+      await page.getByRole('tab', { name: 'URL' }).tap()
+      await fill(page, 'Address', `${server.url}/xyz/{z}/{x}/{y}.png`)
+      await tap(page, 'Add Layer')
+      await tap(page, 'Save This Area')
+      for (let level = 0; level < 2; level++) await tap(page, 'Decrease Detail')
+      await tap(page, 'Download')
+      await expect(page.getByText(READY)).toBeVisible({ timeout: 60_000 })
+      await ana.goOffline()
+    })
+    .finally(() => server.stop())
 
   const reopen = async (started: Promise<Page>) => {
     page = await started
@@ -187,17 +193,18 @@ test('thirty trees are surveyed offline, corrected, merged with a second deviceâ
     })
   })
 
-  const fromBen = await test.step('a second device adds a tree, and corrects one of the same', async () => {
-    const ben = await newDevice(IN_THE_FIELD)
-    allow(ben, server.url)
-    await pickFiles(ben.page, 'Open File', handout)
-    await tap(ben.page, 'Open Project')
-    await collect(ben, TREES.slice(30), photo)
-    await correct(ben.page, 'T-003', 203, marked(photo, 'Ben'))
-    const file = await shareProject(ben.page)
-    await ben.context.close()
-    return file
-  })
+  const fromBen =
+    await test.step('a second device adds a tree, and corrects one of the same', async () => {
+      const ben = await newDevice(IN_THE_FIELD)
+      allow(ben, server.url)
+      await pickFiles(ben.page, 'Open File', handout)
+      await tap(ben.page, 'Open Project')
+      await collect(ben, TREES.slice(30), photo)
+      await correct(ben.page, 'T-003', 203, marked(photo, 'Ben'))
+      const file = await shareProject(ben.page)
+      await ben.context.close()
+      return file
+    })
 
   await test.step('merge it, with their value and both photos', async () => {
     await openMenu(page, 'Share Project')
@@ -228,10 +235,15 @@ test('thirty trees are surveyed offline, corrected, merged with a second deviceâ
 
     const corrections: Record<string, object> = {
       'T-003': { diameter: 203, photos: ['T-003', 'Ana', 'Ben'] },
-      'T-007': { lonLat: [9.99995, 50.00012], method: 'manual', accuracy: null },
+      'T-007': {
+        lonLat: [9.99995, 50.00012],
+        method: 'manual',
+        accuracy: null
+      },
       'T-020': { diameter: 120 }
     }
-    const rounded = (lonLat: number[]) => lonLat.map(degrees => Number(degrees.toFixed(9)))
+    const rounded = (lonLat: number[]) =>
+      lonLat.map(degrees => Number(degrees.toFixed(9)))
     expect(
       trees.map(({ geometry, properties }) => ({
         Tag: properties.Tag,
@@ -255,7 +267,12 @@ test('thirty trees are surveyed offline, corrected, merged with a second deviceâ
       }))
     )
     expect(visits).toMatchObject([
-      { properties: { Condition: 'Poor', parent_key: trees[6].properties.feature_key } }
+      {
+        properties: {
+          Condition: 'Poor',
+          parent_key: trees[6].properties.feature_key
+        }
+      }
     ])
   })
 })
