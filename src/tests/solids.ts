@@ -5,9 +5,9 @@ import path from 'node:path'
 import { PNG } from 'pngjs'
 
 import { LoopbackServer } from './loopbackServer'
+import { hasSamples, SAMPLES } from './samples'
 
-export const SAMPLES = path.resolve('../shared/samples')
-export const hasSamples = existsSync(SAMPLES)
+export { hasSamples, SAMPLES }
 
 export const solidSamples = (kind: string): any[] =>
   hasSamples

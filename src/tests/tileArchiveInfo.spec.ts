@@ -1,8 +1,9 @@
 import { existsSync, readFileSync } from 'node:fs'
 
+import { SAMPLES } from '/tests/samples'
+
 import { describeTileArchive } from '../../cli/tileArchiveInfo'
 
-const SAMPLES = '../shared/samples'
 const withSamples = existsSync(SAMPLES) ? it : it.skip
 
 withSamples(

@@ -13,8 +13,7 @@ import {
   type ReadLayer,
   type TestFiles
 } from '/tests/importing'
-
-export const SAMPLES = path.resolve(__dirname, '../../../shared/samples')
+import { SAMPLES } from '/tests/samples'
 
 /** What we keep and the listed answers leave out. */
 const EXTRA_FIELDS = [

@@ -11,7 +11,7 @@ import {
   openRaster,
   openRasters
 } from '/tests/rasters'
-import { SAMPLES } from '/tests/vectorSamples'
+import { SAMPLES } from '/tests/samples'
 
 interface Expected {
   id: string

@@ -1,5 +1,5 @@
 import { type Part, singleShape } from '/geo/geometry/paths'
-import { boundingBox } from '/geo/geometry/positions'
+import { boundingBox, boxesMeet } from '/geo/geometry/positions'
 import type { Steps } from '/geo/steps'
 import type { Box } from '/geo/types'
 
@@ -15,9 +15,6 @@ const boxed = (part: Part): Boxed => ({
   box: boundingBox(singleShape(part))!
 })
 
-const meet = ({ box: a }: Boxed, { box: b }: Boxed): boolean =>
-  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3]
-
 /** By halves that lie side by side, so that only the polygons along their border need an overlay. */
 const unite = function* (all: Boxed[], axis: 0 | 1): Steps<Boxed[]> {
   if (all.length < 2) return all
@@ -27,8 +24,10 @@ const unite = function* (all: Boxed[], axis: 0 | 1): Steps<Boxed[]> {
   const first = yield* unite(sorted.slice(0, middle), across)
   const second = yield* unite(sorted.slice(middle), across)
 
-  const nearFirst = first.filter(a => second.some(b => meet(a, b)))
-  const nearSecond = second.filter(b => nearFirst.some(a => meet(a, b)))
+  const nearFirst = first.filter(a => second.some(b => boxesMeet(a.box, b.box)))
+  const nearSecond = second.filter(b =>
+    nearFirst.some(a => boxesMeet(a.box, b.box))
+  )
   const near = new Set([...nearFirst, ...nearSecond])
   const apart = [...first, ...second].filter(one => !near.has(one))
   if (near.size === 0) return apart

@@ -45,3 +45,7 @@ export const boundingBox = (geometry: Geometry): Box | null => {
   })
   return box[0] <= box[2] ? box : null
 }
+
+/** In the plane, touching included. */
+export const boxesMeet = (a: Box, b: Box): boolean =>
+  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3]

@@ -17,8 +17,8 @@ import {
 import { device, setConnected } from '/tests/device'
 import { FileServer } from '/tests/fileServer'
 import { nativeMap } from '/tests/nativeMap'
+import { SAMPLES } from '/tests/samples'
 
-const SAMPLES = path.resolve('../shared/samples')
 const itWithSamples = fs.existsSync(SAMPLES) ? it : it.skip
 
 /** The colour in the middle of the topmost image that the native map holds. */

@@ -12,7 +12,7 @@ import {
   openRaster,
   scratchPath
 } from '/tests/rasters'
-import { SAMPLES } from '/tests/vectorSamples'
+import { SAMPLES } from '/tests/samples'
 
 const LANDSAT = path.join(SAMPLES, 'geotiff/landsat-six-bands/L7_ETMs.tif')
 const SWISS = path.join(SAMPLES, 'geotiff/dem-swiss-float/dem.tif')

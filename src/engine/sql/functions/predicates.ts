@@ -9,6 +9,7 @@ import {
 import { pointInArea } from '/engine/sql/pointInArea'
 import { POINT_BYTES } from '/engine/sql/Systems'
 import { UserError } from '/errors/UserError'
+import { boxesMeet } from '/geo/geometry/positions'
 import { blobBox } from '/geo/gpkg/blob'
 
 import type { Scalar, Space } from './types'
@@ -49,16 +50,9 @@ export const preparedShapes = ({ geos }: Space): PreparedShapes =>
     }
   )
 
-const boxesMeet = (a: Geom, b: Geom): boolean => {
+const mayMeet = (a: Geom, b: Geom): boolean => {
   const [one, two] = [blobBox(a), blobBox(b)]
-  return (
-    !!one &&
-    !!two &&
-    one[0] <= two[2] &&
-    two[0] <= one[2] &&
-    one[1] <= two[3] &&
-    two[1] <= one[3]
-  )
+  return !!one && !!two && boxesMeet(one, two)
 }
 
 type Predicates = Record<
@@ -78,7 +72,7 @@ export const predicates = (
     const shortcut = WITH_POINT[relation]
     const isInside = shortcut ? pointInArea(a, b) : null
     if (isInside !== null) return isInside
-    if (!boxesMeet(a, b)) return false
+    if (!mayMeet(a, b)) return false
 
     const { prepared } = shapes.get(a)
     const point = b.length <= POINT_BYTES ? flatGeometry(b) : null

@@ -5,14 +5,13 @@ import { listLayers, removeLayer } from '/app/domain/layers/services'
 import { createProject, projectFolder } from '/app/domain/projects/services'
 import type { RasterLayer } from '/app/domain/rasters/models/RasterLayer'
 import { files } from '/libs/files'
+import { SAMPLES } from '/tests/samples'
 import { merge, open, send } from '/tests/team'
 
 import { importRasters } from './importRasters'
 import { readPixelValues } from './pixelValues'
 
-const STORE = path.resolve(
-  '../shared/samples/zarr/sea-surface-temperature/analysed_sst.zarr'
-)
+const STORE = `${SAMPLES}/zarr/sea-surface-temperature/analysed_sst.zarr`
 const itWithSamples = fs.existsSync(STORE) ? it : it.skip
 
 itWithSamples(
@@ -30,7 +29,10 @@ itWithSamples(
     await importRasters(projectId, staged, {})
 
     // A merge that lacks the files names the layers, and a later one fills them.
-    const bare = await send({ projectId }, { kind: 'project', withFiles: false })
+    const bare = await send(
+      { projectId },
+      { kind: 'project', withFiles: false }
+    )
     await merge(teammate, bare)
     const merged = async () => (await listLayers(teammate.projectId)).at(-1)!
     expect((await merged()).source.status).toBe('error')

@@ -12,10 +12,10 @@ import { guessUrlType } from '/app/domain/sources/services/urlTypes'
 import { transformFor } from '/geo/crs/transform'
 import { errorText } from '/locales/translate'
 import { FeatureServer, hydrants, koopLayer } from '/tests/featureServers'
+import { SAMPLES } from '/tests/samples'
 import { polygon, square } from '/tests/shapes'
 import { allFeatures, fresh } from '/tests/survey'
 import { merge, open, send } from '/tests/team'
-import { SAMPLES } from '/tests/vectorSamples'
 
 import { refreshLayer } from './remoteLayers'
 

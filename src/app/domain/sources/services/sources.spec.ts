@@ -14,6 +14,7 @@ import { nativePath } from '/libs/files/nativePath'
 import { errorText } from '/locales/translate'
 import { device } from '/tests/device'
 import { LoopbackServer } from '/tests/loopbackServer'
+import { SAMPLES } from '/tests/samples'
 import { addTrees } from '/tests/survey'
 import { TileServer } from '/tests/tileServer'
 
@@ -25,7 +26,6 @@ import { forgetUnusedSecrets, secretFor } from './secretHeaders'
 import { tileMapLayers } from './tileStyle'
 import { guessUrlType } from './urlTypes'
 
-const SAMPLES = path.resolve('../shared/samples')
 const near = { lon: 10, lat: 50, zoom: 8 }
 const server = new TileServer()
 let projectId: string

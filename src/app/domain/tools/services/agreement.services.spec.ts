@@ -16,7 +16,7 @@ import { RUN_LOCATIONS } from '/app/domain/tools/models/ToolRun'
 import { files } from '/libs/files'
 import { nativePath } from '/libs/files/nativePath'
 import { addLayerFiles, fieldId, rowsOf, toolOutput } from '/tests/analysis'
-import { SAMPLES } from '/tests/vectorSamples'
+import { SAMPLES } from '/tests/samples'
 
 import {
   type PythonEngine,
