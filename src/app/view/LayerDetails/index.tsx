@@ -32,9 +32,14 @@ import { Tiles } from '/ui/Tiles'
 
 import { useLayerDetails } from './useLayerDetails'
 
-const Details = ({ layer }: { layer: Layer }): ReactElement => {
+interface DetailsProps {
+  layer: Layer
+  isNew?: boolean
+}
+
+const Details = ({ layer, isNew }: DetailsProps): ReactElement => {
   const { task, facts, zoomTo, exportTiff, raise, rename, duplicate, remove } =
-    useLayerDetails(layer)
+    useLayerDetails(layer, isNew)
   const { open } = usePanels()
   const { layers } = useOpenProject()
   const { id: layerId, projectId, table } = layer
@@ -146,8 +151,9 @@ const Details = ({ layer }: { layer: Layer }): ReactElement => {
 }
 
 export const LayerPanel = ({
-  layerId
+  layerId,
+  isNew
 }: PanelProps['layer']): ReactElement | undefined => {
   const layer = useOpenProject().layers.find(({ id }) => id === layerId)
-  return layer && <Details key={layerId} layer={layer} />
+  return layer && <Details key={layerId} layer={layer} isNew={isNew} />
 }

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { childTables } from '/app/domain/collecting/services/collectLayers'
@@ -95,7 +96,7 @@ const agreesToRemove = async (
   })
 }
 
-export const useLayerDetails = (layer: Layer): LayerDetails => {
+export const useLayerDetails = (layer: Layer, isNew = false): LayerDetails => {
   const task = useTask()
   const map = useMap()
   const screen = useWindowDimensions()
@@ -122,16 +123,27 @@ export const useLayerDetails = (layer: Layer): LayerDetails => {
     panels.close()
   }
 
+  const zoomTo =
+    extent &&
+    (() =>
+      void framedExtent([layer], screen).then(
+        box => map.fitBounds(box ?? extent, closeUpFor([layer])),
+        toastError
+      ))
+
+  const greet = useEffectEvent(() => {
+    zoomTo?.()
+    // Coming back from Style must not zoom again.
+    panels.replace('layer', { layerId: layer.id })
+  })
+  useEffect(() => {
+    if (isNew) greet()
+  }, [isNew])
+
   return {
     task,
     facts: [...factsOf(layer), ...(solid ? solidFacts(solid, units) : [])],
-    zoomTo:
-      extent &&
-      (() =>
-        void framedExtent([layer], screen).then(
-          box => map.fitBounds(box ?? extent, closeUpFor([layer])),
-          toastError
-        )),
+    zoomTo,
     exportTiff: isRasterLayer(layer)
       ? () => void task.run(controls => exportRaster(layer, controls))
       : null,

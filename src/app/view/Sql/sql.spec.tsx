@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { PATIENCE, press, renderApp, see, type } from '/tests/app'
 import { openFromMenu, openSurvey, storedIn } from '/tests/fieldwork'
+import { nativeMap } from '/tests/nativeMap'
 import { HEIGHT, newSurvey, point, save, SPECIES, TAG } from '/tests/survey'
 
 const cell = (name: string): Promise<unknown> =>
@@ -44,4 +45,8 @@ it('runs, saves and adds a query as a layer on the phone', async () => {
   await press('Add')
   await see('Attribute Table')
   expect(await storedIn('Tall trees')).toHaveLength(2)
+  await waitFor(
+    () => expect(nativeMap.view().center[0]).toBeCloseTo(65, 0),
+    PATIENCE
+  )
 })

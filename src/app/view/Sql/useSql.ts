@@ -103,7 +103,10 @@ export const useSql = (projectId: string, approvedSql?: string): Sql => {
       const values = { source: name, ...warning.values }
       toast(messageText({ ...warning, values }), { tone: 'warning' })
     } else toast(t('files.addData.added', { count: 1, name }))
-    showOnMap(projectId, { name: 'layer', props: { layerId: added.layer.id } })
+    showOnMap(projectId, {
+      name: 'layer',
+      props: { layerId: added.layer.id, isNew: true }
+    })
   }
 
   return {

@@ -7,7 +7,8 @@ import type { Routes } from './types'
 
 export interface ViewingPanels {
   layers: Record<never, never>
-  layer: { layerId: string }
+  /** With `isNew`, the map goes to the layer. */
+  layer: { layerId: string; isNew?: boolean }
   style: { layerId: string }
   feature: { layerId: string; featureId: number; zoom?: boolean }
   featureChoice: { hits: FeatureHit[] }

@@ -207,3 +207,16 @@ it('makes no layer of metres that have no SRID', async () => {
     addResultAsLayer(projectId, result, 'Grid').catch(errorText)
   ).resolves.toMatch(/cannot be degrees.*ST_SetSRID/)
 })
+
+it('joins ten layers, and refuses an eleventh', async () => {
+  const names = [...'abcdefghijk'].map(letter => `plot_${letter}`)
+  for (const name of names)
+    await addLayer(name, 'point', 'EPSG:4326', { one: 'POINT (1 2)' })
+  const join = (count: number) =>
+    runLocalQuery(projectId, `SELECT 1 FROM ${names.slice(0, count).join()}`)
+
+  expect((await join(10)).rowCount).toBe(1)
+  expect(await join(11).catch(errorText)).toBe(
+    'A query can name at most 10 layers.'
+  )
+})
