@@ -3,10 +3,10 @@ import { GEOMETRY_COLUMN, ID_COLUMN } from '/geo/gpkg/layout'
 
 import { packedSize, type Piece } from './packPart'
 
-const SAMPLE_BYTES = 6e6
+const SAMPLE_BYTES = 3e6
 /** Neighbours compress better than rows from here and there, so the sample is runs of rows. */
 const RUNS = 100
-const LEAST_STRIDE = 4
+const LEAST_STRIDE = 6
 const NUMBER_BYTES = 8
 
 const storedBytes = ({ db, from, columns, count }: LayerRows): number => {
