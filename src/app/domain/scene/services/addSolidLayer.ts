@@ -3,6 +3,11 @@ import { addSourceLayer, listLayers } from '/app/domain/layers/services'
 import { MAX_NAME_LENGTH } from '/app/domain/projects/models/Project'
 import { projectFolder, readProject } from '/app/domain/projects/services'
 import type { Source } from '/app/domain/sources/models/Source'
+import {
+  unmarkDiscard,
+  writeOrDiscard
+} from '/app/domain/storage/services/discards'
+import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { styleForNewLayer } from '/app/domain/styling/services/styleForNewLayer'
 import type { ReadCloud, ReadMeshes } from '/engine/jobs/types/scene'
 import { boxAround, placedCorners } from '/geo/solids/footprint'
@@ -38,7 +43,7 @@ export const addSolidLayer = async (
   })
 }
 
-/** `store` puts the layer's file or folder at the path that it is given. A failure removes it again. */
+/** `store` puts the layer's file or folder at the path that it is given. A failure, or a crash meanwhile, removes it again. */
 export const addStoredSolid = async (
   target: SolidTarget,
   read: ReadCloud | ReadMeshes,
@@ -46,8 +51,12 @@ export const addStoredSolid = async (
 ): Promise<Layer> => {
   const cachedPath = `files/${target.source.id}`
   const path = `${projectFolder(target.projectId)}/${cachedPath}`
-  try {
+  const db = await projectDatabase(target.projectId)
+  await writeOrDiscard(db, [path], async () => {
     await store(path)
+    await db.transaction(tx => tx.batch([unmarkDiscard(path)]))
+  })
+  try {
     const source = { ...target.source, cachedPath }
     return await addSolidLayer({ ...target, source }, read)
   } catch (error) {
