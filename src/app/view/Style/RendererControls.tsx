@@ -7,7 +7,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { renderersFor } from '/app/domain/styling/services/activeStyle'
-import { ownColorFields } from '/app/domain/styling/services/styleForNewLayer'
+import { ownColorFields } from '/app/domain/styling/services/ownSymbols'
 import { useStyles } from '/app/theme'
 import { t } from '/locales/translate'
 import { Icon } from '/ui/Icon'

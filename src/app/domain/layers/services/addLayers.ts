@@ -16,7 +16,7 @@ import {
   readProjectRecord,
   touchProject
 } from '/app/domain/projects/services/projectRecord'
-import type { Source } from '/app/domain/sources/models/Source'
+import { fileSource } from '/app/domain/sources/services/fileSource'
 import {
   unmarkDiscard,
   writeOrDiscard
@@ -123,17 +123,6 @@ const addLayer = (
     announceChange({ topic: 'layers', projectId })
     return id
   })
-
-export const fileSource = (uri: string, format: string): Source => ({
-  id: uuid(),
-  type: 'file',
-  uri,
-  format,
-  headers: [],
-  cachedPath: null,
-  status: 'ready',
-  error: null
-})
 
 const defineFields = (fields: NewFeatureLayer['fields']): FieldDefinition[] =>
   fields.map(({ id = newFieldId(), name, type }, index) => {

@@ -9,6 +9,7 @@ import {
 } from '/app/domain/layers/services'
 import { MAX_NAME_LENGTH } from '/app/domain/projects/models/Project'
 import type { RasterSource } from '/app/domain/rasters/models/RasterLayer'
+import { fileSource } from '/app/domain/sources/services/fileSource'
 import {
   unmarkDiscard,
   writeOrDiscard
@@ -97,14 +98,8 @@ const addLayers = (
     try {
       for (const { raster, extent } of [...found].reverse()) {
         const source: RasterSource = {
-          id: uuid(),
-          type: 'file',
-          uri: name,
-          format,
-          headers: [],
+          ...fileSource(name, format),
           cachedPath,
-          status: 'ready',
-          error: null,
           raster
         }
         const title = partName(raster.part, name)

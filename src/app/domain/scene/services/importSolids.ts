@@ -1,7 +1,6 @@
-import { v4 as uuid } from 'uuid'
-
 import type { Layer } from '/app/domain/layers/models/Layer'
 import { removeLayer } from '/app/domain/layers/services'
+import { fileSource } from '/app/domain/sources/services/fileSource'
 import { namingSource } from '/app/domain/sources/services/serverFaults'
 import type { ReadMeshes } from '/engine/jobs/types/scene'
 import { UserError } from '/errors/UserError'
@@ -69,15 +68,7 @@ const importSolid = async (
   const target: SolidTarget = {
     projectId,
     name: solidName(file.name),
-    source: {
-      id: uuid(),
-      type: 'file',
-      uri: file.name,
-      headers: [],
-      cachedPath: null,
-      status: 'ready',
-      error: null
-    }
+    source: fileSource(file.name, '')
   }
   if (kind === 'pointcloud') {
     const provide = async (): Promise<string> => file.path

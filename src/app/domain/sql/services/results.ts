@@ -4,7 +4,7 @@ import {
 } from '/app/domain/features/services/fieldValues'
 import type { FeatureLayer } from '/app/domain/layers/models/Layer'
 import { addImportedLayer } from '/app/domain/layers/services'
-import { fileSource } from '/app/domain/layers/services/addLayers'
+import { fileSource } from '/app/domain/sources/services/fileSource'
 import type { QueryResult } from '/app/domain/sql/models/QueryResult'
 import { PAGE_SIZE, type TableRow } from '/app/domain/table/models/TableView'
 import { RESULT_TABLE, resultColumnName } from '/engine/jobs/types/sql'
