@@ -14,11 +14,12 @@ export type DeviceOptions = Parameters<
 >[1]
 
 /** `CPU_SLOWDOWN=4` makes the page four times slower, like a cheap phone's. Workers keep their speed. */
+const SLOWDOWN = Number(process.env.CPU_SLOWDOWN) || 1
+
 const slowDown = async (page: Page) => {
-  const rate = Number(process.env.CPU_SLOWDOWN)
-  if (!(rate > 1)) return
+  if (SLOWDOWN === 1) return
   const session = await page.context().newCDPSession(page)
-  await session.send('Emulation.setCPUThrottlingRate', { rate })
+  await session.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN })
 }
 
 /** A phone-sized Chromium with touch and a profile on disk, so that data outlives the browser. */
@@ -52,7 +53,7 @@ export class Device {
       serviceWorkers: 'block',
       ...this.options
     })
-    this.context.setDefaultTimeout(30_000)
+    this.context.setDefaultTimeout(30_000 * SLOWDOWN)
     this.context.on(
       'console',
       message => message.type() === 'error' && this.noteError(message.text())
