@@ -83,7 +83,7 @@ const districts = (file: string, column: string) =>
   new Map(
     readWithGdal(
       file,
-      `SELECT SENDISTNUM, SHAPE_AREA, ${column}, ST_Area(${column}) AS area, iif(SENDISTNUM IN (${SPLIT}, ${MERGED}), ST_IsValid(${column}), NULL) AS isValid,
+      `SELECT SENDISTNUM, SHAPE_AREA, ${column}, ST_Area(${column}) AS area, iif(SENDISTNUM IN (${SPLIT}, ${MERGED}), ST_IsValid(${column}), 0) AS isValid,
         iif(SENDISTNUM = ${MERGED}, ST_Perimeter(${column}) - ST_Perimeter(ST_Buffer(${column}, 0.001)), 0) AS hairlines
         FROM senate`
     ).map(({ properties, geometry }) => [
