@@ -50,8 +50,7 @@ const play = async (page: Page, start: string) => {
       await expect(page.getByText('1,070 – 2,259').last()).toBeVisible()
       await review(page, `analysis-${start}`)
     }
-    await page.screenshot({
-    })
+    await page.screenshot({})
     await tap(page, index < 2 ? 'Next' : 'Finish')
   }
 }

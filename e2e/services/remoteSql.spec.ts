@@ -246,7 +246,14 @@ test.describe('the SQL route', { tag: '@services' }, () => {
     await expect(page.getByText('2 rows')).toBeVisible()
     await expect(button(page, 'Add as layer')).toBeVisible()
 
+    const listTables = async () => {
+      await page.getByRole('tab', { name: 'Tables' }).tap()
+      await tap(page, 'List the server’s tables')
+      await expect(button(page, /^table_name: /).first()).toBeVisible()
+    }
+    await listTables()
     await choose(page, 'Engine', 'Remote database')
+    await listTables()
     await run('DELETE FROM wells')
     await expect(page.getByRole('alert')).toContainText(
       'This connection is read-only'

@@ -87,7 +87,9 @@ export const ToolsDialog = ({
           <ListItem
             icon={Combine}
             title={t('editing.tools.merge')}
-            subtitle={isChanged ? t('editing.refused.saveChangesFirst') : undefined}
+            subtitle={
+              isChanged ? t('editing.refused.saveChangesFirst') : undefined
+            }
             disabled={isChanged}
             onPress={() => onAnswer('merge')}
           />

@@ -19,7 +19,10 @@ interface SlideView {
 }
 
 /** Shows a slide's view beside the sheet, whatever its height. Any other move of the map becomes the view. */
-export const useSlideView = ({ slide, isNew }: PanelProps['slide']): SlideView => {
+export const useSlideView = ({
+  slide,
+  isNew
+}: PanelProps['slide']): SlideView => {
   const map = useMap()
   const insets = useMapInsets()
   const is3d = useIs3d()
