@@ -29,6 +29,12 @@ test.beforeAll(async () => {
         }
       ]
     },
+    plugins: [
+      {
+        name: 'own-page-alone',
+        config: ({ build }) => void delete build?.rolldownOptions?.input
+      }
+    ],
     build: { outDir },
     preview: { host: '127.0.0.1', port: 0 }
   }
