@@ -2,6 +2,7 @@
 
 const HANDLE_WAIT_MS = 100
 const HANDLE_TRIES = 50
+const MOST_KNOWN_FOLDERS = 100
 
 /** Standard in workers, but missing from TypeScript's library for pages. */
 export interface SyncHandle {
@@ -52,30 +53,53 @@ export const onceUnlocked = async <Result>(
   }
 }
 
-const locate = async (
-  path: string,
-  create = false
-): Promise<[folder: FileSystemDirectoryHandle, name: string]> => {
-  const names = path.split('/').filter(Boolean)
+/** Each step of a path is a call to another process, which is most of the cost of a small file. */
+const knownFolders = new Map<string, FileSystemDirectoryHandle>()
+
+const namesOf = (path: string): string[] => path.split('/').filter(Boolean)
+
+const walkTo = async (
+  names: string[],
+  create: boolean
+): Promise<FileSystemDirectoryHandle> => {
   let folder = await navigator.storage.getDirectory()
-  for (const name of names.slice(0, -1))
+  for (const name of names)
     folder = await folder.getDirectoryHandle(name, { create })
-  return [folder, names.at(-1) ?? '']
+  if (knownFolders.size >= MOST_KNOWN_FOLDERS) knownFolders.clear()
+  knownFolders.set(names.join('/'), folder)
+  return folder
 }
 
-export const fileAt = async (
+/** A handle stands for a path, so a known one is wrong only in that its folder may have to be made again. */
+const inParent = async <Result>(
   path: string,
-  create = false
-): Promise<FileHandle> => {
-  const [folder, name] = await locate(path, create)
-  return (await folder.getFileHandle(name, { create })) as FileHandle
+  create: boolean,
+  act: (folder: FileSystemDirectoryHandle, name: string) => Promise<Result>
+): Promise<Result> => {
+  const names = namesOf(path)
+  const name = names.pop() ?? ''
+  const known = knownFolders.get(names.join('/'))
+  try {
+    if (known) return await act(known, name)
+  } catch (error) {
+    if (!create) throw error
+  }
+  return act(await walkTo(names, create), name)
 }
+
+export const fileAt = (path: string, create = false): Promise<FileHandle> =>
+  inParent(
+    path,
+    create,
+    (folder, name) =>
+      folder.getFileHandle(name, { create }) as Promise<FileHandle>
+  )
 
 export const folderAt = (
   path: string
 ): Promise<FileSystemDirectoryHandle | null> =>
   orNull(
-    locate(path).then(([parent, name]) =>
+    inParent(path, false, async (parent, name) =>
       name ? parent.getDirectoryHandle(name) : parent
     )
   )
@@ -93,12 +117,18 @@ export const entriesOf = async (
   return entries
 }
 
+const forgetFolders = (path: string): void => {
+  const start = `${namesOf(path).join('/')}/`
+  for (const known of knownFolders.keys())
+    if (`${known}/`.startsWith(start)) knownFolders.delete(known)
+}
+
 export const removeEntry = async (path: string): Promise<void> => {
   await orNull(
-    locate(path).then(([folder, name]) =>
+    inParent(path, false, (folder, name) =>
       onceUnlocked(() => folder.removeEntry(name, { recursive: true }))
     )
-  )
+  ).finally(() => forgetFolders(path))
 }
 
 /** Renames and copies nothing. Browsers move only files, so a folder goes file by file. */
@@ -109,7 +139,7 @@ export const moveEntry = async (
   const folder = await folderAt(path)
   if (!folder) {
     const file = await fileAt(path)
-    return file.move(...(await locate(toPath, true)))
+    return inParent(toPath, true, (parent, name) => file.move(parent, name))
   }
   for (const { name } of await entriesOf(folder))
     await moveEntry(`${path}/${name}`, `${toPath}/${name}`)

@@ -1,8 +1,7 @@
-import { files } from '/libs/files'
 import { readBlob, writeBlob } from '/libs/files/webFiles'
 import { checkPersistence } from '/libs/installation/browserState'
 import { ownStorage } from '/libs/storageStatus/ownership'
-import { moveEntry, removeEntry } from '/workers/opfs'
+import { entriesOf, folderAt, moveEntry, removeEntry } from '/workers/opfs'
 import { isPoolFolder, mainFileOfPool } from '/workers/poolFolder'
 
 import { type Backend, NO_WAL_MARK } from './backend'
@@ -44,7 +43,8 @@ const toPlainFile: Backend['toPlainFile'] = async (path, filePath) => {
 
 const remove: Backend['remove'] = async path => {
   if (await exists(path)) return removeEntry(path)
-  for (const { name } of await files.list(path)) await remove(`${path}/${name}`)
+  for (const { name, kind } of await entriesOf(await folderAt(path)))
+    if (kind === 'directory') await remove(`${path}/${name}`)
 }
 
 export const databases = createDatabaseStore({

@@ -1,6 +1,7 @@
 import { WorkerMessenger } from 'post-me'
 
 import { cancellable } from '/libs/async/cancellable'
+import { eachInLanes } from '/libs/async/eachInLanes'
 import { files } from '/libs/files'
 import { readBlob } from '/libs/files/webFiles'
 import { type Call, createCaller } from '/workers/calls'
@@ -28,14 +29,17 @@ const contentsOf = async (
   folder: string,
   prefix = ''
 ): Promise<[string, Blob][]> => {
-  const contents: [string, Blob][] = []
-  for (const { name, isFolder } of await files.list(folder)) {
-    const path = `${folder}/${name}`
-    if (isFolder)
-      contents.push(...(await contentsOf(path, `${prefix}${name}/`)))
-    else contents.push([prefix + name, await readBlob(path)])
-  }
-  return contents
+  const contents = await eachInLanes(
+    await files.list(folder),
+    {},
+    async ({ name, isFolder }): Promise<[string, Blob][]> => {
+      const path = `${folder}/${name}`
+      return isFolder
+        ? contentsOf(path, `${prefix}${name}/`)
+        : [[prefix + name, await readBlob(path)]]
+    }
+  )
+  return contents.flat()
 }
 
 export const zip = guardZip({

@@ -7,6 +7,7 @@ import {
 } from '@zip.js/zip.js'
 import { WorkerMessenger } from 'post-me'
 
+import { eachInLanes } from '/libs/async/eachInLanes'
 import { writeBlob } from '/libs/files/webFiles'
 import { serve } from '/workers/calls'
 
@@ -58,17 +59,24 @@ const zipMethods = {
     folder: string,
     report: Report
   ): Promise<void> => {
-    const entries = await readEntries(archive)
-    for (const [index, entry] of entries.entries()) {
-      if (entry.directory) continue
-      await writeStream(`${folder}/${entry.filename}`, stream =>
+    const entries = (await readEntries(archive)).filter(
+      entry => !entry.directory
+    )
+    let bytesRead = 0
+    await eachInLanes(entries, {}, entry => {
+      let counted = 0
+      return writeStream(`${folder}/${entry.filename}`, stream =>
         entry.getData(stream, {
           checkSignature: true,
-          onprogress: (done, total) =>
-            report((index + done / total) / entries.length)
+          onprogress: done => {
+            bytesRead += done - counted
+            counted = done
+            report(Math.min(1, bytesRead / archive.size))
+          }
         })
       )
-    }
+    })
+    report(1)
   }
 }
 

@@ -24,6 +24,9 @@ export interface Task extends TaskState {
   clearError: () => void
 }
 
+/** Work on thousands of files reports each, and every report that is shown draws the screen again. */
+const PROGRESS_STEP = 0.01
+
 const IDLE: TaskState = { running: false, progress: null, error: null }
 
 /** One piece of long work at a time. Leaving the view cancels it. */
@@ -37,12 +40,21 @@ export const useTask = (): Task => {
     if (current.current) return undefined
     const { signal } = (current.current = new AbortController())
     setState({ ...IDLE, running: true })
+    let shown: number | null = null
     let error: string | null = null
     try {
       return await work({
         signal,
-        onProgress: progress =>
+        onProgress: progress => {
+          if (
+            shown !== null &&
+            progress < 1 &&
+            Math.abs(progress - shown) < PROGRESS_STEP
+          )
+            return
+          shown = progress
           setState(now => (now.running ? { ...now, progress } : now))
+        }
       })
     } catch (reason) {
       if (!(reason instanceof Cancelled || signal.aborted))

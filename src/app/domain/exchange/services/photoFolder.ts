@@ -1,7 +1,7 @@
 import { isPhotoWhole } from '/app/domain/photos/services/photoFiles'
-import { photoPath } from '/app/domain/storage/services/paths'
+import { photoPath, photosFolder } from '/app/domain/storage/services/paths'
 import { PHOTO_FOLDER } from '/geo/gpkg/recordColumns'
-import { eachInTurn } from '/libs/async/eachInTurn'
+import { eachInLanes } from '/libs/async/eachInLanes'
 import type { WorkOptions } from '/libs/async/work'
 import { files } from '/libs/files'
 
@@ -15,7 +15,7 @@ export const packPhotos = async (
   folder: string,
   options: WorkOptions
 ): Promise<string[]> => {
-  const copied = await eachInTurn(names, options, async name => {
+  const copied = await eachInLanes(names, options, async name => {
     const path = photoPath(projectId, name)
     if (!(await isPhotoWhole(path, name))) return []
     await files.copy(path, packedPhotoPath(folder, name))
@@ -31,10 +31,14 @@ export const unpackPhotos = async (
   folder: string,
   options: WorkOptions
 ): Promise<void> => {
-  await eachInTurn(names, options, async name => {
+  const own = await files.list(photosFolder(projectId))
+  const held = new Set(own.map(({ name }) => name))
+  await eachInLanes([...new Set(names)], options, async name => {
     const path = photoPath(projectId, name)
-    if (await isPhotoWhole(path, name)) return
-    await files.remove(path)
+    if (held.has(name)) {
+      if (await isPhotoWhole(path, name)) return
+      await files.remove(path)
+    }
     await files.move(packedPhotoPath(folder, name), path)
   })
 }

@@ -30,11 +30,14 @@ const extensionOf = (bytes: Uint8Array): string => {
   return SIGNATURES.find(([, pattern]) => pattern.test(start))?.[0] ?? 'jpg'
 }
 
-export const isPhotoWhole = async (
-  path: string,
-  name: string
-): Promise<boolean> =>
-  (await files.size(path)) !== null && name.startsWith(await files.hash(path))
+export const isPhotoWhole = (path: string, name: string): Promise<boolean> =>
+  files.hash(path).then(
+    hash => name.startsWith(hash),
+    async (error: unknown) => {
+      if ((await files.size(path)) === null) return false
+      throw error
+    }
+  )
 
 /** The file takes its name only once it is complete. */
 const writePhoto = async (path: string, bytes: Uint8Array): Promise<void> => {

@@ -16,6 +16,7 @@ import {
 } from '/app/domain/storage/services/paths'
 import { projectDatabase } from '/app/domain/storage/services/projectFile'
 import { inProjectTurn } from '/app/domain/storage/services/turns'
+import { eachInLanes } from '/libs/async/eachInLanes'
 import { databases } from '/libs/database'
 import { files } from '/libs/files'
 import { t } from '/locales/translate'
@@ -73,12 +74,13 @@ const copyProject = async (
   }
   // After the layers, so that every photo that they name is there.
   for (const folder of COPIED_FOLDERS) {
-    for (const path of await listFileTree(`${projectFolder(id)}/${folder}`)) {
-      await files.copy(
+    const paths = await listFileTree(`${projectFolder(id)}/${folder}`)
+    await eachInLanes(paths, {}, path =>
+      files.copy(
         `${projectFolder(id)}/${folder}/${path}`,
         `${projectFolder(copyId)}/${folder}/${path}`
       )
-    }
+    )
   }
 }
 

@@ -10,8 +10,11 @@ export const projectFilePath = (projectId: string): string =>
 export const layerFilePath = (projectId: string, fileId: string): string =>
   `${projectFolder(projectId)}/layers/${fileId}.gpkg`
 
+export const photosFolder = (projectId: string): string =>
+  `${projectFolder(projectId)}/photos`
+
 export const photoPath = (projectId: string, name: string): string =>
-  `${projectFolder(projectId)}/photos/${name}`
+  `${photosFolder(projectId)}/${name}`
 
 /** Deleted with the layer. */
 export const overviewFolder = (projectId: string, layerId: string): string =>

@@ -25,6 +25,7 @@ import { clearStaging } from '/app/domain/storage/services/staging'
 import { diskFault } from '/app/domain/storage/services/storageError'
 import { compileFilter } from '/app/domain/table/services/expression/compile'
 import { Cancelled, UserError } from '/errors/UserError'
+import { eachInLanes } from '/libs/async/eachInLanes'
 import { eachInTurn } from '/libs/async/eachInTurn'
 import { partOf, type WorkOptions } from '/libs/async/work'
 import { databases } from '/libs/database'
@@ -115,7 +116,7 @@ const checkContent = async (
   await eachInTurn(layers, partOf(options, 0, 0.6), layer =>
     blaming(layer.record.name, () => checkLayer(received, layer))
   )
-  await eachInTurn(photos, partOf(options, 0.6, 1), async name => {
+  await eachInLanes(photos, partOf(options, 0.6, 1), async name => {
     if (!(await isPhotoWhole(packedPhotoPath(folder, name), name)))
       throw new UserError('exchange.errors.photoDamaged')
   })
