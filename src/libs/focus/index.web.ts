@@ -3,6 +3,7 @@ import type { View } from 'react-native'
 
 import type { UseFocusScope } from './types'
 
+const FIELDS = 'input, textarea'
 const CHOICES = '[role=radio], [role=checkbox], [role=switch], [role=tab]'
 
 const MOST_REMEMBERED = 100
@@ -12,7 +13,7 @@ let trail: HTMLElement[] = []
 
 addEventListener('focusin', ({ target }) => {
   // Going back to a text field would raise a phone's keyboard.
-  if (target instanceof HTMLElement && !target.matches('input, textarea'))
+  if (target instanceof HTMLElement && !target.matches(FIELDS))
     trail = [
       target,
       ...trail.filter(known => known.isConnected && known !== target)
@@ -21,7 +22,10 @@ addEventListener('focusin', ({ target }) => {
 
 const handBack = (): void => {
   for (const element of trail)
-    if (document.activeElement === document.body)
+    if (
+      document.activeElement === document.body &&
+      !element.closest('[aria-hidden=true]')
+    )
       element.focus({ preventScroll: true })
 }
 
@@ -31,12 +35,15 @@ export const useFocusScope: UseFocusScope = () => {
   useEffect(() => {
     const scope: unknown = view.current
     // A field may have taken the focus for itself.
-    const isFree = [opener, document.body].includes(document.activeElement)
+    const isFree =
+      document.activeElement === opener ||
+      !document.activeElement?.matches(FIELDS)
     if (scope instanceof HTMLElement && isFree) {
       scope.tabIndex = -1
       scope.focus({ preventScroll: true })
     }
-    return () => queueMicrotask(handBack)
+    // The screen beneath shows only after this one has gone.
+    return () => void requestAnimationFrame(handBack)
   }, [opener])
   return view
 }

@@ -18,7 +18,7 @@ export interface Tile {
 }
 
 /** What the longest word of a label needs, at the usual text size. */
-const LEAST_WIDTH = { small: 96, caption: 84 }
+const LEAST_WIDTH = { small: 106, caption: 84 }
 
 /** Actions in a grid, which takes less of the map than a list. */
 export const Tiles = ({
@@ -30,11 +30,14 @@ export const Tiles = ({
 }): ReactElement => {
   const styles = useStyles(makeStyles)
 
-  const variant = columns > 3 ? 'caption' : 'small'
   const width =
     Math.min(useWindowDimensions().width, SIDE_PANEL_WIDTH) - space.l
-  const room = Math.floor(width / (LEAST_WIDTH[variant] * useFontScale()))
-  const fitting = Math.max(1, Math.min(columns, room))
+  const room = width / useFontScale()
+  const fitting = Math.max(
+    1,
+    Math.min(columns, Math.floor(room / LEAST_WIDTH.caption))
+  )
+  const variant = room / fitting < LEAST_WIDTH.small ? 'caption' : 'small'
   return (
     <View style={styles.grid}>
       {tiles

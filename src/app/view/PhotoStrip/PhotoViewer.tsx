@@ -13,6 +13,7 @@ import { Button } from '/ui/Button'
 import { IconButton } from '/ui/IconButton'
 import { Notice } from '/ui/Notice'
 import { Screen } from '/ui/Screen'
+import { Row } from '/ui/Stack'
 
 import { ZoomablePhoto } from './ZoomablePhoto'
 
@@ -71,7 +72,7 @@ export const PhotoViewer = ({
           )
         }
         footer={
-          <>
+          <Row grow>
             {stepButton(-1)}
             <Button
               grow
@@ -82,7 +83,7 @@ export const PhotoViewer = ({
               onPress={saveToGallery}
             />
             {stepButton(1)}
-          </>
+          </Row>
         }
       >
         <ZoomablePhoto key={name} projectId={projectId} name={name} />
