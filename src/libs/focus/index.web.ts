@@ -42,7 +42,7 @@ export const useFocusScope: UseFocusScope = () => {
       scope.tabIndex = -1
       scope.focus({ preventScroll: true })
     }
-    // The screen beneath shows only after this one has gone.
+    // By then, whatever replaces this view has taken the focus.
     return () => void requestAnimationFrame(handBack)
   }, [opener])
   return view

@@ -53,6 +53,8 @@ const ToastCard = ({
 }
 
 const config: ToastConfig = {
+  // The library starts with an unseen toast of this type, which Tab would stop at.
+  success: () => null,
   card: ({ props, isVisible }) =>
     isVisible && <ToastCard {...(props as ToastContent)} />
 }
