@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Grip from 'lucide-react-native/icons/grip-vertical'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
 
@@ -25,22 +25,22 @@ import { Touchable } from '/ui/Touchable'
 import { layerSummary, zoomStatus } from './layerSummary'
 import { makeStyles } from './styles'
 
-export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
+interface RowProps {
+  layer: Layer
+  subtitle: string
+}
+
+const Row = ({ layer, subtitle }: RowProps): ReactElement => {
   const styles = useStyles(makeStyles)
   const drag = useReorderableDrag()
   const { open } = usePanels()
-  const { layers } = useOpenProject()
-  const status = statusText(useDrawingStatus(layer.id))
-  const zoom = useViewport()?.camera.zoom
   const { name, visible } = layer
 
   return (
     <View style={styles.row}>
       <ListItem
         title={name}
-        subtitle={[layerSummary(layer, layers), zoomStatus(layer, zoom), status]
-          .filter(Boolean)
-          .join('\n')}
+        subtitle={subtitle}
         leading={<LayerSwatch layer={layer} />}
         badge={
           layer.source.remote ? (
@@ -71,5 +71,18 @@ export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
         }
       />
     </View>
+  )
+}
+
+/** Or a change to one layer, and every move of the map, would draw all the rows again. */
+const SettledRow = memo(Row)
+
+export const LayerRow = ({ layer }: { layer: Layer }): ReactElement => {
+  const { layers } = useOpenProject()
+  const status = statusText(useDrawingStatus(layer.id))
+  const zoom = useViewport()?.camera.zoom
+  const lines = [layerSummary(layer, layers), zoomStatus(layer, zoom), status]
+  return (
+    <SettledRow layer={layer} subtitle={lines.filter(Boolean).join('\n')} />
   )
 }
