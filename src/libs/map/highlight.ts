@@ -1,4 +1,5 @@
 import type { Geometry } from '/geo/types'
+
 import type { MapLayer, MapSource } from './types'
 
 const BRIGHT = '#ffd400'

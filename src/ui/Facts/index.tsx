@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { useHasLargeText } from '/app/theme'
 import { clipboard } from '/libs/clipboard'
 import { t } from '/locales/translate'
 import { List } from '/ui/List'
@@ -7,7 +8,6 @@ import { Text } from '/ui/Text'
 import { toast, toastError } from '/ui/Toast'
 import { Touchable } from '/ui/Touchable'
 import { useFirstThenAll } from '/ui/useFirstThenAll'
-import { useHasLargeText } from '/app/theme'
 
 import { styles } from './styles'
 

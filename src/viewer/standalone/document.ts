@@ -1,10 +1,11 @@
+import type { RichText } from '/app/domain/stories/models/RichText'
 import type { Camera } from '/geo/camera'
+import type { Keyframe } from '/geo/cameraPath'
 import type { DrawingNeeds } from '/geo/drawing/drawnFeature'
 import type { FieldDefinition } from '/geo/fields'
-import type { Keyframe } from '/geo/cameraPath'
 import type { Box } from '/geo/types'
 import type { MapLayer } from '/libs/map/types'
-import type { RichText } from '/app/domain/stories/models/RichText'
+
 import type { pageTexts } from './pageTexts'
 
 /** The name of the part that holds the document, as JSON. */

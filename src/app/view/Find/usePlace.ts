@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useMemo } from 'react'
 
 import { useCoordinateFormat } from '/app/view/Coordinates/useCoordinateFormat'
-import { highlightSource } from '/libs/map/highlight'
 import { useMap, useMapInsets, useMapSources } from '/app/view/Map/stage'
 import { formatCoordinates, NOTATIONS } from '/geo/coordinates'
 import type { LonLat } from '/geo/types'
+import { highlightSource } from '/libs/map/highlight'
 import { t } from '/locales/translate'
 import type { Fact } from '/ui/Facts'
 

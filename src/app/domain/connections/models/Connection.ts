@@ -1,5 +1,4 @@
-const CONNECTION_KINDS = ['remoteDb', 'remoteDistributed', 'python'] as const
-export type ConnectionKind = (typeof CONNECTION_KINDS)[number]
+export type ConnectionKind = 'remoteDb' | 'remoteDistributed' | 'python'
 
 /** A server of the user's own. Its password is in the secure store. */
 export interface Connection {
