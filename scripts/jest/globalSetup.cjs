@@ -14,7 +14,10 @@ module.exports = async () => {
     platform: 'node',
     format: 'esm',
     tsconfig: path.join(sourceFolder, '../tsconfig.json'),
-    external: ['@sqlite.org/sqlite-wasm', '@jitl/quickjs-wasmfile-release-sync'],
+    external: [
+      '@sqlite.org/sqlite-wasm',
+      '@jitl/quickjs-wasmfile-release-sync'
+    ],
     banner: {
       js: "import { createRequire as requireFor } from 'node:module'; const require = requireFor(import.meta.url);"
     }

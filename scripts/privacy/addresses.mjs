@@ -5,7 +5,8 @@ import { transformSync } from 'esbuild'
 
 import { projectRoot } from '../system/commands.mjs'
 
-const ADDRESS = /\b(?:https?|wss?):\\?\/\\?\/([a-z\d-]+(?:\.[a-z\d-]+)+)[^\s"'`\\<>)]*/gi
+const ADDRESS =
+  /\b(?:https?|wss?):\\?\/\\?\/([a-z\d-]+(?:\.[a-z\d-]+)+)[^\s"'`\\<>)]*/gi
 const CODE = /\.(m?js|html|css|json|webmanifest|wasm)$/
 
 const read = file => readFileSync(file, 'utf8')
@@ -13,7 +14,10 @@ const addressesIn = text => [...text.matchAll(ADDRESS)]
 
 const withoutComments = file =>
   /\.m?js$/.test(file)
-    ? transformSync(read(file), { minifyWhitespace: true, legalComments: 'none' }).code
+    ? transformSync(read(file), {
+        minifyWhitespace: true,
+        legalComments: 'none'
+      }).code
     : read(file)
 
 /** Starts of addresses that were each traced to their use, by why nothing calls them. */

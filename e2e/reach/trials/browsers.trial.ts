@@ -48,9 +48,13 @@ const startScreen = async () => {
   return {
     display,
     picture: () =>
-      execFileSync('import', ['-display', display, '-window', 'root', 'png:-'], {
-        maxBuffer: 1e8
-      }),
+      execFileSync(
+        'import',
+        ['-display', display, '-window', 'root', 'png:-'],
+        {
+          maxBuffer: 1e8
+        }
+      ),
     stop: () => server.kill()
   }
 }

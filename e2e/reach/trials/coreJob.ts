@@ -114,7 +114,9 @@ addEventListener(
   ({ violatedDirective }) => void ask('failed', violatedDirective)
 )
 try {
-  const visit = [firstVisit, offlineVisit, lastVisit][Number(await ask('visit'))]
+  const visit = [firstVisit, offlineVisit, lastVisit][
+    Number(await ask('visit'))
+  ]
   for (const [name, step] of Object.entries(visit)) {
     await step()
     await ask('passed', name)

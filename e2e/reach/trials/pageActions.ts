@@ -10,7 +10,7 @@ export const until = async <Value>(
   what: string,
   look: () => Value | Promise<Value>
 ): Promise<NonNullable<Value>> => {
-  for (const deadline = Date.now() + 45_000; Date.now() < deadline; ) {
+  for (const deadline = Date.now() + 45_000; Date.now() < deadline;) {
     const found = await look()
     if (found) return found
     await new Promise(resolve => setTimeout(resolve, 200))

@@ -75,7 +75,8 @@ export const geoPackageTiles: RasterFormat = {
           `SELECT tile_data FROM ${quoteName(table)} WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?`,
           at
         )
-        const rgba = bytes instanceof Uint8Array ? await decodeTile(bytes) : null
+        const rgba =
+          bytes instanceof Uint8Array ? await decodeTile(bytes) : null
         if (rgba && rgba.length !== blockBytes)
           throw new Error('A tile has the wrong size')
         return rgba
