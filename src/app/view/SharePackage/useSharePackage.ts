@@ -49,9 +49,6 @@ interface ShareState {
   undo: () => void
 }
 
-/** A package is also the backup, so its files go along unasked while it stays easy to send. */
-const INCLUDED_BYTES = 50e6
-
 const readFacts = async (projectId: string): Promise<Facts> => ({
   project: await readProjectSummary(projectId),
   milestones: await listMilestones(projectId),
@@ -75,7 +72,8 @@ export const useSharePackage = (projectId: string): ShareState => {
   const [chosen, setOptions] = useState<Partial<Options>>({})
   const options: Options = {
     kind: 'project',
-    withFiles: (facts.data?.fileBytes ?? 0) <= INCLUDED_BYTES,
+    // A package is also the backup.
+    withFiles: true,
     since: 0,
     ...chosen
   }

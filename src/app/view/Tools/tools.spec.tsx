@@ -10,8 +10,8 @@ import {
   type
 } from '/tests/app'
 import { openFromMenu, openSurvey, storedIn, survey } from '/tests/fieldwork'
+import { LoopbackServer } from '/tests/loopbackServer'
 import { phone } from '/tests/phone'
-import { LoopbackServer } from '/tests/tileServer'
 
 it('buffers a layer, and remembers its runs, also one that a crash ended', async () => {
   await renderApp()
