@@ -3,11 +3,10 @@ import os from 'node:os'
 import path from 'node:path'
 
 import { expect, test } from '@playwright/test'
-import { build, type InlineConfig, preview, type PreviewServer } from 'vite'
+import type { PreviewServer } from 'vite'
 
 import { Device } from '../support'
-
-const contractsFolder = path.resolve('src/tests/contracts')
+import { contractsFolder, servePage } from './servePage'
 
 test.describe.configure({ mode: 'default' })
 
@@ -17,29 +16,12 @@ let outDir: string
 
 test.beforeAll(async () => {
   outDir = mkdtempSync(path.join(os.tmpdir(), 'gismap-contracts-'))
-  const config: InlineConfig = {
-    configFile: path.resolve('vite.config.mjs'),
-    root: `${contractsFolder}/page`,
-    logLevel: 'error',
-    resolve: {
-      alias: [
-        {
-          find: '/engine/jobs/jobList',
-          replacement: `${contractsFolder}/jobList.ts`
-        }
-      ]
-    },
-    plugins: [
-      {
-        name: 'own-page-alone',
-        config: ({ build }) => void delete build?.rolldownOptions?.input
-      }
-    ],
-    build: { outDir },
-    preview: { host: '127.0.0.1', port: 0 }
-  }
-  await build(config)
-  server = await preview(config)
+  server = await servePage('page', outDir, [
+    {
+      find: '/engine/jobs/jobList',
+      replacement: `${contractsFolder}/jobList.ts`
+    }
+  ])
   device = new Device(new URL(server.resolvedUrls!.local[0]).origin)
   await device.start()
 })

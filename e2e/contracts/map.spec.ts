@@ -1,20 +1,10 @@
-import path from 'node:path'
-
 import { expect, test } from '@playwright/test'
-import { build, type InlineConfig, preview } from 'vite'
 
 import { Device } from '../support'
+import { servePage } from './servePage'
 
 test("the browser's map adapter keeps its contract", async () => {
-  const config: InlineConfig = {
-    configFile: path.resolve('vite.config.mjs'),
-    root: path.resolve('src/tests/contracts/mapPage'),
-    logLevel: 'error',
-    build: { outDir: test.info().outputPath('page') },
-    preview: { host: '127.0.0.1', port: 0 }
-  }
-  await build(config)
-  const server = await preview(config)
+  const server = await servePage('mapPage', test.info().outputPath('page'))
   const device = new Device(new URL(server.resolvedUrls!.local[0]).origin)
   try {
     const page = await device.start()
