@@ -33,7 +33,9 @@ export default defineConfig(
     ignores: [
       'android',
       'ios',
+      'build',
       'dist',
+      'python',
       '.cache',
       'test-results',
       'bench/results'

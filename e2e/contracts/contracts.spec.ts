@@ -6,7 +6,7 @@ import { expect, test } from '@playwright/test'
 import type { PreviewServer } from 'vite'
 
 import { Device } from '../support'
-import { contractsFolder, servePage } from './servePage'
+import { servePage } from '../support/servePage'
 
 test.describe.configure({ mode: 'default' })
 
@@ -16,10 +16,10 @@ let outDir: string
 
 test.beforeAll(async () => {
   outDir = mkdtempSync(path.join(os.tmpdir(), 'gismap-contracts-'))
-  server = await servePage('page', outDir, [
+  server = await servePage('contracts/page', outDir, [
     {
       find: '/engine/jobs/jobList',
-      replacement: `${contractsFolder}/jobList.ts`
+      replacement: path.resolve('src/tests/contracts/jobList.ts')
     }
   ])
   device = new Device(new URL(server.resolvedUrls!.local[0]).origin)

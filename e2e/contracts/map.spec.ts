@@ -1,10 +1,13 @@
 import { expect, test } from '@playwright/test'
 
 import { Device } from '../support'
-import { servePage } from './servePage'
+import { servePage } from '../support/servePage'
 
 test("the browser's map adapter keeps its contract", async () => {
-  const server = await servePage('mapPage', test.info().outputPath('page'))
+  const server = await servePage(
+    'contracts/mapPage',
+    test.info().outputPath('page')
+  )
   const device = new Device(new URL(server.resolvedUrls!.local[0]).origin)
   try {
     const page = await device.start()

@@ -122,7 +122,7 @@ const finishMerge = async (page: Page) => {
   await expect(page.getByRole('region', { name: 'Merge' })).toBeHidden()
 }
 
-test('a project goes out to two collectors, and their work is merged back', async ({
+test('a project goes out to two collectors, and their work is merged back @long', async ({
   newDevice
 }, testInfo) => {
   const office = await newDevice()

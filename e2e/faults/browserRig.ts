@@ -3,10 +3,10 @@ import os from 'node:os'
 import path from 'node:path'
 
 import type { CDPSession, Page } from '@playwright/test'
-import { build, type InlineConfig, preview } from 'vite'
 
 import { ensureBrowser } from '../../scripts/system/browser.mjs'
 import { Device } from '../support/Device'
+import { servePage } from '../support/servePage'
 import { Killed, type Rig } from './rig'
 
 const KILL_ME = 'halfway through a write'
@@ -37,15 +37,7 @@ const spoilWrites = (nth: number, dies: boolean) => `{
 export const createBrowserRig = async (): Promise<Rig> => {
   ensureBrowser()
   const outDir = fs.mkdtempSync(path.join(os.tmpdir(), 'gismap-faults-'))
-  const config: InlineConfig = {
-    configFile: path.resolve('vite.config.mjs'),
-    root: path.resolve('src/tests/faults/page'),
-    logLevel: 'error',
-    build: { outDir },
-    preview: { host: '127.0.0.1', port: 0 }
-  }
-  await build(config)
-  const server = await preview(config)
+  const server = await servePage('faults/page', outDir)
   const origin = new URL(server.resolvedUrls!.local[0]).origin
 
   let device = new Device(origin)

@@ -28,6 +28,9 @@ const nativeModules: Plugin = {
           .find(fs.existsSync)
       })
     )
+    onLoad({ filter: /node_modules.react-native.index\.js$/ }, () => ({
+      contents: `export const Platform = { OS: 'ios' }`
+    }))
     onLoad({ filter: /phonePlatform\.ts$/ }, () => ({
       contents: `export { nodeEnginePlatform as phonePlatform } from '/tests/nodeEnginePlatform'`
     }))

@@ -122,7 +122,7 @@ test('a saved area outlasts a pause, a restart, a full cache, Clear Cache and it
   await expectShare(page, COLORS.heavy).toBe(0)
 })
 
-test('a layer stays through a failing, stalling, refusing and absent server, and recovers by itself', async ({
+test('a layer stays through a failing, stalling, refusing and absent server, and recovers by itself @long', async ({
   device,
   server
 }) => {

@@ -112,7 +112,7 @@ test('each renderer draws its legend’s colours close up, live, undoably and fo
   await expect.poll(() => colorsWestToEast(page, colors)).toEqual(colors)
 })
 
-test('an overview of many polygons shows the legend’s colours in their places', async ({
+test('an overview of many polygons shows the legend’s colours in their places @long', async ({
   device: { page }
 }) => {
   await createProject(page)
@@ -129,7 +129,7 @@ test('an overview of many polygons shows the legend’s colours in their places'
   await expectLegendOnMap(page, 3)
 })
 
-test('many points show their classes, their heat and their clusters in an overview', async ({
+test('many points show their classes, their heat and their clusters in an overview @long', async ({
   device: { page }
 }) => {
   await createProject(page)

@@ -2,9 +2,7 @@ import path from 'node:path'
 
 import { type Alias, build, type InlineConfig, preview } from 'vite'
 
-export const contractsFolder = path.resolve('src/tests/contracts')
-
-/** Builds one of the contracts' pages as the app is built, and serves it. */
+/** Builds a page under `src/tests` as the app is built, and serves it. */
 export const servePage = async (
   page: string,
   outDir: string,
@@ -12,7 +10,7 @@ export const servePage = async (
 ) => {
   const config: InlineConfig = {
     configFile: path.resolve('vite.config.mjs'),
-    root: `${contractsFolder}/${page}`,
+    root: path.resolve('src/tests', page),
     logLevel: 'error',
     resolve: { alias },
     plugins: [
