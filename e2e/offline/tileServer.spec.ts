@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import {
+  answer,
   button,
   createProject,
   expect,
@@ -92,7 +93,7 @@ test('a saved area outlasts a pause, a restart, a full cache, Clear Cache and it
   server.requests = []
   while (server.requests.length * HEAVY_TILE_BYTES < 10e6) await zoomIn(page)
   await openLayer(page, 'Elsewhere', 'Remove')
-  await tap(page, 'Remove')
+  await answer(page, 'Remove')
   await page
     .getByRole('region', { name: 'Layers' })
     .getByText('Heavy', { exact: true })

@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test'
 import { hasMapServer, startMapServer } from '../offline/mapServer'
 import { allow, enterUrl, submitUrl } from '../offline/support'
 import {
+  answer,
   choose,
   createProject,
   expect,
@@ -55,7 +56,7 @@ const expectLayer = async (
   await mapDrawn(page)
   if (name === 'Fields') await review(page, 'wfs')
   await tap(page, 'Remove')
-  await tap(page, 'Remove')
+  await answer(page, 'Remove')
   await expect(details).toBeHidden()
   await tap(page, 'Close')
 }

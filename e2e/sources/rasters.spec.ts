@@ -16,6 +16,7 @@ import {
   submitUrl
 } from '../offline/support'
 import {
+  answer,
   addData,
   button,
   choose,
@@ -38,7 +39,7 @@ const sample = (name: string) => path.join(SAMPLES, name)
 
 const removeLayer = async (page: Page, name: string) => {
   await openLayer(page, name, 'Remove')
-  await tap(page, 'Remove')
+  await answer(page, 'Remove')
   await expect(page.getByRole('region', { name: 'Layers' })).toBeVisible()
   await tap(page, 'Close')
 }

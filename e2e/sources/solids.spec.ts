@@ -7,6 +7,7 @@ import { PNG } from 'pngjs'
 
 import { addUrl } from '../offline/support'
 import {
+  answer,
   addData,
   button,
   createProject,
@@ -60,7 +61,7 @@ const changedPixels = (before: Buffer, after: Buffer) =>
 
 const removeOpenLayer = async (page: Page) => {
   await tap(page, 'Remove')
-  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).tap()
+  await answer(page, 'Remove')
   await tap(page, 'Close')
 }
 

@@ -7,6 +7,10 @@ export const button = (page: Page, name: string | RegExp) =>
 export const tap = (page: Page, name: string | RegExp) =>
   button(page, name).last().tap()
 
+/** Waits for the dialog, since the button that opened it may have the same name. */
+export const answer = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).tap()
+
 export const createProject = async (page: Page, name = 'Survey') => {
   await tap(page, 'New Project')
   await page.getByRole('textbox', { name: 'Project name' }).fill(name)

@@ -1,5 +1,6 @@
 import { point, square } from '../styling/support'
 import {
+  answer,
   addData,
   button,
   choose,
@@ -57,7 +58,7 @@ test('layers are reordered, hidden, faded, renamed, copied, locked and removed',
   await tap(page, 'Duplicate')
   await page.getByText('Gates copy').tap()
   await tap(page, 'Remove')
-  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).tap()
+  await answer(page, 'Remove')
   await expect(page.getByText('Gates copy')).toBeHidden()
 
   page = await device.restart()
