@@ -16,8 +16,8 @@ import {
   submitUrl
 } from '../offline/support'
 import {
-  answer,
   addData,
+  answer,
   button,
   choose,
   createProject,

@@ -7,8 +7,8 @@ import { PNG } from 'pngjs'
 
 import { addUrl } from '../offline/support'
 import {
-  answer,
   addData,
+  answer,
   button,
   createProject,
   expect,

@@ -1,7 +1,7 @@
 import { point, square } from '../styling/support'
 import {
-  answer,
   addData,
+  answer,
   button,
   choose,
   createProject,
