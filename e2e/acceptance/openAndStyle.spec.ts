@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs'
 import path from 'node:path'
 
+import { SAMPLES } from '../files/support'
 import {
   colorsWestToEast,
   gradient,
@@ -21,8 +22,6 @@ import {
   tap,
   test
 } from '../support'
-
-const SAMPLES = path.resolve('../shared/samples')
 
 test('100 points appear, fit the map, fill the table and take four equal classes', async ({
   device: { page }

@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs'
-import path from 'node:path'
 
 import type { Page } from '@playwright/test'
 
+import { SAMPLES } from '../files/support'
 import {
   button,
   type Device,
@@ -14,7 +14,7 @@ import {
 } from '../support'
 import { TileServer } from './servers'
 
-export const SAMPLES = path.resolve('../shared/samples')
+export { SAMPLES }
 export const hasSamples = existsSync(SAMPLES)
 
 /** Lets the app reach a server, and the browser log the requests that the test makes fail. */
